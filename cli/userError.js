@@ -1,0 +1,2 @@
+/** A failure that the user can mend. The command line shows its message alone, without a stack. */
+export class UserError extends Error {}
