@@ -1,0 +1,71 @@
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Dialog from 'react-native-dialog';
+import { Button } from './Button';
+import { Text } from './Text';
+import { makeStyles, RADIUS, SPACE } from './theme';
+
+/** Holds the Halt TX handler while armed or on air. A dialog covers the TX bar, so it shows the button itself. */
+export const HaltContext = createContext(/** @type {(() => void) | null} */ (null));
+
+/**
+ * A question with two answers, or a notice with one when `onCancel` is left out.
+ * @param {{ visible: boolean, title: string, text?: string, confirmLabel: string, cancelLabel?: string, danger?: boolean, onConfirm: () => void, onCancel?: () => void, children?: import('react').ReactNode }} props
+ */
+export function ConfirmDialog({
+  visible,
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const halt = useContext(HaltContext);
+  if (!visible) return null;
+  return (
+    <Dialog.Container
+      visible
+      onRequestClose={onCancel}
+      supportedOrientations={['portrait', 'landscape']}
+      blurComponentIOS={<View />}
+      headerStyle={styles.noHeader}
+      contentStyle={{ ...styles.dialog, width: Math.min(400, width - 2 * SPACE.l), maxHeight: height - 3 * SPACE.xl }}
+    >
+      <ScrollView style={styles.scroll} contentContainerStyle={styles.words} keyboardShouldPersistTaps="handled">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {!!text && <Text>{text}</Text>}
+        {children}
+      </ScrollView>
+      <View style={styles.answers}>
+        {halt && <Button kind="tx" label={t('txBar.halt')} onPress={halt} style={styles.answer} />}
+        {onCancel && <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.answer} />}
+        <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} style={styles.answer} />
+      </View>
+    </Dialog.Container>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  dialog: {
+    margin: 0,
+    padding: SPACE.l,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS,
+    backgroundColor: colors.panel,
+  },
+  noHeader: { display: 'none' },
+  scroll: { flexGrow: 0 },
+  words: { gap: SPACE.s },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, marginTop: SPACE.l },
+  answer: { flexGrow: 1, maxWidth: '100%' },
+}));

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Picker from 'react-native-picker-select';
+import { Icon } from './Icon';
+import { Labelled } from './Labelled';
+import { Text } from './Text';
+import { makeStyles, RADIUS, SPACE, TARGET, useTheme } from './theme';
+
+const FILL = /** @type {const} */ ({ position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' });
+const styleOfPicker = StyleSheet.create({ fill: FILL, unseen: { ...FILL, opacity: 0 } });
+
+/**
+ * Our face with the platform's own picker lying unseen on top of it.
+ * @template {string | number} T
+ * @param {import('./Labelled').LabelProps & { value: T | null, options: { value: T, label: string }[], onChange: (value: T) => void, placeholder?: string, disabled?: boolean, mono?: boolean }} props
+ */
+export function Select({ value, options, onChange, placeholder = '', disabled, mono, ...labelled }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const chosen = options.find(option => option.value === value);
+  // The web picker answers with strings whatever it was given.
+  const choose = (/** @type {unknown} */ picked) => {
+    const option = options.find(candidate => String(candidate.value) === String(picked));
+    if (option && option !== chosen) onChange(option.value);
+  };
+  return (
+    <Labelled {...labelled}>
+      <View style={[styles.face, disabled && styles.disabled]}>
+        <Text
+          aria-hidden
+          variant={mono ? 'call' : 'body'}
+          color={chosen && !disabled ? 'text' : 'muted'}
+          numberOfLines={1}
+          style={styles.value}
+        >
+          {chosen?.label ?? placeholder}
+        </Text>
+        <Icon name="down" size={16} color="muted" />
+        <Picker
+          value={chosen ? chosen.value : ''}
+          items={options}
+          placeholder={chosen ? {} : { label: placeholder, value: '' }}
+          onValueChange={choose}
+          disabled={disabled}
+          darkTheme={dark}
+          doneText={t('common.done')}
+          pickerProps={{ accessibilityLabel: labelled.label }}
+          touchableWrapperProps={{
+            style: styleOfPicker.fill,
+            accessibilityRole: 'button',
+            accessibilityLabel: `${labelled.label}: ${chosen?.label ?? placeholder}`,
+          }}
+          style={{
+            viewContainer: styleOfPicker.fill,
+            headlessAndroidContainer: styleOfPicker.fill,
+            inputWeb: { ...styleOfPicker.unseen, color: colors.text, backgroundColor: colors.ground },
+          }}
+        >
+          <View />
+        </Picker>
+      </View>
+    </Labelled>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  face: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingLeft: SPACE.m,
+    paddingRight: SPACE.s,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS,
+    backgroundColor: colors.ground,
+  },
+  disabled: { backgroundColor: colors.panel, borderColor: colors.rule },
+  value: { flexGrow: 1, flexShrink: 1 },
+}));

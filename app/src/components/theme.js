@@ -1,0 +1,94 @@
+import { createContext, useContext } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+
+const SUNLIGHT = {
+  ground: '#ffffff',
+  panel: '#f1f0eb',
+  rule: '#cfcdc4',
+  edge: '#77756d',
+  text: '#121210',
+  muted: '#4a4943',
+  accent: '#00456b',
+  good: '#0a5423',
+  warn: '#664000',
+  bad: '#961400',
+  tx: '#94005a',
+  pressed: '#dfddd4',
+  highlight: '#e6f1f7',
+};
+
+/** @typedef {keyof typeof SUNLIGHT} ColorName */
+/** @typedef {{ dark: boolean, colors: Record<ColorName, string>, waterfall: string[] }} Theme Waterfall: weak to strong. */
+
+/** @type {Record<'sunlight' | 'night', Theme>} */
+export const THEMES = {
+  sunlight: { dark: false, colors: SUNLIGHT, waterfall: ['#ffffff', '#bfe0e6', '#4ba3c3', '#14539a', '#0a1038'] },
+  night: {
+    dark: true,
+    colors: {
+      ground: '#000000',
+      panel: '#17120c',
+      rule: '#3a3024',
+      edge: '#7d6c55',
+      text: '#e3cfb0',
+      muted: '#a8957a',
+      accent: '#e0ad5c',
+      good: '#93bd72',
+      warn: '#f09a2e',
+      bad: '#ff7a5c',
+      tx: '#f563a5',
+      pressed: '#2e2418',
+      highlight: '#2a1e0a',
+    },
+    waterfall: ['#000000', '#3d1608', '#9c420e', '#e0962e', '#ffeab8'],
+  },
+};
+
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
+export const RADIUS = 4;
+/** The least height and width of anything that can be tapped. */
+export const TARGET = Platform.OS === 'android' ? 48 : 44;
+/** Forms and prose stop growing here on tablets and desktops. */
+export const MAX_FORM_WIDTH = 640;
+/** How far the bars around the waterfall follow the system's text size; lists and forms follow it all the way. */
+export const BAR_TEXT_SCALE = 1.25;
+
+const MONO = 'AtkinsonHyperlegibleMono-Medium';
+const MONO_BOLD = 'AtkinsonHyperlegibleMono-Bold';
+
+export const TYPE = StyleSheet.create({
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  body: { fontSize: 16, lineHeight: 22 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  small: { fontSize: 14, lineHeight: 19 },
+  label: { fontSize: 14, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 12, lineHeight: 16 },
+  readout: { fontFamily: MONO_BOLD, fontSize: 20, lineHeight: 24 },
+  call: { fontFamily: MONO_BOLD, fontSize: 16, lineHeight: 22 },
+  mono: { fontFamily: MONO, fontSize: 14, lineHeight: 19 },
+  monoBold: { fontFamily: MONO_BOLD, fontSize: 14, lineHeight: 19 },
+  figure: { fontFamily: MONO, fontSize: 12, lineHeight: 16 },
+});
+
+export const ThemeContext = createContext(THEMES.sunlight);
+export const useTheme = () => useContext(ThemeContext);
+
+/**
+ * Makes a hook that returns a style sheet, built once for each theme.
+ * @template {StyleSheet.NamedStyles<T>} T
+ * @param {(colors: Theme['colors']) => T & StyleSheet.NamedStyles<any>} build
+ * @returns {() => T}
+ */
+export function makeStyles(build) {
+  const sheets = new Map();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(build(theme.colors)));
+    return sheets.get(theme);
+  };
+}
+
+export function useIsLandscape() {
+  const { width, height } = useWindowDimensions();
+  return width > height;
+}
