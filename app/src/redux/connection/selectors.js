@@ -1,0 +1,14 @@
+/** @typedef {import('../store').RootState} RootState */
+
+export const selectConnection = (/** @type {RootState} */ state) => state.connection;
+export const selectIsSessionOpen = (/** @type {RootState} */ state) => state.connection.type !== null;
+export const selectIsReceiving = (/** @type {RootState} */ state) => state.connection.conn === 'receiving';
+export const selectIsDemo = (/** @type {RootState} */ state) => state.connection.type === 'demo';
+export const selectIsListenOnly = (/** @type {RootState} */ state) => state.connection.role === 'listen';
+export const selectSource = (/** @type {RootState} */ state) => state.connection.source;
+export const selectHolder = (/** @type {RootState} */ state) => state.connection.holder;
+export const selectNetwork = (/** @type {RootState} */ state) => state.connection.network;
+
+/** True for the demo and for a simulated or replayed band, whose contacts and spots are not real. */
+export const selectIsNotLive = (/** @type {RootState} */ state) =>
+  selectIsDemo(state) || selectSource(state)?.live === false;

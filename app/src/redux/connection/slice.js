@@ -1,0 +1,92 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+/** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
+/** @typedef {'lan' | 'relay' | 'demo'} ConnectionType */
+/** @typedef {'full' | 'listen'} Role */
+/** @typedef {import('hamdigi-core/link/types.js').Source} Source */
+/** @typedef {import('hamdigi-core/link/types.js').LinkStats} LinkStats */
+/** @typedef {{ call: string, isMe: boolean }} Holder */
+/** @typedef {{ domain: string, code: string, params?: Record<string, string | number> }} Problem Shown as `<domain>.error.<code>`. */
+
+export const receivePressed = createAction('connection/receivePressed');
+export const demoPressed = createAction('connection/demoPressed');
+export const stopPressed = createAction('connection/stopPressed');
+
+const NO_LINK = {
+  source: /** @type {Source | null} */ (null),
+  holder: /** @type {Holder | null} */ (null),
+  audio: /** @type {'normal' | 'silent' | 'clipped'} */ ('normal'),
+};
+
+const initialState = {
+  /** Set from Receive or Demo until Stop or a refusal: the session, which outlives the links within it. */
+  type: /** @type {ConnectionType | null} */ (null),
+  conn: /** @type {'idle' | 'connecting' | 'receiving' | 'error'} */ ('idle'),
+  error: /** @type {Problem | null} */ (null),
+  /** When the next attempt is due, while the session waits after a failure. */
+  retryAtMs: /** @type {number | null} */ (null),
+  role: /** @type {Role} */ ('full'),
+  stats: /** @type {LinkStats | null} */ (null),
+  network: /** @type {import('../services/types').NetworkState} */ ({ online: true, localIp: null }),
+  ...NO_LINK,
+};
+
+const slice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    sessionStarted: (state, /** @type {Action<ConnectionType>} */ { payload }) => ({
+      ...initialState,
+      network: state.network,
+      type: payload,
+      conn: /** @type {const} */ ('connecting'),
+    }),
+    linkAttempted(state) {
+      state.conn = 'connecting';
+      state.retryAtMs = null;
+    },
+    /** The station is heard. */
+    linkOpened(state, /** @type {Action<{ role: Role, source: Source }>} */ { payload }) {
+      Object.assign(state, payload, { conn: 'receiving', error: null });
+    },
+    /** Follows each `linkOpened` once, whatever ended the link. */
+    linkClosed(state) {
+      Object.assign(state, NO_LINK, { conn: 'connecting' });
+    },
+    linkFailed(state, /** @type {Action<{ error: Problem, retryAtMs: number | null }>} */ { payload }) {
+      Object.assign(state, payload, { conn: 'error' });
+    },
+    /** `error` stays on show when a refusal, not the operator, ended the session. */
+    sessionEnded: (state, /** @type {Action<{ error: Problem | null }>} */ { payload: { error } }) => ({
+      ...initialState,
+      network: state.network,
+      error,
+      conn: error ? /** @type {const} */ ('error') : /** @type {const} */ ('idle'),
+    }),
+    linkReported(
+      state,
+      /** @type {Action<{ source?: Source, holder?: Holder | null, stats?: LinkStats }>} */ { payload },
+    ) {
+      Object.assign(state, payload);
+    },
+    audioJudged(state, /** @type {Action<typeof NO_LINK.audio>} */ { payload }) {
+      state.audio = payload;
+    },
+    networkChanged(state, /** @type {Action<typeof initialState.network>} */ { payload }) {
+      state.network = payload;
+    },
+  },
+});
+
+export const {
+  sessionStarted,
+  linkAttempted,
+  linkOpened,
+  linkClosed,
+  linkFailed,
+  sessionEnded,
+  linkReported,
+  audioJudged,
+  networkChanged,
+} = slice.actions;
+export default slice.reducer;

@@ -1,0 +1,75 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { sessionStarted } from '../connection/slice';
+
+/** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
+/** @typedef {import('hamdigi-core/receiver/receiver.js').ReceiverEvent} ReceiverEvent */
+/** @typedef {Omit<Extract<ReceiverEvent, { type: 'slotEnded' }>, 'type'>} SlotEnd */
+/** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
+
+/**
+ * `dialHz` is the dial that it was heard on, if known. `demo` is true for the demo and a simulated or replayed band.
+ * @typedef {import('hamdigi-core/decoding/session.js').Decode & { dialHz: number | null, entity: string | null, demo: boolean }} HeardDecode
+ * @typedef {{ mode: ModeName, startMs: number, decodes: HeardDecode[], gapEndMs?: number }} Slot A run of slots that were missed has `gapEndMs`.
+ * @typedef {'all' | 'cq' | 'me'} Filter
+ */
+
+/** A quarter of an hour of FT8. Older decodes are of no use for calling, and the list stays light. */
+const MAX_SLOTS = 60;
+
+export const decodeTapped = /** @type {typeof createAction<HeardDecode>} */ (createAction)('decodes/decodeTapped');
+
+const initialState = {
+  /** Newest first. */
+  slots: /** @type {Slot[]} */ ([]),
+  filter: /** @type {Filter} */ ('all'),
+  lastEnd: /** @type {SlotEnd | null} */ (null),
+  /** Whole slots in a row that had audio and no decode. */
+  emptySlots: 0,
+};
+
+/** @param {Slot[]} slots @param {Slot} slot */
+const withSlot = (slots, slot) =>
+  [slot, ...slots.filter(({ mode, startMs }) => mode !== slot.mode || startMs !== slot.startMs)]
+    .sort((a, b) => b.startMs - a.startMs)
+    .slice(0, MAX_SLOTS);
+
+const slice = createSlice({
+  name: 'decodes',
+  initialState,
+  reducers: {
+    decodesHeard(state, /** @type {Action<{ decodes: HeardDecode[] }>} */ { payload }) {
+      for (const decode of payload.decodes) {
+        const { mode, slotStartMs: startMs } = decode;
+        const slot = state.slots.find(other => other.startMs === startMs && other.mode === mode && !other.gapEndMs);
+        if (slot) slot.decodes.push(decode);
+        else state.slots = withSlot(state.slots, { mode, startMs, decodes: [decode] });
+      }
+      state.emptySlots = 0;
+    },
+    slotEnded(state, /** @type {Action<SlotEnd>} */ { payload }) {
+      state.lastEnd = payload;
+      state.emptySlots = payload.decodeCount ? 0 : state.emptySlots + 1;
+    },
+    slotsMissed(state, /** @type {Action<{ mode: ModeName, fromMs: number, toMs: number }>} */ { payload }) {
+      state.slots = withSlot(state.slots, {
+        mode: payload.mode,
+        startMs: payload.fromMs,
+        decodes: [],
+        gapEndMs: payload.toMs,
+      });
+    },
+    filterChosen(state, /** @type {Action<Filter>} */ { payload }) {
+      state.filter = payload;
+    },
+  },
+  // A made-up station must never be tapped on a real radio, so demo decodes do not outlive their session.
+  extraReducers: builder =>
+    builder.addCase(sessionStarted, (state, { payload: type }) => ({
+      ...initialState,
+      filter: state.filter,
+      slots: type === 'demo' ? [] : state.slots.filter(slot => !slot.decodes.some(decode => decode.demo)),
+    })),
+});
+
+export const { decodesHeard, slotEnded, slotsMissed, filterChosen } = slice.actions;
+export default slice.reducer;

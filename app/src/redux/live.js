@@ -1,0 +1,47 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * @template T
+ * @typedef {{ emit: (value: T) => void, subscribe: (listener: (value: T) => void) => () => void }} Stream
+ */
+
+/** @template T @returns {Stream<T>} */
+function createStream() {
+  /** @type {Set<(value: T) => void>} */
+  const listeners = new Set();
+  return {
+    emit: value => listeners.forEach(listener => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/** @typedef {import('hamdigi-core/receiver/receiver.js').ReceiverEvent} ReceiverEvent */
+
+/**
+ * What must not pass through the store: open handles, and values that change many times a second.
+ * @typedef {object} Live
+ * @property {ReturnType<typeof import('hamdigi-core/link/client.js').createLinkClient> | null} link Set from just before `linkOpened` to just before `linkClosed`.
+ * @property {import('hamdigi-core/cat/rig.js').Rig | null} rig
+ * @property {() => number} utcNow The device's clock with the NTP offset applied.
+ * @property {Stream<Extract<ReceiverEvent, { type: 'row' }>>} rows
+ * @property {Stream<Extract<ReceiverEvent, { type: 'level' }>>} level
+ * @property {Stream<import('hamdigi-core/receiver/receiver.js').AudioChunk>} audio
+ * @property {Stream<import('hamdigi-core/link/types.js').ClientEvent>} linkEvents Everything but audio.
+ */
+
+/** @param {() => number} utcNow @returns {Live} */
+export const createLive = utcNow => ({
+  link: null,
+  rig: null,
+  utcNow,
+  rows: createStream(),
+  level: createStream(),
+  audio: createStream(),
+  linkEvents: createStream(),
+});
+
+export const LiveContext = createContext(/** @type {Live | null} */ (null));
+export const useLive = () => /** @type {Live} */ (useContext(LiveContext));

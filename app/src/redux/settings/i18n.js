@@ -1,0 +1,33 @@
+// Hermes has no Intl.PluralRules, and i18next would then pick wrong plural forms without a word.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { LOCALES } from '../../../assets/locales';
+
+export const LANGUAGES = Object.entries(LOCALES).map(([value, { name }]) => ({ value, label: name }));
+
+export function createI18n() {
+  const i18n = createInstance();
+  i18n.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    load: 'currentOnly',
+    initAsync: false,
+    resources: Object.fromEntries(Object.entries(LOCALES).map(([code, { texts }]) => [code, { translation: texts }])),
+    // Texts go into <Text>, never into markup.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
+
+/** The first of the device's languages that we have, or English. @param {string[]} tags BCP 47 */
+export function chooseLanguage(tags) {
+  for (const tag of tags) {
+    const [language, ...rest] = tag.toLowerCase().split(/[-_]/);
+    if (language === 'zh') {
+      const traditional = !rest.includes('hans') && rest.some(part => ['hant', 'tw', 'hk', 'mo'].includes(part));
+      return traditional ? 'zh-Hant' : 'zh-Hans';
+    }
+    if (language in LOCALES) return language;
+  }
+  return 'en';
+}
