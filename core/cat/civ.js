@@ -1,0 +1,88 @@
+import { codeOfMode, fromBcd, joinDataMode, modeOfCode, splitDataMode, toBcd } from './coding.js';
+import { CatError, nullIfUnavailable } from './rig.js';
+
+/** @import { Driver } from './commandQueue.js' */
+/** @import { CivDialect, RadioBase } from './radios.js' */
+/** @import { Ask } from './serialRig.js' */
+
+const PREAMBLE = 0xfe;
+const END = 0xfd;
+const COLLISION = 0xfc;
+const ACCEPTED = 0xfb;
+const REFUSED = 0xfa;
+const CONTROLLER = 0xe0;
+const WIDE_FILTER = 0x01;
+const MODE_CODES = { LSB: 0x00, USB: 0x01, AM: 0x02, CW: 0x03, RTTY: 0x04, FM: 0x05, CWR: 0x07, RTTYR: 0x08 };
+
+/**
+ * The bodies of the whole frames from this radio to us. That leaves out our own echo, the radio's broadcasts, and
+ * frames spoilt by a collision.
+ * @param {Uint8Array} input @param {number} address
+ */
+function repliesIn(input, address) {
+  const bodies = [];
+  let start = -1;
+  for (const [index, byte] of input.entries()) {
+    if (byte === PREAMBLE) start = input[index - 1] === PREAMBLE ? index + 1 : -1;
+    if (byte === END && start >= 0 && input[start] === CONTROLLER && input[start + 1] === address) {
+      bodies.push([...input.subarray(start + 2, index)]);
+    }
+    if (byte === END || byte === COLLISION) start = -1;
+  }
+  return bodies;
+}
+
+/** Icom and Xiegu. @param {RadioBase & CivDialect} radio @param {Ask} ask @returns {Driver} */
+export function civDriver({ civAddress, hasVfoMode, dataSubcommand, needsPttLine }, ask) {
+  /** @param {number[]} body @param {number[]} replyStart @param {{optional?: boolean}} [options] */
+  const exchange = (body, replyStart, options) =>
+    ask(
+      Uint8Array.of(PREAMBLE, PREAMBLE, civAddress, CONTROLLER, ...body, END),
+      input => {
+        for (const reply of repliesIn(input, civAddress)) {
+          if (reply[0] === REFUSED) throw new CatError('refused');
+          if (replyStart.every((byte, index) => reply[index] === byte)) return reply.slice(replyStart.length);
+        }
+        return undefined;
+      },
+      options,
+    );
+  /** @param {number[]} command @param {{optional?: boolean}} [options] */
+  const get = (command, options) => exchange(command, command, options);
+  /** @param {...number} body */
+  const set = async (...body) => void (await exchange(body, [ACCEPTED]));
+
+  /** Older firmware refuses command 26. @template T @param {() => Promise<T>} command */
+  const tryVfoMode = async command => (hasVfoMode ? command().catch(nullIfUnavailable) : null);
+
+  return {
+    async readDialHz() {
+      const bcd = await get([0x03]);
+      if (bcd.length !== 5) throw new CatError('badReply');
+      return fromBcd(bcd.reverse());
+    },
+    setDialHz: async dialHz => set(0x05, ...toBcd(dialHz, 5).reverse()),
+    async readMode() {
+      const both = await tryVfoMode(() => get([0x26, 0x00]));
+      const [code] = both ?? (await get([0x04]));
+      const data = both?.slice(1) ?? (dataSubcommand && (await get([0x1a, dataSubcommand]).catch(nullIfUnavailable)));
+      return joinDataMode(modeOfCode(MODE_CODES, code), Boolean(data && data[0]));
+    },
+    async setMode(mode) {
+      const { plain, isData } = splitDataMode(mode);
+      const code = codeOfMode(MODE_CODES, plain);
+      if ((await tryVfoMode(() => set(0x26, 0x00, code, Number(isData), WIDE_FILTER))) !== null) return;
+      await set(0x06, code, WIDE_FILTER);
+      if (dataSubcommand && ['USB', 'LSB', 'FM'].includes(plain)) {
+        await set(0x1a, dataSubcommand, Number(isData), isData ? WIDE_FILTER : 0);
+      }
+    },
+    readSplit: () => get([0x0f], { optional: true }).then(([state]) => state === 0x01, nullIfUnavailable),
+    async setPtt(keyed) {
+      if (!needsPttLine) await set(0x1c, 0x00, Number(keyed));
+      else if (keyed) throw new CatError('noCatPtt');
+    },
+    readPtt: async () => (needsPttLine ? null : get([0x1c, 0x00]).then(([state]) => state !== 0, nullIfUnavailable)),
+    readSwr: async () => null,
+  };
+}
