@@ -1,6 +1,6 @@
-import { ServiceError } from '../src/redux/services/serviceError.js';
-import { afterTimeout, createTime } from '../src/redux/services/time.js';
-import { createWatched } from '../src/redux/services/watched.js';
+import { ServiceError } from '../src/redux/services/serviceError';
+import { afterTimeout, createTime } from '../src/redux/services/time';
+import { createWatched } from '../src/redux/services/watched';
 
 /**
  * In-memory `Services` (src/redux/services/types.js). Time follows jest's fake timers; everything else arrives on a

@@ -1,4 +1,4 @@
-/** @typedef {import('./types.js').ServiceErrorCode} ServiceErrorCode */
+/** @typedef {import('./types').ServiceErrorCode} ServiceErrorCode */
 
 export class ServiceError extends Error {
   /**

@@ -1,6 +1,6 @@
 import { CANCEL } from 'redux-saga';
 
-/** @typedef {import('./types.js').Time} Time */
+/** @typedef {import('./types').Time} Time */
 
 /** @type {Time['after']} */
 export function afterTimeout(ms, callback) {

@@ -1,6 +1,6 @@
 import { runSaga } from 'redux-saga';
 import { call } from 'redux-saga/effects';
-import { afterTimeout, createTime } from './time.js';
+import { afterTimeout, createTime } from './time';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -10,7 +10,7 @@
  *
  * @typedef {'addressInUse'|'refused'|'unreachable'|'unknownHost'|'timeout'|'certificate'|'permissionDenied'
  *   |'notFound'|'storageFull'|'unsupported'|'failed'} ServiceErrorCode
- * @typedef {import('./serviceError.js').ServiceError} ServiceError
+ * @typedef {import('./serviceError').ServiceError} ServiceError
  * @typedef {{host: string, port: number}} Address
  * @typedef {{close: () => void}} Closable
  */
@@ -168,4 +168,5 @@
  * @property {Launch} launch
  */
 
-export {};
+/** How long `relay.request` waits, unless told otherwise. */
+export const HTTP_TIMEOUT_MS = 10_000;

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 /**
  * @template T
  * @param {T} initial
- * @returns {import('./types.js').Watched<T> & {set: (value: T) => void}}
+ * @returns {import('./types').Watched<T> & {set: (value: T) => void}}
  */
 export function createWatched(initial) {
   let value = initial;

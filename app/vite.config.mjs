@@ -1,0 +1,69 @@
+import { existsSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { defineConfig, transformWithOxc } from 'vite';
+
+const APP = import.meta.dirname;
+
+/** Our imports name `x.js`; the desktop version takes `x.web.js` where there is one. */
+const webTwins = {
+  name: 'web-twins',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^\..*\.js$/ },
+    handler(source, importer) {
+      const twin = resolve(dirname(importer), source.replace(/\.js$/, '.web.js'));
+      return existsSync(twin) ? twin : null;
+    },
+  },
+};
+
+/** Babel is slow, so it sees only those of our files that can hold a worklet. */
+const worklets = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: { include: /\.js$/, exclude: /node_modules/ },
+      code: /react-native-(reanimated|gesture-handler|worklets)/,
+    },
+    async handler(code, filename) {
+      const { transformAsync } = await import('@babel/core');
+      const plugins = [['react-native-worklets/plugin', { omitNativeOnlyData: true }]];
+      const options = { cwd: APP, filename, configFile: false, parserOpts: { plugins: ['jsx'] }, plugins };
+      return { code: (await transformAsync(code, options)).code, map: null };
+    },
+  },
+};
+
+/** React Native code keeps its JSX in .js files. */
+const jsxInJs = {
+  name: 'jsx-in-js',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /\.js$/, code: /<\/[A-Za-z>]|\/>/ },
+    handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx', jsx: { runtime: 'automatic' }, sourcemap: false }),
+  },
+};
+
+export default defineConfig({
+  root: resolve(APP, 'web'),
+  base: './',
+  logLevel: 'warn',
+  plugins: [webTwins, worklets, jsxInJs],
+  define: { global: 'globalThis', __DEV__: 'false' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'],
+  },
+  build: {
+    outDir: process.env.HAMDIGI_WEB_DIR ?? resolve(APP, '../desktop/dist'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    // One file, read from this computer's own disk.
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      output: { keepNames: true },
+      onLog: (level, log, report) => log.code === 'MODULE_LEVEL_DIRECTIVE' || report(level, log),
+    },
+  },
+});

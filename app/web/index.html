@@ -1,0 +1,23 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Hamdigi</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html, body, #root { height: 100%; margin: 0; }
+      body { overflow: hidden; }
+      #root { display: flex; }
+      #ended { position: fixed; inset: 0; margin: 0; padding: 32px; display: grid; place-items: center; text-align: center;
+        font: 18px/1.5 system-ui, sans-serif; background: #fff; color: #111; }
+      #ended:empty { display: none; }
+      @media (prefers-color-scheme: dark) { html, #ended { background: #000; color: #d8c3a5; } }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <p id="ended" role="alert"></p>
+    <script type="module" src="./main.js"></script>
+  </body>
+</html>

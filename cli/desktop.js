@@ -1,0 +1,63 @@
+import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { InvalidArgumentError } from 'commander';
+import envPaths from 'env-paths';
+import { parseAddress, parsePort } from '../core/address.js';
+import { startHost } from '../desktop/host.js';
+
+/** @typedef {import('../core/address.js').Address} Address */
+
+const WEB_DIR = fileURLToPath(new URL('../desktop/dist', import.meta.url));
+
+/** @template T @param {(text: string) => T | null} parse @param {string} hint */
+const argument = (parse, hint) => (/** @type {string} */ text) => {
+  const value = parse(text);
+  if (value === null) throw new InvalidArgumentError(hint);
+  return value;
+};
+const address = argument(text => parseAddress(text), 'Give HOST:PORT.');
+
+/** @param {import('commander').Command} command */
+export function define(command) {
+  command
+    .description('Opens the app in a browser on this computer, and lends it sockets, files and the decoding engine.')
+    .option('--simulate', 'receive a simulated band, with no radio')
+    .option(
+      '--port <port>',
+      'serve the page on this loopback port (default: any free one)',
+      argument(parsePort, 'Give 1 to 65535.'),
+    )
+    .option('--data <folder>', 'keep settings and the log here', envPaths('hamdigi', { suffix: '' }).data)
+    .option('--no-open', 'print the address without opening a browser')
+    .option('--ntp <host:port>', 'use this time server, whatever Settings says', address)
+    .option('--cluster <host:port>', 'use this DX cluster, whatever the app says', address)
+    .option('--psk-reporter <host:port>', 'send reception reports here', address)
+    .action(run);
+}
+
+/**
+ * @param {{simulate?: boolean, port?: number, data: string, open: boolean, ntp?: Address, cluster?: Address,
+ *   pskReporter?: Address}} options
+ */
+async function run({ simulate, port = 0, data, open, ntp, cluster, pskReporter }) {
+  const dataDir = resolve(data);
+  const band = simulate ? await (await import('../desktop/simulation.js')).startSimulation() : null;
+  const host = await startHost({
+    port,
+    dataDir,
+    webDir: process.env.HAMDIGI_WEB_DIR ?? WEB_DIR,
+    launch: { ntp, cluster, pskReporter, receive: band ? { lanPort: band.lanPort } : undefined },
+  });
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.once(signal, () => Promise.all([host.close(), band?.close()]).then(() => process.exit(0)));
+  }
+  console.log(`Hamdigi is at ${host.url}\nIts data is in ${dataDir}\nPress Ctrl+C to stop.`);
+  if (open) await openBrowser(host.url);
+}
+
+/** @param {string} url */
+async function openBrowser(url) {
+  const { default: open } = await import('open');
+  const explain = () => console.error('No browser could be opened. Paste the address into one.');
+  await open(url).then(child => child.once('error', explain).once('exit', code => code && explain()), explain);
+}

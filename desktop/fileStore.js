@@ -1,0 +1,80 @@
+import { mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+const SUFFIX = '.txt';
+const DRAFT = 'unfinished.tmp';
+
+/** Capitals are escaped too, because Windows and macOS would take two keys for one file. @param {string} key */
+const toFileName = key =>
+  encodeURIComponent(key).replace(/%..|[^a-z0-9_-]/g, text =>
+    text.length > 1 ? text : `%${text.charCodeAt(0).toString(16).toUpperCase()}`,
+  ) + SUFFIX;
+
+/**
+ * A key-value store with one file for each key, readable by its owner alone. Calls take effect in the order made.
+ * A value is written beside its file and renamed over it, so a kill or a power cut leaves the old value or the new.
+ * @param {string} folder
+ */
+export async function openFileStore(folder) {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  /** @type {Promise<unknown>} */
+  let last = Promise.resolve();
+
+  /** @template T @param {() => Promise<T>} work */
+  function inTurn(work) {
+    const result = last.then(work);
+    last = result.catch(() => {});
+    return result;
+  }
+
+  /** @param {string} key */
+  const pathOf = key => join(folder, toFileName(key));
+  const fileNames = async () => (await readdir(folder)).filter(name => name.endsWith(SUFFIX));
+
+  /** @param {string} key */
+  const read = key =>
+    readFile(pathOf(key), 'utf8').catch(error => (error.code === 'ENOENT' ? null : Promise.reject(error)));
+
+  /** @param {string} key @param {string} value */
+  async function write(key, value) {
+    const draft = await open(join(folder, DRAFT), 'w', 0o600);
+    try {
+      await draft.writeFile(value);
+      await draft.sync();
+    } finally {
+      await draft.close();
+    }
+    await rename(join(folder, DRAFT), pathOf(key));
+    await syncFolder(folder);
+  }
+
+  return {
+    /** @param {string} key */
+    get: key => inTurn(() => read(key)),
+    /** @param {string[]} keys */
+    getMany: keys =>
+      inTurn(async () => {
+        const values = [];
+        for (const key of keys) values.push(await read(key));
+        return values;
+      }),
+    /** @param {string} key @param {string} value */
+    set: (key, value) => inTurn(() => write(key, value)),
+    /** @param {string} key */
+    remove: key => inTurn(() => rm(pathOf(key), { force: true })),
+    keys: () => inTurn(async () => (await fileNames()).map(name => decodeURIComponent(name.slice(0, -SUFFIX.length)))),
+    clear: () =>
+      inTurn(async () => {
+        for (const name of [DRAFT, ...(await fileNames())]) await rm(join(folder, name), { force: true });
+      }),
+    /** Resolves when every earlier call is done. */
+    flush: () => inTurn(async () => {}),
+  };
+}
+
+/** Makes a rename durable. Windows cannot open a folder, and journals the rename by itself. @param {string} folder */
+async function syncFolder(folder) {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder, 'r');
+  await handle.sync().finally(() => handle.close());
+}

@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { fileURLToPath } from 'node:url';
+
+const HAMDIGI = fileURLToPath(new URL('../../bin/hamdigi.js', import.meta.url));
+
+/**
+ * Runs `hamdigi desktop`. `ntp`, `cluster` and `pskReporter` are ports on loopback; one that is left out leads to a
+ * local socket that never answers, so no test can reach the real service.
+ */
+export async function startDesktopHost({ dataDir, ntp, cluster, pskReporter, args = [], env = {} }) {
+  const silentUdp = createSocket('udp4').bind(0, '127.0.0.1');
+  const silentTcp = createServer(socket => socket.destroy()).listen(0, '127.0.0.1');
+  await Promise.all([once(silentUdp, 'listening'), once(silentTcp, 'listening')]);
+  const at = (port, silent) => `127.0.0.1:${port ?? silent.address().port}`;
+  const flags = [
+    '--ntp',
+    at(ntp, silentUdp),
+    '--cluster',
+    at(cluster, silentTcp),
+    '--psk-reporter',
+    at(pskReporter, silentUdp),
+  ];
+  const child = spawn(process.execPath, [HAMDIGI, 'desktop', '--no-open', '--data', dataDir, ...flags, ...args], {
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exited = once(child, 'exit').finally(() => (silentUdp.close(), silentTcp.close()));
+
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    const read = text => {
+      output += text;
+      const found = output.match(/(http:\/\/127\.0\.0\.1:\S+)\n/);
+      if (found) resolve(found[1]);
+    };
+    child.stdout.on('data', read);
+    child.stderr.on('data', read);
+    child.once('close', () => reject(new Error(`hamdigi desktop ended:\n${output}`)));
+  });
+
+  return {
+    url,
+    output: () => output,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
