@@ -1,3 +1,8 @@
+import { BAND_NAMES, bandOf } from '../bands/bands.js';
+import { lookupDxcc } from '../dxcc/lookup.js';
+import { isLocator } from '../locator.js';
+import { formatReport } from '../messages/fields.js';
+
 /**
  * @typedef {object} QsoRecord One contact in the log. Times are UTC, in whole seconds, as ADIF has them.
  * @property {string} id
@@ -38,4 +43,63 @@
  * @property {boolean} demo
  */
 
-export {};
+export const DAY_MS = 86400000;
+/** ADIF's dates begin here. */
+export const FIRST_YEAR = 1930;
+
+/** A log also takes a bare field and an extended square, which the air does not. @param {string} grid Upper case. */
+export const isLoggedGrid = grid =>
+  isLocator(grid) || /^[A-R]{2}$/.test(grid) || (/^.{6}\d\d$/.test(grid) && isLocator(grid.slice(0, 6)));
+
+/**
+ * @param {string} date `YYYYMMDD`
+ * @param {string} time `HHMM` or `HHMMSS`
+ * @returns {number | null} Null when there is no such moment.
+ */
+export function utcFromDigits(date, time) {
+  if (!/^\d{8}$/.test(date) || !/^([01]\d|2[0-3])([0-5]\d){1,2}$/.test(time)) return null;
+  const year = Number(date.slice(0, 4));
+  const month = Number(date.slice(4, 6)) - 1;
+  const dayMs = Date.UTC(year, month, Number(date.slice(6)));
+  if (year < FIRST_YEAR || new Date(dayMs).getUTCMonth() !== month) return null;
+  return dayMs + 1000 * (3600 * Number(time.slice(0, 2)) + 60 * Number(time.slice(2, 4)) + Number(time.slice(4)));
+}
+
+/** An end given without a date lies on the next day if it is before the start's minute. */
+export function endOnOrAfter(/** @type {number} */ startMs, /** @type {number} */ sameDayEndMs) {
+  if (sameDayEndMs >= startMs) return sameDayEndMs;
+  return minuteOf(sameDayEndMs) === minuteOf(startMs) ? startMs : sameDayEndMs + DAY_MS;
+}
+
+/** A band that is not in our table, such as 6mm, is contradicted only by a frequency that is. */
+export function contradictsBand(/** @type {number} */ freqHz, /** @type {string | null} */ band) {
+  const bandOfFreq = bandOf(freqHz);
+  return band !== null && bandOfFreq !== band && (bandOfFreq !== null || BAND_NAMES.includes(band));
+}
+
+/** @param {number} utcMs */
+export const minuteOf = utcMs => Math.floor(utcMs / 60000);
+
+/** @param {number} utcMs */
+const toWholeSecond = utcMs => 1000 * Math.floor(utcMs / 1000);
+
+/** @param {CompletedQso} completed @returns {Qso} */
+export const qsoFromCompleted = ({ call, grid, mode, freqHz, sentDb, rcvdDb, ...rest }) => ({
+  call,
+  grid: grid && isLoggedGrid(grid) ? grid : null,
+  band: bandOf(freqHz),
+  mode,
+  submode: null,
+  freqHz,
+  startMs: toWholeSecond(rest.startMs),
+  endMs: toWholeSecond(rest.endMs),
+  rstSent: sentDb === null ? null : formatReport(sentDb),
+  rstRcvd: rcvdDb === null ? null : formatReport(rcvdDb),
+  dxccId: lookupDxcc(call)?.id ?? null,
+  notes: '',
+  stationCall: rest.stationCall || null,
+  operator: rest.operator || null,
+  myGrid: rest.myGrid || null,
+  demo: rest.demo,
+  extra: null,
+});

@@ -1,1 +1,125 @@
-export default function* logSaga() {}
+import { summaryOf } from 'hamdigi-core/log/summary.js';
+import { all, call, cancel, fork, getContext, put, race, select, take, takeLeading } from 'redux-saga/effects';
+import { toServiceError } from '../services/serviceError';
+import { dataCleared } from '../settings/slice';
+import { exportLog, importFile } from './adif';
+import { selectLog } from './selectors';
+import {
+  chunkWritten,
+  demoSaveAnswered,
+  exportPressed,
+  importPressed,
+  logLoaded,
+  logNotListed,
+  qsoAdded,
+  qsoCompleted,
+  qsoDeleted,
+  qsoEdited,
+  saveRetried,
+  writeFailed,
+} from './slice';
+import { listChunks, readChunk, writeChunk } from './stored';
+
+/** @typedef {import('redux-saga').SagaIterator} Saga */
+/** @typedef {import('../services/types').Services} Services */
+
+/** Few enough that the screen is drawn between one group and the next. */
+const CHUNKS_PER_READ = 4;
+const RETRY_MS = 5000;
+const CHANGES = [qsoCompleted, demoSaveAnswered, qsoAdded, qsoEdited, qsoDeleted].map(({ type }) => type);
+
+/** @returns {import('redux-saga').SagaIterator<string[]>} */
+function* listUntilAnswered() {
+  /** @type {Services} */
+  const { storage, time } = yield getContext('services');
+  while (true) {
+    try {
+      return yield call(listChunks, storage);
+    } catch {
+      yield put(logNotListed());
+      yield call(time.sleep, RETRY_MS);
+    }
+  }
+}
+
+/** What cannot be read never enters the store, so nothing can write over it. @returns {Saga} */
+function* load() {
+  const { storage } = yield getContext('services');
+  /** @type {string[]} */
+  const ids = yield call(listUntilAnswered);
+  /** @type {Record<string, import('./slice').Chunk>} */
+  const chunks = {};
+  /** @type {import('./slice').ChunkFault | null} */
+  let fault = null;
+  for (let at = 0; at < ids.length; at += CHUNKS_PER_READ) {
+    const group = ids.slice(at, at + CHUNKS_PER_READ);
+    /** @type {Awaited<ReturnType<typeof readChunk>>[]} */
+    const read = yield all(group.map(id => call(readChunk, storage, id)));
+    for (const [index, chunk] of read.entries()) {
+      if (typeof chunk === 'string') {
+        fault = fault === 'newer' ? fault : chunk;
+      } else {
+        summaryOf(chunk);
+        chunks[group[index]] = chunk;
+      }
+    }
+  }
+  yield put(logLoaded({ chunks, fault }));
+}
+
+/** Writes every unsaved chunk once; one that fails does not hold up the rest. @returns {import('redux-saga').SagaIterator<boolean>} */
+function* writeUnsaved() {
+  const { storage } = yield getContext('services');
+  let allWritten = true;
+  for (const chunkId of (yield select(selectLog)).unsaved) {
+    const chunk = (yield select(selectLog)).chunks[chunkId];
+    try {
+      yield call(writeChunk, storage, chunkId, chunk);
+      yield put(chunkWritten({ chunkId, chunk }));
+    } catch (error) {
+      allWritten = false;
+      yield put(writeFailed(toServiceError(error).code === 'storageFull' ? 'storageFull' : 'notSaved'));
+    }
+  }
+  return allWritten;
+}
+
+/** @returns {Saga} */
+function* keepSaved() {
+  const { time } = yield getContext('services');
+  while (true) {
+    if ((yield select(selectLog)).unsaved.length === 0) yield take(CHANGES);
+    else if (!(yield call(writeUnsaved)))
+      yield race([take([...CHANGES, saveRetried.type]), call(time.sleep, RETRY_MS)]);
+  }
+}
+
+/** @returns {Saga} */
+function* runLog() {
+  yield fork(keepSaved);
+  yield call(load);
+  yield takeLeading(importPressed.match, importFile);
+  yield takeLeading(exportPressed.match, exportLog);
+}
+
+/** A write of ours may have been queued behind the clearing of the storage. @returns {Saga} */
+function* removeStragglers() {
+  const { storage } = yield getContext('services');
+  for (const chunkId of yield call(listUntilAnswered)) {
+    try {
+      yield call(writeChunk, storage, chunkId, []);
+    } catch {
+      // The chunk is loaded next, so the operator sees that it is still there.
+    }
+  }
+}
+
+/** @returns {Saga} */
+export default function* logSaga() {
+  while (true) {
+    const running = yield fork(runLog);
+    yield take(dataCleared.match);
+    yield cancel(running);
+    yield call(removeStragglers);
+  }
+}

@@ -1,0 +1,59 @@
+import { DAY_MS, utcFromDigits } from '../log/record.js';
+
+/**
+ * @typedef {object} Spot
+ * @property {string} spotter
+ * @property {boolean} skimmer
+ * @property {string} dxCall
+ * @property {number} freqHz
+ * @property {string} comment
+ * @property {number} timeMs
+ * @property {string | null} trailer The spotter's locator, state or zone.
+ */
+
+const MONTHS = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
+const CALL = '([A-Z0-9/#-]{3,20})';
+const KHZ = String.raw`(\d{1,9}(?:\.\d+)?)`;
+/** May follow a prompt that had no line end. The last HHMMZ is the time, since a comment can hold one too. */
+const LIVE = new RegExp(String.raw`^(?:\S+ de \S+ [^>]*> ?)?DX de ${CALL}: ?${KHZ} ${CALL} (.*)(\d{4})Z ?(\S*)$`, 'i');
+/** A row of the answer to `sh/dx`. */
+const LISTED = new RegExp(String.raw`^${KHZ} ${CALL} (\d\d?)-([A-Z]{3})-(\d{4}) (\d{4})Z(.*)<${CALL}>$`, 'i');
+
+/** @param {string} hhmm @param {number} nowMs */
+function nearestTime(hhmm, nowMs) {
+  const ofDayMs = utcFromDigits('19700101', hhmm);
+  return ofDayMs === null ? null : ofDayMs + DAY_MS * Math.round((nowMs - ofDayMs) / DAY_MS);
+}
+
+/**
+ * @param {{spotter: string, kHz: string, dxCall: string, comment: string, timeMs: number | null, trailer?: string}} parts
+ * @returns {Spot | null}
+ */
+function toSpot({ spotter, kHz, dxCall, comment, timeMs, trailer }) {
+  if (timeMs === null) return null;
+  return {
+    spotter: spotter.toUpperCase().replace(/-#$/, ''),
+    skimmer: spotter.endsWith('-#'),
+    dxCall: dxCall.toUpperCase(),
+    freqHz: Math.round(Number(kHz) * 1000),
+    comment: comment.trim(),
+    timeMs,
+    trailer: trailer || null,
+  };
+}
+
+/** Columns shift with long calls and users' settings, so a line is read by words. @param {string} line @param {number} nowMs */
+export function parseSpot(line, nowMs) {
+  const words = line.trim().replace(/\s+/g, ' ');
+  const live = LIVE.exec(words);
+  if (live) {
+    const [, spotter, kHz, dxCall, comment, hhmm, trailer] = live;
+    return toSpot({ spotter, kHz, dxCall, comment, timeMs: nearestTime(hhmm, nowMs), trailer });
+  }
+  const listed = LISTED.exec(words);
+  if (!listed) return null;
+  const [, kHz, dxCall, day, monthName, year, hhmm, comment, spotter] = listed;
+  const month = String(MONTHS.indexOf(monthName.toUpperCase()) + 1);
+  const timeMs = utcFromDigits(year + month.padStart(2, '0') + day.padStart(2, '0'), hhmm);
+  return toSpot({ spotter, kHz, dxCall, comment, timeMs });
+}
