@@ -64,6 +64,12 @@ const VOICE_WIDTH_HZ = 3000;
 /** By custom, lower sideband below 10 MHz except on 60 m. @param {number} dialHz @returns {'USB' | 'LSB'} */
 export const voiceSidebandOf = dialHz => (dialHz < 10_000_000 && bandOf(dialHz) !== '60m' ? 'LSB' : 'USB');
 
-/** The edges of a voice signal on the air. @param {number} dialHz @returns {[lowHz: number, highHz: number]} */
-export const voiceEdgesHz = dialHz =>
-  voiceSidebandOf(dialHz) === 'LSB' ? [dialHz - VOICE_WIDTH_HZ, dialHz] : [dialHz, dialHz + VOICE_WIDTH_HZ];
+/**
+ * The edges of a voice signal on the air.
+ * @param {number} dialHz @param {string | null} [rigMode] The customary sideband is assumed where it is not known.
+ * @returns {[lowHz: number, highHz: number]}
+ */
+export const voiceEdgesHz = (dialHz, rigMode) =>
+  (rigMode ?? voiceSidebandOf(dialHz)).endsWith('LSB')
+    ? [dialHz - VOICE_WIDTH_HZ, dialHz]
+    : [dialHz, dialHz + VOICE_WIDTH_HZ];

@@ -22,6 +22,8 @@ import { CatError } from './rig.js';
  * @property {(error: unknown) => void} reject
  */
 
+/** @typedef {{job: Job, abandoned: boolean, stopPatience?: () => void}} Turn */
+
 /** How long unkeying waits for the command in flight. A healthy radio answers well within it. */
 const UNKEY_PATIENCE_MS = 150;
 
@@ -33,7 +35,7 @@ const UNKEY_PATIENCE_MS = 150;
 export function queueCommands(driver, channel, startTimer) {
   /** @type {Job[]} */
   let waiting = [];
-  /** @type {{job: Job, abandoned: boolean, stopPatience?: () => void} | null} */
+  /** @type {Turn | null} */
   let running = null;
   /** @type {Promise<void> | null} */
   let closing = null;
@@ -43,7 +45,7 @@ export function queueCommands(driver, channel, startTimer) {
   async function runNext() {
     if (running || waiting.length === 0) return;
     const job = waiting[0];
-    /** @type {NonNullable<typeof running>} */
+    /** @type {Turn} */
     const turn = { job, abandoned: false };
     running = turn;
     try {

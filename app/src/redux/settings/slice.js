@@ -27,7 +27,11 @@ const DEFAULTS = {
   catHost: '',
   catPort: 4532,
   usbDeviceId: /** @type {string | null} */ (null),
-  userBands: /** @type {{ band: string, mode: ModeName, dialHz: number }[]} */ ([]),
+  usbRadioId: /** @type {string | null} */ (null),
+  /** Null takes the value from the table of radios. */
+  usbBaud: /** @type {number | null} */ (null),
+  usbCivAddress: /** @type {number | null} */ (null),
+  userBands: /** @type {{ mode: ModeName, dialHz: number }[]} */ ([]),
   clusterHost: '',
   clusterPort: 7300,
   clusterLogin: '',
