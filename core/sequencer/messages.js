@@ -1,0 +1,45 @@
+import { isStandardCall } from '../messages/calls.js';
+import { formatReport, joinWords } from '../messages/fields.js';
+
+/** @typedef {'grid' | 'report' | 'rReport' | 'rr73' | '73' | 'cq'} Step */
+
+/** @type {Step[]} Operators know them as Tx1 to Tx6. */
+export const STEPS = ['grid', 'report', 'rReport', 'rr73', '73', 'cq'];
+
+/** @param {string} call */
+const fitsInFull = call => isStandardCall(call.replace(/\/[PR]$/, ''));
+
+/**
+ * The six standard messages. A call that does not fit is hashed, never shortened, and each side's call is spelt out
+ * at least once. Without a partner only the CQ has a text.
+ * @param {{ myCall: string, myGrid?: string | null, dxCall?: string | null, reportDb?: number }} contact
+ * @returns {Record<Step, string>}
+ */
+export function standardMessages({ myCall, myGrid, dxCall, reportDb = 0 }) {
+  const mineFits = fitsInFull(myCall);
+  const square = mineFits ? (myGrid ?? '').slice(0, 4) : '';
+  const cq = joinWords(['CQ', myCall, square]);
+  if (!dxCall) return { grid: '', report: '', rReport: '', rr73: '', 73: '', cq };
+
+  // One message cannot hold both /P and /R.
+  const suffixesClash = ['/P/R', '/R/P'].includes(myCall.slice(-2) + dxCall.slice(-2));
+  const theirsFits = fitsInFull(dxCall) && !suffixesClash;
+  const inFull = `${dxCall} ${myCall}`;
+  const spellingMine = `<${dxCall}> ${myCall}`;
+  const spellingTheirs = `${dxCall} <${myCall}>`;
+
+  let [opening, exchange, closing] = [inFull, inFull, inFull];
+  if (!mineFits) [opening, exchange, closing] = [spellingMine, spellingTheirs, spellingMine];
+  else if (!theirsFits) [opening, exchange, closing] = [spellingMine, spellingMine, spellingTheirs];
+  if (!mineFits && !theirsFits) exchange = `<${dxCall}> <${myCall}>`;
+
+  const report = formatReport(Math.max(-30, Math.min(49, Math.round(reportDb))));
+  return {
+    grid: joinWords([opening, square]),
+    report: `${exchange} ${report}`,
+    rReport: `${exchange} R${report}`,
+    rr73: `${closing} RR73`,
+    73: `${closing} 73`,
+    cq,
+  };
+}
