@@ -1,5 +1,6 @@
 import { mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createInTurn } from '../core/inTurn.js';
 
 const SUFFIX = '.txt';
 const DRAFT = 'unfinished.tmp';
@@ -17,15 +18,7 @@ const toFileName = key =>
  */
 export async function openFileStore(folder) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  /** @type {Promise<unknown>} */
-  let last = Promise.resolve();
-
-  /** @template T @param {() => Promise<T>} work */
-  function inTurn(work) {
-    const result = last.then(work);
-    last = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createInTurn();
 
   /** @param {string} key */
   const pathOf = key => join(folder, toFileName(key));

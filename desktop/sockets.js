@@ -9,16 +9,21 @@ import { describeError } from './session.js';
 const RECEIVE_BUFFER_BYTES = 1 << 20;
 const MAX_RELAY_MESSAGE_BYTES = 1 << 20;
 
+/** By port, the sockets that are still sending their last datagrams. @type {Map<number, Promise<unknown>>} */
+const closing = new Map();
+
 /** @param {{port?: number}} options @param {Emit} emit */
 export function lendUdp({ port = 0 }, emit) {
   const socket = createSocket({ type: 'udp4', recvBufferSize: RECEIVE_BUFFER_BYTES });
   /** @type {Promise<void>} */
-  const bound = new Promise((resolve, reject) => socket.once('error', reject).bind(port, resolve));
+  const bound = Promise.resolve(closing.get(port)).then(
+    () => new Promise((resolve, reject) => socket.once('error', reject).bind(port, resolve)),
+  );
   /** @type {Set<Promise<unknown>>} */
   const sending = new Set();
   bound.then(
-    () => emit('onOpen', socket.address().port),
-    () => {},
+    () => emit('onOpen'),
+    error => emit('onClose', describeError(error)),
   );
   socket.on('error', error => emit('onClose', describeError(error)));
   socket.on('message', (bytes, from) => emit('onMessage', bytes, { host: from.address, port: from.port }));
@@ -35,7 +40,10 @@ export function lendUdp({ port = 0 }, emit) {
       return sent.finally(() => sending.delete(sent));
     },
     // The last datagram is often a Halt, which must leave before the socket goes.
-    close: () => void Promise.allSettled([bound, ...sending]).then(() => socket.close()),
+    close() {
+      const closed = Promise.allSettled([bound, ...sending]).then(() => socket.close());
+      if (port) closing.set(port, closed);
+    },
   };
 }
 

@@ -78,7 +78,7 @@ function createUdp() {
       const busy = udp.busyPorts.has(port) || udp.sockets.has(port);
       let closed = false;
       if (!busy) udp.sockets.set(port, options);
-      soon(() => closed || (busy ? options.onClose?.(new ServiceError('addressInUse')) : options.onOpen?.(port)));
+      soon(() => closed || (busy ? options.onClose?.(new ServiceError('addressInUse')) : options.onOpen?.()));
       return {
         async send(bytes, to) {
           if (closed || busy) return new ServiceError('failed');

@@ -1,7 +1,8 @@
 import { Buffer } from 'buffer';
 
 /** A view, not a copy. @param {Uint8Array | Int16Array} array */
-export const asBuffer = array => Buffer.from(array.buffer, array.byteOffset, array.byteLength);
+export const asBuffer = array =>
+  Buffer.from(/** @type {ArrayBuffer} */ (array.buffer), array.byteOffset, array.byteLength);
 
 /** A plain view: a `Buffer`'s `slice` shares memory, which the code in core/ does not expect. @param {Uint8Array} buffer */
 export const asBytes = buffer => new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);

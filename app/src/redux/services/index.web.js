@@ -3,9 +3,9 @@ import { files } from './files.web';
 import { createUnthrottledTimers } from './hiddenTimers.web';
 import { borrowServices } from './lent.web';
 import { createMicrophone } from './microphone.web';
-import { noUsbSerial } from './noUsbSerial';
 import { createSpeaker } from './speaker';
 import { createTime } from './time';
+import { usbSerial } from './usbSerial';
 import { createWatched } from './watched';
 
 /** @typedef {import('./types').Services} Services */
@@ -27,7 +27,7 @@ export async function createServices(onEnd) {
     appState,
     microphone: createMicrophone(),
     speaker: createSpeaker(),
-    usbSerial: noUsbSerial,
+    usbSerial,
     files,
     haptics: { tick() {}, alert() {} },
     keepAwake: createKeepAwake(appState),

@@ -18,7 +18,7 @@
 /**
  * @typedef {object} UdpOptions
  * @property {number} [port] Local port on every IPv4 interface. Left out, any free port.
- * @property {(port: number) => void} [onOpen]
+ * @property {() => void} [onOpen]
  * @property {(bytes: Uint8Array, from: Address) => void} onMessage
  * @property {(error: ServiceError) => void} [onClose]
  *
@@ -126,7 +126,7 @@
  */
 
 /**
- * @typedef {{title: string, text: string, stopLabel: string, haltLabel: string}} BackgroundNotice
+ * @typedef {{title: string, text: string, stopLabel: string, haltLabel: string, channelName: string}} BackgroundNotice
  *
  * @typedef {object} Background
  * @property {boolean} keepsRunning False on iOS, which suspends an app that leaves the screen.
@@ -146,7 +146,7 @@
 /**
  * @typedef {object} Services
  * @property {{open: (options: UdpOptions) => UdpSocket}} udp
- * @property {{open: (options: Address & StreamHandlers) => ByteStream}} tcp No Nagle delay, and no time limit of its own.
+ * @property {{open: (options: Address & StreamHandlers) => ByteStream}} tcp No Nagle delay.
  * @property {RelayTransport} relay
  * @property {Storage} storage
  * @property {Secrets} secrets

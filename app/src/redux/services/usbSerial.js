@@ -2,7 +2,7 @@ import { createGate } from './gate';
 import { ServiceError } from './serviceError';
 
 /** For iOS and the desktop, where a radio's USB port belongs to the companion. @type {import('./types').UsbSerial} */
-export const noUsbSerial = {
+export const usbSerial = {
   supported: false,
   list: async () => [],
   open({ onClose }) {
