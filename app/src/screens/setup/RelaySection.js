@@ -1,1 +1,95 @@
-export const RelaySection = () => null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { StationList } from '../../components/relay/StationList';
+import { Row } from '../../components/Screen';
+import { selectIsSessionOpen } from '../../redux/connection/selectors';
+import { selectHasSavedPassword, selectRelay } from '../../redux/relay/selectors';
+import { passwordTyped, registerPressed, signInPressed, signOutPressed } from '../../redux/relay/slice';
+import { selectSettings } from '../../redux/settings/selectors';
+import { settingsChanged } from '../../redux/settings/slice';
+
+const ADDRESS_ERRORS = ['badAddress', 'insecureAddress'];
+
+/** The relay's address, the account and the station. They are fixed from Receive until Stop. */
+export function RelaySection() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { relayUrl, relayUser, stationId } = useSelector(selectSettings);
+  const { typedPassword, stations, isSigningIn, error } = useSelector(selectRelay);
+  const hasSavedPassword = useSelector(selectHasSavedPassword);
+  const locked = useSelector(selectIsSessionOpen);
+  const isAddressError = error !== null && ADDRESS_ERRORS.includes(error);
+  const signIn = () => dispatch(signInPressed());
+  /** @param {{ relayUrl: string } | { relayUser: string }} change */
+  const changeAccount = change => dispatch(settingsChanged({ ...change, stationId: null }));
+
+  return (
+    <>
+      <Field
+        label={t('relay.address')}
+        value={relayUrl}
+        onChangeText={text => changeAccount({ relayUrl: text })}
+        error={isAddressError && t(`relay.error.${error}`)}
+        placeholder="relay.example.org"
+        inputMode="url"
+        editable={!locked}
+      />
+      <Row align="flex-end">
+        <Field
+          mono
+          label={t('relay.user')}
+          value={relayUser}
+          onChangeText={text => changeAccount({ relayUser: text })}
+          autoCapitalize="characters"
+          autoComplete="username"
+          editable={!locked}
+          style={styles.half}
+        />
+        <Field
+          secureTextEntry
+          label={t('relay.password')}
+          value={typedPassword}
+          onChangeText={text => dispatch(passwordTyped(text))}
+          onSubmitEditing={locked ? undefined : signIn}
+          placeholder={hasSavedPassword ? '••••••••' : undefined}
+          autoComplete="current-password"
+          returnKeyType="go"
+          editable={!locked}
+          style={styles.half}
+        />
+      </Row>
+      {error && !isAddressError && (
+        <Banner tone={error === 'pending' ? 'warn' : 'bad'} text={t(`relay.error.${error}`)} />
+      )}
+      {!locked && (
+        <Row>
+          <Button
+            label={t(isSigningIn ? 'relay.signingIn' : stations ? 'relay.refresh' : 'relay.signIn')}
+            disabled={isSigningIn}
+            onPress={signIn}
+            style={styles.half}
+          />
+          <Button
+            label={t(hasSavedPassword ? 'relay.signOut' : 'relay.register')}
+            onPress={() => dispatch(hasSavedPassword ? signOutPressed() : registerPressed())}
+            style={styles.half}
+          />
+        </Row>
+      )}
+      {stations && (
+        <StationList
+          stations={stations}
+          chosenId={stationId}
+          disabled={locked}
+          onChoose={id => dispatch(settingsChanged({ stationId: id }))}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,0 +1,68 @@
+import { socketRequest } from 'hamdigi-core/relay/api.js';
+import { closeReasonOf, RelayError } from 'hamdigi-core/relay/protocol.js';
+import { call, getContext, select } from 'redux-saga/effects';
+import { ConnectionError } from '../connection/connectionError';
+import { runLink } from '../connection/link';
+import { fetchStations } from './account';
+import { selectAccount, selectChosenStation, selectRelay } from './selectors';
+
+/** @typedef {import('../services/types').Services} Services */
+
+/** A station greets a newcomer at once, so this much silence means that the way to it is blocked. */
+const GREETING_MS = 10_000;
+
+/** Only the operator or the station's owner can mend these. */
+const FINAL_CODES = ['badAddress', 'insecureAddress', 'noCredentials', 'refused', 'pending', 'noStation', 'notAllowed'];
+
+/** The close reasons that have words of their own. */
+const EXPLAINED_REASONS = ['notAllowed', 'stationOffline', 'stationFull', 'roleChanged', 'tooSlow'];
+
+const failure = (/** @type {string} */ code) =>
+  new ConnectionError({ domain: 'relay', code }, { final: FINAL_CODES.includes(code) });
+
+/**
+ * One attempt: signs in if need be, and runs the link until it fails. The role is read afresh each time.
+ * @returns {import('redux-saga').SagaIterator}
+ */
+export function* runRelayLink() {
+  try {
+    yield call(fetchStations);
+  } catch (error) {
+    throw error instanceof RelayError ? failure(error.code) : error;
+  }
+  const station = yield select(selectChosenStation);
+  if (!station) throw failure('noStation');
+  const { origin } = yield select(selectAccount);
+  const { token } = yield select(selectRelay);
+  const request = socketRequest({ origin, token, stationId: station.id }, 'operator');
+  yield call(runLink, { role: station.role, lean: true, open: socketOpener(yield getContext('services'), request) });
+}
+
+/**
+ * @param {Services} services @param {{ url: string, headers: Record<string, string> }} request
+ * @returns {import('../connection/link').OpenTransport}
+ */
+function socketOpener({ relay, time }, request) {
+  return ({ onBytes, onFailure }) => {
+    const stopWaiting = time.after(GREETING_MS, () => onFailure(failure('unreachable')));
+    const socket = relay.openSocket({
+      ...request,
+      onMessage(data) {
+        if (typeof data === 'string') return;
+        stopWaiting();
+        onBytes(data);
+      },
+      onClose({ code, error }) {
+        const otherwise = error?.code === 'certificate' ? 'certificate' : 'lost';
+        onFailure(failure(EXPLAINED_REASONS.find(reason => reason === closeReasonOf(code)) ?? otherwise));
+      },
+    });
+    return {
+      send: bytes => socket.send(bytes),
+      close() {
+        stopWaiting();
+        socket.close();
+      },
+    };
+  };
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { selectHolder } from '../../redux/connection/selectors';
+import { selectRelayStation } from '../../redux/relay/selectors';
+import { takeOverPressed } from '../../redux/relay/slice';
+
+/** Says who else holds the rig. The station's owner can take it from them. */
+export function HolderNotice() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const holder = useSelector(selectHolder);
+  const station = useSelector(selectRelayStation);
+  if (!holder || holder.isMe) return null;
+  const takeOver = { label: t('relay.takeOver'), onPress: () => dispatch(takeOverPressed()) };
+  const text = holder.call ? t('relay.heldBy', { call: holder.call }) : t('relay.heldAtStation');
+  return <Banner text={text} action={station?.owner ? takeOver : undefined} />;
+}
