@@ -1,1 +1,76 @@
-export default (state = {}) => state;
+import { createAction } from '@reduxjs/toolkit';
+import { createSequencer, stepSequencer } from 'hamdigi-core/sequencer/sequencer.js';
+import { sessionEnded } from '../connection/slice';
+import { settingsChanged } from '../settings/slice';
+import { haltPressed, txDisarmed } from '../transmit/slice';
+
+/** @typedef {import('hamdigi-core/sequencer/sequencer.js').SequencerEvent} SequencerEvent */
+/** @typedef {import('hamdigi-core/sequencer/sequencer.js').Station} Station */
+/** @typedef {import('hamdigi-core/sequencer/messages.js').Step} Step */
+
+/**
+ * Where the contacts are being made. It outlasts a loss of the link, so a contact that a late decode completes is
+ * still logged as what it was.
+ * @typedef {{ mode: import('hamdigi-core/modes.js').ModeName, dialHz: number | null, demo: boolean }} Place
+ */
+
+/** @template P @param {string} name @returns {import('@reduxjs/toolkit').PayloadActionCreator<P>} */
+const event = name => createAction(`contact/${name}`);
+
+/** `text` is null to go back to the standard message. @type {ReturnType<typeof event<{ step: Step, text: string | null }>>} */
+export const messageEdited = event('messageEdited');
+/** @type {ReturnType<typeof event<Step>>} */
+export const stepPicked = event('stepPicked');
+/** @type {ReturnType<typeof event<import('hamdigi-core/modes.js').Parity>>} */
+export const parityChosen = event('parityChosen');
+/** @type {ReturnType<typeof event<void>>} */
+export const contactDismissed = event('contactDismissed');
+/** @type {ReturnType<typeof event<Place>>} */
+export const placeChanged = event('placeChanged');
+/** For the sagas, which know the station and have asked `selectTxRefusal`. @type {ReturnType<typeof event<{ events: SequencerEvent[], station: Station }>>} */
+export const sequencerFed = event('sequencerFed');
+
+const initialState = {
+  sequencer: createSequencer(),
+  place: /** @type {Place | null} */ (null),
+  /** The operator has cleared the last attempt off the Station screen. */
+  dismissed: false,
+};
+
+/** For the events that name no call. */
+const NO_STATION = { myCall: '' };
+
+/** @param {import('@reduxjs/toolkit').Action} action @returns {SequencerEvent[]} */
+function eventsOf(action) {
+  if (haltPressed.match(action)) return [{ type: 'halt' }];
+  if (txDisarmed.match(action)) return [{ type: 'disarm' }];
+  if (sessionEnded.match(action)) return [{ type: 'reset' }];
+  if (messageEdited.match(action)) return [{ type: 'edit', ...action.payload }];
+  if (stepPicked.match(action)) return [{ type: 'pickStep', step: action.payload }];
+  if (parityChosen.match(action)) return [{ type: 'setParity', parity: action.payload }];
+  // An edited CQ would go on signing the old call.
+  if (settingsChanged.match(action) && 'callsign' in action.payload) {
+    return [{ type: 'reset' }, { type: 'edit', step: 'cq', text: null }];
+  }
+  return [];
+}
+
+/**
+ * The sequencer is a reducer already, so this one only translates actions into its events.
+ * @param {typeof initialState} state @param {import('@reduxjs/toolkit').Action} action @returns {typeof initialState}
+ */
+export default function contactReducer(state = initialState, action) {
+  if (placeChanged.match(action)) return { ...state, place: action.payload };
+  if (contactDismissed.match(action)) return { ...state, dismissed: true };
+
+  const { events, station } = sequencerFed.match(action)
+    ? action.payload
+    : { events: eventsOf(action), station: NO_STATION };
+  const sequencer = events.reduce((before, next) => stepSequencer(before, next, station), state.sequencer);
+  if (sequencer === state.sequencer) return state;
+  const hasNews =
+    sequencer.attempt !== state.sequencer.attempt &&
+    sequencer.attempt?.state !== 'abandoned' &&
+    Boolean(sequencer.attempt?.step);
+  return { ...state, sequencer, dismissed: state.dismissed && !hasNews };
+}

@@ -1,1 +1,130 @@
-export default function* transmitSaga() {}
+import { call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { channelOf } from '../channels';
+import { linkClosed, stopPressed } from '../connection/slice';
+import { selectDue } from '../contact/selectors';
+import { rigMoved, swrRead } from '../rig/slice';
+import { selectSettings } from '../settings/selectors';
+import { settingsChanged } from '../settings/slice';
+import { modeChosen } from '../tuning/slice';
+import { voiceChosen } from '../voice/slice';
+import { runKeying } from './keying';
+import { selectTransmission, selectTxEnabled, selectTxRefusal } from './selectors';
+import {
+  haltPressed,
+  swrTripped,
+  tunePressed,
+  txDisarmed,
+  txEnded,
+  txKeyed,
+  txRefused,
+  txReleased,
+  txRequested,
+} from './slice';
+
+/** @typedef {import('redux-saga').SagaIterator} SagaIterator */
+/** @typedef {import('../store').RootState} RootState */
+/** @typedef {import('../services/types').Services} Services */
+
+/** Most radios fold back their power from here. */
+const MAX_SWR = 3;
+/** An automatic tuner needs a few seconds of carrier, at a high SWR, to find its match. */
+const TUNER_GRACE_MS = 5000;
+
+/** What is on the air or is about to be. @param {RootState} state @returns {import('./slice').TxIntent | null} */
+function selectActiveIntent(state) {
+  const current = selectTransmission(state);
+  if (current && current.phase !== 'unkeying') return current;
+  return selectTxEnabled(state) ? { kind: 'digital', text: selectDue(state)?.text } : null;
+}
+
+/** @param {import('./slice').TxProblem | null} problem @returns {SagaIterator} */
+function* disarmIfActive(problem) {
+  if (yield select(selectActiveIntent)) yield put(txDisarmed(problem));
+}
+
+/** Whatever would refuse a transmission also ends one. @param {import('@reduxjs/toolkit').Action} action @returns {SagaIterator} */
+function* enforceRules(action) {
+  const intent = yield select(selectActiveIntent);
+  if (!intent) return;
+  if (stopPressed.match(action)) yield put(haltPressed());
+  else if (linkClosed.match(action)) yield put(txDisarmed({ code: 'linkLost' }));
+  else if (voiceChosen.match(action)) yield put(txDisarmed(null));
+  else if (rigMoved.match(action) || modeChosen.match(action)) yield put(txDisarmed({ code: 'retuned' }));
+  else {
+    const refusal = yield select(selectTxRefusal, intent);
+    // The lockout has a dialog of its own.
+    if (refusal) yield put(txDisarmed(refusal.code === 'swr' ? null : refusal));
+  }
+}
+
+/** @param {ReturnType<typeof swrRead>} action @returns {SagaIterator} */
+function* guardSwr({ payload: swr }) {
+  const { utcNow } = yield getContext('live');
+  const current = yield select(selectTransmission);
+  const isMatching = current?.kind === 'tune' && utcNow() - current.startMs < TUNER_GRACE_MS;
+  if (swr !== null && swr > MAX_SWR && current?.phase === 'onAir' && !isMatching) yield put(swrTripped(swr));
+}
+
+/** @returns {SagaIterator} */
+function* toggleTune() {
+  const current = yield select(selectTransmission);
+  if (current?.kind === 'tune') return yield put(txReleased());
+  if (yield select(selectTxRefusal, { kind: 'tune' })) return yield put(txRefused({ kind: 'tune' }));
+  yield call(disarmIfActive, null);
+  if (yield select(selectTransmission)) {
+    const { halted } = yield race({ ended: take(txEnded.match), halted: take(haltPressed.match) });
+    if (halted) return;
+  }
+  yield put(txRequested({ kind: 'tune' }));
+}
+
+/** @returns {SagaIterator} */
+function* tickOnKeying() {
+  /** @type {Services} */
+  const { haptics } = yield getContext('services');
+  while (true) {
+    yield take(txKeyed.match);
+    haptics.tick();
+    yield take(txEnded.match);
+    haptics.tick();
+  }
+}
+
+/** iOS suspends an app that leaves the screen, and a suspended app can neither unkey nor halt. @returns {SagaIterator} */
+function* disarmInBackground() {
+  /** @type {Services} */
+  const { appState, background } = yield getContext('services');
+  if (background.keepsRunning) return;
+  const states = channelOf(appState.subscribe);
+  try {
+    while (true) if ((yield take(states)) === 'background') yield call(disarmIfActive, { code: 'suspended' });
+  } finally {
+    states.close();
+  }
+}
+
+/** The operator's word about the time-out timer holds for one radio. @returns {SagaIterator} */
+function* askAgainForAnotherRadio() {
+  /** @param {RootState} state */
+  function selectRadio(state) {
+    const { catKind, catHost, catPort, usbDeviceId } = selectSettings(state);
+    return [catKind, catHost, catPort, usbDeviceId].join();
+  }
+  let known = yield select(selectRadio);
+  while (true) {
+    const { payload } = yield take(settingsChanged.match);
+    const radio = yield select(selectRadio);
+    const isVoid =
+      radio !== known && !payload.timeoutTimerConfirmed && (yield select(selectSettings)).timeoutTimerConfirmed;
+    known = radio;
+    if (isVoid) yield put(settingsChanged({ timeoutTimerConfirmed: false }));
+  }
+}
+
+/** @returns {SagaIterator} */
+export default function* transmitSaga() {
+  yield takeEvery('*', enforceRules);
+  yield takeEvery(swrRead.match, guardSwr);
+  yield takeEvery(tunePressed.match, toggleTune);
+  for (const saga of [runKeying, tickOnKeying, disarmInBackground, askAgainForAnotherRadio]) yield fork(saga);
+}
