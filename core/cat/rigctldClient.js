@@ -1,4 +1,4 @@
-import { toBytes, toText } from './ascii.js';
+import { bytesToLatin1, encodeUtf8 } from '../utf8.js';
 import { queueCommands } from './commandQueue.js';
 import { CAT_TIMEOUT_MS, CatError, nullIfUnavailable } from './rig.js';
 import { errorOfReport } from './rigctldCodes.js';
@@ -111,7 +111,7 @@ export function createRigctldRig(port, startTimer) {
       if (ended) throw new CatError('disconnected');
       const stopTimer = startTimer(CAT_TIMEOUT_MS, () => end(new CatError('timeout')));
       pending.push({ lineCount, lines: [], resolve, reject, stopTimer });
-      port.write(toBytes(`${line}\n`));
+      port.write(encodeUtf8(`${line}\n`));
     });
 
   /** @param {string} line */
@@ -133,7 +133,7 @@ export function createRigctldRig(port, startTimer) {
   return {
     ...queueCommands(rigctldDriver(exchange), channel, startTimer),
     receive(bytes) {
-      const lines = (partial + toText(bytes)).split('\n');
+      const lines = (partial + bytesToLatin1(bytes)).split('\n');
       partial = lines.pop() ?? '';
       for (const line of lines) takeLine(line.trim());
       if (partial.length > MAX_REPLY_LENGTH) end(new CatError('badReply'));

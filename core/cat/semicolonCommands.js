@@ -1,4 +1,4 @@
-import { toBytes, toText } from './ascii.js';
+import { bytesToLatin1, encodeUtf8 } from '../utf8.js';
 import { CatError } from './rig.js';
 
 /** @import { Ask } from './serialRig.js' */
@@ -12,10 +12,10 @@ export function semicolonCommands(ask, idDigits) {
   function exchange(commands, options) {
     const name = commands[commands.length - 1];
     return ask(
-      toBytes(commands.map(command => `${command};`).join('')),
+      encodeUtf8(commands.map(command => `${command};`).join('')),
       input => {
         // Some radios send stray bytes before a reply, and unsolicited reports between replies.
-        const replies = toText(input)
+        const replies = bytesToLatin1(input)
           .split(';')
           .slice(0, -1)
           .map(reply => reply.replace(/^[^A-Z?]+/, ''));
