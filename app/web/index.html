@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Hamdigi</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./icon.svg" />
     <style>
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; }

@@ -1,0 +1,4 @@
+<resources>
+    <color name="ground">#ffffff</color>
+    <color name="accent">#00456b</color>
+</resources>
