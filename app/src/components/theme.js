@@ -64,6 +64,7 @@ export const TYPE = StyleSheet.create({
   label: { fontSize: 14, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
   readout: { fontFamily: MONO_BOLD, fontSize: 20, lineHeight: 24 },
+  brand: { fontFamily: MONO_BOLD, fontSize: 32, lineHeight: 40 },
   call: { fontFamily: MONO_BOLD, fontSize: 16, lineHeight: 22 },
   mono: { fontFamily: MONO, fontSize: 14, lineHeight: 19 },
   monoBold: { fontFamily: MONO_BOLD, fontSize: 14, lineHeight: 19 },

@@ -23,13 +23,13 @@ function createStream() {
 /**
  * What must not pass through the store: open handles, and values that change many times a second.
  * @typedef {object} Live
- * @property {ReturnType<typeof import('hamdigi-core/link/client.js').createLinkClient> | null} link Set from just before `linkOpened` to just before `linkClosed`.
+ * @property {import('hamdigi-core/link/client.js').LinkClient | null} link Set from just before `linkOpened` to just before `linkClosed`.
  * @property {import('hamdigi-core/cat/rig.js').Rig | null} rig
  * @property {() => number} utcNow The device's clock with the NTP offset applied.
  * @property {Stream<Extract<ReceiverEvent, { type: 'row' }>>} rows
  * @property {Stream<Extract<ReceiverEvent, { type: 'level' }>>} level
  * @property {Stream<import('hamdigi-core/receiver/receiver.js').AudioChunk>} audio
- * @property {Stream<import('hamdigi-core/link/types.js').ClientEvent>} linkEvents Everything but audio.
+ * @property {Stream<import('hamdigi-core/link/types.js').LinkEvent>} linkEvents Everything but audio.
  */
 
 /** @param {() => number} utcNow @returns {Live} */

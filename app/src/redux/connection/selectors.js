@@ -12,3 +12,15 @@ export const selectNetwork = (/** @type {RootState} */ state) => state.connectio
 /** True for the demo and for a simulated or replayed band, whose contacts and spots are not real. */
 export const selectIsNotLive = (/** @type {RootState} */ state) =>
   selectIsDemo(state) || selectSource(state)?.live === false;
+
+export const selectConnectionError = (/** @type {RootState} */ state) => state.connection.error;
+export const selectRetryAtMs = (/** @type {RootState} */ state) => state.connection.retryAtMs;
+export const selectAudioVerdict = (/** @type {RootState} */ state) => state.connection.audio;
+
+/** The word on the connection chip. */
+export function selectConnectionStatus(/** @type {RootState} */ state) {
+  const { conn, error } = state.connection;
+  if (conn === 'connecting' && error) return 'reconnecting';
+  if (conn !== 'receiving') return conn;
+  return selectIsDemo(state) ? 'demo' : selectIsNotLive(state) ? 'notLive' : 'receiving';
+}

@@ -7,6 +7,7 @@ import { selectSettings } from './selectors';
 import {
   clearDataConfirmed,
   dataCleared,
+  deviceExamined,
   settingsChanged,
   settingsFailed,
   settingsLoaded,
@@ -30,6 +31,7 @@ function* apply({ language, orientation }) {
 function* begin(stored) {
   const services = yield getContext('services');
   const values = { ...(yield select(selectSettings)), language: chooseLanguage(services.languages()), ...stored };
+  yield put(deviceExamined({ canLockOrientation: services.orientation.supported }));
   yield call(apply, values);
   yield put(settingsLoaded(values));
 }

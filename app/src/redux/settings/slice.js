@@ -47,11 +47,19 @@ export const clearDataConfirmed = createAction('settings/clearDataConfirmed');
 
 const slice = createSlice({
   name: 'settings',
-  initialState: { loaded: false, values: DEFAULTS, problem: /** @type {SettingsProblem | null} */ (null) },
+  initialState: {
+    loaded: false,
+    device: { canLockOrientation: false },
+    values: DEFAULTS,
+    problem: /** @type {SettingsProblem | null} */ (null),
+  },
   reducers: {
     settingsLoaded(state, /** @type {Action<Partial<Settings>>} */ { payload }) {
       state.loaded = true;
       Object.assign(state.values, payload);
+    },
+    deviceExamined(state, /** @type {Action<{ canLockOrientation: boolean }>} */ { payload }) {
+      state.device = payload;
     },
     settingsChanged(state, /** @type {Action<Partial<Settings>>} */ { payload }) {
       Object.assign(state.values, payload);
@@ -71,6 +79,13 @@ const slice = createSlice({
   },
 });
 
-export const { settingsLoaded, settingsChanged, settingsSaved, settingsFailed, settingsProblemDismissed, dataCleared } =
-  slice.actions;
+export const {
+  deviceExamined,
+  settingsLoaded,
+  settingsChanged,
+  settingsSaved,
+  settingsFailed,
+  settingsProblemDismissed,
+  dataCleared,
+} = slice.actions;
 export default slice.reducer;

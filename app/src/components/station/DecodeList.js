@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../Button';
+import { SPACE } from '../theme';
+
+/** After a touch the list holds still this long, so that a second tap lands on the row that was aimed at. */
+const SETTLE_MS = 700;
+const SCROLLED_BACK_PT = 8;
+const NO_ANCHOR = { disabled: true };
+
+/**
+ * Newest at the top. A tap can start a transmission, so new rows wait while the list is touched or scrolled back.
+ * @template {{ key: string, kind: string }} Row
+ * @param {{ rows: Row[], renderRow: (row: Row) => import('react').ReactElement, empty: import('react').ReactElement, newRowsLabel?: string }} props
+ */
+export function DecodeList({ rows, renderRow, empty, newRowsLabel }) {
+  const { t } = useTranslation();
+  const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Row> | null} */ (null));
+  const [touch, setTouch] = useState(/** @type {'down' | 'settling' | null} */ (null));
+  const [scrolledBack, setScrolledBack] = useState(false);
+  const [shown, setShown] = useState(rows);
+  if (shown !== rows && ((!touch && !scrolledBack) || shown.length === 0)) setShown(rows);
+
+  useEffect(() => {
+    if (touch !== 'settling') return undefined;
+    const timer = setTimeout(() => setTouch(null), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [touch]);
+
+  const hold = () => setTouch('down');
+  const letGo = () => setTouch(state => state && 'settling');
+  const showNewest = () => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setScrolledBack(false);
+    setTouch(null);
+  };
+
+  if (shown.length === 0) return empty;
+  return (
+    <View style={styles.box}>
+      <View
+        style={styles.box}
+        onTouchStart={hold}
+        onTouchEnd={letGo}
+        onTouchCancel={letGo}
+        onPointerDown={hold}
+        onPointerUp={letGo}
+        onPointerLeave={letGo}
+      >
+        <FlashList
+          ref={list}
+          data={shown}
+          renderItem={({ item }) => renderRow(item)}
+          keyExtractor={row => row.key}
+          getItemType={row => row.kind}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          drawDistance={100}
+          onScroll={({ nativeEvent }) => setScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_PT)}
+        />
+      </View>
+      {scrolledBack && shown !== rows && (
+        <Button
+          kind="primary"
+          icon="up"
+          label={newRowsLabel ?? t('station.newDecodes')}
+          onPress={showNewest}
+          style={styles.newest}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flex: 1 },
+  newest: { position: 'absolute', top: SPACE.s, alignSelf: 'center' },
+});

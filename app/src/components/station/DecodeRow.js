@@ -1,0 +1,124 @@
+import moment from 'moment';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { makeStyles, SPACE, TARGET } from '../theme';
+
+/** @typedef {{ text: string, snrDb: number, dtSec: number, offsetHz: number, entity: string | null }} ShownDecode */
+
+/** Widths in points of the SNR, DT and Hz columns, before the system's text scale. */
+const COLUMNS = [26, 36, 36];
+
+const clockTime = (/** @type {number} */ utcMs) => moment.utc(utcMs).format('HH:mm:ss');
+
+/** @param {number} value @param {number} digits */
+function signed(value, digits) {
+  const size = Math.abs(value).toFixed(digits);
+  return `${value < 0 && Number(size) > 0 ? '-' : '+'}${size}`;
+}
+
+/** @param {{ cells: string[] }} props */
+function Figures({ cells }) {
+  const scale = Math.min(useWindowDimensions().fontScale, 1.3);
+  return cells.map((cell, column) => (
+    <Text
+      key={column}
+      variant="figure"
+      color="muted"
+      maxFontSizeMultiplier={1.3}
+      style={{ width: COLUMNS[column] * scale, textAlign: 'right' }}
+    >
+      {cell}
+    </Text>
+  ));
+}
+
+/** @param {{ startMs: number, mode: string, count: number, gapEndMs?: number }} props */
+export function SlotHeading({ startMs, mode, count, gapEndMs }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (gapEndMs) {
+    return (
+      <Text variant="caption" color="warn" style={styles.heading}>
+        {t('station.gap', { from: clockTime(startMs), to: clockTime(gapEndMs) })}
+      </Text>
+    );
+  }
+  return (
+    <View testID="slot-heading" style={styles.heading}>
+      <Figures cells={['dB', 'DT', 'Hz']} />
+      <Text variant="figure" style={styles.words}>
+        {clockTime(startMs)}
+      </Text>
+      <Text variant="figure" color="muted">
+        {mode} · {count}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * @template {ShownDecode} D
+ * @param {{ decode: D, isCq: boolean, forMe: boolean, newEntity: boolean, newCall: boolean, onPress?: (decode: D) => void }} props
+ */
+function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { text, snrDb, dtSec, offsetHz, entity } = decode;
+  const news = (newEntity && t('station.newEntity')) || (newCall && t('station.newCall'));
+  const spoken = [forMe && t('station.forMe'), text, `${Math.round(snrDb)} dB`, entity, news];
+  return (
+    <Pressable
+      testID="decode"
+      role="button"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      disabled={!onPress}
+      onPress={() => onPress?.(decode)}
+      style={({ pressed }) => [styles.row, forMe && styles.forMe, pressed && styles.pressed]}
+    >
+      <Figures cells={[signed(snrDb, 0), signed(dtSec, 1), offsetHz.toFixed(0)]} />
+      <View style={styles.words}>
+        <Text testID="decode-text" variant={isCq || forMe ? 'monoBold' : 'mono'} color={isCq ? 'good' : 'text'}>
+          {text}
+        </Text>
+        <View style={styles.facts}>
+          {forMe && <Tag solid label={t('station.forMe')} />}
+          {!!entity && (
+            <Text variant="caption" color={newEntity ? 'accent' : 'muted'} numberOfLines={1} style={styles.entity}>
+              {entity}
+            </Text>
+          )}
+          {news && <Tag label={news} color={newEntity ? 'accent' : 'muted'} />}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+export const DecodeRow = /** @type {typeof Row} */ (memo(Row));
+
+const useStyles = makeStyles(colors => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.s,
+    paddingVertical: 2,
+    backgroundColor: colors.panel,
+  },
+  row: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.s,
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  forMe: { backgroundColor: colors.highlight },
+  pressed: { backgroundColor: colors.pressed },
+  words: { flex: 1, marginLeft: SPACE.m },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
+  entity: { flexShrink: 1 },
+}));

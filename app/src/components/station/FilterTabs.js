@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text } from '../Text';
+import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET } from '../theme';
+
+const FILTERS = /** @type {const} */ (['all', 'cq', 'me']);
+
+/** @param {{ value: (typeof FILTERS)[number], onChange: (value: (typeof FILTERS)[number]) => void }} props */
+export function FilterTabs({ value, onChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('station.filter.label')} style={styles.row}>
+      {FILTERS.map(filter => (
+        <Pressable
+          key={filter}
+          role="radio"
+          aria-label={t(`station.filter.${filter}`)}
+          aria-checked={filter === value}
+          onPress={() => onChange(filter)}
+          style={({ pressed }) => [styles.tab, filter === value && styles.chosen, pressed && styles.pressed]}
+        >
+          <Text variant="label" color={filter === value ? 'accent' : 'muted'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {t(`station.filter.${filter}`)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  row: { flexDirection: 'row' },
+  tab: {
+    minWidth: 60,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    paddingTop: 3,
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+  chosen: { borderBottomColor: colors.accent },
+  pressed: { backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,107 @@
+import moment from 'moment';
+import { MODE_NAMES } from 'hamdigi-core/modes.js';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '../Button';
+import { Select } from '../Select';
+import { Text } from '../Text';
+import { makeStyles, SPACE, TARGET, useTheme } from '../theme';
+import { useNow } from '../useNow';
+
+/** @typedef {{ label: string, color: import('../theme').ColorName }} Lamp */
+/** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
+
+const MODE_OPTIONS = MODE_NAMES.map(name => ({ value: name, label: name }));
+const TEXT_SCALE = 1.1;
+
+/** @param {Lamp & { testID: string }} props */
+function LampLine({ label, color, testID }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.lampLine}>
+      <View style={[styles.lamp, { backgroundColor: colors[color] }]} />
+      <Text
+        testID={testID}
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={TEXT_SCALE}
+        style={styles.lampLabel}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** @param {{ now: () => number }} props */
+function UtcClock({ now }) {
+  return (
+    <Text variant="call" maxFontSizeMultiplier={TEXT_SCALE}>
+      {moment.utc(useNow(now, 1000)).format('HH:mm:ss')}
+    </Text>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {() => number} props.now
+ * @param {Lamp} props.clock
+ * @param {Lamp} props.connection
+ * @param {string} props.dial
+ * @param {boolean} props.dialStale
+ * @param {ModeName} props.mode
+ * @param {(mode: ModeName) => void} props.onMode
+ * @param {() => void} props.onDial
+ * @param {() => void} props.onSettings
+ */
+export function TopBar({ now, clock, connection, dial, dialStale, mode, onMode, onDial, onSettings }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Pressable
+        role="button"
+        aria-label={`${t('station.dial', { dial })}, ${connection.label}`}
+        onPress={onDial}
+        style={({ pressed }) => [styles.cell, styles.dial, pressed && styles.pressed]}
+      >
+        <Text
+          testID="dial"
+          variant="call"
+          color={dialStale ? 'edge' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={TEXT_SCALE}
+        >
+          {dial}
+        </Text>
+        <LampLine testID="connection-state" {...connection} />
+      </Pressable>
+      <View accessible aria-label={`UTC, ${clock.label}`} style={[styles.cell, styles.clock]}>
+        <UtcClock now={now} />
+        <LampLine testID="clock-badge" {...clock} />
+      </View>
+      <Select hideLabel mono label={t('common.mode')} value={mode} options={MODE_OPTIONS} onChange={onMode} />
+      <IconButton icon="settings" label={t('settings.title')} onPress={onSettings} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: {
+    minHeight: TARGET + SPACE.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.panel,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  cell: { minHeight: TARGET, justifyContent: 'center', paddingLeft: SPACE.s },
+  dial: { flexGrow: 1, flexShrink: 1 },
+  clock: { flexShrink: 1, paddingRight: SPACE.s },
+  pressed: { backgroundColor: colors.pressed },
+  lampLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  lamp: { width: 8, height: 8, borderRadius: 1 },
+  lampLabel: { flexShrink: 1, fontWeight: '600' },
+}));

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../components/Button';
+import { Field } from '../components/Field';
+import { Mark } from '../components/Mark';
+import { Form, Row } from '../components/Screen';
+import { Select } from '../components/Select';
+import { Text } from '../components/Text';
+import { SPACE } from '../components/theme';
+import { demoPressed } from '../redux/connection/slice';
+import { LANGUAGES } from '../redux/settings/i18n';
+import { selectSettings } from '../redux/settings/selectors';
+import { settingsChanged } from '../redux/settings/slice';
+import { parseCallsign, parseLocator } from './profileRules';
+
+export function FirstStartScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { language } = useSelector(selectSettings);
+  const [callText, setCallText] = useState('');
+  const [locatorText, setLocatorText] = useState('');
+  const [submitted, setSubmitted] = useState(false);
+  const callsign = parseCallsign(callText);
+  const locator = parseLocator(locatorText);
+
+  const finish = () =>
+    dispatch(settingsChanged({ callsign: callsign ?? '', locator: locator ?? '', firstStartDone: true }));
+  const start = () => (callsign && locator ? finish() : setSubmitted(true));
+  const skip = () => {
+    finish();
+    dispatch(demoPressed());
+  };
+
+  return (
+    <Form>
+      <View style={{ gap: SPACE.m, paddingTop: SPACE.l }}>
+        <Row align="center">
+          <Mark size={44} />
+          <Text role="heading" variant="brand" style={{ marginLeft: SPACE.xs }}>
+            Hamdigi
+          </Text>
+        </Row>
+        <Text color="muted">{t('firstStart.intro')}</Text>
+      </View>
+      <View style={{ gap: SPACE.m }}>
+        <Select
+          label={t('settings.language')}
+          value={language}
+          options={LANGUAGES}
+          onChange={value => dispatch(settingsChanged({ language: value }))}
+        />
+        <Field
+          mono
+          autoCapitalize="characters"
+          label={t('common.callsign')}
+          value={callText}
+          onChangeText={setCallText}
+          onSubmitEditing={start}
+          error={submitted && !callsign && t('common.invalidCallsign')}
+        />
+        <Field
+          mono
+          autoCapitalize="characters"
+          label={t('common.locator')}
+          value={locatorText}
+          onChangeText={setLocatorText}
+          onSubmitEditing={start}
+          hint={t('firstStart.locatorHint')}
+          error={submitted && !locator && t('common.invalidLocator')}
+        />
+      </View>
+      <View style={{ gap: SPACE.s }}>
+        <Button kind="primary" label={t('firstStart.start')} onPress={start} />
+        <Button label={t('firstStart.skip')} onPress={skip} />
+      </View>
+    </Form>
+  );
+}

@@ -1,0 +1,111 @@
+import { parseAddress } from 'hamdigi-core/address.js';
+import { PRODUCT } from 'hamdigi-core/product.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../components/Button';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { SettingField } from '../components/Field';
+import { Row, Screen, Section } from '../components/Screen';
+import { Segmented } from '../components/Segmented';
+import { Select } from '../components/Select';
+import { Text } from '../components/Text';
+import { LANGUAGES } from '../redux/settings/i18n';
+import { selectDevice, selectSettings } from '../redux/settings/selectors';
+import { clearDataConfirmed, settingsChanged } from '../redux/settings/slice';
+import { parseCallsign, parseLocator } from './profileRules';
+
+/** @param {string} text */
+const parseServer = text => (parseAddress(text, 1) ? text.trim().toLowerCase() : null);
+
+/** @param {import('../navigation/routes').ScreenProps<'Settings'>} props */
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const settings = useSelector(selectSettings);
+  const { canLockOrientation } = useSelector(selectDevice);
+  const [askingToClear, setAskingToClear] = useState(false);
+
+  const save = (/** @type {keyof typeof settings} */ key) => (/** @type {string} */ value) =>
+    dispatch(settingsChanged({ [key]: value }));
+  /** @param {'theme' | 'orientation' | 'depth'} key @param {string[]} values */
+  const choice = (key, values) => ({
+    label: t(`settings.${key}.label`),
+    value: settings[key],
+    options: values.map(value => ({ value, label: t(`settings.${key}.${value}`) })),
+    onChange: save(key),
+  });
+  const clear = () => {
+    setAskingToClear(false);
+    dispatch(clearDataConfirmed());
+  };
+
+  return (
+    <Screen form title={t('settings.title')} onBack={navigation.goBack}>
+      <Section title={t('settings.operator')}>
+        <Row>
+          <SettingField
+            mono
+            autoCapitalize="characters"
+            label={t('common.callsign')}
+            value={settings.callsign}
+            parse={parseCallsign}
+            invalidText={t('common.invalidCallsign')}
+            onSave={save('callsign')}
+            style={{ flex: 3 }}
+          />
+          <SettingField
+            mono
+            autoCapitalize="characters"
+            label={t('common.locator')}
+            value={settings.locator}
+            parse={parseLocator}
+            invalidText={t('common.invalidLocator')}
+            onSave={save('locator')}
+            style={{ flex: 2 }}
+          />
+        </Row>
+      </Section>
+      <Section title={t('settings.display')}>
+        <Select
+          label={t('settings.language')}
+          value={settings.language}
+          options={LANGUAGES}
+          onChange={save('language')}
+        />
+        <Segmented {...choice('theme', ['system', 'sunlight', 'night'])} />
+        {canLockOrientation && <Segmented {...choice('orientation', ['auto', 'portrait', 'landscape'])} />}
+      </Section>
+      <Section title={t('settings.decoding')}>
+        <Segmented {...choice('depth', ['fast', 'normal', 'deep'])} hint={t('settings.depth.hint')} />
+        <SettingField
+          inputMode="url"
+          label={t('settings.ntpServer')}
+          hint={t('settings.ntpHint')}
+          value={settings.ntpServer}
+          parse={parseServer}
+          invalidText={t('common.invalidHost')}
+          onSave={save('ntpServer')}
+        />
+      </Section>
+      <Section title={t('settings.data')}>
+        <Text variant="small" color="muted">
+          {t('settings.dataHint')}
+        </Text>
+        <Button kind="danger" icon="trash" label={t('settings.clear')} onPress={() => setAskingToClear(true)} />
+      </Section>
+      <Text variant="caption" color="muted">
+        {t('settings.about', { version: PRODUCT.version })}
+      </Text>
+      <ConfirmDialog
+        danger
+        visible={askingToClear}
+        title={t('settings.clearTitle')}
+        text={t('settings.clearText')}
+        confirmLabel={t('settings.clearConfirm')}
+        onConfirm={clear}
+        onCancel={() => setAskingToClear(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { parsePort } from 'hamdigi-core/address.js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { SettingField } from '../../components/Field';
+import { Labelled } from '../../components/Labelled';
+import { Row } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TARGET } from '../../components/theme';
+import { selectIsSessionOpen, selectNetwork } from '../../redux/connection/selectors';
+import { selectSettings } from '../../redux/settings/selectors';
+import { settingsChanged } from '../../redux/settings/slice';
+
+export function LanSection() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { localIp } = useSelector(selectNetwork);
+  const { lanPort } = useSelector(selectSettings);
+  const isOpen = useSelector(selectIsSessionOpen);
+  return (
+    <>
+      <Row>
+        <Labelled label={t('setup.phoneIp')} style={{ flex: 2 }}>
+          <Text selectable variant="readout" style={{ paddingVertical: (TARGET - 24) / 2 }}>
+            {localIp ?? '--'}
+          </Text>
+        </Labelled>
+        <SettingField
+          mono
+          inputMode="numeric"
+          editable={!isOpen}
+          label={t('common.port')}
+          value={lanPort}
+          parse={parsePort}
+          invalidText={t('common.invalidPort')}
+          onSave={value => dispatch(settingsChanged({ lanPort: value }))}
+          style={{ flex: 1 }}
+        />
+      </Row>
+      <Text variant="small" color={localIp ? 'muted' : 'warn'}>
+        {localIp ? t('setup.lanHint') : t('setup.noWifi')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { HaltContext } from '../../components/ConfirmDialog';
+import { Frame } from '../../components/Frame';
+import { selectSettingsProblem } from '../../redux/settings/selectors';
+import { settingsProblemDismissed } from '../../redux/settings/slice';
+import { selectIsKeyed, selectTxEnabled } from '../../redux/transmit/selectors';
+import { haltPressed, operatorTouched } from '../../redux/transmit/slice';
+import { LogNotices } from '../log/LogNotices';
+import { TxNotices } from '../transmit/TxNotices';
+import { TxSection } from './TxSection';
+
+/** What surrounds every screen. With no `tabBar`, as on the first start, there is no TX bar either. @param {{ tabBar: import('react').ReactNode, children: import('react').ReactNode }} props */
+export function Shell({ tabBar, children }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const problem = useSelector(selectSettingsProblem);
+  const canHalt = useSelector(
+    (/** @type {import('../../redux/store').RootState} */ state) => selectTxEnabled(state) || selectIsKeyed(state),
+  );
+  const halt = useCallback(() => void dispatch(haltPressed()), [dispatch]);
+  return (
+    <HaltContext value={canHalt ? halt : null}>
+      <Frame tabBar={tabBar} txBar={tabBar && <TxSection onHalt={halt} />} onTouch={() => dispatch(operatorTouched())}>
+        {problem && (
+          <Banner
+            tone="bad"
+            text={t(`settings.error.${problem}`)}
+            onDismiss={() => dispatch(settingsProblemDismissed())}
+          />
+        )}
+        <LogNotices />
+        {children}
+        <TxNotices />
+      </Frame>
+    </HaltContext>
+  );
+}

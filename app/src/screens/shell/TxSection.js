@@ -1,0 +1,53 @@
+import { MODES } from 'hamdigi-core/modes.js';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { TxBar } from '../../components/TxBar';
+import { useNow } from '../../components/useNow';
+import { selectIsListenOnly, selectIsNotLive, selectIsReceiving } from '../../redux/connection/selectors';
+import { selectDue } from '../../redux/contact/selectors';
+import { useLive } from '../../redux/live';
+import { selectNextSlotMs, selectTransmission, selectTxEnabled } from '../../redux/transmit/selectors';
+import { selectMode } from '../../redux/tuning/selectors';
+
+/** @typedef {import('../../redux/store').RootState} RootState */
+
+/** One component for every state, so that Halt TX is never replaced under a finger. @param {{ onHalt: () => void }} props */
+export function TxSection({ onHalt }) {
+  const { t } = useTranslation();
+  const { slotMs, txStartMs } = MODES[useSelector(selectMode)];
+  const bar = { now: useLive().utcNow, slotMs, onHalt };
+  const transmission = useSelector(selectTransmission);
+  const isArmed = useSelector(selectTxEnabled);
+  const nowMs = useNow(bar.now, isArmed ? 1000 : 60_000);
+  const nextSlotMs = useSelector((/** @type {RootState} */ state) => (isArmed ? selectNextSlotMs(state, nowMs) : 0));
+  const due = useSelector(selectDue);
+  const isReceiving = useSelector(selectIsReceiving);
+  const isNotLive = useSelector(selectIsNotLive);
+  const isListenOnly = useSelector(selectIsListenOnly);
+
+  if (transmission) {
+    const { phase, vox } = transmission;
+    const detail = transmission.kind === 'digital' ? transmission.text : t(`txBar.${transmission.kind}`);
+    const title = t(`txBar.${phase === 'onAir' && vox ? 'unconfirmed' : phase}`);
+    return <TxBar {...bar} state={phase === 'keying' ? 'armed' : 'onAir'} title={title} detail={detail} />;
+  }
+  if (isArmed) {
+    const seconds = Math.max(0, Math.round((nextSlotMs + txStartMs - nowMs) / 1000));
+    return (
+      <TxBar
+        {...bar}
+        state="armed"
+        title={due ? t('txBar.armedIn', { seconds }) : t('txBar.armed')}
+        detail={due?.text}
+      />
+    );
+  }
+  if (!isReceiving) return <TxBar {...bar} state="off" title={t('txBar.off')} />;
+  return (
+    <TxBar
+      {...bar}
+      state="receiving"
+      title={t(isNotLive ? 'txBar.notLive' : isListenOnly ? 'txBar.listenOnly' : 'txBar.receiving')}
+    />
+  );
+}

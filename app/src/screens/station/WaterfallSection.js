@@ -1,0 +1,17 @@
+import { MODES } from 'hamdigi-core/modes.js';
+import { useDispatch, useSelector } from 'react-redux';
+import { Waterfall } from '../../components/station/Waterfall';
+import { useLive } from '../../redux/live';
+import { selectMode, selectRxOffsetHz, selectTxOffsetHz } from '../../redux/tuning/selectors';
+import { offsetsMoved } from '../../redux/tuning/slice';
+
+export function WaterfallSection() {
+  const dispatch = useDispatch();
+  const { rows } = useLive();
+  const { slotMs, widthHz } = MODES[useSelector(selectMode)];
+  const rxOffsetHz = useSelector(selectRxOffsetHz);
+  const txOffsetHz = useSelector(selectTxOffsetHz);
+  const move = (/** @type {number} */ offsetHz) =>
+    dispatch(offsetsMoved({ rxOffsetHz: offsetHz, txOffsetHz: offsetHz }));
+  return <Waterfall subscribe={rows.subscribe} {...{ slotMs, widthHz, rxOffsetHz, txOffsetHz }} onTap={move} />;
+}
