@@ -18,8 +18,8 @@ const fitsInFull = call => isStandardCall(call.replace(/\/[PR]$/, ''));
 export function standardMessages({ myCall, myGrid, dxCall, reportDb = 0 }) {
   const mineFits = fitsInFull(myCall);
   const square = mineFits ? (myGrid ?? '').slice(0, 4) : '';
-  const cq = joinWords(['CQ', myCall, square]);
-  if (!dxCall) return { grid: '', report: '', rReport: '', rr73: '', 73: '', cq };
+  const cq = myCall && joinWords(['CQ', myCall, square]);
+  if (!dxCall || !myCall) return { grid: '', report: '', rReport: '', rr73: '', 73: '', cq };
 
   // One message cannot hold both /P and /R.
   const suffixesClash = ['/P/R', '/R/P'].includes(myCall.slice(-2) + dxCall.slice(-2));

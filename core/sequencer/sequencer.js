@@ -157,8 +157,9 @@ function hear(sequencer, heard, station) {
   }
 
   if (![...OPENINGS, 'rReport'].includes(part.kind)) return sequencer;
-  const others = sequencer.waiting.filter(other => !isSameStation(other.call, part.from));
-  return { ...sequencer, waiting: [...others, heard] };
+  // Each caller keeps his place, so that none moves under a finger.
+  const waiting = sequencer.waiting.map(other => (isSameStation(other.call, part.from) ? heard : other));
+  return { ...sequencer, waiting: waiting.includes(heard) ? waiting : [...waiting, heard] };
 }
 
 /** @param {Sequencer} sequencer @param {Heard} heard @param {Station} station @returns {Sequencer} */

@@ -35,6 +35,10 @@ export const selectStation = createSelector(
 export const selectAttempt = (/** @type {RootState} */ state) =>
   state.contact.dismissed ? null : selectSequencer(state).attempt;
 
+/** The sequencer keeps each decode as it was given. */
+export const selectWaitingCallers = (/** @type {RootState} */ state) =>
+  /** @type {import('../decodes/slice').HeardDecode[]} */ (selectSequencer(state).waiting);
+
 /** What goes out in our next slot; null while disarmed or only listening. @type {(state: RootState) => Due | null} */
 export const selectDue = createSelector([selectSequencer, selectStation], dueMessage);
 

@@ -14,21 +14,19 @@ import { haltPressed, txDisarmed } from '../transmit/slice';
  * @typedef {{ mode: import('hamdigi-core/modes.js').ModeName, dialHz: number | null, demo: boolean }} Place
  */
 
-/** @template P @param {string} name @returns {import('@reduxjs/toolkit').PayloadActionCreator<P>} */
-const event = name => createAction(`contact/${name}`);
+/** @template P @typedef {import('@reduxjs/toolkit').ActionCreatorWithPayload<P>} Creator */
 
-/** `text` is null to go back to the standard message. @type {ReturnType<typeof event<{ step: Step, text: string | null }>>} */
-export const messageEdited = event('messageEdited');
-/** @type {ReturnType<typeof event<Step>>} */
-export const stepPicked = event('stepPicked');
-/** @type {ReturnType<typeof event<import('hamdigi-core/modes.js').Parity>>} */
-export const parityChosen = event('parityChosen');
-/** @type {ReturnType<typeof event<void>>} */
-export const contactDismissed = event('contactDismissed');
-/** @type {ReturnType<typeof event<Place>>} */
-export const placeChanged = event('placeChanged');
-/** For the sagas, which know the station and have asked `selectTxRefusal`. @type {ReturnType<typeof event<{ events: SequencerEvent[], station: Station }>>} */
-export const sequencerFed = event('sequencerFed');
+/** `text` is null to go back to the standard message. @type {Creator<{ step: Step, text: string | null }>} */
+export const messageEdited = createAction('contact/messageEdited');
+/** @type {Creator<Step>} */
+export const stepPicked = createAction('contact/stepPicked');
+/** @type {Creator<import('hamdigi-core/modes.js').Parity>} */
+export const parityChosen = createAction('contact/parityChosen');
+export const contactDismissed = createAction('contact/contactDismissed');
+/** @type {Creator<Place>} */
+export const placeChanged = createAction('contact/placeChanged');
+/** For the sagas, which know the station and have asked `selectTxRefusal`. @type {Creator<{ events: SequencerEvent[], station: Station }>} */
+export const sequencerFed = createAction('contact/sequencerFed');
 
 const initialState = {
   sequencer: createSequencer(),

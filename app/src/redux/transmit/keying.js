@@ -30,6 +30,14 @@ import {
 
 const UNKEY_RETRY_MS = 250;
 
+/** Failures that differ only to the link. @type {Record<string, string>} */
+const SAME_TO_OPERATOR = {
+  leaseExpired: 'linkLost',
+  stationClosed: 'linkLost',
+  tooLate: 'linkLost',
+  badRequest: 'keyFailed',
+};
+
 /** Hands `request` to the link, in place of anything that it is sending. @param {Link} link @param {TxRequest} request @returns {SagaIterator} */
 function* begin(link, request) {
   /** @type {Live} */
@@ -146,7 +154,7 @@ export function* runKeying() {
     const orders = yield actionChannel(types, buffers.expanding());
     const { failure, keyedByUs } = yield call(follow, request, orders);
     orders.close();
-    if (failure) yield put(txDisarmed({ code: failure }));
+    if (failure) yield put(txDisarmed({ code: SAME_TO_OPERATOR[failure] ?? failure }));
     if (keyedByUs && !(yield call(setOwnPtt, false))) {
       yield put(txDisarmed({ code: 'unkeyFailed' }));
       unkeying = yield fork(unkeyUntilConfirmed);

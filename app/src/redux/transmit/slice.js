@@ -23,8 +23,11 @@ export const tunePressed = createAction('transmit/tunePressed');
 /** A touch anywhere in the app, which shows the watchdog that someone is there. */
 export const operatorTouched = createAction('transmit/operatorTouched');
 
-/** The only way to key the radio. It is answered by `txRefused`, or by `txBegan` and in the end `txEnded`. */
-export const txRequested = /** @type {typeof createAction<TxRequest>} */ (createAction)('transmit/txRequested');
+/**
+ * The only way to key the radio. It is answered by `txRefused`, or by `txBegan` and in the end `txEnded`.
+ * @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<TxRequest>}
+ */
+export const txRequested = createAction('transmit/txRequested');
 
 const initialState = {
   current: /** @type {Transmission | null} */ (null),

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '../Button';
+import { Field } from '../Field';
+import { Text } from '../Text';
+import { makeStyles, RADIUS, SPACE, TARGET } from '../theme';
+
+/**
+ * @typedef {object} MessageRowProps
+ * @property {number} number 1 to 6.
+ * @property {string} text
+ * @property {boolean} isNext
+ * @property {boolean} isEdited
+ * @property {boolean} disabled
+ * @property {(text: string) => string | null} explain Why a text cannot be sent.
+ * @property {() => void} onPick
+ * @property {(text: string | null) => void} onEdit Null brings the standard message back.
+ */
+
+/** One of the six messages. What is typed replaces it only once it is finished and can be sent. @param {MessageRowProps} props */
+export function MessageRow({ number, text, isNext, isEdited, disabled, explain, onPick, onEdit }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [draft, setDraft] = useState(/** @type {{ text: string, error: string | null } | null} */ (null));
+  const name = `Tx${number}`;
+
+  function finish() {
+    if (!draft) return;
+    const typed = draft.text.trim();
+    const error = typed ? explain(typed) : null;
+    setDraft(error ? { ...draft, error } : null);
+    if (!error && typed !== text) onEdit(typed || null);
+  }
+  function restore() {
+    setDraft(null);
+    onEdit(null);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="radio"
+        aria-label={t('contact.sendNext', { name })}
+        aria-checked={isNext}
+        disabled={disabled}
+        onPress={onPick}
+        style={({ pressed }) => [
+          styles.pick,
+          disabled && styles.disabled,
+          pressed && styles.pressed,
+          isNext && styles.next,
+        ]}
+      >
+        <Text variant="monoBold" color={isNext ? 'ground' : disabled ? 'muted' : 'text'}>
+          {name}
+        </Text>
+        {isNext && (
+          <Text variant="caption" color="ground" numberOfLines={1}>
+            {t('contact.next')}
+          </Text>
+        )}
+      </Pressable>
+      <Field
+        mono
+        hideLabel
+        label={name}
+        value={draft?.text ?? text}
+        error={draft?.error}
+        editable={!disabled}
+        autoCapitalize="characters"
+        returnKeyType="done"
+        onChangeText={typed => setDraft({ text: typed, error: null })}
+        onBlur={finish}
+        onSubmitEditing={finish}
+        style={styles.field}
+      />
+      {(isEdited || !!draft?.error) && (
+        <IconButton icon="undo" label={t('contact.restore', { name })} onPress={restore} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs },
+  pick: {
+    width: 60,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS,
+  },
+  disabled: { borderColor: colors.rule, backgroundColor: colors.panel },
+  pressed: { backgroundColor: colors.pressed },
+  next: { borderColor: colors.accent, backgroundColor: colors.accent },
+  field: { flex: 1 },
+}));
