@@ -57,7 +57,17 @@ const keyOf = ({ host, port }) => `${host}:${port}`;
 
 /** Takes every call and hears nothing. A test that needs decodes passes the real engine as an override. */
 async function openDeafEngine() {
-  return new Proxy({}, { get: (_, method) => (method === 'then' ? undefined : async () => {}) });
+  const silence = count => Promise.resolve(new Int16Array(count));
+  return {
+    writeAudio() {},
+    measure: async () => ({ bins: new Uint8Array(8), maxHz: 3200, rms: 0.01, peak: 0.04, clipped: false }),
+    decode: async () => ({ cut: false, elapsedMs: 0 }),
+    cancel() {},
+    addSignal() {},
+    mix: ({ count }) => silence(count),
+    render: () => silence(1),
+    close() {},
+  };
 }
 
 function createUdp() {

@@ -9,6 +9,9 @@ import { makeStyles, RADIUS, SPACE } from './theme';
 /** Holds the Halt TX handler while armed or on air. A dialog covers the TX bar, so it shows the button itself. */
 export const HaltContext = createContext(/** @type {(() => void) | null} */ (null));
 
+/** Passed on to the modal, though the library's types leave it out. iOS would otherwise turn to portrait. */
+const MODAL_PROPS = { supportedOrientations: ['portrait', 'landscape'] };
+
 /**
  * A question with two answers, or a notice with one when `onCancel` is left out.
  * @param {{ visible: boolean, title: string, text?: string, confirmLabel: string, cancelLabel?: string, danger?: boolean, onConfirm: () => void, onCancel?: () => void, children?: import('react').ReactNode }} props
@@ -33,7 +36,7 @@ export function ConfirmDialog({
     <Dialog.Container
       visible
       onRequestClose={onCancel}
-      supportedOrientations={['portrait', 'landscape']}
+      {...MODAL_PROPS}
       blurComponentIOS={<View />}
       headerStyle={styles.noHeader}
       contentStyle={{ ...styles.dialog, width: Math.min(400, width - 2 * SPACE.l), maxHeight: height - 3 * SPACE.xl }}

@@ -76,8 +76,8 @@ export const useTheme = () => useContext(ThemeContext);
 
 /**
  * Makes a hook that returns a style sheet, built once for each theme.
- * @template {StyleSheet.NamedStyles<T>} T
- * @param {(colors: Theme['colors']) => T & StyleSheet.NamedStyles<any>} build
+ * @template {Parameters<typeof StyleSheet.create>[0]} T
+ * @param {(colors: Theme['colors']) => T & Parameters<typeof StyleSheet.create>[0]} build
  * @returns {() => T}
  */
 export function makeStyles(build) {

@@ -32,7 +32,7 @@ export function Waterfall({ subscribe, slotMs, widthHz, rxOffsetHz, txOffsetHz, 
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, waterfall } = useTheme();
-  const page = useRef(/** @type {{ post: (message: object) => void } | null} */ (null));
+  const page = useRef(/** @type {import('../pageDocument').PageHandle | null} */ (null));
   const [width, setWidth] = useState(1);
 
   const sendLook = useCallback(

@@ -7,3 +7,7 @@ export class ConnectionError extends Error {
     this.final = final;
   }
 }
+
+/** @param {string} cause */
+export const engineError = cause =>
+  new ConnectionError({ domain: 'connection', code: 'engine', params: { cause } }, { final: true });

@@ -1,10 +1,14 @@
+import { selectRelayStation } from '../relay/selectors';
+
 /** @typedef {import('../store').RootState} RootState */
 
 export const selectConnection = (/** @type {RootState} */ state) => state.connection;
 export const selectIsSessionOpen = (/** @type {RootState} */ state) => state.connection.type !== null;
 export const selectIsReceiving = (/** @type {RootState} */ state) => state.connection.conn === 'receiving';
 export const selectIsDemo = (/** @type {RootState} */ state) => state.connection.type === 'demo';
-export const selectIsListenOnly = (/** @type {RootState} */ state) => state.connection.role === 'listen';
+/** The role holds from sign-in, before any link is open. */
+export const selectIsListenOnly = (/** @type {RootState} */ state) =>
+  state.connection.role === 'listen' || selectRelayStation(state)?.role === 'listen';
 export const selectSource = (/** @type {RootState} */ state) => state.connection.source;
 export const selectHolder = (/** @type {RootState} */ state) => state.connection.holder;
 export const selectNetwork = (/** @type {RootState} */ state) => state.connection.network;

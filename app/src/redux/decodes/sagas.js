@@ -1,9 +1,9 @@
 import { lookupDxcc } from 'hamdigi-core/dxcc/lookup.js';
 import { createReceiver } from 'hamdigi-core/receiver/receiver.js';
 import { buffers, channel } from 'redux-saga';
-import { call, flush, fork, getContext, put, select, take } from 'redux-saga/effects';
+import { fork, getContext, put, select, take } from 'redux-saga/effects';
 import { createAudioJudge } from '../connection/audioJudge';
-import { ConnectionError } from '../connection/connectionError';
+import { engineError } from '../connection/connectionError';
 import { TICK_MS } from '../connection/link';
 import { selectIsNotLive } from '../connection/selectors';
 import { audioJudged, linkOpened } from '../connection/slice';
@@ -14,9 +14,6 @@ import { decodesHeard, slotEnded, slotsMissed } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('hamdigi-core/receiver/receiver.js').ReceiverEvent} ReceiverEvent */
-
-/** The engine hands decodes over one by one. Those that follow the first are gathered, so that the list renders rarely. */
-const GATHER_MS = 120;
 
 /**
  * Decodes whatever audio arrives, for one session. It outlives each link, so that it remembers the stations heard.
@@ -71,20 +68,12 @@ export function* runReceiver() {
   try {
     yield fork(followStore);
     while (true) {
-      const batch = [yield take(events), ...(yield flush(events))];
-      const decodes = batch.flatMap(event => (event.type === 'decodes' ? event.decodes.map(describe) : []));
-      if (decodes.length > 0) yield put(decodesHeard({ decodes }));
-      for (const { type, ...event } of batch) {
-        if (type === 'slotEnded') yield put(slotEnded(event));
-        if (type === 'gap') yield put(slotsMissed(event));
-        if (type === 'audioJudged') yield put(audioJudged(event.verdict));
-        if (type === 'failed')
-          throw new ConnectionError(
-            { domain: 'connection', code: 'engine', params: { cause: event.message } },
-            { final: true },
-          );
-      }
-      if (decodes.length > 0) yield call(time.sleep, GATHER_MS);
+      const { type, ...event } = yield take(events);
+      if (type === 'decodes') yield put(decodesHeard({ decodes: event.decodes.map(describe) }));
+      if (type === 'slotEnded') yield put(slotEnded(event));
+      if (type === 'gap') yield put(slotsMissed(event));
+      if (type === 'audioJudged') yield put(audioJudged(event.verdict));
+      if (type === 'failed') throw engineError(event.message);
     }
   } finally {
     stopAudio();

@@ -16,7 +16,8 @@ import { sessionStarted } from '../connection/slice';
 /** A quarter of an hour of FT8. Older decodes are of no use for calling, and the list stays light. */
 const MAX_SLOTS = 60;
 
-export const decodeTapped = /** @type {typeof createAction<HeardDecode>} */ (createAction)('decodes/decodeTapped');
+/** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<HeardDecode>} */
+export const decodeTapped = createAction('decodes/decodeTapped');
 
 const initialState = {
   /** Newest first. */

@@ -27,7 +27,7 @@ export function chooseLanguage(tags) {
       const traditional = !rest.includes('hans') && rest.some(part => ['hant', 'tw', 'hk', 'mo'].includes(part));
       return traditional ? 'zh-Hant' : 'zh-Hans';
     }
-    if (language in LOCALES) return language;
+    if (Object.hasOwn(LOCALES, language)) return language;
   }
   return 'en';
 }

@@ -1,0 +1,83 @@
+import { encodeMessage } from 'hamdigi-core/messages/index.js';
+import { audioJudged, linkOpened, sessionStarted } from '../connection/slice';
+import { rootReducer } from '../rootReducer';
+import { settingsChanged } from '../settings/slice';
+import { offsetsMoved } from '../tuning/slice';
+import { createDialHistory } from './dialHistory';
+import { selectEmptyReason, selectListRows } from './selectors';
+import { decodesHeard, filterChosen, slotEnded, slotsMissed } from './slice';
+
+const stateAfter = (...actions) => [settingsChanged({ callsign: 'G9ZZA' }), ...actions].reduce(rootReducer, undefined);
+const heard = (slotStartMs, texts, more) =>
+  decodesHeard({
+    decodes: texts.map(text => ({
+      ...encodeMessage(text),
+      id: `${slotStartMs} ${text}`,
+      mode: 'FT8',
+      slotStartMs,
+      dtSec: 0,
+      ...more,
+    })),
+  });
+const listed = state => selectListRows(state).map(row => (row.kind === 'slot' ? row.slot.startMs : row.decode.text));
+
+const BAND = ['CQ K0ZZB EN34', 'JA0ZZC VK9ZZD -10', 'G9ZZA JA0ZZC PM95', 'G9ZZB K0ZZB -03'];
+
+test('slots are listed newest first, and a late decode joins the slot that it was heard in', () => {
+  const state = stateAfter(heard(0, [BAND[0]]), heard(15000, [BAND[1]]), heard(0, [BAND[3]]));
+  expect(listed(state)).toEqual([15000, BAND[1], 0, BAND[0], BAND[3]]);
+});
+
+test.each([
+  ['all', [BAND[2], BAND[0], BAND[1], BAND[3]]],
+  ['cq', [BAND[2], BAND[0]]],
+  ['me', [BAND[2]]],
+])('with the filter %s, messages for me stay in view at the top of their slot', (filter, texts) => {
+  expect(listed(stateAfter(heard(0, BAND), filterChosen(filter)))).toEqual([0, ...texts]);
+});
+
+test('the list is bounded, and shows slots that were missed', () => {
+  const slots = Array.from({ length: 200 }, (_, index) => heard(index * 15000, [BAND[0]]));
+  const rows = selectListRows(stateAfter(...slots, slotsMissed({ mode: 'FT8', fromMs: 3000000, toMs: 4200000 })));
+  expect(rows.length).toBeLessThan(130);
+  expect(rows[0].slot).toMatchObject({ startMs: 3000000, gapEndMs: 4200000 });
+});
+
+test('made-up stations are gone when a real session starts', () => {
+  const state = stateAfter(
+    heard(0, [BAND[0]], { demo: false }),
+    heard(15000, [BAND[1]], { demo: true }),
+    sessionStarted('lan'),
+  );
+  expect(listed(state)).toEqual([0, BAND[0]]);
+});
+
+test('not receiving, no audio, silent audio and a quiet band look different', () => {
+  const open = [sessionStarted('lan'), linkOpened({ role: 'full', source: { kind: 'companion', live: true } })];
+  const empty = slotEnded({ mode: 'FT8', slotStartMs: 0, decodeCount: 0 });
+  const cases = [[], open.slice(0, 1), open, [...open, audioJudged('silent')], [...open, empty, empty, empty]];
+  expect(cases.map(actions => selectEmptyReason(stateAfter(...actions)))).toEqual([
+    'idle',
+    'noAudio',
+    'listening',
+    'silent',
+    'quiet',
+  ]);
+});
+
+test('offsets outside 200 to 3000 Hz are clamped', () => {
+  expect(stateAfter(offsetsMoved({ rxOffsetHz: 12, txOffsetHz: 3180 })).tuning).toMatchObject({
+    rxOffsetHz: 200,
+    txOffsetHz: 3000,
+  });
+});
+
+test('a decode gets the dial that it was heard on, and none if the dial moved under it', () => {
+  const dials = createDialHistory();
+  dials.note(null, 0);
+  dials.note(14074000, 2000);
+  dials.note(7074000, 14000);
+  dials.note(21074000, 35000);
+  const dialOf = slotStartMs => dials.dialOf({ mode: 'FT8', slotStartMs });
+  expect([0, 15000, 30000, 45000].map(dialOf)).toEqual([14074000, 7074000, null, 21074000]);
+});

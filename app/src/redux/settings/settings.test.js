@@ -1,0 +1,90 @@
+import { createFakeServices } from '../../../test/fakeServices';
+import { pass, startApp } from '../../../test/startApp';
+import { selectIsSessionOpen, selectNetwork } from '../connection/selectors';
+import { receivePressed } from '../connection/slice';
+import { selectMode } from '../tuning/selectors';
+import { modeChosen } from '../tuning/slice';
+import { chooseLanguage } from './i18n';
+import { selectSettings, selectSettingsLoaded, selectSettingsProblem } from './selectors';
+import { clearDataConfirmed, settingsChanged } from './slice';
+
+test('settings and the mode survive a restart', async () => {
+  const first = await startApp({ settings: { callsign: 'G9ZZA', orientation: 'landscape' } });
+  await first.dispatch(modeChosen('FT4'));
+  first.stop();
+
+  const second = await startApp({ services: createFakeServices({ storage: first.services.storage }) });
+  expect(second.select(selectSettings).callsign).toBe('G9ZZA');
+  expect(second.select(selectMode)).toBe('FT4');
+  expect(second.services.orientation.lockedTo).toBe('landscape');
+});
+
+test('version 1 of the stored settings opens, and what it lacks takes the default', async () => {
+  const services = createFakeServices();
+  services.storage.data.set('settings', '{"version":1,"values":{"callsign":"G9ZZA","lanPort":6000}}');
+  const app = await startApp({ services });
+  expect(app.select(selectSettings)).toMatchObject({ callsign: 'G9ZZA', lanPort: 6000, pskReportEnabled: false });
+});
+
+test.each(['{"version":1,"val', '{"version":2,"values":{}}', 'null'])(
+  'unreadable settings %s are kept and reported',
+  async text => {
+    const services = createFakeServices();
+    services.storage.data.set('settings', text);
+    const app = await startApp({ services });
+    await app.dispatch(settingsChanged({ callsign: 'G9ZZA' }));
+    expect(app.select(selectSettingsProblem)).toBe('unreadable');
+    expect([...services.storage.data.values()]).toContain(text);
+  },
+);
+
+test('a failed read is tried again rather than replaced by defaults', async () => {
+  const services = createFakeServices();
+  services.storage.data.set('settings', '{"version":1,"values":{"callsign":"G9ZZA"}}');
+  jest.spyOn(services.storage, 'get').mockRejectedValueOnce(new Error('busy'));
+  const app = await startApp({ services });
+  expect(app.select(selectSettingsLoaded)).toBe(false);
+  await pass(1000);
+  expect(app.select(selectSettings).callsign).toBe('G9ZZA');
+  expect(app.select(selectSettingsProblem)).toBeNull();
+});
+
+test('a failed save is shown until one succeeds', async () => {
+  const app = await startApp();
+  app.services.storage.writeError = 'storageFull';
+  await app.dispatch(settingsChanged({ callsign: 'G9ZZA' }));
+  expect(app.select(selectSettingsProblem)).toBe('notSaved');
+
+  app.services.storage.writeError = null;
+  await app.dispatch(settingsChanged({ locator: 'IO91' }));
+  expect(app.select(selectSettingsProblem)).toBeNull();
+  expect(app.services.storage.data.get('settings')).toContain('G9ZZA');
+});
+
+test('Clear all data stops receiving and wipes the profile, the storage and the keychain', async () => {
+  const app = await startApp({ settings: { firstStartDone: true, callsign: 'G9ZZA' } });
+  app.services.secrets.data.set('relayPassword', 'secret');
+  await app.dispatch(receivePressed());
+  await app.dispatch(clearDataConfirmed());
+  await pass(1000);
+
+  expect(app.select(selectIsSessionOpen)).toBe(false);
+  expect(app.select(selectSettings)).toMatchObject({ firstStartDone: false, callsign: '' });
+  expect(app.select(selectNetwork).localIp).not.toBeNull();
+  expect([app.services.storage.data.size, app.services.secrets.data.size, app.services.udp.sockets.size]).toEqual([
+    0, 0, 0,
+  ]);
+});
+
+test.each([
+  [['sv-SE', 'en-GB'], 'en'],
+  [['ar-EG'], 'en'],
+  [['constructor'], 'en'],
+  [[], 'en'],
+  [['zh-CN'], 'zh-Hans'],
+  [['zh-Hans-HK'], 'zh-Hans'],
+  [['zh_TW'], 'zh-Hant'],
+  [['zh-Hant'], 'zh-Hant'],
+])('the device languages %j give %s', (tags, language) => {
+  expect(chooseLanguage(tags)).toBe(language);
+});
