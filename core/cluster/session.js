@@ -77,7 +77,7 @@ export function createClusterSession({ login, now }) {
       // Prompts often have no line end.
       answers.push(...answer(unfinished));
       const text = encodeUtf8(answers.map(line => `${line}\r\n`).join(''));
-      return { send: Uint8Array.from([...reply, ...text]), spots, loggedIn, refusal };
+      return { send: Uint8Array.from([...reply, ...text]), spots, callSent, loggedIn, refusal };
     },
   };
 }

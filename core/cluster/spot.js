@@ -1,4 +1,6 @@
+import { entryForSpot } from '../bands/dialTable.js';
 import { DAY_MS, utcFromDigits } from '../log/record.js';
+import { MIN_OFFSET_HZ, MODE_NAMES } from '../modes.js';
 
 /**
  * @typedef {object} Spot
@@ -56,4 +58,24 @@ export function parseSpot(line, nowMs) {
   const month = String(MONTHS.indexOf(monthName.toUpperCase()) + 1);
   const timeMs = utcFromDigits(year + month.padStart(2, '0') + day.padStart(2, '0'), hhmm);
   return toSpot({ spotter, kHz, dxCall, comment, timeMs });
+}
+
+/** There is no mode field, but skimmers and most people name the mode in the comment. @param {Spot} spot */
+const statedModeOf = ({ comment }) => /\b(FT8|FT4|FT2|CW|SSB|RTTY)\b/i.exec(comment)?.[1].toUpperCase() ?? null;
+
+/**
+ * Where to listen for a spot. A digital spot may give the dial or the dial plus the audio offset, so one within the
+ * passband of a table entry means that entry, unless it names another mode.
+ * @param {Spot} spot
+ * @param {readonly import('../bands/dialTable.js').BandEntry[]} table
+ * @returns {{dialHz: number, mode: string | null, ourMode?: import('../modes.js').ModeName, offsetHz: number | null}}
+ */
+export function tuningOf(spot, table) {
+  const stated = statedModeOf(spot);
+  const ours = MODE_NAMES.find(name => name === stated);
+  const entry = stated && !ours ? null : entryForSpot(table, spot.freqHz, stated);
+  const ourMode = ours ?? entry?.mode;
+  const dialHz = entry?.dialHz ?? spot.freqHz;
+  const offsetHz = spot.freqHz - dialHz;
+  return { dialHz, mode: ourMode ?? stated, ourMode, offsetHz: offsetHz >= MIN_OFFSET_HZ ? offsetHz : null };
 }

@@ -1,1 +1,106 @@
-export const LogScreen = () => null;
+import { NO_FILTER, searchLog } from 'hamdigi-core/log/search.js';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { EmptyState } from '../components/EmptyState';
+import { ContactMap } from '../components/log/ContactMap';
+import { ListHeading } from '../components/ListHeading';
+import { LogFilters } from '../components/log/LogFilters';
+import { QsoList } from '../components/log/QsoList';
+import { Screen } from '../components/Screen';
+import { Segmented } from '../components/Segmented';
+import { makeStyles, SPACE, useIsLandscape } from '../components/theme';
+import { ROUTES } from '../navigation/routes';
+import { selectChunks, selectLogLoaded, selectLogTotals } from '../redux/log/selectors';
+import { selectSettings } from '../redux/settings/selectors';
+import { LogActions, TransferState } from './log/LogActions';
+
+/** @param {import('../navigation/routes').ScreenProps<'Log'>} props */
+export function LogScreen({ navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const landscape = useIsLandscape();
+  const loaded = useSelector(selectLogLoaded);
+  const chunks = useSelector(selectChunks);
+  const { count, entityCount, bands, modes } = useSelector(selectLogTotals);
+  const { locator } = useSelector(selectSettings);
+  const [view, setView] = useState(/** @type {'list' | 'map'} */ ('list'));
+  const [typed, setFilter] = useState(NO_FILTER);
+  // The field follows each key at once, and the list when there is time.
+  const filter = useDeferredValue(typed);
+  const records = useMemo(() => searchLog(chunks, filter), [chunks, filter]);
+  const open = useCallback((/** @type {string} */ id) => navigation.navigate(ROUTES.qso, { id }), [navigation]);
+
+  const heading =
+    records.length < count
+      ? t('log.matches', { n: records.length, total: count })
+      : `${t('log.contacts', { count })} · ${t('log.entities', { count: entityCount })}`;
+
+  function content() {
+    if (!loaded) return <EmptyState text={t('log.loading')} />;
+    if (view === 'map') return <ContactMap records={records} locator={locator} heading={heading} onOpen={open} />;
+    if (count === 0) return <EmptyState text={t('log.empty')} />;
+    if (records.length === 0) {
+      return (
+        <EmptyState
+          title={t('log.noMatch')}
+          text={t('log.searchHint')}
+          action={{ label: t('log.showAll'), onPress: () => setFilter(NO_FILTER) }}
+        />
+      );
+    }
+    return (
+      <QsoList key={JSON.stringify(filter)} records={records} onOpen={open} header={<ListHeading text={heading} />} />
+    );
+  }
+
+  const filters = count > 0 && <LogFilters filter={typed} bands={bands} modes={modes} onChange={setFilter} />;
+  const actions = <LogActions onAdd={() => navigation.navigate(ROUTES.qso)} />;
+  const views = [
+    { value: /** @type {const} */ ('list'), label: t('log.list') },
+    { value: /** @type {const} */ ('map'), label: t('log.map.title') },
+  ];
+  return (
+    <Screen
+      title={t('log.title')}
+      actions={
+        <Segmented
+          label={t('log.title')}
+          hideLabel
+          value={view}
+          options={views}
+          onChange={setView}
+          style={styles.views}
+        />
+      }
+      banner={<TransferState />}
+      footer={!landscape && actions}
+    >
+      <View style={[styles.fill, landscape && styles.beside]}>
+        {!landscape && filters}
+        <View style={[styles.fill, !landscape && count > 0 && styles.ruled]}>{content()}</View>
+        {landscape && (
+          <ScrollView
+            style={styles.side}
+            contentContainerStyle={styles.sideContent}
+            keyboardShouldPersistTaps="handled"
+          >
+            {filters}
+            <View style={styles.sideActions}>{actions}</View>
+          </ScrollView>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
+  views: { minWidth: 144, marginRight: SPACE.xs },
+  side: { flexGrow: 0, flexShrink: 0, width: 240, borderLeftWidth: 1, borderLeftColor: colors.rule },
+  sideContent: { flexGrow: 1 },
+  sideActions: { marginTop: 'auto', padding: SPACE.s },
+}));

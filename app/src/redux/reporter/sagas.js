@@ -1,1 +1,97 @@
-export default function* reporterSaga() {}
+import { PRODUCT } from 'hamdigi-core/product.js';
+import { batchDelayMs, createReportQueue } from 'hamdigi-core/pskreporter/queue.js';
+import { reportOf } from 'hamdigi-core/pskreporter/reportable.js';
+import { call, cancel, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects';
+import { selectNetworkPause } from '../cluster/selectors';
+import { networkChanged } from '../connection/slice';
+import { decodesHeard } from '../decodes/slice';
+import { selectSettings } from '../settings/selectors';
+import { waitUntil } from '../waitUntil';
+import { selectReceiver, selectReportingOn, selectReportObstacle, selectTrustedDialHz } from './selectors';
+import { reporterChanged, reporterStopped } from './slice';
+
+/** @typedef {import('redux-saga').SagaIterator} Saga */
+/** @typedef {import('../services/types').Services} Services */
+/** @typedef {ReturnType<typeof createReportQueue>} Queue */
+/** @typedef {{hz: number | null, sinceMs: number}} Dial */
+
+const SERVICE = { host: 'report.pskreporter.info', port: 4739 };
+
+/** Notes since when the dial has stood still, so that a slot in which it moved is not reported. @param {Dial} dial @returns {Saga} */
+function* followDial(dial) {
+  const { utcNow } = yield getContext('live');
+  while (true) {
+    const hz = yield select(selectTrustedDialHz);
+    if (hz !== dial.hz) Object.assign(dial, { hz, sinceMs: utcNow() });
+    yield take('*');
+  }
+}
+
+/** @param {Queue} queue @param {Dial} dial @param {ReturnType<typeof decodesHeard>} action @returns {Saga} */
+function* collect(queue, { hz: dialHz, sinceMs: dialSinceMs }, { payload }) {
+  if (dialHz === null || (yield select(selectReportObstacle))) return;
+  const receiver = yield select(selectReceiver);
+  const ownCalls = [receiver.call, (yield select(selectSettings)).callsign];
+  for (const decode of payload.decodes) {
+    const report = decode.demo ? null : reportOf(decode, { dialHz, dialSinceMs, ownCalls });
+    if (report) queue.add(receiver, report);
+  }
+  yield put(reporterChanged({ waitingCount: queue.size() }));
+}
+
+/** @param {Queue} queue @returns {Saga} */
+function* sendBatches(queue) {
+  /** @type {Services} */
+  const { udp, time, launch } = yield getContext('services');
+  /** Kept between batches, because the service wants one source port. @type {import('../services/types').UdpSocket | null} */
+  let socket = null;
+  let sentCount = 0;
+  try {
+    while (true) {
+      yield call(time.sleep, batchDelayMs(Math.random));
+      if (yield select(selectNetworkPause)) continue;
+      let sendFailed = false;
+      for (const { bytes, reportCount, confirm } of queue.batch()) {
+        socket ??= udp.open({ onMessage() {} });
+        sendFailed = (yield call(socket.send, bytes, launch.pskReporter ?? SERVICE)) !== null;
+        if (sendFailed) break;
+        confirm();
+        sentCount += reportCount;
+      }
+      if (sendFailed) {
+        // A phone takes sockets away from a suspended app, so the next batch gets a new one.
+        socket?.close();
+        socket = null;
+        queue.restart();
+      }
+      yield put(reporterChanged({ waitingCount: queue.size(), sentCount, sendFailed }));
+    }
+  } finally {
+    socket?.close();
+  }
+}
+
+/** @param {Queue} queue @returns {Saga} */
+function* report(queue) {
+  /** @type {Dial} */
+  const dial = { hz: null, sinceMs: Infinity };
+  queue.restart();
+  yield fork(followDial, dial);
+  yield takeEvery(decodesHeard.match, collect, queue, dial);
+  yield takeEvery(networkChanged.match, queue.restart);
+  yield call(sendBatches, queue);
+}
+
+/** @returns {Saga} */
+export default function* reporterSaga() {
+  const { utcNow } = yield getContext('live');
+  const queue = createReportQueue({ now: utcNow, random: Math.random, software: `${PRODUCT.name} ${PRODUCT.version}` });
+  while (true) {
+    yield call(waitUntil, selectReportingOn);
+    const task = yield fork(report, queue);
+    yield call(waitUntil, state => !selectReportingOn(state));
+    yield cancel(task);
+    queue.clear();
+    yield put(reporterStopped());
+  }
+}

@@ -1,0 +1,67 @@
+import { formatMhz } from 'hamdigi-core/bands/frequencyText.js';
+import { lookupDxcc } from 'hamdigi-core/dxcc/lookup.js';
+import moment from 'moment';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { makeStyles, SPACE, TARGET } from '../theme';
+
+/** @typedef {import('hamdigi-core/cluster/spot.js').Spot} Spot */
+
+/** @param {{spot: Spot, newEntity: boolean, newCall: boolean, tuned: boolean, onPress?: (spot: Spot) => void}} props */
+function Row({ spot, newEntity, newCall, tuned, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const news = (newEntity && t('station.newEntity')) || (newCall && t('station.newCall'));
+  return (
+    <Pressable
+      testID="spot"
+      role={onPress && 'button'}
+      disabled={!onPress}
+      onPress={() => onPress?.(spot)}
+      style={({ pressed }) => [styles.row, tuned && styles.tuned, pressed && styles.pressed]}
+    >
+      <View style={styles.line}>
+        <Text variant="call" numberOfLines={1} style={styles.shrinking}>
+          {spot.dxCall}
+        </Text>
+        <Text variant="small" color={newEntity ? 'accent' : 'muted'} numberOfLines={1} style={styles.filler}>
+          {lookupDxcc(spot.dxCall)?.name}
+        </Text>
+        <Text variant={tuned ? 'monoBold' : 'mono'}>{formatMhz(spot.freqHz)}</Text>
+      </View>
+      <View style={styles.line}>
+        {news && <Tag label={news} color={newEntity ? 'accent' : 'muted'} />}
+        <Text variant="caption" color="muted" numberOfLines={2} style={styles.filler}>
+          {spot.comment}
+        </Text>
+        <Text
+          variant="figure"
+          color="muted"
+          numberOfLines={1}
+          style={styles.shrinking}
+        >{`${spot.spotter} ${moment.utc(spot.timeMs).format('HH:mm')}`}</Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export const SpotRow = memo(Row);
+
+const useStyles = makeStyles(colors => ({
+  row: {
+    minHeight: TARGET,
+    gap: 2,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  tuned: { backgroundColor: colors.highlight },
+  pressed: { backgroundColor: colors.pressed },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  shrinking: { flexShrink: 1 },
+  filler: { flex: 1 },
+}));

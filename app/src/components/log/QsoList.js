@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { dxccById } from 'hamdigi-core/dxcc/lookup.js';
+import moment from 'moment';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { makeStyles, SPACE, TARGET } from '../theme';
+
+/** @typedef {import('hamdigi-core/log/record.js').QsoRecord} QsoRecord */
+
+/** @param {QsoRecord} record */
+const remarkOf = ({ notes, extra }) => notes || extra?.COMMENT;
+
+/** @param {{records: QsoRecord[], onOpen: (id: string) => void, header?: import('react').ReactElement}} props */
+export function QsoList({ records, onOpen, header }) {
+  return (
+    <FlashList
+      data={records}
+      keyExtractor={record => record.id}
+      getItemType={record => (remarkOf(record) ? 'remark' : 'plain')}
+      renderItem={({ item }) => <QsoRow record={item} onOpen={onOpen} />}
+      ListHeaderComponent={header}
+      // A contact that has just been saved must come into view at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const QsoRow = memo(function QsoRow(
+  /** @type {{record: QsoRecord, onOpen: (id: string) => void}} */ { record, onOpen },
+) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { call, grid, band, mode, submode, rstSent, rstRcvd, dxccId } = record;
+  const remark = remarkOf(record);
+  return (
+    <Pressable
+      role="button"
+      testID="qso-row"
+      onPress={() => onOpen(record.id)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.line}>
+        <Text variant="call" numberOfLines={1} style={styles.call}>
+          {call}
+        </Text>
+        {record.demo && <Tag label={t('log.demoTag')} color="warn" />}
+        <Text variant="small" color="muted" numberOfLines={1} style={styles.filler}>
+          {dxccId ? dxccById(dxccId)?.name : ''}
+        </Text>
+        <Text variant="mono" numberOfLines={1} style={styles.band}>
+          {[band, mode === 'MFSK' && submode ? submode : mode].filter(Boolean).join(' ')}
+        </Text>
+      </View>
+      <View style={[styles.line, styles.wrapping]}>
+        <Text variant="figure" color="muted">
+          {moment.utc(record.startMs).format('YYYY-MM-DD HH:mm')}
+        </Text>
+        <Text variant="figure" color="muted" style={styles.grid}>
+          {grid}
+        </Text>
+        {!!(rstSent || rstRcvd) && (
+          <Text
+            variant="figure"
+            color="muted"
+            aria-label={`${t('log.form.rstSent')} ${rstSent ?? '–'}, ${t('log.form.rstRcvd')} ${rstRcvd ?? '–'}`}
+          >
+            {`${rstSent ?? '–'} / ${rstRcvd ?? '–'}`}
+          </Text>
+        )}
+      </View>
+      {!!remark && (
+        <Text variant="small" numberOfLines={1}>
+          {remark}
+        </Text>
+      )}
+    </Pressable>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  row: {
+    minHeight: TARGET,
+    gap: 2,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.s },
+  wrapping: { flexWrap: 'wrap' },
+  call: { flexShrink: 1 },
+  filler: { flex: 1 },
+  grid: { flexGrow: 1 },
+  band: { maxWidth: '45%' },
+}));

@@ -1,0 +1,63 @@
+import { isDialInRange } from 'hamdigi-core/bands/frequencyText.js';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { SpotRow } from '../../components/cluster/SpotRow';
+import { EmptyState } from '../../components/EmptyState';
+import { ListHeading } from '../../components/ListHeading';
+import { DecodeList } from '../../components/station/DecodeList';
+import {
+  selectCluster,
+  selectNetworkPause,
+  selectSpotRows,
+  selectSpotTuneRefusal,
+} from '../../redux/cluster/selectors';
+import { spotTapped } from '../../redux/cluster/slice';
+import { selectNewFlags } from '../../redux/log/selectors';
+import { selectDialHz, selectRig } from '../../redux/rig/selectors';
+
+/** @typedef {import('hamdigi-core/cluster/spot.js').Spot} Spot */
+
+export function Spots() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { node, status } = useSelector(selectCluster);
+  const paused = useSelector(selectNetworkPause);
+  const rows = useSelector(selectSpotRows);
+  const newFlagsOf = useSelector(selectNewFlags);
+  const refusal = useSelector(selectSpotTuneRefusal);
+  const dialHz = useSelector(selectDialHz);
+  const { tuneProblem } = useSelector(selectRig);
+  const [tapped, setTapped] = useState(/** @type {Spot | null} */ (null));
+  const tune = useCallback(
+    (/** @type {Spot} */ spot) => {
+      setTapped(spot);
+      dispatch(spotTapped(spot));
+    },
+    [dispatch],
+  );
+  const state = t(`cluster.status.${paused ? 'paused' : status}`, { host: node?.host });
+
+  return (
+    <>
+      <ListHeading text={rows.length > 0 ? `${state}\n${t(`cluster.tune.${refusal ?? 'hint'}`)}` : state} />
+      {tapped && tuneProblem && (
+        <Banner tone="bad" text={t(`rig.error.${tuneProblem}`)} onDismiss={() => setTapped(null)} />
+      )}
+      <DecodeList
+        rows={rows}
+        newRowsLabel={t('cluster.newSpots')}
+        empty={<EmptyState text={t('cluster.empty')} />}
+        renderRow={({ spot, tuning }) => (
+          <SpotRow
+            spot={spot}
+            {...newFlagsOf({ call: spot.dxCall, freqHz: spot.freqHz, mode: tuning.mode })}
+            tuned={spot.dxCall === tapped?.dxCall && tuning.dialHz === dialHz}
+            onPress={!refusal && isDialInRange(tuning.dialHz) ? tune : undefined}
+          />
+        )}
+      />
+    </>
+  );
+}
