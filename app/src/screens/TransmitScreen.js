@@ -1,1 +1,43 @@
-export const TransmitScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../components/Banner';
+import { Screen } from '../components/Screen';
+import { Segmented } from '../components/Segmented';
+import { selectIsListenOnly } from '../redux/connection/selectors';
+import { selectIsVoice } from '../redux/voice/selectors';
+import { voiceChosen } from '../redux/voice/slice';
+import { CatSection } from './transmit/CatSection';
+import { FrequencySection } from './transmit/FrequencySection';
+import { SequencerSection } from './transmit/SequencerSection';
+import { TuneHint } from './transmit/TuneHint';
+import { VoiceControls } from './transmit/VoiceControls';
+
+export function TransmitScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const listenOnly = useSelector(selectIsListenOnly);
+  const isVoice = useSelector(selectIsVoice);
+  return (
+    <Screen
+      form
+      title={t('tabs.transmit')}
+      actions={
+        <Segmented
+          label={t('voice.switch')}
+          hideLabel
+          options={['digital', 'voice'].map(value => ({ value, label: t(`voice.${value}`) }))}
+          value={isVoice ? 'voice' : 'digital'}
+          // A listener who was left in voice must still be able to silence it.
+          disabled={listenOnly && !isVoice}
+          onChange={value => dispatch(voiceChosen(value === 'voice'))}
+        />
+      }
+      banner={listenOnly ? <Banner text={t('rig.listenOnly')} detail={t('rig.listenOnlyDetail')} /> : <TuneHint />}
+      footer={isVoice && <VoiceControls />}
+    >
+      <FrequencySection />
+      {!listenOnly && <CatSection />}
+      {!isVoice && <SequencerSection />}
+    </Screen>
+  );
+}

@@ -36,7 +36,7 @@ export function* askServer(server) {
       sentAtMs = time.monotonicMs();
       if (error) finish(NO_ANSWER);
     });
-    const { result } = yield race({ result: answered, late: call(time.sleep, ANSWER_TIMEOUT_MS) });
+    const { result } = yield race({ result: call(() => answered), late: call(time.sleep, ANSWER_TIMEOUT_MS) });
     return result ?? NO_ANSWER;
   } finally {
     socket.close();

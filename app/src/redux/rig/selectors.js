@@ -56,6 +56,10 @@ export const selectIsDialManual = (/** @type {RootState} */ state) =>
   !selectIsListenOnly(state) &&
   (state.rig.cat === 'off' || (state.rig.cat === 'connected' && state.rig.reading.dialHz === null));
 
+export const selectTuneHint = (/** @type {RootState} */ state) =>
+  selectIsDialManual(state) ? state.rig.tuneHint : null;
+export const selectTuneProblem = (/** @type {RootState} */ state) => state.rig.tuneProblem;
+
 /** Whether commands may go to the radio. A transmission delays or refuses them besides. */
 export const selectCanTune = (/** @type {RootState} */ state) =>
   state.rig.cat === 'connected' &&

@@ -6,10 +6,11 @@ import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
 /** @typedef {{ dialHz: number | null, rigMode: string | null, split: boolean | null }} Reading Null where the radio cannot tell. */
 /** @typedef {{ dialHz: number, mode: ModeName }} TuneHint */
 
-/** With a `mode` it is a table entry: that mode is chosen, and the radio is also set to USB-data. */
-export const tuneRequested = /** @type {typeof createAction<{ dialHz: number, mode?: ModeName }>} */ (createAction)(
-  'rig/tuneRequested',
-);
+/**
+ * With a `mode` it is a table entry: that mode is chosen, and the radio is also set to USB-data.
+ * @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<{ dialHz: number, mode?: ModeName }>}
+ */
+export const tuneRequested = createAction('rig/tuneRequested');
 /** Asks for the radio's mode to be made right for digital or for voice, whichever is in use. */
 export const rigModeRequested = createAction('rig/rigModeRequested');
 /** The dial or the radio's mode has changed or is about to, by whoever's hand. It disarms TX. */

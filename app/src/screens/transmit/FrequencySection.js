@@ -1,0 +1,75 @@
+import { isSameEntry } from 'hamdigi-core/bands/dialTable.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
+import { BandTable } from '../../components/rig/BandTable';
+import { DialDisplay, nameOfRigMode } from '../../components/rig/DialDisplay';
+import { FrequencyEntry } from '../../components/rig/FrequencyEntry';
+import { SPACE } from '../../components/theme';
+import { selectHolder } from '../../redux/connection/selectors';
+import {
+  selectCanTune,
+  selectDialHz,
+  selectDialTable,
+  selectIsDialManual,
+  selectIsDialStale,
+  selectRigMode,
+  selectRigObstacle,
+  selectSwr,
+} from '../../redux/rig/selectors';
+import { rigModeRequested, tuneRequested } from '../../redux/rig/slice';
+import { selectSettings } from '../../redux/settings/selectors';
+import { settingsChanged } from '../../redux/settings/slice';
+import { selectIsKeyed } from '../../redux/transmit/selectors';
+import { selectMode } from '../../redux/tuning/selectors';
+import { selectIsVoice } from '../../redux/voice/selectors';
+
+/** The dial, what is amiss with the radio, and the two ways to tune it. */
+export function FrequencySection() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const dialHz = useSelector(selectDialHz);
+  const stale = useSelector(selectIsDialStale);
+  const byHand = useSelector(selectIsDialManual);
+  const canTune = useSelector(selectCanTune);
+  const isKeyed = useSelector(selectIsKeyed);
+  const isVoice = useSelector(selectIsVoice);
+  const isHeld = useSelector(selectHolder)?.isMe === false;
+  const obstacle = useSelector(selectRigObstacle);
+  const rigMode = useSelector(selectRigMode);
+  const swr = useSelector(selectSwr);
+  const mode = useSelector(selectMode);
+  const table = useSelector(selectDialTable);
+  const { userBands } = useSelector(selectSettings);
+
+  const disabled = !canTune && !byHand;
+  const note = (stale && t('rig.lastKnown')) || (byHand && dialHz !== null ? t('rig.stated') : null);
+  const hint = (isHeld && t('rig.error.held')) || (byHand ? t('rig.stateDial') : undefined);
+  return (
+    <View style={{ gap: SPACE.m }}>
+      <DialDisplay {...{ dialHz, stale, note, rigMode, swr }} />
+      {canTune && obstacle === 'wrongMode' && (
+        <Banner
+          tone="warn"
+          text={t('rig.wrongMode', { mode: nameOfRigMode(rigMode ?? '') })}
+          action={isKeyed ? undefined : { label: t('rig.setMode'), onPress: () => dispatch(rigModeRequested()) }}
+        />
+      )}
+      {canTune && obstacle === 'split' && <Banner tone="warn" text={t('rig.split')} />}
+      {!isVoice && (
+        <BandTable
+          table={table}
+          current={dialHz === null ? null : { mode, dialHz }}
+          disabled={disabled}
+          onPick={entry => dispatch(tuneRequested(entry))}
+          onAdd={entry => dispatch(settingsChanged({ userBands: [...userBands, entry] }))}
+          onRemove={entry =>
+            dispatch(settingsChanged({ userBands: userBands.filter(own => !isSameEntry(own, entry)) }))
+          }
+        />
+      )}
+      <FrequencyEntry hint={hint} disabled={disabled} onSet={hz => dispatch(tuneRequested({ dialHz: hz }))} />
+    </View>
+  );
+}
