@@ -64,6 +64,7 @@ async function openDeafEngine() {
     decode: async () => ({ cut: false, elapsedMs: 0 }),
     cancel() {},
     addSignal() {},
+    clearSignals() {},
     mix: ({ count }) => silence(count),
     render: () => silence(1),
     close() {},
