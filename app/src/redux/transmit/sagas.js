@@ -52,8 +52,9 @@ function* enforceRules(action) {
   else if (rigMoved.match(action) || modeChosen.match(action)) yield put(txDisarmed({ code: 'retuned' }));
   else {
     const refusal = yield select(selectTxRefusal, intent);
+    if (refusal?.code === 'retuning') yield put(txDisarmed({ code: 'retuned' }));
     // The lockout has a dialog of its own.
-    if (refusal) yield put(txDisarmed(refusal.code === 'swr' ? null : refusal));
+    else if (refusal) yield put(txDisarmed(refusal.code === 'swr' ? null : refusal));
   }
 }
 

@@ -1,0 +1,154 @@
+import { createRigctldSession } from 'hamdigi-core/cat/rigctldServer.js';
+import { createSimulatedRig } from 'hamdigi-core/link/simulatedRig.js';
+import { createStation } from 'hamdigi-core/link/station.js';
+import { createCallTable, encodeMessage, unpackMessage } from 'hamdigi-core/messages/index.js';
+import { MODES, slotStartOf } from 'hamdigi-core/modes.js';
+import { payloadToTones } from 'hamdigi-core/protocol/tones.js';
+import { bytesToLatin1, encodeUtf8 } from 'hamdigi-core/utf8.js';
+import { receivePressed } from '../src/redux/connection/slice';
+import { decodeTapped, decodesHeard } from '../src/redux/decodes/slice';
+import { createStore } from '../src/redux/store';
+import { selectTransmission, selectTxEnabled, selectTxNotice } from '../src/redux/transmit/selectors';
+import { createFakeServices } from './fakeServices';
+
+/** The start of an even slot in every mode. */
+export const T0 = Date.UTC(2027, 0, 5, 12, 0, 0);
+const STATION = { host: '192.0.2.20', port: 40000 };
+const CAT = { host: STATION.host, port: 4532 };
+const APP_PORT = 5555;
+const AUDIO_MS = 250;
+
+export const wait = ms => jest.advanceTimersByTimeAsync(ms);
+export const until = sinceT0Ms => wait(T0 + sinceT0Ms - Date.now());
+
+const running = [];
+beforeEach(() => jest.useFakeTimers({ now: T0 - 5000 }));
+afterEach(() => {
+  running.splice(0).forEach(stop => stop());
+  jest.clearAllTimers();
+});
+
+/** A radio that remembers each change of its PTT, and whose answers a test can set. */
+function createRadio() {
+  const simulated = createSimulatedRig();
+  const radio = {
+    ...simulated,
+    keyed: false,
+    keyings: 0,
+    swr: null,
+    split: false,
+    refusesToKey: false,
+    readSwr: async () => radio.swr,
+    readSplit: async () => radio.split,
+    async setPtt(keyed) {
+      if (keyed && radio.refusesToKey) throw new Error('no PTT');
+      if (keyed && !radio.keyed) radio.keyings++;
+      radio.keyed = keyed;
+      await simulated.setPtt(keyed);
+    },
+  };
+  return radio;
+}
+
+/** A rigctld for `radio` that can be cut off, as by a pulled network cable. */
+function serveCat(tcp, radio) {
+  const cat = { isCut: false, lines: [] };
+  tcp.listen(CAT, peer => {
+    const session = createRigctldSession({
+      rig: radio,
+      write: text => peer.write(encodeUtf8(text)),
+      hangUp: peer.close,
+    });
+    peer.onData = bytes => {
+      if (cat.isCut) return;
+      cat.lines.push(bytesToLatin1(bytes).trim());
+      session.receive(bytesToLatin1(bytes));
+    };
+  });
+  return cat;
+}
+
+/**
+ * The real store, receiving from the real station code over a fake network, on jest's clock, 3 s before `T0`.
+ * The engine is deaf: a test says what was decoded. `ptt` is 'lease' (the station has the radio), 'cat' (the app
+ * reaches it by rigctld) or 'vox' (nobody does).
+ */
+export async function goOnAir({
+  ptt = 'lease',
+  settings = {},
+  live = true,
+  grid,
+  role = 'full',
+  services: overrides,
+} = {}) {
+  const services = createFakeServices(overrides);
+  const radio = createRadio();
+  const played = [];
+  const output = {
+    isReady: () => true,
+    playTones: signal => played.push({ ...signal, handedMs: Date.now() }),
+    playCarrier: tone => played.push(tone),
+    playVoice() {},
+    stop() {},
+  };
+  const station = createStation({ now: Date.now, rig: ptt === 'lease' ? radio : null, output, info: { live, grid } });
+  const network = { isCut: false };
+  const socket = services.udp.listen(STATION, bytes => network.isCut || port.receive('app', bytes));
+  const port = station.attach({ send: (_id, bytes) => network.isCut || socket.send(bytes, APP_PORT) });
+  port.join({ id: 'app', role, call: '' });
+  const samples = new Int16Array(12 * AUDIO_MS).fill(100);
+  let firstSample = 0;
+  setInterval(station.tick, 25);
+  setInterval(() => {
+    station.pushAudio({
+      streamId: 1,
+      firstSample,
+      rateHz: 12000,
+      samples: samples.subarray(0, 120),
+      captureMs: Date.now() - AUDIO_MS,
+    });
+    firstSample += samples.length;
+  }, AUDIO_MS);
+
+  const cat = serveCat(services.tcp, radio);
+  const catSettings = ptt === 'cat' && { catKind: 'network', catHost: CAT.host, timeoutTimerConfirmed: true };
+  const values = { firstStartDone: true, callsign: 'G9ZZA', locator: 'IO91', ...catSettings, ...settings };
+  services.storage.data.set('settings', JSON.stringify({ version: 1, values }));
+  const { store, stop } = createStore(services);
+  running.push(stop);
+  await wait(0);
+  store.dispatch(receivePressed());
+  await until(-3000);
+
+  const mode = () => store.getState().tuning.mode;
+  const callTable = createCallTable();
+  /** A decode of the slot that is running, unless `slotStartMs` says otherwise. */
+  const decode = (text, figures) => ({
+    ...unpackMessage(encodeMessage(text).payload, callTable),
+    id: `${Date.now()} ${text}`,
+    mode: mode(),
+    slotStartMs: slotStartOf(mode(), Date.now()),
+    ...{ snrDb: -10, dtSec: 0.1, offsetHz: 600, dialHz: 14_074_000, entity: null, demo: !live },
+    ...figures,
+  });
+
+  return {
+    ...{ services, radio, station, network, cat, played, decode },
+    dispatch: store.dispatch,
+    state: store.getState,
+    hear: (text, figures) => store.dispatch(decodesHeard({ decodes: [decode(text, figures)] })),
+    tap: (text, figures) => store.dispatch(decodeTapped(decode(text, figures))),
+    /** Runs to 0.1 s after the end of the signals of a slot, counted from `T0`, when its decodes would come. */
+    untilDecodesOf: slot => until(slot * MODES[mode()].slotMs + MODES[mode()].txStartMs + MODES[mode()].signalMs + 100),
+    /** Whether the station was given exactly these messages to play. */
+    expectSent: texts =>
+      expect(played.map(({ tones }) => tones.join(''))).toEqual(
+        texts.map(text => payloadToTones(encodeMessage(text).payload, mode()).join('')),
+      ),
+    isArmed: () => selectTxEnabled(store.getState()),
+    phase: () => selectTransmission(store.getState())?.phase ?? null,
+    notice: () => selectTxNotice(store.getState())?.code ?? null,
+    attempt: () => store.getState().contact.sequencer.attempt,
+    log: () => Object.values(store.getState().log.chunks).flat(),
+  };
+}
