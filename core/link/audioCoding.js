@@ -1,5 +1,5 @@
 import { createLeanEncoder, LEAN_RATE_HZ, unpackLeanAudio } from '../leanAudio/index.js';
-import { BASE_RATE_HZ } from '../modes.js';
+import { MAX_RATE_HZ, MIN_RATE_HZ } from '../receiver/engine.js';
 import { bytesToPcm, pcmToBytes } from './pcm.js';
 
 /** @import { AudioChunk } from './types.js' */
@@ -7,7 +7,7 @@ import { bytesToPcm, pcmToBytes } from './pcm.js';
 /** @typedef {Omit<AudioChunk, 'exact' | 'streamId'> & { streamId: number }} Chunk */
 /** @typedef {Omit<Chunk, 'samples'> & { payload: Uint8Array }} Frame */
 
-/** 40 ms, which fits one datagram. */
+/** 40 ms at 12 kHz, which fits one datagram. */
 const PCM_FRAME_SAMPLES = 480;
 
 /** @param {Chunk} chunk @returns {Frame[]} */
@@ -19,14 +19,14 @@ const splitPcm = ({ streamId, firstSample, rateHz, captureMs, samples }) =>
   });
 
 /**
- * Turns 12 kHz audio into the payloads of packets.
+ * Turns audio into the payloads of packets.
  * @param {Coding} coding @returns {{ push(chunk: Chunk): Frame[] }}
  */
 export const createAudioEncoder = coding => (coding === 'lean' ? createLeanEncoder() : { push: splitPcm });
 
 /** @param {{ coding: Coding, rateHz: number, data: Uint8Array }} packet @returns {Int16Array | null} */
 export function decodeAudio({ coding, rateHz, data }) {
-  if (rateHz !== (coding === 'lean' ? LEAN_RATE_HZ : BASE_RATE_HZ)) return null;
+  if (coding === 'lean' ? rateHz !== LEAN_RATE_HZ : rateHz < MIN_RATE_HZ || rateHz > MAX_RATE_HZ) return null;
   const samples = coding === 'lean' ? unpackLeanAudio(data) : bytesToPcm(data);
   return samples?.length ? samples : null;
 }

@@ -3,6 +3,8 @@ import { flag, fraction, oneOf, rest, restSequences, restText, shortText, unsign
 /** @import { Field } from './fields.js' */
 /** @import { TxKind } from './types.js' */
 
+/** The UDP port on which the app listens. */
+export const DEFAULT_LAN_PORT = 5555;
 export const MAX_PACKET_BYTES = 8192;
 const HEADER_BYTES = 22;
 const MAGIC = 0x48464757; // "HFGW"

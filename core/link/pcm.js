@@ -14,3 +14,9 @@ export function scaleToPcm(samples, scale) {
 }
 
 export const FULL_SCALE = 32767;
+
+/** RMS relative to full scale. Digital silence gives -99. @param {Int16Array} samples */
+export function levelDbOf(samples) {
+  const power = samples.reduce((sum, sample) => sum + sample * sample, 0) / (samples.length || 1);
+  return Math.max(-99, Math.round(10 * Math.log10(power / FULL_SCALE ** 2)));
+}

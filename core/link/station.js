@@ -1,4 +1,5 @@
 import { decodePacket, encodePacket, randomId } from './packets.js';
+import { levelDbOf } from './pcm.js';
 import { createAudioFeed } from './station/audioFeed.js';
 import { createDesk } from './station/desk.js';
 import { createGuardedRig } from './station/guardedRig.js';
@@ -54,6 +55,7 @@ export function createStation({ now, rig, output, info, onMode = () => {}, nonce
   /** @type {Operator | null} */
   let reportedHolder = null;
   let junk = 0;
+  let latest = { samples: /** @type {Int16Array} */ (new Int16Array(0)), atMs: -Infinity };
 
   const isTalking = (/** @type {Peer} */ peer) => now() - peer.operator.heardMs < TALKING_MS;
 
@@ -154,8 +156,9 @@ export function createStation({ now, rig, output, info, onMode = () => {}, nonce
   return {
     attach,
 
-    /** @param {AudioChunk} chunk At 12 kHz, with its capture time on the station's clock. */
+    /** @param {AudioChunk} chunk With its capture time on the station's clock. */
     pushAudio(chunk) {
+      latest = { samples: chunk.samples, atMs: now() };
       for (const { transport, feed, peers } of ports) {
         if (!peers.size) continue;
         for (const bytes of feed.packetsFor(chunk)) {
@@ -176,10 +179,11 @@ export function createStation({ now, rig, output, info, onMode = () => {}, nonce
       }
     },
 
-    /** For the companion's display. */
+    /** For the companion's display. `levelDb` is null while no audio comes. */
     state: () => ({
       ...snapshot(),
       junk,
+      levelDb: now() - latest.atMs < STATUS_MS ? levelDbOf(latest.samples) : null,
       mayBeKeyed: !desk.transmitter.isUnkeyed(),
       listening: [...ports].flatMap(({ peers }) => [...peers.values()].filter(isTalking)).length,
     }),

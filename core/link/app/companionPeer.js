@@ -10,7 +10,8 @@ const FIRST_TRIPS = 8;
 const QUICK_PING_MS = 200;
 const PING_MS = 1000;
 const NO_ANSWER_MS = 6000;
-const MAX_HELD_PACKETS = 100;
+/** A simulated band opens with as much as a whole slot at once. */
+const MAX_HELD_PACKETS = 500;
 /** Taking and releasing the rig are not acknowledged, so each is said a few times. */
 const REPEATS = 3;
 

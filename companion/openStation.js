@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+import { createStation } from '../core/link/station.js';
+import { steadyNow } from './clock.js';
+
+/** @import { Rig } from '../core/cat/rig.js' */
+/** @import { Station } from '../core/link/station.js' */
+/** @import { Output } from '../core/link/types.js' */
+/** @import { Settings } from './config.js' */
+
+/**
+ * @typedef {object} Surroundings
+ * @property {Rig | null} rig
+ * @property {(part: string, problem: string | null) => void} onStatus
+ * @property {(error: Error) => void} onFatal
+ */
+
+/** @param {boolean} isReady @returns {Output} */
+const mute = isReady => ({ isReady: () => isReady, playTones() {}, playCarrier() {}, playVoice() {}, stop() {} });
+
+/** @param {Station} station @param {{ tick(): void, close?(): void }[]} parts @returns {Station} */
+const withParts = (station, parts) => ({
+  ...station,
+  tick: () => [station, ...parts].forEach(part => part.tick()),
+  close: () => [station, ...parts].forEach(part => part.close?.()),
+});
+
+/**
+ * The station for a live, a replayed or a simulated band. Each kind loads only what it needs, so that a live
+ * station runs without the engine and the others without a sound card.
+ * @param {Settings} settings @param {Surroundings} surroundings
+ * @returns {Promise<Station>}
+ */
+export async function openStation({ simulate, play, input, output, call, grid }, { rig, onStatus, onFatal }) {
+  const nonce = randomInt(2 ** 32);
+
+  if (simulate) {
+    const { createSimulatedStation } = await import('../core/link/simulatedStation.js');
+    const { openEngine } = await import('../engine/node/index.js');
+    // On first use this compiles the engine, and the app should not meet a station that has no audio yet.
+    (await openEngine(() => {})).close();
+    const clocks = { now: Date.now, monotonic: steadyNow };
+    return createSimulatedStation({ ...simulate, ...clocks, openEngine, onError: onFatal, rig, call, grid, nonce });
+  }
+
+  const stationWith = (/** @type {Output} */ sink) =>
+    createStation({ now: steadyNow, rig, output: sink, info: { live: !play, call, grid }, nonce });
+
+  if (play) {
+    const { openReplay } = await import('./replay.js');
+    const replay = openReplay(play, chunk => station.pushAudio(chunk));
+    const station = stationWith(mute(true));
+    return withParts(station, [replay]);
+  }
+
+  if (!input) throw new Error('A live station needs a sound input');
+  const { Microphone, Speaker } = await (await import('./sound/devices.js')).loadSoundLibrary();
+  const { startCapture } = await import('./sound/capture.js');
+  const { createPlayback } = await import('./sound/playback.js');
+  const playback = output && createPlayback({ Speaker, device: output, onStatus: p => onStatus('Sound output', p) });
+  const station = stationWith(playback ?? mute(false));
+  let wasFailing = false;
+  const capture = startCapture({
+    Microphone,
+    device: input,
+    onAudio: station.pushAudio,
+    onStatus(problem) {
+      // Input and output are one USB device, and the output is not heard from between transmissions.
+      if (wasFailing !== (problem !== null)) playback?.refresh();
+      wasFailing = problem !== null;
+      onStatus('Sound input', problem);
+    },
+  });
+  return withParts(station, playback ? [capture, playback] : [capture]);
+}

@@ -1,0 +1,51 @@
+// The working process. The supervisor starts it, sends its settings, and starts it again if it dies.
+import { UserError } from '../cli/userError.js';
+import { startCompanion } from './companion.js';
+import { STOP_SIGNALS } from './signals.js';
+
+/** @import { FromWorker, ToWorker } from './supervisor.js' */
+
+const HEARTBEAT_MS = 100;
+
+/** @type {ReturnType<typeof startCompanion> | null} */
+let starting = null;
+let isStopping = false;
+
+/** @param {FromWorker} message @returns {Promise<unknown>} Resolves also when the supervisor has gone. */
+const tell = message => new Promise(resolve => process.send?.(message, resolve));
+
+/** @param {number} exitCode @param {FromWorker} [lastWords] */
+async function stop(exitCode, lastWords) {
+  if (isStopping) return;
+  isStopping = true;
+  await (await starting?.catch(() => null))?.close();
+  if (lastWords) await tell(lastWords);
+  process.exit(exitCode);
+}
+
+/** @param {Error} error */
+const giveUp = error => stop(1, { type: 'failed', text: error.message });
+
+/** @param {import('./config.js').Settings} settings */
+async function run(settings) {
+  starting = startCompanion(settings, {
+    report: text => tell({ type: 'report', text }),
+    onStranger: host => tell({ type: 'stranger', host }),
+    onFatal: giveUp,
+  });
+  try {
+    const { catPort, state } = await starting;
+    tell({ type: 'ready', catPort });
+    setInterval(() => tell({ type: 'state', state: state() }), HEARTBEAT_MS);
+  } catch (error) {
+    if (!(error instanceof UserError)) throw error;
+    giveUp(error);
+  }
+}
+
+process.on('message', async (/** @type {ToWorker} */ message) => {
+  if (message.type === 'start') run(message.settings);
+  else if (message.type === 'switchPhone') (await starting)?.switchPhone(message.phone);
+  else stop(0);
+});
+for (const event of [...STOP_SIGNALS, 'disconnect']) process.on(event, () => stop(0));
