@@ -51,6 +51,7 @@ export function serveTab(socket, { objects, lenders }) {
       if (event === 'onClose') takeBack(target);
     };
     try {
+      if (!Object.hasOwn(lenders, kind)) throw new Error(`Nothing called ${kind} is lent`);
       lent.set(target, lenders[kind](options, emit));
     } catch (error) {
       send({ target, event: 'onClose', args: [describeError(error)] });

@@ -9,6 +9,7 @@ import { startDesktopHost } from './desktopHost.js';
 
 export const PORTRAIT = { width: 360, height: 640 };
 export const LANDSCAPE = { width: 740, height: 360 };
+const ROOT = join(import.meta.dirname, '../..');
 const OPERATOR = { firstStartDone: true, callsign: 'K1ABC', locator: 'FN42' };
 
 /** Starts the Chromium on the PATH, with a fake microphone that beeps. */
@@ -61,7 +62,7 @@ export async function openApp(t, options = {}) {
   if (settings) await store.set('settings', JSON.stringify({ version: 1, values: { ...OPERATOR, ...settings } }));
   for (const [key, text] of Object.entries(storage)) await store.set(key, text);
 
-  const startHost = () => startDesktopHost({ dataDir, ntp, cluster, pskReporter, args, env });
+  const startHost = () => startDesktopHost({ root: ROOT, dataDir, ntp, cluster, pskReporter, args, env });
   host = await startHost();
   browser = await launchChromium({ microphone });
   const context = await browser.newContext({ locale: 'en-US', viewport: PORTRAIT, ...contextOptions });

@@ -2,15 +2,14 @@ import { spawn } from 'node:child_process';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { fileURLToPath } from 'node:url';
-
-const HAMDIGI = fileURLToPath(new URL('../../bin/hamdigi.js', import.meta.url));
+import { join } from 'node:path';
 
 /**
- * Runs `hamdigi desktop`. `ntp`, `cluster` and `pskReporter` are ports on loopback; one that is left out leads to a
+ * Runs `hamdigi desktop` from the checkout at `root`.
+ * `ntp`, `cluster` and `pskReporter` are ports on loopback; one that is left out leads to a
  * local socket that never answers, so no test can reach the real service.
  */
-export async function startDesktopHost({ dataDir, ntp, cluster, pskReporter, args = [], env = {} }) {
+export async function startDesktopHost({ root, dataDir, ntp, cluster, pskReporter, args = [], env = {} }) {
   const silentUdp = createSocket('udp4').bind(0, '127.0.0.1');
   const silentTcp = createServer(socket => socket.destroy()).listen(0, '127.0.0.1');
   await Promise.all([once(silentUdp, 'listening'), once(silentTcp, 'listening')]);
@@ -23,10 +22,14 @@ export async function startDesktopHost({ dataDir, ntp, cluster, pskReporter, arg
     '--psk-reporter',
     at(pskReporter, silentUdp),
   ];
-  const child = spawn(process.execPath, [HAMDIGI, 'desktop', '--no-open', '--data', dataDir, ...flags, ...args], {
-    env: { ...process.env, ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+  const child = spawn(
+    process.execPath,
+    [join(root, 'bin/hamdigi.js'), 'desktop', '--no-open', '--data', dataDir, ...flags, ...args],
+    {
+      env: { ...process.env, ...env },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    },
+  );
   const exited = once(child, 'exit').finally(() => (silentUdp.close(), silentTcp.close()));
 
   let output = '';

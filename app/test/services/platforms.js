@@ -1,0 +1,90 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import WebSocket from 'ws';
+import { startDesktopHost } from '../../../test/support/desktopHost';
+import { fileModules, permissionModules, smallModules, storeModules, usbModule } from './nativeDevice';
+import { tcpModule, udpModule, webSocketModule } from './nativeSockets';
+
+const SERVICES = '../../src/redux/services';
+const makeFolder = () => mkdtemp(join(tmpdir(), 'hamdigi services-'));
+
+/** The phone's services, over the libraries' own JavaScript. Only the native modules are stand-ins. */
+export async function startPhone(os) {
+  const folder = await makeFolder();
+  jest.resetModules();
+  // Metro chooses these files by their names; jest's preset always chooses as iOS does.
+  for (const name of ['background', 'usbSerial']) {
+    const path = `${SERVICES}/${name}`;
+    if (os === 'android') jest.doMock(path, () => jest.requireActual(`${path}.android`));
+    else jest.dontMock(path);
+  }
+  const { AppState, DeviceEventEmitter, NativeModules, Platform } = require('react-native');
+  Object.defineProperties(Platform, {
+    OS: { value: os },
+    Version: { value: os === 'android' ? 37 : '27.0' },
+    select: { value: choices => choices[os] ?? choices.native ?? choices.default },
+  });
+
+  const emit = (event, payload) => DeviceEventEmitter.emit(event, payload);
+  const device = {
+    emit,
+    allows: true,
+    granted: new Set(),
+    prompts: [],
+    calls: [],
+    crashes: [],
+    usb: [],
+    network: { type: 'wifi', isConnected: true, details: { ipAddress: '192.0.2.10' } },
+    setAppState(state) {
+      AppState.currentState = state;
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+    },
+  };
+  AppState.currentState = 'active';
+  Object.assign(
+    NativeModules,
+    storeModules(),
+    fileModules(device, folder),
+    permissionModules(device),
+    smallModules(device),
+    {
+      UdpSockets: udpModule(os, emit),
+      TcpSockets: tcpModule(os, emit, device.crashes),
+      WebSocketModule: webSocketModule(os, emit),
+      UsbSerialportForAndroid: os === 'android' ? usbModule(device) : undefined,
+    },
+  );
+  globalThis.WebSocket = require('react-native/Libraries/WebSocket/WebSocket').default;
+  jest.spyOn(console, 'log').mockImplementation(() => {}); // react-native-udp narrates in development.
+
+  return {
+    services: require(SERVICES).createServices(),
+    device,
+    async stop() {
+      await rm(folder, { recursive: true });
+      expect(device.crashes).toEqual([]);
+    },
+  };
+}
+
+/** What the desktop version borrows from a real `hamdigi desktop`. The browser's own services are tested in Chromium. */
+export async function startDesktop() {
+  const dataDir = await makeFolder();
+  const root = join(__dirname, '../../..');
+  const host = await startDesktopHost({ root, dataDir, env: { HAMDIGI_WEB_DIR: join(root, 'app/web') } });
+  globalThis.location = new URL(host.url);
+  globalThis.WebSocket = class extends WebSocket {
+    constructor(url) {
+      super(url, { origin: new URL(host.url).origin });
+    }
+  };
+  const bridge = await require(`${SERVICES}/bridge.web`).connectBridge(() => {});
+  return {
+    services: require(`${SERVICES}/lent.web`).borrowServices(bridge),
+    async stop() {
+      await host.stop();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+}
