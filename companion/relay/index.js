@@ -1,6 +1,5 @@
 import { WebSocket } from 'ws';
 import { backoffMs } from '../../core/link/backoff.js';
-import { relayOrigin } from '../../core/relay/address.js';
 import { socketRequest } from '../../core/relay/api.js';
 import { EVERYONE, MAX_FRAME_BYTES, openEnvelope, sealEnvelope } from '../../core/relay/envelope.js';
 import { closeReasonOf, RELAY_PING_MS } from '../../core/relay/protocol.js';
@@ -23,8 +22,7 @@ const FINAL_PROBLEMS = ['tokenRefused', 'notAllowed', 'replaced'];
  * @param {(status: RelayStatus) => void} options.report
  */
 export function connectRelay({ station, config, report }) {
-  // The stored address is checked again, so that an edited file cannot send the token in the clear.
-  const request = socketRequest({ ...config, origin: relayOrigin(config.origin) }, 'companion');
+  const request = socketRequest(config, 'companion');
   let failures = 0;
   /** Ends the attempt or the wait that is under way. */
   let stop = () => {};

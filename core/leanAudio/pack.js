@@ -2,8 +2,8 @@ import { BITS, ESCAPE_BITS, ESCAPE_ZEROS, MAX_BLOCK_SAMPLES, MAX_RICE_K, VERSION
 import { noiseFloorPower } from './noiseFloor.js';
 import { fitPredictor, residualsOf } from './predictor.js';
 
-/** Rounding noise this far below the band's own costs a weak signal 0.04 dB. */
-const MARGIN_DB = 20;
+/** Rounding noise 20 dB below the band's own costs a weak signal 0.04 dB. On a busy band the floor reads up to 3 dB high. */
+const MARGIN_DB = 23;
 
 /** Audio with next to no noise, such as a test tone, would be coded losslessly. This holds it near 8 bits a sample. */
 const MAX_STEPS_PER_ERROR = 64;

@@ -22,3 +22,12 @@ export function relayOrigin(text) {
   if (scheme === 'http' && !isLoopback(host)) throw new RelayError('insecureAddress');
   return `${scheme}://${host}${port ? `:${Number(port)}` : ''}`;
 }
+
+/** Whether a stored value is what `relayOrigin` gives. @param {unknown} value */
+export function isRelayOrigin(value) {
+  try {
+    return relayOrigin(String(value)) === value;
+  } catch {
+    return false;
+  }
+}

@@ -1,4 +1,4 @@
-import { classifyPacket } from '../../core/link/packets.js';
+import { classifyPacket, decodePacket } from '../../core/link/packets.js';
 import { EVERYONE, openEnvelope, sealEnvelope } from '../../core/relay/envelope.js';
 import { guardSocket, hangUp } from './connection.js';
 
@@ -8,7 +8,7 @@ import { guardSocket, hangUp } from './connection.js';
 /** @import { Connection } from './connection.js' */
 /** @typedef {{secret: string, token: import('../store/tokens.js').Token, stationId: string, role: Role}} Pass */
 /** @typedef {{pass: Pass, connection: Connection}} Member */
-/** @typedef {Member & {sinceMs: number, onAir: Transmission | null}} Operator */
+/** @typedef {Member & {sinceMs: number, onAir: Transmission | null, onlyTookOver: boolean}} Operator */
 /** @typedef {ReturnType<typeof openRoom>} Room */
 
 const MAX_OPERATORS = 32;
@@ -66,13 +66,16 @@ export function openRoom(socket, pass, { now, monotonic, record, onEnd }) {
     const facts = classifyPacket(packet);
     if (facts?.sender !== 'app') return operator.connection.close('malformed');
     if (facts.needsControl && operator.pass.role === 'listen') return;
+    if (facts.needsControl) operator.onlyTookOver = decodePacket(packet)?.type === 'takeOver';
     companion.send(sealEnvelope({ kind: 'packet', peerId, packet }));
   }
 
   /** The record follows what the station reports, not what the operator asks for. @param {Operator} operator @param {boolean} isOnAir */
   function noteOnAir(operator, isOnAir) {
     const { call } = operator.pass.token.account;
-    if (isOnAir) operator.onAir ??= { stationId: pass.stationId, call, startMs: now(), endMs: now() };
+    // Just after a take-over, what is on the air is the tail of the last holder's signal.
+    if (isOnAir && !operator.onlyTookOver)
+      operator.onAir ??= { stationId: pass.stationId, call, startMs: now(), endMs: now() };
     if (operator.onAir) record(Object.assign(operator.onAir, { endMs: now() }));
     if (!isOnAir) operator.onAir = null;
   }
@@ -97,6 +100,7 @@ export function openRoom(socket, pass, { now, monotonic, record, onEnd }) {
         pass: operatorPass,
         sinceMs: now(),
         onAir: null,
+        onlyTookOver: false,
         connection: guardSocket(operatorSocket, {
           ...(role === 'listen' ? LISTENER_LIMITS : SPEAKER_LIMITS),
           monotonic,
