@@ -37,7 +37,12 @@ struct ModeSpec {
 
   [[nodiscard]] float symbol_s() const { return static_cast<float>(symbol_samples) / kSampleRateHz; }
   [[nodiscard]] float tone_spacing_hz() const { return static_cast<float>(kSampleRateHz) / symbol_samples; }
-  [[nodiscard]] int data_symbols() const { return symbol_count - sync_blocks * sync_length; }
+  [[nodiscard]] int sync_symbols() const { return sync_blocks * sync_length; }
+  [[nodiscard]] int data_symbols() const { return symbol_count - sync_symbols(); }
+  [[nodiscard]] float middle_symbol() const { return 0.5f * static_cast<float>(symbol_count - 1); }
+  [[nodiscard]] float middle_tone() const { return 0.5f * static_cast<float>(tone_count - 1); }
+  /// Where in the frame `sync_tones[index]` is sent.
+  [[nodiscard]] int sync_position(int index) const { return sync_starts[index / sync_length] + index % sync_length; }
   /// Where in the frame data symbol `index` is sent: a Costas array precedes every 29 of them.
   [[nodiscard]] int data_position(int index) const { return index + sync_length * (1 + index / 29); }
 };

@@ -7,8 +7,8 @@ namespace hamdigi {
 
 namespace {
 constexpr double kPi = 3.14159265358979323846;
-}
 
+/// How far a symbol's phase advance has come, from 0 to 1, at `t` symbols after its middle.
 double phase_pulse(float bt, double t) {
   // The frequency pulse is a difference of two error functions, so its integral has a closed form.
   const double c = kPi * std::sqrt(2 / std::log(2.0)) * bt;
@@ -16,10 +16,14 @@ double phase_pulse(float bt, double t) {
   return 0.5 + 0.5 * (erf_integral(t + 0.5) - erf_integral(t - 0.5));
 }
 
-Waveform make_waveform(const ModeSpec& mode, const std::uint8_t* tones, int samples_per_symbol) {
+}  // namespace
+
+Waveform make_waveform(const ModeSpec& mode, const std::uint8_t* tones, int samples_per_symbol, float lead_samples) {
   const int per_symbol = samples_per_symbol;
   std::vector<float> pulse(3 * per_symbol);
-  for (int i = 0; i < 3 * per_symbol; i++) pulse[i] = static_cast<float>(phase_pulse(mode.bt, double(i) / per_symbol - 1.5));
+  for (int i = 0; i < 3 * per_symbol; i++) {
+    pulse[i] = static_cast<float>(phase_pulse(mode.bt, (i + double{lead_samples}) / per_symbol - 1.5));
+  }
 
   // Ramp symbols sit at tone 0; without them the first and last tones are held.
   const auto tone_at = [&](int symbol) -> float {
@@ -40,7 +44,7 @@ Waveform make_waveform(const ModeSpec& mode, const std::uint8_t* tones, int samp
 
   const int ramp = mode.ramp_symbols > 0 ? per_symbol : per_symbol / 8;
   for (int i = 0; i < ramp; i++) {
-    const float rise = static_cast<float>(0.5 - 0.5 * std::cos(kPi * i / ramp));
+    const float rise = static_cast<float>(0.5 - 0.5 * std::cos(kPi * (i + lead_samples) / ramp));
     wave.envelope[i] = rise;
     wave.envelope[length - ramp + i] = 1 - rise;
   }

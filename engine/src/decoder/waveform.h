@@ -13,10 +13,9 @@ struct Waveform {
   std::vector<float> envelope;
 };
 
-/// How far a symbol's phase advance has come, from 0 to 1, at `t` symbols after its middle.
-[[nodiscard]] double phase_pulse(float bt, double t);
-
 /// The Gaussian-smoothed FSK waveform of `mode.symbol_count` tones, ramps included, at any number of samples a symbol.
-[[nodiscard]] Waveform make_waveform(const ModeSpec& mode, const std::uint8_t* tones, int samples_per_symbol);
+/// Sample n is taken at n + `lead_samples` (0 to 1), for a signal that starts between two samples.
+[[nodiscard]] Waveform make_waveform(const ModeSpec& mode, const std::uint8_t* tones, int samples_per_symbol,
+                                     float lead_samples = 0);
 
 }  // namespace hamdigi

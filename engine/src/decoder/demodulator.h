@@ -1,0 +1,53 @@
+#pragma once
+
+#include <array>
+
+#include "code.h"
+#include "tracker.h"
+
+namespace hamdigi {
+
+/// Turns a candidate into soft symbols: measures its cells, settles its time and frequency, and tracks its channel
+/// under a dozen hypotheses.
+class Demodulator {
+ public:
+  explicit Demodulator(const Window& window);
+
+  /// A cheap first look. Returns the evidence of a signal, or minus infinity if the Costas arrays fall short.
+  float screen(Position at, LoudCells loud, float min_sync_log_odds);
+  /// The full treatment of the candidate last screened. Returns the evidence; the rest then describes its result.
+  float demodulate();
+
+  /// ln of p(cells | a signal with random data) / p(cells | noise).
+  [[nodiscard]] float evidence() const { return evidence_; }
+  /// The same for a signal with these tones.
+  [[nodiscard]] float evidence_of(const Tones& tones) const;
+  /// The log-odds that the sync symbols hold the Costas arrays and not random tones.
+  [[nodiscard]] float sync_log_odds() const { return sync_log_odds_; }
+  /// The probability of each value of each data symbol.
+  [[nodiscard]] const SymbolTable& symbols() const { return symbols_; }
+  [[nodiscard]] Position position() const;
+  /// In tone spacings per symbol.
+  [[nodiscard]] float drift() const { return trackers_[best_].channels().drift[lane_]; }
+
+ private:
+  static constexpr int kGroups = 3;
+
+  void track_all_channels();
+  void read_symbols();
+
+  const Window& window_;
+  const ModeSpec& mode_;
+  const Fading screening_, steady_, slow_, fast_;
+
+  Position at_{};
+  LoudCells loud_{};
+  Baseband band_;
+  Cells cells_;
+  std::array<Tracker, kGroups> trackers_;
+  int best_ = 0, lane_ = 0;
+  float evidence_ = 0, sync_log_odds_ = 0;
+  SymbolTable symbols_;
+};
+
+}  // namespace hamdigi

@@ -1,0 +1,107 @@
+#include "fine_sync.h"
+
+#include <algorithm>
+#include <cmath>
+
+namespace hamdigi {
+
+namespace {
+
+/// In widths of one Costas array's spectral peak.
+constexpr float kReach = 0.7f;
+/// Drifts are tried in steps that bend the phase at the frame's ends by this many cycles.
+constexpr float kDriftStepTurns = 0.25f;
+constexpr int kSmoothingBins = 32;
+
+float peak_shift(float before, float peak, float after) {
+  return std::clamp(0.5f * (after - before) / std::max(2 * peak - before - after, 1e-9f), -0.5f, 0.5f);
+}
+
+void keep_strongest(std::array<Track, 2>& best, const Track& track) {
+  if (track.power > best[1].power) best[1] = track;
+  if (best[1].power > best[0].power) std::swap(best[0], best[1]);
+}
+
+}  // namespace
+
+FineSync::FineSync(const ModeSpec& mode, FftPlans& plans, const Cells& cells, const ToneTable& tone_probability)
+    : mode_(mode), fft_(plans.complex(kBins)), reach_bins_(static_cast<int>(kReach * kBins / mode.sync_length)) {
+  for (int n = 0; n < mode.symbol_count; n++) {
+    ComplexVec sum{};
+    for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
+      sum = sum + cells.from(n, tone) * (load(&tone_probability[n][tone]) * load(&cells.weight[n][tone]));
+    }
+    // Alternating signs move offset 0 to the middle of the transform.
+    carrier_[n] = n % 2 ? -sum_of(sum) : sum_of(sum);
+  }
+  steady_ = periodogram(0);
+}
+
+FineSync::Periodogram FineSync::periodogram(float drift) const {
+  alignas(Vec) Complex buffer[kBins] = {};
+  for (int n = 0; n < mode_.symbol_count; n += kLanes) {
+    const Vec time = count_from(n) - mode_.middle_symbol();
+    store(buffer + n, load(&carrier_[n]) * phasor(-0.5f * drift * time * time));
+  }
+  fft_.forward(buffer, buffer);
+  Periodogram power;
+  for (int bin = 0; bin < kBins; bin += kLanes) store(&power[bin], norm(load(buffer + bin)));
+  return power;
+}
+
+Vec FineSync::offsets(const Fading& fading) const {
+  // The likelihood of an offset is the periodogram weighted by S / (S + 1), S being the model's Doppler spectrum.
+  const Vec width_bins = vmax(fading.spread_tones * (0.55f * kBins), splat(0.05f));
+  const Vec peak_snr = 2.0f * kBins / (2.0f * width_bins);
+  Vec kernel[kSmoothingBins + 1];
+  for (int i = 0; i <= kSmoothingBins; i++) {
+    const Vec x = static_cast<float>(i) / width_bins, spectrum = peak_snr / (1.0f + x * x * (0.56f + x * x));
+    kernel[i] = spectrum / (spectrum + 1.0f);
+  }
+
+  const int first = kBins / 2 - reach_bins_, last = kBins / 2 + reach_bins_;
+  Vec score[kBins];
+  for (int bin = first - 1; bin <= last + 1; bin++) {
+    Vec sum = kernel[0] * steady_[bin];
+    for (int i = 1; i <= kSmoothingBins; i++) sum += kernel[i] * (steady_[bin - i] + steady_[bin + i]);
+    score[bin] = sum;
+  }
+  Vec offset{};
+  for (int lane = 0; lane < kLanes; lane++) {
+    int best = first;
+    for (int bin = first; bin <= last; bin++) best = score[bin][lane] > score[best][lane] ? bin : best;
+    offset[lane] = (best - kBins / 2 + peak_shift(score[best - 1][lane], score[best][lane], score[best + 1][lane])) / kBins;
+  }
+  return offset;
+}
+
+std::array<Track, 2> FineSync::strongest_lines(const Periodogram& power, float drift) const {
+  std::array<Track, 2> best;
+  for (int bin = kBins / 2 - reach_bins_; bin <= kBins / 2 + reach_bins_; bin++) {
+    if (power[bin] <= best[1].power || power[bin] < power[bin - 1] || power[bin] < power[bin + 1]) continue;
+    const float shift = peak_shift(power[bin - 1], power[bin], power[bin + 1]);
+    keep_strongest(best, {(bin - kBins / 2 + shift) / kBins, drift, power[bin] + 0.25f * shift * (power[bin + 1] - power[bin - 1])});
+  }
+  return best;
+}
+
+std::array<Track, 2> FineSync::steady_tracks() const { return strongest_lines(steady_, 0); }
+
+std::array<Track, 2> FineSync::drifting_tracks(float max_drift) const {
+  const float step = 2 * kDriftStepTurns / (mode_.middle_symbol() * mode_.middle_symbol());
+  const int steps = static_cast<int>(std::ceil(max_drift / step));
+  std::vector<Track> tracks;
+  for (int i = -steps; i <= steps; i++) tracks.push_back(strongest_lines(i ? periodogram(i * step) : steady_, i * step)[0]);
+
+  std::array<Track, 2> best;
+  for (int i = 0; i <= 2 * steps; i++) {
+    const float before = tracks[std::max(i - 1, 0)].power, after = tracks[std::min(i + 1, 2 * steps)].power;
+    if (i == steps || tracks[i].power < before || tracks[i].power < after) continue;
+    Track track = tracks[i];
+    track.drift += step * peak_shift(before, track.power, after);
+    keep_strongest(best, track);
+  }
+  return best;
+}
+
+}  // namespace hamdigi

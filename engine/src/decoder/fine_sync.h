@@ -1,0 +1,44 @@
+#pragma once
+
+#include <array>
+#include <vector>
+
+#include "cells.h"
+#include "gain_filter.h"
+
+namespace hamdigi {
+
+/// A straight track in frequency, as in `Channels`.
+struct Track {
+  float offset = 0, drift = 0;
+  float power = 0;
+};
+
+/// Finds a candidate's exact frequency from its carrier: the likely tone of each symbol, with the tone steps taken out.
+class FineSync {
+ public:
+  FineSync(const ModeSpec& mode, FftPlans& plans, const Cells& cells, const ToneTable& tone_probability);
+
+  /// The best offset for each of four fading models.
+  [[nodiscard]] Vec offsets(const Fading& fading) const;
+  /// The two strongest spectral lines. Costas arrays far apart leave a steady signal's frequency ambiguous.
+  [[nodiscard]] std::array<Track, 2> steady_tracks() const;
+  /// The two strongest tracks that drift by up to `max_drift`.
+  [[nodiscard]] std::array<Track, 2> drifting_tracks(float max_drift) const;
+
+ private:
+  static constexpr int kBins = 256;
+  /// Power by frequency, with offset 0 in the middle.
+  using Periodogram = std::array<float, kBins>;
+
+  [[nodiscard]] Periodogram periodogram(float drift) const;
+  [[nodiscard]] std::array<Track, 2> strongest_lines(const Periodogram& power, float drift) const;
+
+  const ModeSpec& mode_;
+  Fft& fft_;
+  int reach_bins_;  // How far the search can have been off.
+  std::array<Complex, kMaxSymbols + 1> carrier_{};
+  Periodogram steady_;
+};
+
+}  // namespace hamdigi

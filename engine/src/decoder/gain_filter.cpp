@@ -1,0 +1,42 @@
+#include "gain_filter.h"
+
+#include <cmath>
+
+namespace hamdigi {
+
+namespace {
+/// These two make the oscillator's spectrum a fair copy of the ionosphere's Gaussian one.
+constexpr float kDamping = 0.8f;
+constexpr float kRadiansPerSpread = 3.456f;
+}  // namespace
+
+Fading::Fading(const ModeSpec& mode, Vec spread_hz) : spread_tones(spread_hz * mode.symbol_s()) {
+  for (int lane = 0; lane < kLanes; lane++) {
+    const double radians = kRadiansPerSpread * spread_tones[lane], ringing = std::sqrt(1.0 - kDamping * kDamping);
+    const double decay = std::exp(-kDamping * radians);
+    const double cosine = decay * std::cos(ringing * radians), sine = decay * std::sin(ringing * radians) / ringing;
+    const double a = cosine + kDamping * sine, d = cosine - kDamping * sine;
+    f00[lane] = static_cast<float>(a);
+    f01[lane] = static_cast<float>(sine);
+    f10[lane] = static_cast<float>(-sine);
+    f11[lane] = static_cast<float>(d);
+    // The process is stationary: Q = I - F F'.
+    q00[lane] = static_cast<float>(1 - a * a - sine * sine);
+    q01[lane] = static_cast<float>(sine * (a - d));
+    q11[lane] = static_cast<float>(1 - d * d - sine * sine);
+  }
+}
+
+void interpolate_gains(const Fading& fading, Vec power, const Observations& seen, int count, Gains& out) {
+  std::array<GainFilter, kMaxSymbols> before, after;
+  GainFilter forward(power), backward(power);
+  for (int n = 0, back = count - 1; n < count; n++, back--) {
+    before[n] = forward;
+    after[back] = backward;
+    forward.advance(seen[n], fading, power);
+    backward.advance(seen[back], fading, power);
+  }
+  for (int n = 0; n < count; n++) out[n] = gain_between(before[n], after[n], power);
+}
+
+}  // namespace hamdigi

@@ -1,0 +1,161 @@
+#include "pipeline.h"
+
+#include <algorithm>
+#include <cmath>
+
+namespace hamdigi {
+
+namespace {
+
+constexpr float kPriorityReachHz = 25.0f;
+constexpr float kMaxOffsetHz = 5500.0f;
+/// How much lower the search and the gates go where the priors expect a station.
+constexpr float kExpectedSyncBonus = 4.0f;
+constexpr float kExpectedEvidenceBonus = 8.0f;
+constexpr float kMinCoherentSyncLogOdds = 3.0f;
+/// A subtraction changes the cells of candidates up to this many tone spacings beyond its own tones.
+constexpr float kNeighbourMargin = 0.5f;
+/// A word that shares more of its data tones than chance by this share, with a decode at its place, is its residue.
+constexpr float kEchoExcessShare = 0.4f;
+
+}  // namespace
+
+Pipeline::Pipeline(Window& window, const DecodeRequest& request, const DecodeHandler& on_decode)
+    : window_(window),
+      mode_(window.mode()),
+      request_(request),
+      on_decode_(on_decode),
+      effort_(effort_of(request.depth)),
+      priors_(parse_priors(request.priors)),
+      demodulator_(window),
+      finder_(mode_, priors_, effort_),
+      subtractor_(window),
+      noise_(mode_) {}
+
+bool Pipeline::run() {
+  if (!std::isfinite(request_.start_s)) return true;
+  subtract_known();
+  if (request_.priority_hz) decode_region(region_of({*request_.priority_hz - kPriorityReachHz, *request_.priority_hz + kPriorityReachHz}));
+  if (!request_.priority_only) decode_region(region_of(request_.offset_hz));
+  return !stopped_;
+}
+
+bool Pipeline::should_stop() { return stopped_ = stopped_ || (request_.should_stop && request_.should_stop()); }
+
+Position Pipeline::position_of(float offset_hz, float dt_s) const {
+  return {offset_hz / mode_.tone_spacing_hz(), (dt_s + kFirstSyncS - request_.start_s) / mode_.symbol_s()};
+}
+
+Region Pipeline::region_of(Range offset_hz) const {
+  const Range dt_s = request_.dt_s.value_or(Range{mode_.min_dt_s, mode_.max_dt_s});
+  // A signal on the very edge may be measured just outside it.
+  const float margin_hz = 0.5f * mode_.tone_spacing_hz();
+  Region region{position_of(std::max(offset_hz.min - margin_hz, 0.0f), dt_s.min),
+                position_of(std::min(offset_hz.max + margin_hz, kMaxOffsetHz), dt_s.max)};
+  // Less than half a frame cannot be decoded.
+  region.low.start = std::max(region.low.start, -mode_.middle_symbol());
+  region.high.start = std::min(region.high.start, window_.symbols() - mode_.middle_symbol());
+  return region;
+}
+
+void Pipeline::subtract_known() {
+  for (const KnownSignal& known : priors_.known) {
+    const Position at = position_of(known.offset_hz, known.dt_s);
+    if (at.start < -mode_.symbol_count || at.start > window_.symbols()) continue;
+    signals_.push_back({known.payload, tones_of(mode_, encode(mode_, known.payload)), at, 0, 0, {}});
+    subtractor_.subtract(signals_.back());
+  }
+}
+
+void Pipeline::decode_region(const Region& region) {
+  if (!(region.low.tone0 < region.high.tone0 && region.low.start < region.high.start)) return;
+  constexpr std::size_t kEverywhere = SIZE_MAX;
+  std::size_t first_change = kEverywhere;
+  for (int pass = 0; pass < effort_.passes; pass++) {
+    const std::size_t first_new = signals_.size();
+    const bool is_last = pass + 1 == effort_.passes;
+    for (const Candidate& candidate : search(region, first_change)) {
+      if (should_stop()) return;
+      // Beside a signal that has just gone, the next pass's search will know better.
+      if (is_last || !changed_near(candidate.at.tone0, candidate.at.tone0, first_new)) try_candidate(candidate);
+    }
+    if (is_last || signals_.size() == first_new) return;
+    refit_neighbours(first_new);
+    first_change = first_new;
+  }
+}
+
+bool Pipeline::changed_near(float low_tone, float high_tone, std::size_t first) const {
+  if (first == SIZE_MAX) return true;
+  const float reach = mode_.tone_count + kNeighbourMargin;
+  return std::any_of(signals_.begin() + first, signals_.end(),
+                     [&](const Signal& signal) { return signal.at.tone0 > low_tone - reach && signal.at.tone0 < high_tone + reach; });
+}
+
+void Pipeline::refit_neighbours(std::size_t first_new) {
+  for (std::size_t i = 0; i < signals_.size() && !should_stop(); i++) {
+    if (changed_near(signals_[i].at.tone0, signals_[i].at.tone0, std::max(first_new, i + 1))) subtractor_.subtract(signals_[i]);
+  }
+}
+
+float Pipeline::expectation_at(Position at) const {
+  const float offset_hz = offset_hz_of(at), dt_s = dt_s_of(at);
+  const auto expects = [&](const Form& form) { return form.is_placed() && form.applies_at(offset_hz, dt_s); };
+  return std::any_of(priors_.forms.begin(), priors_.forms.end(), expects);
+}
+
+std::vector<Candidate> Pipeline::search(const Region& region, std::size_t first_change) {
+  const float min_sync = effort_.min_sync + static_cast<float>(mode_.sync_blocks - 3);
+  std::vector<Candidate> found, kept;
+  // Starting below the region leaves the noise floor something to measure on that side.
+  for (int tone = std::max(0, static_cast<int>(region.low.tone0) - 16); tone <= region.high.tone0; tone += kSearchedTones) {
+    if (should_stop()) return {};
+    if (!changed_near(tone, tone + kSearchedTones, first_change)) continue;
+    whiten_strip(window_, tone, strip_);
+    noise_.update(tone, strip_.level);
+    search_strip(window_, strip_, region, effort_.grid, min_sync - kExpectedSyncBonus, found);
+  }
+  for (Candidate candidate : found) {
+    if (!changed_near(candidate.at.tone0, candidate.at.tone0, first_change)) continue;
+    candidate.sync += kExpectedSyncBonus * expectation_at(candidate.at);
+    if (candidate.sync >= min_sync) kept.push_back(candidate);
+  }
+  std::sort(kept.begin(), kept.end(), [](const Candidate& a, const Candidate& b) { return a.sync > b.sync; });
+  kept.resize(std::min<std::size_t>(kept.size(), effort_.max_candidates));
+  return kept;
+}
+
+void Pipeline::try_candidate(const Candidate& candidate) {
+  const float bonus = kExpectedEvidenceBonus * expectation_at(candidate.at);
+  for (const LoudCells loud : {LoudCells::interference, LoudCells::signal}) {
+    if (loud == LoudCells::signal && candidate.sync < effort_.retry_sync) return;
+    if (demodulator_.screen(candidate.at, loud, effort_.min_sync_log_odds - bonus / 2) < effort_.min_first_evidence - bonus) continue;
+    demodulator_.demodulate();
+    if (demodulator_.sync_log_odds() < kMinCoherentSyncLogOdds - bonus / 2) continue;
+    const Position at = demodulator_.position();
+    const auto verdict = finder_.find(demodulator_, offset_hz_of(at), dt_s_of(at));
+    if (!verdict) continue;
+
+    Signal signal{payload_of(mode_, verdict->word), tones_of(mode_, verdict->word), at, demodulator_.drift(), 0, {}};
+    if (is_echo_of_decode(signal)) return;
+    const bool is_repeat = std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
+      return other.payload == signal.payload && std::abs(other.at.start - at.start) < mode_.middle_symbol();
+    });
+    subtractor_.subtract(signal);
+    if (!is_repeat) on_decode_({signal.payload, noise_.snr_db(signal.power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
+    signals_.push_back(std::move(signal));
+    return;
+  }
+}
+
+bool Pipeline::is_echo_of_decode(const Signal& signal) const {
+  const float chance = 1.0f / mode_.tone_count, limit = (chance + kEchoExcessShare * (1 - chance)) * mode_.data_symbols();
+  return std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
+    if (std::abs(other.at.tone0 - signal.at.tone0) > 0.7f || std::abs(other.at.start - signal.at.start) > 0.7f) return false;
+    int shared = 0;
+    for (int i = 0; i < mode_.data_symbols(); i++) shared += other.tones[mode_.data_position(i)] == signal.tones[mode_.data_position(i)];
+    return shared > limit;
+  });
+}
+
+}  // namespace hamdigi

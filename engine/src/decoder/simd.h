@@ -1,0 +1,98 @@
+#pragma once
+
+#include <complex>
+#include <cstdint>
+#include <cstring>
+
+namespace hamdigi {
+
+constexpr float kTwoPi = 6.28318530718f;
+constexpr int kLanes = 4;
+
+/// Four floats: one NEON or SSE register. Comparisons give an `IntVec` of all ones or zeros per lane.
+using Vec = float __attribute__((vector_size(16)));
+using IntVec = std::int32_t __attribute__((vector_size(16)));
+
+inline Vec splat(float x) { return Vec{x, x, x, x}; }
+inline Vec load(const float* from) {
+  Vec v;
+  std::memcpy(&v, from, sizeof v);
+  return v;
+}
+inline void store(float* to, Vec v) { std::memcpy(to, &v, sizeof v); }
+inline IntVec bits_of(Vec v) { return reinterpret_cast<IntVec>(v); }
+inline Vec from_bits(IntVec v) { return reinterpret_cast<Vec>(v); }
+
+inline Vec vmax(Vec a, Vec b) { return a > b ? a : b; }
+inline Vec vmin(Vec a, Vec b) { return a < b ? a : b; }
+inline float sum_of(Vec v) { return (v[0] + v[1]) + (v[2] + v[3]); }
+inline int best_lane(Vec v) {
+  int best = 0;
+  for (int lane = 1; lane < kLanes; lane++) best = v[lane] > v[best] ? lane : best;
+  return best;
+}
+inline float max_of(Vec v) { return v[best_lane(v)]; }
+
+/// For magnitudes below 2^22: adding 1.5 * 2^23 pushes the fraction out of the mantissa.
+inline Vec vround(Vec x) { return (x + 12582912.0f) - 12582912.0f; }
+
+/// Good to 1e-4. Results stop at e^-40, so that products of them stay clear of slow denormal numbers.
+inline Vec vexp(Vec x) {
+  const Vec octaves = vmin(vmax(x, splat(-40)), splat(80)) * 1.44269504f;
+  const Vec whole = vround(octaves), f = octaves - whole;
+  const Vec fraction = 1.0f + f * (0.69328293f + f * (0.24221097f + f * 0.05500893f));
+  return from_bits(bits_of(fraction) + __builtin_convertvector(whole, IntVec) * (1 << 23));
+}
+
+/// Good to 1e-4, for positive numbers.
+inline Vec vlog(Vec x) {
+  const IntVec octaves = (bits_of(x) - 0x3f3504f3) >> 23;
+  const Vec mantissa = from_bits(bits_of(x) - octaves * (1 << 23));
+  const Vec t = (mantissa - 1.0f) / (mantissa + 1.0f);
+  return __builtin_convertvector(octaves, Vec) * 0.69314718f + t * (2.0f + t * t * 0.6764f);
+}
+
+/// Four complex numbers.
+struct ComplexVec {
+  Vec re, im;
+};
+
+inline ComplexVec operator+(ComplexVec a, ComplexVec b) { return {a.re + b.re, a.im + b.im}; }
+inline ComplexVec operator-(ComplexVec a, ComplexVec b) { return {a.re - b.re, a.im - b.im}; }
+inline ComplexVec operator*(ComplexVec a, Vec b) { return {a.re * b, a.im * b}; }
+inline ComplexVec operator*(ComplexVec a, ComplexVec b) { return {a.re * b.re - a.im * b.im, a.re * b.im + a.im * b.re}; }
+inline ComplexVec conj(ComplexVec a) { return {a.re, -a.im}; }
+inline Vec norm(ComplexVec a) { return a.re * a.re + a.im * a.im; }
+
+/// exp(2 pi j turns), good to 1e-5.
+inline ComplexVec phasor(Vec turns) {
+  const Vec half = (turns - vround(turns)) * (kTwoPi / 2), h2 = half * half;
+  const Vec sine = half * (0.9999966f + h2 * (-0.16664824f + h2 * (0.00830629f - h2 * 0.00018363f)));
+  const Vec cosine = 0.9999933f + h2 * (-0.4999124f + h2 * (0.0414877f - h2 * 0.0012712f));
+  return {1.0f - 2.0f * sine * sine, 2.0f * sine * cosine};
+}
+
+using Complex = std::complex<float>;
+
+/// The plain product: `std::complex` calls a library routine to sort out infinities.
+inline Complex times(Complex a, Complex b) {
+  return {a.real() * b.real() - a.imag() * b.imag(), a.real() * b.imag() + a.imag() * b.real()};
+}
+inline float power_of(Complex a) { return a.real() * a.real() + a.imag() * a.imag(); }
+inline ComplexVec splat(Complex x) { return {splat(x.real()), splat(x.imag())}; }
+inline Complex lane_of(ComplexVec v, int lane) { return {v.re[lane], v.im[lane]}; }
+inline Complex sum_of(ComplexVec v) { return {sum_of(v.re), sum_of(v.im)}; }
+
+inline ComplexVec load(const Complex* from) {
+  const Vec a = load(reinterpret_cast<const float*>(from)), b = load(reinterpret_cast<const float*>(from + 2));
+  return {__builtin_shufflevector(a, b, 0, 2, 4, 6), __builtin_shufflevector(a, b, 1, 3, 5, 7)};
+}
+inline void store(Complex* to, ComplexVec v) {
+  store(reinterpret_cast<float*>(to), __builtin_shufflevector(v.re, v.im, 0, 4, 1, 5));
+  store(reinterpret_cast<float*>(to + 2), __builtin_shufflevector(v.re, v.im, 2, 6, 3, 7));
+}
+
+/// The lanes' indices, from `first` on.
+inline Vec count_from(int first) { return Vec{0, 1, 2, 3} + static_cast<float>(first); }
+
+}  // namespace hamdigi

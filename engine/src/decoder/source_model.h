@@ -1,0 +1,60 @@
+#pragma once
+
+#include <vector>
+
+#include "code.h"
+#include "priors.h"
+
+namespace hamdigi {
+
+/// Weighs a candidate's payload symbols against the priors: which forms fit, and what each implies for the symbols.
+class SourceModel {
+ public:
+  struct Fit {
+    const Form* form;
+    float log_posterior;
+  };
+
+  SourceModel(const ModeSpec& mode, const Priors& priors);
+
+  /// Takes up a candidate. Everything below refers to the latest one.
+  void weigh(const SymbolTable& symbols, float offset_hz, float dt_s);
+
+  /// The forms that apply, best first.
+  [[nodiscard]] const std::vector<Fit>& fits() const { return fits_; }
+  /// ln of how much likelier the payload symbols are under the priors than for random bits.
+  [[nodiscard]] float log_gain() const { return log_gain_; }
+  /// The symbols' probabilities if the payload is of this form.
+  [[nodiscard]] SymbolTable symbols_given(const Form& form);
+  /// ln of a payload's prior weight at the candidate's place.
+  [[nodiscard]] float log_prior(const Payload& payload) const;
+
+ private:
+  /// The part of a field that falls into one chunk of the codeword.
+  struct Piece {
+    int first_bit, width, shift;
+    std::array<float, 1 << kChunkBits> likelihood;  // Per value of the piece, relative to random bits.
+  };
+  struct FieldState {
+    std::vector<Piece> pieces;
+    std::vector<float> posterior;  // Per value; its sum is `gain`.
+    double gain = -1;              // Negative until it is worked out for this candidate.
+  };
+
+  [[nodiscard]] unsigned symbol_bits(const Payload& payload, int symbol) const;
+  [[nodiscard]] double fixed_bits_gain(const Form& form) const;
+  void fill_likelihoods(Piece& piece) const;
+  double field_gain(int index);
+  void apply_piece(const Piece& piece, const Field& field, const FieldState& state, SymbolTable& symbols) const;
+
+  const ModeSpec& mode_;
+  const Priors& priors_;
+  const int payload_symbols_;
+  std::array<std::uint8_t, kMaxDataSymbols> scrambling_{};
+  SymbolTable sent_, plain_;  // As sent, and with the scrambling taken off.
+  std::vector<FieldState> fields_;
+  std::vector<Fit> fits_;
+  float log_gain_ = 0;
+};
+
+}  // namespace hamdigi

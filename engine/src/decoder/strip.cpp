@@ -1,0 +1,92 @@
+#include "strip.h"
+
+#include <algorithm>
+#include <cmath>
+
+#include "level.h"
+
+namespace hamdigi {
+
+namespace {
+
+/// A cell with more than this many times its frequency's level is scaled down to it.
+constexpr float kCellLimit = 4.0f;
+constexpr int kLevelHalfWidthBins = 2;
+
+/// Two symbols long. Applied before and after the transform, its overlapping squares add up to 1.
+const std::array<float, kStripBins>& sine_window() {
+  static const auto window = [] {
+    std::array<float, kStripBins> values;
+    for (int i = 0; i < kStripBins; i++) values[i] = std::sin(kTwoPi / 2 * (i + 0.5f) / kStripBins);
+    return values;
+  }();
+  return window;
+}
+
+void measure_level(const Window& window, Strip& strip) {
+  std::vector<const float*> heard_rows;
+  for (int m = 0; m < window.symbols(); m++) {
+    if (window.heard(m + 0.5f) > 0.9f) heard_rows.push_back(strip.power[m].data());
+  }
+  for (int bin = 0; bin < kStripBins; bin += kLanes) {
+    const auto power_at = [&](int row) { return load(heard_rows[row] + bin); };
+    store(&strip.level[bin], typical_level(static_cast<int>(heard_rows.size()), power_at));
+  }
+}
+
+StripRow smooth_over_frequency(const StripRow& level) {
+  StripRow smooth{};
+  for (int bin = 0; bin < kStripBins; bin++) {
+    for (int i = -kLevelHalfWidthBins; i <= kLevelHalfWidthBins; i++) {
+      smooth[bin] += level[(bin + i + kStripBins) % kStripBins] / (2 * kLevelHalfWidthBins + 1);
+    }
+  }
+  return smooth;
+}
+
+}  // namespace
+
+void whiten_strip(const Window& window, int first_tone, Strip& strip) {
+  window.extract(static_cast<float>(first_tone), kStripGuardTones, kStripTones, strip.band);
+  auto& samples = strip.band.samples;
+  const int frames = window.symbols();
+  Fft& fft = window.plans().complex(kStripBins);
+  const auto& taper = sine_window();
+  const auto half_frame = [&](int m, int half) { return &samples[(m + half) % frames * kStripTones]; };
+
+  AlignedVector<Complex> spectra(frames * kStripBins);
+  strip.power.resize(frames);
+  for (int m = 0; m < frames; m++) {
+    Complex* frame = &spectra[m * kStripBins];
+    for (int half = 0; half < 2; half++) {
+      const Complex* from = half_frame(m, half);
+      const int first = half * kStripTones;
+      for (int i = 0; i < kStripTones; i++) frame[first + i] = from[i] * (taper[first + i] / kStripTones);
+    }
+    fft.forward(frame, frame);
+    for (int bin = 0; bin < kStripBins; bin += kLanes) store(&strip.power[m][bin], norm(load(frame + bin)));
+  }
+
+  measure_level(window, strip);
+  const StripRow level = smooth_over_frequency(strip.level);
+  const float reference = *std::max_element(level.begin(), level.end());
+  std::fill(samples.begin(), samples.end(), 0);
+  for (int m = 0; m < frames; m++) {
+    Complex* frame = &spectra[m * kStripBins];
+    for (int bin = 0; bin < kStripBins; bin++) {
+      // Dividing the amplitude by the level, not by its root, is the matched filter for coloured noise.
+      const float power = strip.power[m][bin];
+      const float gain_squared = reference / level[bin] / std::max(level[bin], power / kCellLimit);
+      strip.power[m][bin] = power * gain_squared;
+      frame[bin] *= std::sqrt(gain_squared);
+    }
+    fft.inverse(frame, frame);
+    for (int half = 0; half < 2; half++) {
+      Complex* to = half_frame(m, half);
+      const int first = half * kStripTones;
+      for (int i = 0; i < kStripTones; i++) to[i] += frame[first + i] * (taper[first + i] * kStripTones / kStripBins);
+    }
+  }
+}
+
+}  // namespace hamdigi

@@ -1,0 +1,29 @@
+#pragma once
+
+#include <array>
+#include <vector>
+
+#include "window.h"
+
+namespace hamdigi {
+
+/// The band is searched in strips that fit a core's cache. A strip's spectra have two bins per tone spacing.
+constexpr int kStripTones = 72;
+constexpr int kStripBins = 2 * kStripTones;
+/// Tone spacings below a strip's first searched frequency, which absorb the ringing of its edge.
+constexpr int kStripGuardTones = 2;
+/// How many of a strip's frequencies can be a signal's lowest tone.
+constexpr int kSearchedTones = 60;
+
+using StripRow = std::array<float, kStripBins>;
+
+/// A strip with strong signals, carriers and changes of level pressed down, which would otherwise fill the search.
+struct Strip {
+  Baseband band;                // Whitened, with its first searched frequency at 0 Hz.
+  std::vector<StripRow> power;  // After whitening, a row per symbol. Row m is centred on time m + 1.
+  StripRow level;               // Before whitening: the typical power of a tone cell at each frequency.
+};
+
+void whiten_strip(const Window& window, int first_tone, Strip& strip);
+
+}  // namespace hamdigi

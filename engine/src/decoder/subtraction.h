@@ -1,0 +1,36 @@
+#pragma once
+
+#include <array>
+
+#include "gain_filter.h"
+#include "window.h"
+
+namespace hamdigi {
+
+/// A decoded signal, and what was taken out of the window for it.
+struct Signal {
+  Payload payload;
+  Tones tones;
+  Position at;
+  float drift = 0;  // In tone spacings per symbol.
+  float power = 0;  // Of one tone cell, on the scale of `Strip::level`.
+  Baseband removed;
+};
+
+/// Rebuilds decoded signals as they arrived, fading included, and takes them out of the window.
+class Subtractor {
+ public:
+  explicit Subtractor(Window& window);
+
+  /// Also refines the signal's position and measures its power. A signal that was subtracted before is put back and
+  /// fitted afresh, which pays once its neighbours are gone.
+  void subtract(Signal& signal);
+
+ private:
+  Window& window_;
+  std::array<Fading, 2> fadings_;
+  Fading echo_fading_;
+  Baseband band_;
+};
+
+}  // namespace hamdigi

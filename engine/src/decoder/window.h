@@ -1,0 +1,53 @@
+#pragma once
+
+#include <cstddef>
+#include <vector>
+
+#include "fft.h"
+#include "mode.h"
+
+namespace hamdigi {
+
+/// Where a signal lies. Within the decoder, time counts in symbols and frequency in tone spacings.
+struct Position {
+  float tone0;  // Frequency of the lowest tone.
+  float start;  // From the window's first sample to the first sync symbol.
+};
+
+/// A narrow band of the window as complex samples. They span the whole window and wrap around.
+struct Baseband {
+  AlignedVector<Complex> samples;
+  int samples_per_symbol = 0;
+  int zero_bin = 0;   // The bin of the window's spectrum that lies at 0 Hz.
+  int first_bin = 0;  // The lowest bin of the band.
+};
+
+/// The front end: one window of audio, held as a single spectrum that subtraction edits in place.
+class Window {
+ public:
+  Window(const ModeSpec& mode, const float* samples, std::size_t count, FftPlans& plans);
+
+  [[nodiscard]] const ModeSpec& mode() const { return mode_; }
+  [[nodiscard]] FftPlans& plans() const { return plans_; }
+  /// The window's length with its padding, which is also the number of bins per tone spacing.
+  [[nodiscard]] int symbols() const { return symbols_; }
+  [[nodiscard]] bool is_silent() const { return spectrum_.empty(); }
+  /// The share, from 0 to 1, of the symbol beginning at `start` for which there is audio.
+  [[nodiscard]] float heard(float start) const;
+
+  /// Cuts out `width` tone spacings, `below` of them under `zero_tone`, which goes to 0 Hz as nearly as the bins allow.
+  void extract(float zero_tone, float below, int width, Baseband& out) const;
+  [[nodiscard]] float zero_tone_of(const Baseband& band) const { return static_cast<float>(band.zero_bin) / symbols_; }
+  /// Turns a band's samples into their spectrum, as `add` takes it.
+  void to_spectrum(Baseband& band) const;
+  void add(const Baseband& spectrum, float factor);
+
+ private:
+  const ModeSpec& mode_;
+  FftPlans& plans_;
+  int symbols_;
+  AlignedVector<Complex> spectrum_;
+  std::vector<int> heard_before_;  // How many of the blocks before each one hold audio.
+};
+
+}  // namespace hamdigi
