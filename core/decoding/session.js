@@ -1,5 +1,9 @@
 import { createCallTable, unpackMessage } from '../messages/index.js';
 import { MODES } from '../modes.js';
+import { contactForms } from './contactForms.js';
+import { createMemory } from './memory.js';
+import { encodePriors, thirdsOf } from './priorsCodec.js';
+import { trafficFields, trafficForms } from './traffic.js';
 
 /** @typedef {import('../modes.js').ModeName} ModeName */
 /** @typedef {NonNullable<ReturnType<typeof unpackMessage>>} Message */
@@ -8,29 +12,62 @@ import { MODES } from '../modes.js';
 /** @typedef {{ payload: Uint8Array, snrDb: number, dtSec: number, offsetHz: number }} RawDecode What the engine found. */
 /** @typedef {Message & Slot & { id: string, snrDb: number, dtSec: number, offsetHz: number }} Decode */
 
+/** As many as the engine takes: more than two slots of the fullest band. */
+const MAX_RECENT = 256;
+
 /** What one receiver has heard so far: it tells the engine what is likely, and reads what the engine finds. */
 export function createDecodeSession() {
   const callTable = createCallTable();
-  /** @type {Array<{ key: string, startMs: number }>} */
-  let recent = [];
+  const memory = createMemory();
+  /** @type {Array<Slot & { key: string, thirds: import('./priorsCodec.js').Thirds, startMs: number, offsetHz: number }>} */
+  const recent = [];
+  let contact = { key: '', forms: contactForms('FT8', {}) };
+
+  /** @param {ModeName} mode @param {Hints} hints */
+  function formsOfContact(mode, hints) {
+    const key = [mode, hints.myCall, hints.dxCall, hints.rxHz].join();
+    if (key !== contact.key) {
+      contact = { key, forms: contactForms(mode, hints) };
+      callTable.prefer(hints);
+    }
+    return contact.forms;
+  }
+
+  /** The decodes that a window of this slot can hold: its own, and bursts that run into it. @param {Slot} slot */
+  const knownIn = ({ mode, slotStartMs }) =>
+    recent
+      .map(heard => ({ ...heard, dtSec: (heard.startMs - slotStartMs) / 1000 }))
+      .filter(heard => heard.mode === mode && [0, MODES[mode].slotMs].includes(slotStartMs - heard.slotStartMs));
 
   return {
-    /** The bytes for a decode request. Ask anew for each request. @type {(slot: Slot, hints?: Hints) => Uint8Array} */
-    priorsFor: () => new Uint8Array(0),
+    /** The bytes for a decode request. Ask anew for each request. @param {Slot} slot @param {Hints} [hints] */
+    priorsFor: (slot, hints = {}) =>
+      encodePriors({
+        fields: trafficFields(memory.callsAt(slot)),
+        forms: [...trafficForms(memory.heardShare), ...formsOfContact(slot.mode, hints), ...memory.formsAt(slot)],
+        known: knownIn(slot),
+      }),
 
     /** Null for a repeat, and for bits that are no message. @param {Slot} slot @param {RawDecode} raw @returns {Decode | null} */
     accept({ mode, slotStartMs }, { payload, snrDb, dtSec, offsetHz }) {
       const key = payload.join('.');
       const startMs = slotStartMs + 1000 * dtSec;
-      recent = recent.filter(heard => Math.abs(startMs - heard.startMs) < 4 * MODES[mode].slotMs);
-      if (recent.some(heard => heard.key === key && Math.abs(startMs - heard.startMs) < MODES[mode].signalMs / 2))
-        return null;
-      const message = unpackMessage(payload, callTable);
+      const isRepeat = recent.some(
+        heard =>
+          heard.key === key &&
+          heard.mode === mode &&
+          (heard.slotStartMs === slotStartMs || Math.abs(startMs - heard.startMs) < MODES[mode].signalMs / 2),
+      );
+      const message = isRepeat ? null : unpackMessage(payload, callTable);
       if (!message) return null;
-      recent.push({ key, startMs });
+
+      const thirds = thirdsOf(payload);
+      if (recent.push({ mode, slotStartMs, key, thirds, startMs, offsetHz }) > MAX_RECENT) recent.shift();
+      const isCq = message.parts[0].to === null && /^(CQ|QRZ|DE) /.test(message.text);
+      memory.note({ mode, slotStartMs, thirds, offsetHz, dtSec, isCq, hasGrid: message.grid !== null });
       const figures = {
-        snrDb: Math.round(snrDb),
-        dtSec: Math.round(100 * dtSec) / 100,
+        snrDb: Math.round(snrDb) || 0,
+        dtSec: Math.round(100 * dtSec) / 100 || 0,
         offsetHz: Math.round(offsetHz),
       };
       return { ...message, id: `${mode}/${slotStartMs}/${key}`, mode, slotStartMs, ...figures };

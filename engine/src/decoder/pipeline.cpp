@@ -61,7 +61,7 @@ Region Pipeline::region_of(Range offset_hz) const {
 void Pipeline::subtract_known() {
   for (const KnownSignal& known : priors_.known) {
     const Position at = position_of(known.offset_hz, known.dt_s);
-    if (at.start < -mode_.symbol_count || at.start > window_.symbols()) continue;
+    if (at.start < -0.9f * mode_.symbol_count || at.start > window_.symbols()) continue;
     signals_.push_back({known.payload, tones_of(mode_, encode(mode_, known.payload)), at, 0, 0, {}});
     subtractor_.subtract(signals_.back());
   }

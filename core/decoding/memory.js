@@ -1,0 +1,99 @@
+// Who was heard in earlier slots, where, and what each is likely to send next.
+import { MODES } from '../modes.js';
+import { CQ, TO_ANYONE, TO_HEARD, anyGrid, anySignal, exactEnding, exactly, typeOf } from './traffic.js';
+
+/** @typedef {import('./priorsCodec.js').Form} Form */
+/** @typedef {import('./session.js').Slot} Slot */
+/** @typedef {Slot & { thirds: import('./priorsCodec.js').Thirds, offsetHz: number, dtSec: number, isCq: boolean, hasGrid: boolean }} Heard */
+
+const MAX_CALLS = 400;
+const CALL_LIFE_MS = 15 * 60_000;
+const MAX_STATIONS = 200;
+
+/** By slots since a station was heard: the odds that a signal in its place is its own. Few stations change parity. */
+const ODDS_BY_AGE = [0, 0, 40, 0, 15, 0, 8];
+const REACH_SEC = 0.1;
+
+/** How fast the shares of known calls follow the band: the weight of one message. */
+const LEARNING_RATE = 0.01;
+
+/** @param {Heard} heard */
+const isStandard = heard => [1, 2].includes(typeOf(heard.thirds[2]));
+
+/** @param {Heard} heard @param {number | undefined} grid The ending that holds its locator. @returns {Form[]} */
+function nextMessages(heard, grid) {
+  const [to, from, ending] = [exactly(heard.thirds[0]), exactly(heard.thirds[1]), exactEnding(heard.thirds[2])];
+  const repeat = { weight: 0.35, thirds: [to, from, ending] };
+  if (!isStandard(heard)) return [repeat];
+  const type = typeOf(ending.bits);
+  const [locator, signal] = [grid === undefined ? anyGrid(type) : exactEnding(grid), anySignal(type)];
+  return [
+    repeat,
+    ...(heard.isCq ? [] : [{ weight: 0.3, thirds: [to, from, signal] }]),
+    { weight: 0.1, thirds: [CQ, from, locator] },
+    { weight: 0.1, thirds: [TO_HEARD, from, signal] },
+    { weight: 0.05, thirds: [TO_HEARD, from, locator] },
+    { weight: 0.07, thirds: [TO_ANYONE, from, signal] },
+    { weight: 0.03, thirds: [TO_ANYONE, from, locator] },
+  ];
+}
+
+/** Keeps a map's entries in order of their last use, and its size within bounds. @template K, V @param {Map<K, V>} map @param {K} key @param {V} value @param {number} maxSize */
+function setLatest(map, key, value, maxSize) {
+  map.delete(key);
+  map.set(key, value);
+  if (map.size > maxSize) map.delete(/** @type {K} */ (map.keys().next().value));
+}
+
+export function createMemory() {
+  /** @type {Map<number, { heardMs: number, grid?: number }>} By call field. */
+  const calls = new Map();
+  /** @type {Map<string, Heard>} Each sender's latest message in each parity. */
+  const stations = new Map();
+  const heardShare = { to: 0.1, from: 0.1 };
+
+  /** @param {'to' | 'from'} role @param {number} call @param {number} heardMs @param {number} [grid] */
+  function noteCall(role, call, heardMs, grid) {
+    const before = calls.get(call);
+    heardShare[role] += LEARNING_RATE * ((before ? 0.9 : 0.01) - heardShare[role]);
+    setLatest(calls, call, { heardMs, grid: grid ?? before?.grid }, MAX_CALLS);
+  }
+
+  return {
+    heardShare,
+
+    /** @param {Heard} heard */
+    note(heard) {
+      const [to, from, ending] = heard.thirds;
+      const parity = Math.round(heard.slotStartMs / MODES[heard.mode].slotMs) % 2;
+      setLatest(stations, `${parity}/${from}`, heard, MAX_STATIONS);
+      if (!isStandard(heard)) return;
+      if (!heard.isCq) noteCall('to', to, heard.slotStartMs);
+      noteCall('from', from, heard.slotStartMs, heard.hasGrid ? ending : undefined);
+    },
+
+    /** The weight of each call field heard lately. @param {Slot} slot */
+    callsAt({ slotStartMs }) {
+      /** @type {Map<number, number>} */
+      const weights = new Map();
+      calls.forEach(({ heardMs }, call) => {
+        const ageMs = Math.abs(slotStartMs - heardMs);
+        if (ageMs < CALL_LIFE_MS) weights.set(call, 1 / (ageMs + 60_000));
+      });
+      return weights;
+    },
+
+    /** @param {Slot} slot @returns {Form[]} */
+    formsAt({ mode, slotStartMs }) {
+      const reachHz = Math.max(3, MODES[mode].toneSpacingHz / 5);
+      return [...stations.values()].flatMap(heard => {
+        const odds =
+          heard.mode === mode && ODDS_BY_AGE[Math.round((slotStartMs - heard.slotStartMs) / MODES[mode].slotMs)];
+        if (!odds) return [];
+        const place = { offsetHz: heard.offsetHz, dtSec: heard.dtSec, reachHz, reachSec: REACH_SEC };
+        const forms = nextMessages(heard, calls.get(heard.thirds[1])?.grid);
+        return forms.map(({ weight, thirds }) => ({ weight: weight * odds, thirds, place }));
+      });
+    },
+  };
+}
