@@ -1,3 +1,5 @@
+import { BASE_RATE_HZ } from '../modes.js';
+
 /**
  * The native engine as JavaScript sees it. Every method takes one object of plain values and typed arrays and returns
  * nothing or a promise, so a host can forward calls without knowing them, provided that it keeps their order.
@@ -10,6 +12,7 @@
  * @property {(request: DecodeRequest) => Promise<DecodeResult>} decode Runs on the worker thread, after earlier ones.
  * @property {(request: {jobId: number}) => void} cancel Ends that job, and every earlier one, as soon as possible.
  * @property {(signal: BandSignal) => void} addSignal Adds a transmission to the simulated band.
+ * @property {() => void} clearSignals
  * @property {(request: MixRequest) => Promise<Int16Array>} mix Renders the simulated band and forgets finished signals.
  * @property {(signal: Omit<BandSignal, 'position'>) => Promise<Int16Array>} render One transmission, without noise.
  * @property {() => void} close Stops the worker. Calls that are still open never settle.
@@ -41,9 +44,14 @@
  * @property {import('../modes.js').ModeName} mode
  * @property {Depth} depth
  * @property {number} position Of the slot's start.
- * @property {number} count How many samples to take from there. What was never written is silence.
+ * @property {number} from Where the audio to search begins, in samples from the slot's start: zero or less.
+ * @property {number} to Where it ends. What was never written is silence.
+ * @property {number} [minDtSec] With `maxDtSec`, in place of the mode's usual range.
+ * @property {number} [maxDtSec]
+ * @property {number} [priorityHz] Signals near this offset come first.
+ * @property {boolean} [priorityOnly] And no others are looked for.
  * @property {Uint8Array} priors Opaque; from the decode session.
- * @property {number} budgetMs Counted from this call. When it is spent the job ends with what it has found.
+ * @property {number} [budgetMs] Counted from this call. When it is spent the job ends with what it has found.
  */
 
 /** @typedef {{cut: boolean, elapsedMs: number}} DecodeResult `cut`: the budget or `cancel` ended the job. */
@@ -73,3 +81,8 @@ export const MAX_RATE_HZ = 96000;
 /** The byte that the noise floor has in a spectrum row, whatever the audio level. Silence is 0. */
 export const ROW_FLOOR = 48;
 export const ROW_STEPS_PER_DB = 4;
+
+export const SAMPLES_PER_MS = BASE_RATE_HZ / 1000;
+
+/** From least work to most. @type {readonly Depth[]} */
+export const DEPTHS = ['fast', 'normal', 'deep'];

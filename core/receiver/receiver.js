@@ -1,5 +1,17 @@
+import { baseCall } from '../callsign.js';
+import { MODES } from '../modes.js';
+import { createDepthGovernor } from './depthGovernor.js';
+import { MAX_RATE_HZ, MIN_RATE_HZ } from './engine.js';
+import { createSchedule } from './schedule.js';
+import { LIVE_SEARCHES } from './searches.js';
+import { openSlotDecoder } from './slotDecoder.js';
+import { HELD_MS, createTimeline } from './timeline.js';
+
+/** @import { Decode, Hints } from '../decoding/session.js' */
 /** @import { ModeName } from '../modes.js' */
-/** @import { Depth, OpenEngine } from './engine.js' */
+/** @import { AudioWrite, Depth, OpenEngine } from './engine.js' */
+/** @import { Task } from './schedule.js' */
+/** @import { SlotDecoder } from './slotDecoder.js' */
 
 /**
  * Chunks may be late, repeated or out of order.
@@ -20,7 +32,7 @@
  * - `row`: for the waterfall, 7.5 a second. `level` comes with each.
  * - `failed`: the engine could not be opened or refused a call.
  *
- * @typedef {{type: 'decodes', decodes: any[]}
+ * @typedef {{type: 'decodes', decodes: Decode[]}
  *   | {type: 'slotEnded', mode: ModeName, slotStartMs: number, decodeCount: number, late: boolean, depth: Depth,
  *      depthCut: boolean, missingMs: number}
  *   | {type: 'gap', mode: ModeName, fromMs: number, toMs: number}
@@ -29,13 +41,185 @@
  *   | {type: 'failed', message: string}} ReceiverEvent
  */
 
-/** @typedef {{mode?: ModeName, depth?: Depth, hints?: {myCall?: string | null, dxCall?: string | null, rxHz?: number | null}}} ReceiverSettings */
+/** @typedef {{mode: ModeName, depth: Depth, hints: Hints}} ReceiverSettings */
+
+const ROW_SAMPLES = 1600;
+/** After a gap, the waterfall gets this many rows for it at most. */
+const MAX_OWED_ROWS = 8;
+/** A tick counts for no more than this, so that neither waking up nor a clock step looks like stalled audio. */
+const LONGEST_TICK_MS = 250;
+/** No link delays audio by this much; a capture time further from now is nonsense. */
+const MAX_CAPTURE_ERROR_MS = 3600_000;
+/** Enough for `HELD_MS` of the shortest packets in use. */
+const MAX_EARLY_WRITES = HELD_MS / 10;
+const REMEMBERED_STATIONS = 500;
+
+/** As shares of a slot. Together they are less than one, so searches never pile up. */
+const BUDGETS = { partner: 0.1, main: 0.5, rest: 0.2 };
+
+/** @param {AudioChunk} chunk @param {number} nowMs */
+const isUsable = ({ rateHz, firstSample, samples, captureMs }, nowMs) =>
+  Number.isInteger(rateHz) &&
+  rateHz >= MIN_RATE_HZ &&
+  rateHz <= MAX_RATE_HZ &&
+  Number.isInteger(firstSample) &&
+  firstSample >= 0 &&
+  firstSample < 2 ** 44 &&
+  samples.length > 0 &&
+  Math.abs(captureMs - nowMs) < MAX_CAPTURE_ERROR_MS;
 
 /**
- * Returns at once; audio that comes before the engine is open is kept.
- * @param {{openEngine: OpenEngine, now: () => number, emit: (event: ReceiverEvent) => void}} _options
- * @returns {{configure(settings: ReceiverSettings): void, pushAudio(chunk: AudioChunk): void, tick(): void, close(): void}}
+ * Turns a stream of audio into decodes, waterfall rows and levels. Returns at once; audio that comes before the engine
+ * is open is kept. Call `tick` about every 50 ms.
+ * @param {{openEngine: OpenEngine, now: () => number, emit: (event: ReceiverEvent) => void}} options
  */
-export function createReceiver(_options) {
-  return { configure() {}, pushAudio() {}, tick() {}, close() {} };
+export function createReceiver({ openEngine, now, emit }) {
+  const timeline = createTimeline();
+  const governor = createDepthGovernor();
+  /** @type {ReceiverSettings} */
+  let settings = { mode: 'FT8', depth: 'deep', hints: {} };
+  /** @type {SlotDecoder | null} */
+  let decoder = null;
+  /** @type {ReturnType<typeof createSchedule> | null} */
+  let schedule = null;
+  /** @type {AudioWrite[]} */
+  const earlyWrites = [];
+  /** @type {Decode[]} */
+  let unsent = [];
+  /** The DT at which each station was last heard, oldest first. @type {Map<string, number>} */
+  const dtSecByCall = new Map();
+  let tally = { slotStartMs: 0, count: 0 };
+  let [searching, closed] = [false, false];
+  let [rowPosition, stalledMs, lastTickMs] = [0, 0, now()];
+
+  /** @param {ReceiverEvent} event */
+  const report = event => void (closed || emit(event));
+  /** @param {Error} error */
+  const fail = error => report({ type: 'failed', message: error.message });
+
+  openSlotDecoder(openEngine)
+    .then(opened => {
+      if (closed) return opened.engine.close();
+      decoder = opened;
+      for (const write of earlyWrites.splice(0)) opened.engine.writeAudio(write);
+      advance();
+    })
+    .catch(fail);
+
+  /** @param {Decode} decode */
+  function collect(decode) {
+    unsent.push(decode);
+    tally.count += decode.slotStartMs === tally.slotStartMs ? 1 : 0;
+    if (!decode.call) return;
+    const call = baseCall(decode.call);
+    dtSecByCall.delete(call);
+    dtSecByCall.set(call, decode.dtSec);
+    if (dtSecByCall.size > REMEMBERED_STATIONS) dtSecByCall.delete(dtSecByCall.keys().next().value ?? '');
+    if (settings.hints.dxCall && call === baseCall(settings.hints.dxCall)) sendDecodes();
+  }
+
+  /** All but the partner's go in batches, since each event costs the app a render. */
+  function sendDecodes() {
+    const decodes = unsent;
+    unsent = [];
+    if (decodes.length > 0) report({ type: 'decodes', decodes });
+  }
+
+  function partnerDtSec() {
+    const { dxCall, rxHz } = settings.hints;
+    return dxCall && rxHz != null ? (dtSecByCall.get(baseCall(dxCall)) ?? 0) : null;
+  }
+
+  /** @param {SlotDecoder} open @param {Task} task */
+  async function runTask(open, { kind, slotStartMs, position, search, missingMs }) {
+    const { mode, hints, depth: wanted } = settings;
+    const { slotMs, txStartMs } = MODES[mode];
+    const planned = schedule;
+    const depth = governor.depthFor(wanted);
+    if (kind !== 'rest' && tally.slotStartMs !== slotStartMs) tally = { slotStartMs, count: 0 };
+    const job = { slot: { mode, slotStartMs }, position, search, depth, hints, budgetMs: BUDGETS[kind] * slotMs };
+    const { cut, elapsedMs } = await open.run(job, collect);
+    sendDecodes();
+    if (kind !== 'main' || schedule !== planned) return;
+
+    // A search is in time if an answer to what it finds can still start punctually.
+    const answerMs = slotMs + txStartMs;
+    governor.note(depth, elapsedMs / (answerMs - LIVE_SEARCHES[mode].main.toMs));
+    const late = cut || now() > slotStartMs + answerMs;
+    const depthCut = depth !== wanted;
+    report({ type: 'slotEnded', mode, slotStartMs, decodeCount: tally.count, late, depth, depthCut, missingMs });
+  }
+
+  /** @param {SlotDecoder} open */
+  function requestRows({ engine }) {
+    const head = timeline.head();
+    rowPosition = Math.max(rowPosition, head - MAX_OWED_ROWS * ROW_SAMPLES);
+    while (rowPosition + ROW_SAMPLES <= head) {
+      rowPosition += ROW_SAMPLES;
+      const utcMs = timeline.utcOf(rowPosition - ROW_SAMPLES);
+      engine
+        .measure({ endPosition: rowPosition })
+        .then(({ bins, maxHz, ...level }) => {
+          report({ type: 'row', bins, minHz: 0, maxHz, utcMs });
+          report({ type: 'level', ...level });
+        })
+        .catch(fail);
+    }
+  }
+
+  function advance() {
+    if (!decoder || !schedule || closed) return;
+    requestRows(decoder);
+    const task = searching ? null : schedule.takeTask(stalledMs, partnerDtSec());
+    if (task) {
+      searching = true;
+      runTask(decoder, task)
+        .catch(fail)
+        .then(() => {
+          searching = false;
+          advance();
+        });
+    }
+    const gap = schedule.takeGap();
+    if (gap) report({ type: 'gap', mode: settings.mode, ...gap });
+  }
+
+  return {
+    /** What is left out stays as it was. @param {Partial<ReceiverSettings>} changes */
+    configure({ mode = settings.mode, depth = settings.depth, hints = settings.hints }) {
+      if (schedule && mode !== settings.mode) {
+        decoder?.cancel();
+        unsent = [];
+        dtSecByCall.clear();
+        schedule = createSchedule(mode, timeline);
+      }
+      settings = { mode, depth, hints };
+    },
+
+    /** @param {AudioChunk} chunk */
+    pushAudio(chunk) {
+      const origin = !closed && isUsable(chunk, now()) ? timeline.place(chunk) : null;
+      if (origin === null) return;
+      const write = { origin, rateHz: chunk.rateHz, firstSample: chunk.firstSample, samples: chunk.samples };
+      if (decoder) decoder.engine.writeAudio(write);
+      else if (earlyWrites.push(write) > MAX_EARLY_WRITES) earlyWrites.shift();
+      stalledMs = 0;
+      schedule ??= createSchedule(settings.mode, timeline);
+      advance();
+    },
+
+    tick() {
+      const nowMs = now();
+      stalledMs += Math.min(LONGEST_TICK_MS, Math.max(0, nowMs - lastTickMs));
+      lastTickMs = nowMs;
+      sendDecodes();
+      advance();
+    },
+
+    /** No event follows. */
+    close() {
+      if (!closed) decoder?.engine.close();
+      closed = true;
+    },
+  };
 }

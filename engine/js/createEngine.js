@@ -4,7 +4,7 @@
  * All that a binding does is carry messages both ways. A message is a name, named numbers and one run of bytes.
  * @typedef {Record<string, number>} Fields
  * @typedef {(name: string, fields: Fields, bytes: ArrayBuffer) => void} OnMessage
- * @typedef {{send(name: string, fields: Fields, bytes: ArrayBufferView): void, close(): void}} Channel
+ * @typedef {{send(name: string, fields: Fields, bytes: Uint8Array): void, close(): void}} Channel
  */
 
 const NO_BYTES = new Uint8Array(0);
@@ -18,7 +18,7 @@ const DEPTH_NUMBERS = { fast: 0, normal: 1, deep: 2 };
  * @returns {Engine}
  */
 export function createEngine(openChannel, onEvent) {
-  /** @type {Map<number, (answer: {fields: Fields, bytes: ArrayBuffer}) => void>} */
+  /** @type {Map<number, {resolve(answer: {fields: Fields, bytes: ArrayBuffer}): void, reject(error: Error): void}>} */
   const waiting = new Map();
   let lastCallId = 0;
   let closed = false;
@@ -26,13 +26,15 @@ export function createEngine(openChannel, onEvent) {
   const channel = openChannel((name, fields, bytes) => {
     if (closed) return;
     if (name === 'decoded') return onEvent(/** @type {EngineEvent} */ ({ ...fields, payload: new Uint8Array(bytes) }));
-    waiting.get(fields.callId)?.({ fields, bytes });
+    const call = waiting.get(fields.callId);
     waiting.delete(fields.callId);
+    if (name === 'answer') call?.resolve({ fields, bytes });
+    else call?.reject(new Error('The decoder failed, probably for want of memory'));
   });
 
   /** @param {string} name @param {Fields} fields @param {ArrayBufferView} bytes */
   function send(name, fields, bytes = NO_BYTES) {
-    if (!closed) channel.send(name, fields, bytes);
+    if (!closed) channel.send(name, fields, new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength));
   }
 
   /**
@@ -40,10 +42,10 @@ export function createEngine(openChannel, onEvent) {
    * @returns {Promise<{fields: Fields, bytes: ArrayBuffer}>}
    */
   const ask = (name, fields, bytes) =>
-    new Promise(resolve => {
+    new Promise((resolve, reject) => {
       const callId = ++lastCallId;
       send(name, { ...fields, callId }, bytes);
-      waiting.set(callId, resolve);
+      waiting.set(callId, { resolve, reject });
     });
 
   return {
@@ -56,15 +58,17 @@ export function createEngine(openChannel, onEvent) {
       return { bins: new Uint8Array(bytes), maxHz, rms, peak, clipped: clipped === 1 };
     },
 
-    async decode({ mode, depth, priors, ...request }) {
+    async decode({ mode, depth, priors, priorityOnly, ...request }) {
       const numbers = { ...request, mode: MODE_NUMBERS[mode], depth: DEPTH_NUMBERS[depth] };
-      const { fields } = await ask('decode', numbers, priors);
+      const { fields } = await ask('decode', { ...numbers, priorityOnly: priorityOnly ? 1 : 0 }, priors);
       return { cut: fields.cut === 1, elapsedMs: fields.elapsedMs };
     },
 
     cancel: request => send('cancel', request),
 
     addSignal: ({ mode, tones, ...fields }) => send('addSignal', { ...fields, mode: MODE_NUMBERS[mode] }, tones),
+
+    clearSignals: () => send('clearSignals', {}),
 
     mix: async request => new Int16Array((await ask('mix', request)).bytes),
 

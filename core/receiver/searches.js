@@ -1,0 +1,69 @@
+import { MODES } from '../modes.js';
+
+/** @import { ModeName } from '../modes.js' */
+
+/**
+ * Which audio to search for which signals. Times count from the slot's start.
+ * @typedef {object} Search
+ * @property {number} fromMs
+ * @property {number} toMs In live use, the search runs when the audio has come this far.
+ * @property {number} [minDtSec] With `maxDtSec`, in place of the mode's usual range.
+ * @property {number} [maxDtSec]
+ * @property {boolean} [priorityOnly]
+ */
+
+/** Where a slot's share of the bursts that ignore the slots begins. */
+const EARLIEST_DT_SEC = -1;
+const MARGIN_MS = 30;
+
+/** @param {ModeName} mode @param {number} dtSec */
+export const signalEndMs = (mode, dtSec) => MODES[mode].nominalStartMs + 1000 * dtSec + MODES[mode].signalMs;
+
+/**
+ * Finds signals that start at any time. Consecutive slots' audio overlaps, but their ranges of DT only meet,
+ * so no start is searched twice.
+ * @param {ModeName} mode @returns {Search}
+ */
+export function anyStartSearch(mode) {
+  const maxDtSec = EARLIEST_DT_SEC + MODES[mode].slotMs / 1000;
+  return {
+    fromMs: MODES[mode].nominalStartMs + 1000 * EARLIEST_DT_SEC - MARGIN_MS,
+    toMs: signalEndMs(mode, maxDtSec) + MARGIN_MS,
+    minDtSec: EARLIEST_DT_SEC,
+    maxDtSec,
+  };
+}
+
+/** One search for everything in a slot. Many FT2 stations ignore the slots. @param {ModeName} mode @returns {Search} */
+export const wholeSearch = mode => (mode === 'FT2' ? anyStartSearch(mode) : { fromMs: 0, toMs: MODES[mode].slotMs });
+
+/**
+ * In live use the whole search is split. `main` runs when nearly every signal is complete and there is still time to
+ * answer. `rest` then looks only for what started too late for it; in FT4 nothing does.
+ * @type {Record<ModeName, {main: Search, rest: Search | null}>}
+ */
+export const LIVE_SEARCHES = {
+  FT8: {
+    main: { ...wholeSearch('FT8'), toMs: 14200 },
+    rest: { ...wholeSearch('FT8'), minDtSec: 1, maxDtSec: 2.5 },
+  },
+  FT4: { main: { ...wholeSearch('FT4'), toMs: 6600 }, rest: null },
+  FT2: {
+    main: { ...wholeSearch('FT2'), toMs: 3300, maxDtSec: 0.8 },
+    rest: { ...wholeSearch('FT2'), minDtSec: 0.25 },
+  },
+};
+
+/** Every signal ends in sync symbols, which the decoder can spare; this pays for the audio's way to us. */
+const PARTNER_LEAD_MS = 40;
+
+/** A quick look at one offset, as the signal there ends. @param {ModeName} mode @param {number} dtSec @returns {Search} */
+export const partnerSearch = (mode, dtSec) => ({
+  ...wholeSearch(mode),
+  toMs: signalEndMs(mode, dtSec) - PARTNER_LEAD_MS,
+  ...(mode === 'FT2' && { maxDtSec: Math.max(0, dtSec) + 0.3 }),
+  priorityOnly: true,
+});
+
+/** With less audio than this in a slot, no signal in it can be decoded. @param {ModeName} mode */
+export const leastUsefulMs = mode => MODES[mode].signalMs / 3;
