@@ -1,0 +1,263 @@
+import { CatError } from 'hamdigi-core/cat/rig.js';
+import { createFakeServices } from '../../../test/fakeServices';
+import { pass, startApp } from '../../../test/startApp';
+import { demoPressed, linkOpened, sessionStarted, stopPressed } from '../connection/slice';
+import { settingsChanged } from '../settings/slice';
+import { selectIsKeyed, selectTxEnabled, selectTxRefusal } from '../transmit/selectors';
+import { cqPressed, haltPressed, tunePressed } from '../transmit/slice';
+import { selectMode } from '../tuning/selectors';
+import { modeChosen } from '../tuning/slice';
+import { CAT, createRadio, serveCat, startReceiving } from './fixtures/shack';
+import {
+  selectCanTune,
+  selectDialHz,
+  selectIsDialStale,
+  selectRig,
+  selectSwr,
+  selectTuneHint,
+  selectTuneProblem,
+} from './selectors';
+import { catConnectPressed, dialStated, rigModeRequested, tuneHinted, tuneRequested } from './slice';
+
+async function connectByNetwork(panel) {
+  const radio = createRadio(panel);
+  const app = await startApp({ settings: CAT });
+  const connections = serveCat(app.services, radio);
+  await app.dispatch(catConnectPressed());
+  return { app, radio, connections };
+}
+
+describe('network CAT', () => {
+  test('the radio is left alone until Connect or Receive', async () => {
+    const app = await startApp({ settings: CAT });
+    await pass(10_000);
+    expect(app.services.tcp.attempts).toEqual([]);
+  });
+
+  test('the dial follows the radio, and the radio follows a typed frequency without a change of mode', async () => {
+    const { app, radio } = await connectByNetwork({ dialHz: 7_074_000, mode: 'USB' });
+    expect(app.select(selectDialHz)).toBe(7_074_000);
+    radio.dialHz = 7_075_000;
+    await pass(1000);
+    expect(app.select(selectDialHz)).toBe(7_075_000);
+    await app.dispatch(tuneRequested({ dialHz: 14_074_000 }));
+    expect([radio.dialHz, radio.mode, app.select(selectDialHz)]).toEqual([14_074_000, 'USB', 14_074_000]);
+  });
+
+  test('a table entry sets the dial, then USB-data, and chooses its mode', async () => {
+    const { app, radio, connections } = await connectByNetwork({ mode: 'CW' });
+    await app.dispatch(tuneRequested({ dialHz: 3_568_000, mode: 'FT4' }));
+    expect(connections[0].filter(command => /^[FM]/.test(command))).toEqual(['F 3568000', 'M PKTUSB -1']);
+    expect([radio.mode, app.select(selectMode)]).toEqual(['PKTUSB', 'FT4']);
+  });
+
+  test('2 s of silence lose CAT and keep the last dial as stale; on reconnecting T 0 comes first', async () => {
+    const { app, radio, connections } = await connectByNetwork();
+    Object.assign(radio, { silent: true, keyed: true });
+    await pass(1000 + 1999);
+    expect(app.select(selectIsDialStale)).toBe(false);
+    await pass(1);
+    expect([app.select(selectIsDialStale), app.select(selectDialHz), app.live.rig]).toEqual([true, 14_074_000, null]);
+    expect(app.select(selectCanTune)).toBe(false);
+
+    radio.silent = false;
+    await pass(1000);
+    expect(connections[1].slice(0, 2)).toEqual(['\\chk_vfo', 'T 0']);
+    expect([radio.keyed, app.select(selectIsDialStale)]).toEqual([false, false]);
+  });
+
+  test('an unreachable server is tried after 1, 2, 4 and 8 s, until Disconnect', async () => {
+    const app = await startApp({ settings: CAT });
+    await app.dispatch(catConnectPressed());
+    await pass(15_000);
+    expect(app.select(selectRig)).toMatchObject({ cat: 'lost', problem: 'unreachable' });
+    await app.dispatch(settingsChanged({ catKind: 'none' }));
+    await pass(60_000);
+    const times = app.services.tcp.attempts.map(({ atMs }) => atMs);
+    expect(times.map(atMs => atMs - times[0])).toEqual([0, 1000, 3000, 7000, 15_000]);
+    expect(app.select(selectRig).cat).toBe('off');
+  });
+
+  test('a radio that says "done" and stays where it was is reported', async () => {
+    const { app, radio } = await connectByNetwork();
+    radio.rig.setDialHz = async () => {};
+    await app.dispatch(tuneRequested({ dialHz: 144_174_000 }));
+    await pass(1000);
+    expect([app.select(selectTuneProblem), app.select(selectDialHz)]).toEqual(['refused', 14_074_000]);
+  });
+
+  test('the demo closes CAT and cannot tune', async () => {
+    const { app, radio } = await connectByNetwork({ dialHz: 7_074_000 });
+    await app.dispatch(demoPressed());
+    await app.dispatch(tuneRequested({ dialHz: 21_074_000 }));
+    expect([app.services.tcp.peers.size, radio.dialHz, app.select(selectCanTune)]).toEqual([0, 7_074_000, false]);
+  });
+
+  test('a listener sends nothing to a configured radio, not even while signing in', async () => {
+    const app = await startApp({ settings: CAT });
+    await app.dispatch(sessionStarted('relay'));
+    await app.dispatch(linkOpened({ role: 'listen', source: { kind: 'companion', live: true, hasRadio: false } }));
+    await app.dispatch(catConnectPressed());
+    await pass(5000);
+    expect(app.services.tcp.attempts).toEqual([]);
+  });
+
+  test('it joins a station that has no radio of its own, and Stop ends it', async () => {
+    const services = createFakeServices();
+    serveCat(services, createRadio({ dialHz: 21_074_000 }));
+    const app = await startReceiving({ services, settings: CAT });
+    expect(app.select(selectDialHz)).toBe(21_074_000);
+    await app.dispatch(stopPressed());
+    await pass(1500);
+    expect([services.tcp.peers.size, app.select(selectDialHz)]).toEqual([0, null]);
+  });
+});
+
+describe("CAT through the companion's radio", () => {
+  test("it wins over a configured address, which may be another radio's", async () => {
+    const app = await startReceiving({ radio: createRadio({ dialHz: 7_074_000 }), settings: CAT });
+    expect([app.select(selectDialHz), app.services.tcp.attempts]).toEqual([7_074_000, []]);
+  });
+
+  test('switching from FT8 to FT4 disarms TX and moves the radio to 14.080 MHz', async () => {
+    const radio = createRadio();
+    const app = await startReceiving({ radio });
+    await app.dispatch(cqPressed());
+    await pass(1000);
+    expect([app.select(selectTxEnabled), radio.keyed]).toEqual([true, true]);
+    const { setDialHz } = radio.rig;
+    radio.rig.setDialHz = dialHz => (radio.keyed ? Promise.reject(new Error('tuned while keyed')) : setDialHz(dialHz));
+    await app.dispatch(modeChosen('FT4'));
+    await pass(1000);
+    expect([app.select(selectTxEnabled), radio.keyed, radio.dialHz]).toEqual([false, false, 14_080_000]);
+  });
+
+  test('a turn of the dial at the radio disarms TX', async () => {
+    const radio = createRadio();
+    const app = await startReceiving({ radio });
+    await app.dispatch(cqPressed());
+    radio.dialHz += 500;
+    await pass(1500);
+    expect(app.select(selectTxEnabled)).toBe(false);
+  });
+
+  test('a request to tune is refused while transmitting, and SWR is read meanwhile', async () => {
+    const radio = createRadio({ swr: 1.4 });
+    const app = await startReceiving({ radio });
+    expect(app.select(selectSwr)).toBeNull();
+    await app.dispatch(tunePressed());
+    await pass(1000);
+    await app.dispatch(tuneRequested({ dialHz: 7_074_000, mode: 'FT8' }));
+    expect([app.select(selectIsKeyed), app.select(selectTuneProblem), app.select(selectSwr)]).toEqual([
+      true,
+      'transmitting',
+      1.4,
+    ]);
+    await app.dispatch(haltPressed());
+    await pass(2000);
+    expect(radio.dialHz).toBe(14_074_000);
+  });
+
+  test('the wrong mode and split each refuse TX, and the mode can be put right', async () => {
+    const radio = createRadio({ mode: 'LSB', split: true });
+    const app = await startReceiving({ radio });
+    expect(app.select(selectTxRefusal).code).toBe('wrongMode');
+    await app.dispatch(rigModeRequested());
+    expect([radio.mode, app.select(selectTxRefusal).code]).toEqual(['PKTUSB', 'split']);
+  });
+
+  test('the dial goes stale with the link, and is fresh again when the link is back', async () => {
+    const app = await startReceiving({ radio: createRadio() });
+    app.shack.cutOff = true;
+    await pass(5000);
+    expect([app.select(selectIsDialStale), app.select(selectDialHz)]).toEqual([true, 14_074_000]);
+    app.shack.cutOff = false;
+    await pass(10_000);
+    expect([app.select(selectIsDialStale), app.select(selectCanTune)]).toEqual([false, true]);
+  });
+
+  test('a radio on a bare PTT line may transmit, and its dial is stated by hand', async () => {
+    const radio = createRadio({ mode: null, split: null });
+    radio.rig.readDialHz = () => Promise.reject(new CatError('unsupported'));
+    const app = await startReceiving({ radio });
+    await app.dispatch(tuneRequested({ dialHz: 7_074_000 }));
+    await pass(2000);
+    expect([app.select(selectDialHz), app.select(selectTxRefusal)]).toEqual([7_074_000, null]);
+  });
+
+  test('a listener sees the dial that the station announces, and cannot tune', async () => {
+    const app = await startApp();
+    await app.dispatch(sessionStarted('relay'));
+    await app.dispatch(linkOpened({ role: 'listen', source: { kind: 'companion', live: true, hasRadio: true } }));
+    app.live.linkEvents.emit({ type: 'rig', rig: { online: true, dialHz: 7_074_000, mode: 'PKTUSB', onAir: false } });
+    expect([app.select(selectDialHz), app.select(selectCanTune), app.live.rig]).toEqual([7_074_000, false, null]);
+  });
+});
+
+describe('without CAT', () => {
+  test('switching mode says where to tune, and the dial is unknown until the operator has done so', async () => {
+    const app = await startApp();
+    await app.dispatch(tuneRequested({ dialHz: 7_074_000 }));
+    await app.dispatch(modeChosen('FT4'));
+    expect([app.select(selectTuneHint), app.select(selectDialHz)]).toEqual([{ dialHz: 7_047_500, mode: 'FT4' }, null]);
+    await app.dispatch(dialStated(7_047_500));
+    expect([app.select(selectTuneHint), app.select(selectDialHz)]).toEqual([null, 7_047_500]);
+  });
+
+  test('declining the hint keeps the dial that was stated', async () => {
+    const app = await startApp();
+    await app.dispatch(tuneRequested({ dialHz: 7_074_000 }));
+    await app.dispatch(modeChosen('FT2'));
+    await app.dispatch(tuneHinted(null));
+    expect(app.select(selectDialHz)).toBe(7_074_000);
+  });
+});
+
+describe('USB-OTG', () => {
+  const USB = { catKind: 'usb', usbDeviceId: 'cable', usbRadioId: 'ic7300', usbCivAddress: 0x76 };
+  const REPLIES = { 0x03: [3, 0, 0x40, 0x07, 0x21, 0], 0x26: [0x26, 0, 1, 1, 1], 0x0f: [0x0f, 0], 0x1c: [0xfb] };
+
+  async function connectByUsb(settings, openError = null) {
+    const app = await startApp({ settings: { ...USB, ...settings } });
+    const frames = [];
+    app.services.usbSerial.openError = openError;
+    app.services.usbSerial.plug({ id: 'cable' }, peer => {
+      peer.onData = frame => {
+        frames.push([...frame]);
+        peer.write(Uint8Array.of(0xfe, 0xfe, 0xe0, 0x76, ...REPLIES[frame[4]], 0xfd));
+      };
+    });
+    await app.dispatch(catConnectPressed());
+    return { app, frames };
+  }
+
+  test('the radio is unkeyed and read at its address, and found again after the cable was pulled', async () => {
+    const { app, frames } = await connectByUsb();
+    const unkey = [0xfe, 0xfe, 0x76, 0xe0, 0x1c, 0, 0, 0xfd];
+    expect([frames[0], app.select(selectDialHz)]).toEqual([unkey, 21_074_000]);
+    app.services.usbSerial.peers.forEach(peer => peer.close('failed'));
+    frames.length = 0;
+    await pass();
+    expect(app.select(selectRig).problem).toBe('usbUnplugged');
+    await pass(1000);
+    expect([frames[0], app.select(selectRig).cat]).toEqual([unkey, 'connected']);
+  });
+
+  test('a refused permission is not asked for again until Connect', async () => {
+    const { app } = await connectByUsb({}, 'permissionDenied');
+    app.services.usbSerial.openError = null;
+    await pass(60_000);
+    expect(app.select(selectRig).problem).toBe('usbDenied');
+    await app.dispatch(catConnectPressed());
+    expect(app.select(selectRig).cat).toBe('connected');
+  });
+
+  test.each([
+    ['a radio that cannot be keyed by command', { usbRadioId: 'ic718' }, null],
+    ['a chip that the driver does not know', {}, 'unsupported'],
+  ])('%s is not supported over USB', async (_, settings, openError) => {
+    const { app, frames } = await connectByUsb(settings, openError);
+    expect(app.i18n.t(`rig.error.${app.select(selectRig).problem}`)).toBe('Radio not supported over USB');
+    expect(frames).toEqual([]);
+  });
+});
