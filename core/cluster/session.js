@@ -9,7 +9,7 @@ import { createTelnetReader } from './telnet.js';
 
 const LOGIN = /^(?=.*\d)[A-Z0-9/]{3,13}(-\d{1,2})?$/;
 const ASKS_FOR_CALL = /(?:login|call|callsign):\s*$/i;
-const ASKS_FOR_PASSWORD = /^\s*(?:login:\s*)?(?:\S+ )?password:\s*$/i;
+const ASKS_FOR_PASSWORD = /^\s*(?:\S+ )?password:\s*$/i;
 const REFUSES_CALL = /Sorry .* invalid callsign/i;
 const REPLACED = /^(?:\S+ de \S+ [^>]*>\s*)?Reconnected as \S+ at .*disconnected/i;
 const PROMPT = /^\S+ de \S+ [^>]*>\s*$/;
@@ -22,6 +22,9 @@ export const isClusterLogin = login => LOGIN.test(login);
 
 /** Nodes are run by volunteers, so this is far slower than the link's ladder. @param {number} attempt From 0. */
 export const clusterRetryMs = attempt => Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** attempt);
+
+/** A node that echoes nothing goes straight on after its question, on the same line. @param {string} line */
+const afterLoginPrompt = line => line.replace(/^(?:login|Please enter your call):\s*(?=\S)/i, '');
 
 /** Asks for recent spots, in the node's dialect. CC Cluster hides FT8 until told. @param {string} prompt */
 function openingCommands(prompt) {
@@ -65,7 +68,7 @@ export function createClusterSession({ login, now }) {
       const { lines, unfinished, reply } = read(bytes);
       const spots = [];
       const answers = [];
-      for (const line of lines) {
+      for (const line of lines.map(afterLoginPrompt)) {
         const spot = parseSpot(line, now());
         if (spot) {
           spots.push(spot);
@@ -75,7 +78,7 @@ export function createClusterSession({ login, now }) {
         }
       }
       // Prompts often have no line end.
-      answers.push(...answer(unfinished));
+      answers.push(...answer(afterLoginPrompt(unfinished)));
       const text = encodeUtf8(answers.map(line => `${line}\r\n`).join(''));
       return { send: Uint8Array.from([...reply, ...text]), spots, callSent, loggedIn, refusal };
     },

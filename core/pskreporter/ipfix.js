@@ -63,6 +63,13 @@ const TEMPLATES = [
   ...set(TEMPLATE_SET, template(SENDER_SET, SENDER_FIELDS, [])),
 ];
 
+/** @param {Receiver} receiver @param {string} software */
+function receiverRecord({ call, grid }, software) {
+  const record = [call, grid, software].flatMap(string);
+  // Three bytes of padding would read as a second receiver with three empty strings.
+  return record.length % 4 === 1 ? [call, grid, `${software} `].flatMap(string) : record;
+}
+
 /** @param {Report} report In the order of `SENDER_FIELDS`. */
 const senderRecord = ({ call, grid, freqHz, mode, snrDb, timeMs }) => [
   ...string(call),
@@ -86,10 +93,7 @@ const senderRecord = ({ call, grid, freqHz, mode, snrDb, timeMs }) => [
  * @param {Report[]} datagram.reports
  */
 export function encodeDatagram({ nowMs, sequence, sessionId, withTemplates, receiver, software, reports }) {
-  const opening = [
-    ...(withTemplates ? TEMPLATES : []),
-    ...set(RECEIVER_SET, [receiver.call, receiver.grid, software].flatMap(string)),
-  ];
+  const opening = [...(withTemplates ? TEMPLATES : []), ...set(RECEIVER_SET, receiverRecord(receiver, software))];
   const roomBytes = MAX_DATAGRAM_BYTES - HEADER_BYTES - opening.length - set(SENDER_SET, []).length;
   /** @type {number[]} */
   const records = [];

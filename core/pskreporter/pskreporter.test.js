@@ -39,6 +39,13 @@ test('a later datagram, without templates or a locator', () => {
   );
 });
 
+test('the receiver’s padding is never as long as an empty record', () => {
+  for (const call of ['K1A', 'K1AB', 'K1ABC', 'KA1ABC']) {
+    const datagram = { ...EXAMPLE, receiver: { call, grid: 'FN42' }, nowMs: 0, sequence: 0, withTemplates: false };
+    assert.equal(Buffer.from(encodeDatagram({ ...datagram, reports: [] }).bytes).includes(hex('000000 9993')), false);
+  }
+});
+
 function heard(text, changes = {}) {
   const decode = { ...encodeMessage(text), slotStartMs: 30000, mode: 'FT8', snrDb: -7, offsetHz: 1512, ...changes };
   return reportOf(decode, { dialHz: 14074000, dialSinceMs: 20000, ownCalls: ['G9ZZA'] });

@@ -1,0 +1,107 @@
+import { encodeMessage } from 'hamdigi-core/messages/index.js';
+import { pass, startApp } from '../../../test/startApp';
+import { linkOpened, sessionStarted } from '../connection/slice';
+import { decodesHeard } from '../decodes/slice';
+import { dialStated } from '../rig/slice';
+import { settingsChanged } from '../settings/slice';
+import { selectReporter, selectReportObstacle } from './selectors';
+
+const SOURCE = { kind: 'companion', live: true, hasRadio: false, call: 'OH0ZZF', grid: 'JP90', address: null };
+const BATCH_MS = 330_000;
+
+async function listen({ type = 'relay', source, settings = { pskReportEnabled: true }, dialHz = 14074000 } = {}) {
+  const app = await startApp({ settings: { callsign: 'G9ZZA', locator: 'IO91', ...settings } });
+  await app.dispatch(sessionStarted(type));
+  await app.dispatch(linkOpened({ role: 'full', source: { ...SOURCE, ...source } }));
+  if (dialHz) await app.dispatch(dialStated(dialHz));
+  return {
+    ...app,
+    hear(text, slotStartMs = Date.now()) {
+      const { payload: _payload, ...message } = encodeMessage(text);
+      const decode = {
+        ...message,
+        id: text,
+        slotStartMs,
+        mode: 'FT8',
+        snrDb: -7,
+        dtSec: 0,
+        offsetHz: 1512,
+        demo: false,
+      };
+      return app.dispatch(decodesHeard({ decodes: [decode] }));
+    },
+    sent: () =>
+      app.services.udp.sent
+        .filter(({ to }) => to.port === 4739)
+        .map(({ bytes }) => Buffer.from(bytes).toString('latin1')),
+  };
+}
+
+test('reports go after five minutes, once each, under the call and locator of the antenna', async () => {
+  const app = await listen();
+  for (const text of ['JA0ZZC K0ZZB EN34', 'CQ K0ZZB EN34', 'CQ G9ZZA IO91', 'CQ OH0ZZF JP90']) await app.hear(text);
+  await pass(299_999);
+  expect(app.sent()).toEqual([]);
+  await pass(3 * BATCH_MS);
+  expect(app.sent().map(text => text.match(/OH0ZZF|JP90|K0ZZB|EN34|G9ZZA|IO91|JA0ZZC/g))).toEqual([
+    ['OH0ZZF', 'JP90', 'K0ZZB', 'EN34'],
+  ]);
+  expect(app.select(selectReporter)).toMatchObject({ sentCount: 1, waitingCount: 0 });
+});
+
+test('on a LAN the profile stands in for a station that does not name itself', async () => {
+  const app = await listen({ type: 'lan', source: { kind: 'decolink', call: '', grid: '' } });
+  await app.hear('CQ K0ZZB EN34');
+  await pass(BATCH_MS);
+  expect(app.sent()[0]).toMatch(/G9ZZA.IO91/);
+});
+
+test.each([
+  ['by default', { settings: {} }, null],
+  ['from the demo', { type: 'demo' }, 'notLive'],
+  ['from a simulated or replayed band', { source: { live: false } }, 'notLive'],
+  ['from a remote station with no locator', { source: { grid: '' } }, 'noStation'],
+  ['without a dial frequency', { dialHz: null }, 'noDial'],
+])('nothing is reported %s', async (_, options, obstacle) => {
+  const app = await listen(options);
+  await app.hear('CQ K0ZZB EN34');
+  await pass(BATCH_MS);
+  expect([app.sent(), app.select(selectReporter).waitingCount, app.select(selectReportObstacle)]).toEqual([
+    [],
+    0,
+    obstacle,
+  ]);
+});
+
+test('a slot in which the dial moved is not reported', async () => {
+  const app = await listen();
+  const slotStartMs = Date.now();
+  await pass(5000);
+  await app.dispatch(dialStated(7074000));
+  await app.hear('CQ K0ZZB EN34', slotStartMs);
+  expect(app.select(selectReporter).waitingCount).toBe(0);
+});
+
+test('a batch is kept while offline and after a failed send', async () => {
+  const app = await listen();
+  const { network, udp } = app.services;
+  await app.hear('CQ K0ZZB EN34');
+  network.set({ online: false, localIp: null });
+  await pass(BATCH_MS);
+  network.set({ online: true, localIp: null });
+  udp.sendError = 'unreachable';
+  await pass(BATCH_MS);
+  expect([app.sent(), app.select(selectReporter)]).toEqual([[], { waitingCount: 1, sentCount: 0, sendFailed: true }]);
+  udp.sendError = null;
+  await pass(BATCH_MS);
+  expect(app.sent()).toEqual([expect.stringContaining('K0ZZB')]);
+});
+
+test('switching off drops what was waiting', async () => {
+  const app = await listen();
+  await app.hear('CQ K0ZZB EN34');
+  await app.dispatch(settingsChanged({ pskReportEnabled: false }));
+  await app.dispatch(settingsChanged({ pskReportEnabled: true }));
+  await pass(BATCH_MS);
+  expect(app.sent()).toEqual([]);
+});

@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { contact } from '../../core/log/fixtures/contacts.js';
+import { openApp } from '../support/browser.js';
+import { startDecolink } from '../support/decolink.js';
+import { openTab, press, storedLog } from '../support/log.js';
+import { startDummyRig } from '../support/rigctld.js';
+import { bindUdp, freeUdpPort } from '../support/udp.js';
+import { waitFor } from '../support/waitFor.js';
+
+const ELEMENTS = fileURLToPath(new URL('fixtures/pskreporter-elements.xml', import.meta.url));
+const SPOTS = [
+  'DX de G4ABC:      7048.5  JA0ZZC       FT4 <script>alert(1)</script>  1200Z',
+  'DX de K1ABC-#:   14074.0  DL1ZZA       FT8 -12dB schöne Grüße         1200Z FN42',
+];
+
+/** A telnet node that offers an option, asks for a login and then sends the spots. */
+async function startNode(t) {
+  const node = { lines: [], sockets: new Set() };
+  const server = createServer(socket => {
+    node.sockets.add(socket.on('error', () => {}).on('close', () => node.sockets.delete(socket)));
+    socket.write(Buffer.from('\xff\xfb\x01Welcome\r\nlogin: ', 'latin1'));
+    createInterface({ input: socket.setEncoding('latin1') })
+      .on('error', () => {})
+      .on('line', line => {
+        node.lines.push(line);
+        socket.write(line.startsWith('sh/dx') ? `\r\n${SPOTS.join('\x07\r\n')}\r\n` : 'K1ABC de NODE 1200Z dxspider >');
+      });
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => {
+    node.sockets.forEach(socket => socket.destroy());
+    server.close();
+  });
+  return Object.assign(node, { port: server.address().port });
+}
+
+test('a cluster session: login, spots as text with their flags, tuning only with CAT, and a pause offline', async t => {
+  const node = await startNode(t);
+  const rig = await startDummyRig();
+  t.after(rig.close);
+  const settings = { catKind: 'network', catHost: rig.host, catPort: rig.port };
+  const app = await openApp(t, { cluster: node.port, settings, storage: storedLog([contact()]) });
+  const { page } = app;
+  const spot = call => page.getByTestId('spot').filter({ hasText: call });
+
+  await openTab(page, 'Cluster');
+  await press(page, 'Connect');
+  await page.getByText('Enter a host name or an IP address.').waitFor();
+  await page.getByRole('textbox', { name: 'Host' }).fill(`127.0.0.1:${node.port}`);
+  await page.getByRole('textbox', { name: 'Login' }).fill('k1abc-7');
+  await press(page, 'Connect');
+  assert.match(await spot('JA0ZZC').innerText(), /Japan.*7\.0485.*new.*<script>alert\(1\)<\/script>.*G4ABC 12:00/is);
+  assert.match(await spot('DL1ZZA').innerText(), /14\.074\s+FT8 -12dB schöne Grüße/);
+  assert.deepEqual(node.lines, ['\xff\xfe\x01K1ABC-7', 'sh/dx 30']);
+  await page.getByText('Display only').waitFor();
+
+  await openTab(page, 'Transmit');
+  await press(page, 'Connect');
+  await openTab(page, 'Cluster');
+  await page.getByText('Tap a spot to tune.').waitFor();
+  await spot('JA0ZZC').click();
+  await waitFor(async () => (await rig.ask('f')) === '7047500');
+
+  await app.setOnline(false);
+  await page.getByText('Offline. The cluster and PSK Reporter are paused.').waitFor();
+  await waitFor(() => node.sockets.size === 0);
+  await app.setOnline(true);
+  await waitFor(() => node.lines.length === 4);
+  await press(page, 'Disconnect');
+  await waitFor(() => node.sockets.size === 0);
+});
+
+/** Runs in the page: a wait of five minutes or more lasts until `endLongWaits()`. */
+function holdLongWaits() {
+  const held = [];
+  const { setTimeout } = window;
+  window.setTimeout = (callback, ms, ...rest) =>
+    ms >= 300_000 ? void held.push(callback) : setTimeout(callback, ms, ...rest);
+  window.endLongWaits = () => held.splice(0).forEach(callback => callback());
+}
+
+test('what a station hears reaches a PSK Reporter socket as IPFIX that ipfixDump parses', async t => {
+  const service = await bindUdp();
+  t.after(() => service.close());
+  const lanPort = await freeUdpPort();
+  // The stand-in for Decolink, unlike our companion, does not say that its band is simulated.
+  const station = await startDecolink(t, { appPort: lanPort, mode: 'FT4', seed: 1 });
+  station.radio.dialHz = 14_080_000;
+  const settings = { lanPort, mode: 'FT4', catKind: 'network', catHost: '127.0.0.1', catPort: station.catPort };
+  const { page } = await openApp(t, { pskReporter: service.address().port, settings });
+  await page.evaluate(holdLongWaits);
+
+  await press(page, 'Receive');
+  await openTab(page, 'Cluster');
+  const toggle = page.getByRole('switch', { name: 'Report to PSK Reporter' });
+  assert.equal(await toggle.isChecked(), false);
+  await toggle.click();
+  await page.getByText(/As K1ABC in FN42\. Waiting: [1-9]/).waitFor({ timeout: 90_000 });
+  const [[datagram]] = await Promise.all([once(service, 'message'), page.evaluate(() => window.endLongWaits())]);
+  const sentCount = Number(/sent: (\d+)/.exec(await page.getByText(/sent: [1-9]/).innerText())[1]);
+
+  const dump = execFileSync('ipfixDump', ['--element-file', ELEMENTS, '--in', '-'], {
+    input: datagram,
+    encoding: 'utf8',
+  });
+  assert.match(dump, new RegExp(`1 Messages, ${sentCount + 1} Data Records, 2 Template Records`));
+  const valuesOf = name =>
+    [...dump.matchAll(new RegExp(` ${name} : (?:\\(len: \\d+\\) )?(.*)`, 'g'))].map(match => match[1]);
+  assert.deepEqual([valuesOf('receiverCallsign'), valuesOf('receiverLocator')], [['K1ABC'], ['FN42']]);
+  assert.deepEqual(valuesOf('mode'), Array(sentCount).fill('FT4'));
+  assert.equal(valuesOf('frequency').filter(hz => hz > 14_080_000 && hz < 14_083_100).length, sentCount);
+  await openTab(page, 'Station');
+  const decodes = (await page.getByTestId('decode-text').allInnerTexts()).join('\n');
+  const [calls, grids] = [valuesOf('senderCallsign'), valuesOf('senderLocator')];
+  assert.ok(
+    calls.some((call, index) => decodes.includes(`${call} ${grids[index]}`)),
+    `${calls} in\n${decodes}`,
+  );
+});

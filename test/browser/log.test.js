@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { contact } from '../../core/log/fixtures/contacts.js';
+import { openApp } from '../support/browser.js';
+import { importFile, mapOf, openTab, press, storedLog } from '../support/log.js';
+import { waitFor } from '../support/waitFor.js';
+
+const SCRIPT = '<script>throw new Error("ran")</script><img src=x onerror=alert(1)>';
+const fixture = name => fileURLToPath(new URL(`../../core/adif/fixtures/${name}`, import.meta.url));
+const CONTACTS = [
+  contact({ notes: 'Dipole in the attic' }),
+  contact({ call: 'DL2ZZG', grid: 'JO63', band: '40m', freqHz: null }),
+  contact({ call: 'JA0ZZC', grid: 'PM97', dxccId: 339, mode: 'FT4' }),
+];
+
+async function openLog(t, records, options) {
+  const app = await openApp(t, { storage: storedLog(records), ...options });
+  await openTab(app.page, 'Log');
+  return app;
+}
+
+const listed = (page, calls) =>
+  waitFor(
+    async () => {
+      const rows = await page.getByTestId('qso-row').allInnerTexts();
+      return String(rows.map(text => text.split('\n')[0]).sort()) === String(calls);
+    },
+    { what: `the list to show ${calls}` },
+  );
+
+async function importCounts(page, file) {
+  await importFile(page, file);
+  const counts = await Promise.all(
+    ['added', 'duplicates', 'skipped'].map(name => page.getByTestId(`import-${name}`).innerText()),
+  );
+  const text = await page.getByRole('dialog').innerText();
+  await press(page, 'Done');
+  return { counts: counts.map(line => Number(line.replace(/\D/g, ''))), text };
+}
+
+async function exportedRecords(page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export')]);
+  assert.match(download.suggestedFilename(), /^hamdigi-[\d-]+\.adi$/);
+  return (await readFile(await download.path(), 'latin1')).split('<EOH>')[1];
+}
+
+test('search and filters narrow the list', async t => {
+  const { page } = await openLog(t, CONTACTS);
+  const search = page.getByRole('textbox', { name: 'Search' });
+  await search.fill('germany');
+  await listed(page, ['DL1ZZA', 'DL2ZZG']);
+  await page.getByRole('combobox', { name: 'Band' }).selectOption('40m');
+  await listed(page, ['DL2ZZG']);
+  await search.fill('attic');
+  await press(page, 'Show all');
+  await page.getByRole('combobox', { name: 'Mode' }).selectOption('FT4');
+  await listed(page, ['JA0ZZC']);
+});
+
+test('an import says what it did, survives a kill, and comes back the same from an export', async t => {
+  const app = await openLog(t, []);
+  assert.deepEqual((await importCounts(app.page, fixture('qrz.adi'))).counts, [3, 0, 0]);
+  assert.deepEqual((await importCounts(app.page, fixture('qrz.adi'))).counts, [0, 3, 0]);
+  const faulty = await importCounts(app.page, fixture('faulty.adi'));
+  assert.deepEqual(faulty.counts, [1, 0, 6]);
+  assert.match(faulty.text, /No valid date or time \(#2\)/);
+
+  await app.restart();
+  await openTab(app.page, 'Log');
+  const records = await exportedRecords(app.page);
+  assert.match(records, /<CALL:6>VE2ZZE .*<MODE:4>MFSK <SUBMODE:3>FT4 .*<QTH:8>Montreal /);
+
+  const other = await openLog(t, []);
+  const file = { name: 'backup.adi', mimeType: 'text/plain', buffer: Buffer.from(records) };
+  assert.deepEqual((await importCounts(other.page, file)).counts, [4, 0, 0]);
+  assert.equal(await exportedRecords(other.page), records);
+});
+
+test('the form names its errors, and asks before typed text is lost', async t => {
+  const { page } = await openLog(t, []);
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+  await press(page, 'Add');
+  await notes.fill('Not to be lost');
+  await press(page, 'Save');
+  await page.getByText('Choose a band.').waitFor();
+  for (const leave of [() => press(page, 'Back'), () => openTab(page, 'Station')]) {
+    await leave();
+    await press(page, 'Keep editing');
+    assert.equal(await notes.inputValue(), 'Not to be lost');
+  }
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await page.getByText('No contacts yet').waitFor();
+  await notes.waitFor({ state: 'detached' });
+});
+
+test('a contact that cannot be written is shown as unsaved until it is on the disk', async t => {
+  const app = await openLog(t, []);
+  const { page } = app;
+  const folder = join(app.dataDir, 'storage');
+  const warning = page.getByText('The log has unsaved changes');
+  await press(page, 'Add');
+  await page.getByRole('textbox', { name: 'Callsign' }).fill('K0ZZB');
+  await page.getByRole('combobox', { name: 'Band' }).selectOption('20m');
+  const before = await readdir(folder);
+  await rename(folder, `${folder}.away`);
+  await press(page, 'Save');
+  await warning.waitFor();
+  await rename(`${folder}.away`, folder);
+  assert.deepEqual(await readdir(folder), before);
+  await warning.waitFor({ state: 'detached' });
+  await app.restart();
+  await openTab(page, 'Log');
+  await listed(page, ['K0ZZB']);
+});
+
+test('markup in a call or a note is text in the list and on the map', async t => {
+  const { page } = await openLog(t, []);
+  const adif = `<CALL:18><script>1</script><QSO_DATE:8>20240610<TIME_ON:4>0613<MODE:3>FT8<GRIDSQUARE:4>JO62<NOTES:${SCRIPT.length}>${SCRIPT}<EOR>`;
+  await importCounts(page, { name: 'log.adi', mimeType: 'text/plain', buffer: Buffer.from(adif) });
+  const shown = page.getByTestId('qso-row').filter({ hasText: '<SCRIPT>1</SCRIPT>' }).filter({ hasText: SCRIPT });
+  await shown.waitFor();
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await mapOf(page).getByRole('button', { name: 'JO62: 1' }).click();
+  await shown.waitFor();
+  assert.equal(await page.locator('#root script, #root img[src=x]').count(), 0);
+});
+
+test('the map groups near squares, parts them on wheel and pinch, pans, and lists what is tapped', async t => {
+  const { page } = await openLog(t, CONTACTS, { hasTouch: true });
+  await page.getByRole('radio', { name: 'Map' }).click();
+  const group = mapOf(page).getByRole('button', { name: /^JO6. \+1: 2$/ });
+  const single = mapOf(page).getByRole('button', { name: 'JO62: 1' });
+  async function middleOf(marker) {
+    const { x, y, width, height } = await marker.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+  await group.tap();
+  await listed(page, ['DL1ZZA', 'DL2ZZG']);
+  await press(page, 'Dismiss');
+
+  const start = await middleOf(group);
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(start.x + 30, start.y, { steps: 5 });
+  await page.mouse.up();
+  await waitFor(async () => Math.abs((await middleOf(group)).x - start.x - 30) <= 1);
+  assert.equal(await page.getByTestId('qso-row').count(), 0);
+
+  await page.mouse.wheel(0, -1300);
+  await single.waitFor();
+  await page.mouse.wheel(0, 1300);
+  await group.waitFor();
+
+  const { x, y } = await middleOf(group);
+  const input = await page.context().newCDPSession(page);
+  const fingers = (type, px) =>
+    input.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: px
+        ? [
+            { x: x - px, y },
+            { x: x + px, y },
+          ]
+        : [],
+    });
+  await fingers('touchStart', 3);
+  for (const px of [30, 60, 100]) await fingers('touchMove', px);
+  await fingers('touchEnd');
+  await single.waitFor();
+});

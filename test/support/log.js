@@ -1,0 +1,14 @@
+import { encodeChunk } from '../../core/log/chunks.js';
+
+/** Stored values that hold these contacts, for `openApp`'s `storage`. */
+export const storedLog = records => ({ 'log.first': encodeChunk(records) });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const mapOf = page => page.frameLocator('iframe[title="Map"]');
+
+/** Presses Import and picks a file, given as a path or as `{name, mimeType, buffer}`. */
+export async function importFile(page, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Import')]);
+  await chooser.setFiles(file);
+}
