@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { openApp } from './browser.js';
+import { startCompanion } from './companion.js';
+import { startShiftedNtp } from './ntp.js';
+import { startDummyRig } from './rigctld.js';
+import { openTab, press, waitForState } from './station.js';
+import { freeUdpPort, startUdpProxy } from './udp.js';
+import { waitFor } from './waitFor.js';
+
+/** Six transmissions of each of three messages would take longer; a clean FT8 contact takes 90 s. */
+const CONTACT_TIMEOUT_MS = 240_000;
+
+/** Polls the dummy rig, and keeps `{keyed, atMs}` for each change of its PTT. */
+export function watchPtt(t, rig) {
+  const changes = [];
+  let isWatching = true;
+  const watching = (async () => {
+    while (isWatching) {
+      const keyed = await rig.isKeyed();
+      if (keyed !== (changes.at(-1)?.keyed ?? false)) changes.push({ keyed, atMs: performance.now() });
+      await sleep(20);
+    }
+  })();
+  t.after(async () => {
+    isWatching = false;
+    await watching;
+    await rig.close();
+  });
+  return { changes, keyings: () => changes.filter(change => change.keyed).length };
+}
+
+/**
+ * The app in Chromium, receiving through a UDP proxy from the real companion, which has a simulated band and Hamlib's
+ * dummy rig. The clock is set by chrony. With `ownCat` the app, not the companion, is the one connected to the rig.
+ * `network` is the proxy's conditions; other options go to `openApp`.
+ */
+export async function openStation(
+  t,
+  { mode = 'FT2', deaf, ownCat, network, clockOffsetMs, settings, ...options } = {},
+) {
+  const lanPort = await freeUdpPort();
+  const [rig, ntp] = await Promise.all([startDummyRig(), startShiftedNtp({ offsetMs: clockOffsetMs })]);
+  t.after(ntp.close);
+  const proxy = await startUdpProxy(t, { appPort: lanPort, ...network });
+  const radio = ownCat ? ['--radio', 'none'] : ['--rigctld', rig.address];
+  await startCompanion(t, ['--phone', proxy.address, '--simulate', ...radio, ...(deaf ? ['--deaf'] : [])]);
+  const ptt = watchPtt(t, rig);
+  const cat = ownCat && { catKind: 'network', catHost: rig.host, catPort: rig.port };
+  const app = await openApp(t, { ntp: ntp.port, settings: { lanPort, mode, ...cat, ...settings }, ...options });
+  await press(app.page, 'Receive');
+  await waitForState(app.page, 'Not live');
+  await waitForDial(app.page);
+  return { ...app, rig, ptt, proxy, ntp };
+}
+
+export const waitForDial = page => page.getByTestId('dial').getByText('14.074').waitFor();
+
+export const waitForTxBar = (page, text) =>
+  page.getByTestId('tx-state').getByText(text, { exact: true }).waitFor({ timeout: 60_000 });
+
+export const waitForPanel = (page, text) =>
+  page.getByTestId('contact-panel').getByText(text).waitFor({ timeout: CONTACT_TIMEOUT_MS });
+
+/** Taps the first CQ in the list, and gives the call that the contact panel then shows. */
+export async function tapCq(page) {
+  await page
+    .getByRole('button', { name: /^CQ \w+ \w\w\d\d,/ })
+    .first()
+    .click({ timeout: 60_000 });
+  return (await page.getByTestId('contact-panel').innerText()).split(/\s/)[0];
+}
+
+/** From now on, collects each text that the element with this test id shows. */
+export async function recordTexts(page, testId) {
+  const texts = await page.evaluateHandle(id => {
+    const seen = [];
+    new MutationObserver(() => {
+      const text = document.querySelector(`[data-testid="${id}"]`)?.innerText.replace(/\s+/g, ' ');
+      if (text && text !== seen.at(-1)) seen.push(text);
+    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+    return seen;
+  }, testId);
+  return () => texts.jsonValue();
+}
+
+/** Checks that the log has one record, of the contact in the panel and with its reports. */
+export async function assertLogged(page, call) {
+  const [, sent, received] = /Sent ([+-]\d\d) Rcvd ([+-]\d\d)/.exec(
+    await page.getByTestId('contact-panel').innerText(),
+  );
+  await openTab(page, 'Log');
+  const rows = page.getByTestId('qso-row');
+  await waitFor(() => rows.count(), { what: 'a record in the log' });
+  const [row, ...others] = await rows.allInnerTexts();
+  assert.deepEqual(others, []);
+  for (const fact of [call, sent, received, '20m']) assert.ok(row.includes(fact), `"${row}" lacks ${fact}`);
+}
+
+/** A contact on the simulated band is logged only when the operator says so. */
+export async function saveDemoContact(page) {
+  await page.getByText('Save this demo contact?').waitFor({ timeout: CONTACT_TIMEOUT_MS });
+  await press(page, 'Save to log');
+}
