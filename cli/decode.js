@@ -59,11 +59,13 @@ function slotsOf(file, { mode, channel }) {
   }
 }
 
-/** @param {RecordedSlot[]} slots @param {Options} options @param {(slot: RecordedSlot, decodes: Decode[]) => void} onSlot */
-async function decodeSlots(slots, { mode, depth, anyStart, myCall, dxCall, rxHz }, onSlot) {
+/**
+ * @param {import('../core/receiver/slotDecoder.js').SlotDecoder} decoder Is closed at the end.
+ * @param {RecordedSlot[]} slots @param {Options} options @param {(slot: RecordedSlot, decodes: Decode[]) => void} onSlot
+ */
+async function decodeSlots(decoder, slots, { mode, depth, anyStart, myCall, dxCall, rxHz }, onSlot) {
   const { slotMs } = MODES[mode];
   const search = anyStart ? anyStartSearch(mode) : wholeSearch(mode);
-  const decoder = await openSlotDecoder(openEngine);
 
   /** Past the last slot comes the end of the last file. @param {number} number */
   function load(number) {
@@ -103,9 +105,10 @@ async function decodeFiles(files, options) {
   const slots = files.flatMap(file => slotsOf(file, options));
   if (slots.length === 0) return;
   const report = options.json ? createJsonReport() : createTableReport(options.mode);
+  const decoder = await openSlotDecoder(openEngine);
   const progress = createProgress('Decoding', { quietMs: 2000 });
   let done = 0;
-  await decodeSlots(slots, options, (slot, decodes) => {
+  await decodeSlots(decoder, slots, options, (slot, decodes) => {
     progress.clear();
     report.add(slot, decodes);
     if (++done < slots.length) progress.show(done, slots.length);

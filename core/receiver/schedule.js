@@ -42,6 +42,7 @@ export function createSchedule(mode, timeline) {
   /** What we missed before listening began is no gap. */
   let firstStartMs = nextStartMs;
   let anchorMs = timeline.anchorMs();
+  let searchedPosition = -Infinity;
 
   const positionOf = (/** @type {OpenSlot} */ slot) => slot.position ?? timeline.positionOf(slot.startMs);
   const filledMs = (/** @type {OpenSlot} */ slot, /** @type {number} */ toMs) =>
@@ -59,7 +60,8 @@ export function createSchedule(mode, timeline) {
     if (Math.abs(timeline.anchorMs() - anchorMs) > slotMs / 2) {
       // The clock has stepped. No audio is missing, but the slots that were planned are the wrong ones.
       slots = slots.filter(slot => slot.position !== null);
-      firstStartMs = nextStartMs = slotStartOf(mode, headMs());
+      const unsearchedMs = timeline.utcOf(searchedPosition) + slotMs / 2;
+      firstStartMs = nextStartMs = Math.max(slotStartOf(mode, headMs()), slotStartOf(mode, unsearchedMs) + slotMs);
     }
     anchorMs = timeline.anchorMs();
 
@@ -77,6 +79,7 @@ export function createSchedule(mode, timeline) {
   /** @param {Task['kind']} kind @param {OpenSlot} slot @param {Search} search @returns {Task} */
   function taskFor(kind, slot, search) {
     slot.position = positionOf(slot);
+    searchedPosition = Math.max(searchedPosition, slot.position);
     const missingMs = Math.round(main.toMs - filledMs(slot, main.toMs));
     return { kind, slotStartMs: slot.startMs, position: slot.position, search, missingMs };
   }

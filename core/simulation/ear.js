@@ -7,6 +7,8 @@ import { SAMPLES_PER_MS } from '../receiver/engine.js';
 /** @import { Transmission } from './band.js' */
 
 const TONES_AMPLITUDE = 0.25;
+/** The user is heard from a TX gain of about 0.005 upwards. */
+const PATH_NOISE_RMS = 0.03;
 
 /** @param {Transmission} sent */
 const endMsOf = sent =>
@@ -35,7 +37,8 @@ export function createEar() {
         : sent.samples;
     const samplesIn = (/** @type {number} */ ms) => Math.max(0, Math.round((ms * rateHz) / 1000));
     const samples = audio.subarray(samplesIn(slotStartMs - sent.startMs), samplesIn(untilMs - sent.startMs));
-    engine.writeAudio({ origin: position, rateHz, firstSample: samplesIn(sent.startMs - slotStartMs), samples });
+    const firstSample = samplesIn(sent.startMs - slotStartMs);
+    engine.writeAudio({ origin: position, rateHz, firstSample, samples, noiseRms: PATH_NOISE_RMS });
   }
 
   return {

@@ -76,8 +76,10 @@ class Engine::Handlers {
 
   void write_audio(const Message& message) {
     const audio::Stream stream{message.whole("origin"), static_cast<int>(message.whole("rateHz", 8000, 96000))};
-    const auto samples = samples_of(message);
-    audio_.write(stream, message.whole("firstSample", 0), samples);
+    const std::int64_t first_sample = message.whole("firstSample", 0);
+    auto samples = samples_of(message);
+    if (message.has("noiseRms")) audio::add_noise(samples, first_sample, 0, message.real("noiseRms", 0, 1));
+    audio_.write(stream, first_sample, samples);
     meter_.add(samples);
   }
 
@@ -120,7 +122,8 @@ class Engine::Handlers {
     const std::int64_t position = message.whole("position");
     const std::int64_t count = message.whole("count", 0, audio::AudioBuffer::kCapacity);
     const auto seed = static_cast<std::uint64_t>(message.whole("seed"));
-    auto samples = audio::make_noise(seed, position, count, message.real("noiseRms", 0, 1));
+    std::vector<float> samples(static_cast<std::size_t>(count));
+    audio::add_noise(samples, position, seed, message.real("noiseRms", 0, 1));
     for (const audio::BandSignal& signal : signals_) signal.add_to(samples, position);
     const auto is_over = [&](const audio::BandSignal& signal) { return signal.end() <= position + count; };
     signals_.erase(std::remove_if(signals_.begin(), signals_.end(), is_over), signals_.end());

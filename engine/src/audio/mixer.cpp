@@ -70,16 +70,14 @@ void BandSignal::add_to(std::vector<float>& audio, std::int64_t position) const 
   for (std::int64_t index = 0; index < to - from; ++index) target[index] += source[index];
 }
 
-std::vector<float> make_noise(std::uint64_t seed, std::int64_t position, std::int64_t count, float rms) {
-  std::vector<float> noise(static_cast<std::size_t>(count));
+void add_noise(std::vector<float>& audio, std::int64_t position, std::uint64_t seed, float rms) {
   std::uint64_t counter = scramble(seed) + static_cast<std::uint64_t>(position);
-  for (float& sample : noise) {
+  for (float& sample : audio) {
     const std::uint64_t bits = scramble(counter++ * 0x9e3779b97f4a7c15);
     // The Box-Muller transform of two 24-bit fractions.
     const float radius = std::sqrt(-2 * std::log(static_cast<float>((bits >> 40) + 1) * 0x1p-24f));
-    sample = rms * radius * std::cos(static_cast<float>(2 * M_PI * 0x1p-24) * static_cast<float>(bits & 0xffffff));
+    sample += rms * radius * std::cos(static_cast<float>(2 * M_PI * 0x1p-24) * static_cast<float>(bits & 0xffffff));
   }
-  return noise;
 }
 
 std::vector<std::int16_t> to_pcm(const std::vector<float>& audio) {

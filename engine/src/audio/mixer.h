@@ -33,7 +33,7 @@ class BandSignal {
 };
 
 /// White Gaussian noise that depends only on seed and position, and so not on how the audio is cut into pieces.
-[[nodiscard]] std::vector<float> make_noise(std::uint64_t seed, std::int64_t position, std::int64_t count, float rms);
+void add_noise(std::vector<float>& audio, std::int64_t position, std::uint64_t seed, float rms);
 
 [[nodiscard]] std::vector<std::int16_t> to_pcm(const std::vector<float>& audio);
 
