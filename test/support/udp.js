@@ -33,16 +33,15 @@ export async function startUdpProxy(t, { appPort, seed = 1, ...conditions }) {
   const random = createRandom(seed);
   const proxy = { port, address: `${HOST}:${port}`, delayMs: 0, jitterMs: 0, loss: 0, blackHole: false };
   Object.assign(proxy, { drop: () => false }, conditions);
-  let stationPort = null;
   let isOpen = true;
 
   socket.on('message', (bytes, from) => {
     const toward = from.port === appPort ? 'station' : 'app';
-    if (toward === 'app') stationPort = from.port;
-    if (!stationPort || proxy.blackHole || random.between(0, 1) < proxy.loss) return;
+    if (toward === 'app') proxy.stationPort = from.port;
+    if (!proxy.stationPort || proxy.blackHole || random.between(0, 1) < proxy.loss) return;
     if (proxy.drop(decodePacket(bytes) ?? {}, toward)) return;
     const forward = () => {
-      if (isOpen && !proxy.blackHole) socket.send(bytes, toward === 'app' ? appPort : stationPort, HOST);
+      if (isOpen && !proxy.blackHole) socket.send(bytes, toward === 'app' ? appPort : proxy.stationPort, HOST);
     };
     const waitMs = proxy.delayMs + random.between(0, proxy.jitterMs);
     if (waitMs) setTimeout(forward, waitMs).unref();

@@ -114,6 +114,8 @@ export function createLeasedTransmissions({ monotonic, proof, send, emit, lean }
 
     tick() {
       for (const [txId, attempt] of attempts) {
+        // An app that wakes from sleep must not ask for what it wanted before.
+        if (monotonic() >= attempt.answerDueMs) continue;
         const intervalMs = attempt.accepted && !attempt.stopping ? RENEW_DUE_MS : RETRY_MS;
         if (monotonic() - attempt.sentMs >= intervalMs) speak(txId, attempt);
       }

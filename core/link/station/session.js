@@ -11,8 +11,6 @@ import { LEASE_MS } from '../timing.js';
 
 /** Time in transit beyond this comes off the lease, so that no queue on the way can stretch it past one second. */
 const TRANSIT_MS = 150;
-/** The app has given up on a CAT command by now. */
-const STALE_CAT_MS = 2000;
 const KEPT_TRANSMISSIONS = 4;
 const MAX_CAT_IN_FLIGHT = 8;
 
@@ -52,6 +50,7 @@ export function createSession({ session, operator, desk, rig, output, now, send,
 
   /** @param {{ timeMs: number }} packet */
   const leaseOf = ({ timeMs }) => Math.min(now(), timeMs + TRANSIT_MS) + LEASE_MS;
+  const isStale = (/** @type {{ timeMs: number }} */ packet) => leaseOf(packet) <= now();
 
   /** @param {number} txId @param {Transmission | TxEnding} [known] */
   function sendState(txId, known = transmissions.get(txId) ?? 'halted') {
@@ -74,7 +73,7 @@ export function createSession({ session, operator, desk, rig, output, now, send,
     const known = transmissions.get(txId);
     if (typeof known === 'object') transmitter.renew(known, leaseMs);
     else if (txId > highestTxId) {
-      if (packet.type === 'renew' || leaseMs <= now()) return;
+      if (packet.type === 'renew' || isStale(packet)) return;
       const onChange = (/** @type {Transmission} */ transmission) => sendState(txId, transmission);
       remember(txId, desk.transmit(operator, { request: requestOf(packet), leaseMs, onChange }));
     }
@@ -103,7 +102,7 @@ export function createSession({ session, operator, desk, rig, output, now, send,
   async function onCat({ sequence, timeMs, text }) {
     const answer = (/** @type {string} */ reply) => send({ type: 'catReply', sequence, session, text: reply });
     if (sequence === latestCat.sequence && latestCat.reply) return answer(latestCat.reply);
-    if (sequence <= latestCat.sequence || now() - timeMs > STALE_CAT_MS || catInFlight >= MAX_CAT_IN_FLIGHT) return;
+    if (sequence <= latestCat.sequence || isStale({ timeMs }) || catInFlight >= MAX_CAT_IN_FLIGHT) return;
     const request = (latestCat = { sequence, reply: /** @type {string | null} */ (null) });
     catInFlight++;
     request.reply = await answerRigctld(rig, text);
@@ -139,7 +138,7 @@ export function createSession({ session, operator, desk, rig, output, now, send,
         case 'cat':
           return void onCat(packet);
         case 'takeOver':
-          return leaseOf(packet) > now() ? desk.takeOver(operator) : undefined;
+          return isStale(packet) ? undefined : desk.takeOver(operator);
         case 'release': {
           // An app's parting words must not end what its successor at the same address has begun.
           const current = transmitter.current();

@@ -1,0 +1,202 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { signalAt, TONE } from '../../core/link/fixtures/world.js';
+import { encodePacket } from '../../core/link/packets.js';
+import { startCompanion } from '../support/companion.js';
+import { startLinkApp } from '../support/linkApp.js';
+import { startDummyRig } from '../support/rigctld.js';
+import { bindUdp, startUdpProxy } from '../support/udp.js';
+import { waitFor } from '../support/waitFor.js';
+
+/** The real companion between a link client and Hamlib's dummy radio. */
+async function startStation(t, { before = () => {} } = {}) {
+  const rig = await startDummyRig();
+  await before(rig);
+  const app = await startLinkApp(t);
+  const proxy = await startUdpProxy(t, { appPort: app.port });
+  const companion = await startCompanion(t, ['--phone', proxy.address, '--simulate', '--rigctld', rig.address]);
+  t.after(rig.close);
+  await app.ready();
+  return { rig, app, proxy, companion };
+}
+
+const START = {
+  digital: client => client.transmit(signalAt(Date.now() + 300, 'FT8')),
+  tune: client => client.tune(TONE),
+  voice: client => client.startVoice({ gain: 1 }),
+};
+
+async function startOnAir(t, kind = 'digital') {
+  const station = await startStation(t);
+  START[kind](station.app.client);
+  await station.app.next('ptt', event => event.on);
+  await sleep(1000);
+  assert.ok(await station.rig.isKeyed(), 'renewals keep the radio keyed past the first lease');
+  return station;
+}
+
+/** Counts from the fault to the last moment at which the radio was seen keyed, so a slow test cannot add to it. */
+async function assertUnkeyedWithin(t, limitMs, rig, fault) {
+  fault();
+  const faultMs = performance.now();
+  let keyedMs = 0;
+  await waitFor(async () => {
+    const askedMs = performance.now();
+    if (!(await rig.isKeyed())) return true;
+    keyedMs = askedMs - faultMs;
+  });
+  t.diagnostic(
+    `last seen keyed after ${Math.round(keyedMs)} ms, seen off after ${Math.round(performance.now() - faultMs)} ms`,
+  );
+  assert.ok(keyedMs < limitMs, `still keyed after ${keyedMs} ms`);
+}
+
+async function openCat(t, port, localAddress) {
+  const socket = connect({ host: '127.0.0.1', port, localAddress }).on('error', () => {});
+  let replies = '';
+  socket.on('data', text => (replies += text));
+  const closed = new Promise(resolve => socket.on('close', resolve));
+  t.after(() => socket.destroy());
+  await once(socket, 'connect');
+  return { socket, closed, replies: () => replies };
+}
+
+test('the phone loses signal in mid-transmission: PTT is off within 1 s, and stays off afterwards', async t => {
+  const { rig, app, proxy } = await startOnAir(t);
+  await assertUnkeyedWithin(t, 1000, rig, () => (proxy.blackHole = true));
+  assert.equal((await app.next('txFailed')).code, 'linkLost');
+  assert.equal((await app.next('lost')).code, 'silent');
+  proxy.blackHole = false;
+  app.kill();
+  await (await startLinkApp(t, { port: app.port })).ready();
+  await sleep(500);
+  assert.equal(await rig.isKeyed(), false);
+});
+
+test('the app is killed: PTT is off within 1 s, and a reopened app transmits', async t => {
+  const { rig, app } = await startOnAir(t);
+  await assertUnkeyedWithin(t, 1000, rig, app.kill);
+  const reopened = await startLinkApp(t, { port: app.port });
+  await reopened.ready();
+  START.digital(reopened.client);
+  await reopened.next('ptt', event => event.on);
+  assert.ok(await rig.isKeyed());
+});
+
+test('a steady tone ends on Halt, as the radio confirms', async t => {
+  const { rig, app } = await startOnAir(t, 'tune');
+  app.client.halt();
+  assert.equal((await app.next('ptt')).reason, 'halted');
+  assert.equal(await rig.isKeyed(), false);
+});
+
+for (const [what, kind, method] of [
+  ['a Halt', 'digital', 'halt'],
+  ['the Halt of a steady tone', 'tune', 'halt'],
+  ['a voice release', 'voice', 'endVoice'],
+]) {
+  test(`${what} is lost while pings go on: PTT is off within 1 s`, async t => {
+    const { rig, app, proxy } = await startOnAir(t, kind);
+    proxy.drop = packet => packet.type === 'halt';
+    await assertUnkeyedWithin(t, 1000, rig, app.client[method]);
+  });
+}
+
+test('a raw T 1 is followed by silence: PTT is off within 1 s', async t => {
+  const { rig, companion } = await startStation(t);
+  const cat = await openCat(t, companion.catPort);
+  cat.socket.write('T 1\n');
+  await once(cat.socket, 'data');
+  assert.deepEqual([cat.replies(), await rig.isKeyed()], ['RPRT 0\n', true]);
+  await assertUnkeyedWithin(t, 1000, rig, () => {});
+});
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  test(`${signal} to the companion: PTT is off within 1 s`, async t => {
+    const { rig, app, companion } = await startOnAir(t);
+    await assertUnkeyedWithin(t, 1000, rig, () => companion.child.kill(signal));
+    assert.equal((await app.next('txFailed')).code, 'stationClosed');
+    assert.equal(await companion.exited, 0);
+  });
+}
+
+test('SIGKILL to the working process: PTT is off within 2 s, and the station comes back', async t => {
+  const { rig, app, companion } = await startOnAir(t);
+  const pid = companion.workerPid();
+  await assertUnkeyedWithin(t, 2000, rig, () => process.kill(pid, 'SIGKILL'));
+  app.kill();
+  await (await startLinkApp(t, { port: app.port })).ready();
+});
+
+test('SIGKILL to the parent process: PTT is off within 1 s', async t => {
+  const { rig, companion } = await startOnAir(t);
+  await assertUnkeyedWithin(t, 1000, rig, () => companion.child.kill('SIGKILL'));
+  await companion.exited;
+});
+
+test('the working process hangs: it is replaced, and PTT is off within 4 s', async t => {
+  const { rig, companion } = await startOnAir(t);
+  const pid = companion.workerPid();
+  await assertUnkeyedWithin(t, 4000, rig, () => process.kill(pid, 'SIGSTOP'));
+});
+
+test('a radio that was left keyed is unkeyed at the start', async t => {
+  const { rig } = await startStation(t, { before: radio => radio.ask('T 1') });
+  assert.equal(await rig.isKeyed(), false);
+});
+
+test('the radio goes away in mid-transmission, and works again when it returns', async t => {
+  const { rig, app, companion } = await startOnAir(t);
+  await rig.close();
+  assert.match((await app.next('txFailed')).code, /radioLost|unkeyFailed/);
+  await waitFor(() => companion.output().includes('PTT unconfirmed'));
+  const returned = await startDummyRig({ port: rig.port });
+  t.after(returned.close);
+  await waitFor(() => companion.output().includes('Radio: working again'));
+  await waitFor(() => app.events.findLast(event => event.type === 'rig').rig.online);
+  START.tune(app.client);
+  await app.next('ptt', event => event.on);
+  assert.ok(await returned.isKeyed());
+});
+
+test('rigctl -m 2 opens the companion and sets its frequency', async t => {
+  const { rig, app, companion } = await startStation(t);
+  const args = ['-m', '2', '-r', `127.0.0.1:${companion.catPort}`, 'F', '7074000', 'f'];
+  const { stdout } = await promisify(execFile)('rigctl', args);
+  assert.deepEqual([stdout.trim(), await rig.ask('f')], ['7074000', '7074000']);
+  await app.next('rig', event => event.rig.dialHz === 7_074_000);
+});
+
+test('CAT and packets from another address key nothing', async t => {
+  const { rig, app, proxy, companion } = await startStation(t);
+  const cat = await openCat(t, companion.catPort, '127.0.0.2');
+  cat.socket.write('T 1\n');
+  await cat.closed;
+  assert.deepEqual([cat.replies(), await rig.isKeyed()], ['', false]);
+
+  // A well-formed, current request, which differs from the phone's only in its source.
+  const stranger = await bindUdp({ host: '127.0.0.2' });
+  t.after(() => stranger.close());
+  proxy.drop = packet => {
+    if (packet.type === 'tune') stranger.send(encodePacket(packet), proxy.stationPort, '127.0.0.1');
+    return packet.type === 'tune';
+  };
+  START.tune(app.client);
+  await sleep(400);
+  assert.equal(await rig.isKeyed(), false);
+  assert.doesNotMatch(companion.output(), /PTT ON/);
+});
+
+test('an HTTP request to the CAT port keys nothing', async t => {
+  const { rig, companion } = await startStation(t);
+  const request = { method: 'POST', body: '\nT 1\nT 1\n' };
+  await assert.rejects(fetch(`http://127.0.0.1:${companion.catPort}/`, request));
+  assert.equal(await rig.isKeyed(), false);
+  await sleep(200);
+  assert.doesNotMatch(companion.output(), /PTT ON/);
+});
