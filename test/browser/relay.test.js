@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { createVisitor, openOperator, PASSWORD } from '../../relay/fixtures/relay.js';
+import { launchChromium, PORTRAIT } from '../support/browser.js';
+import { assertLogged, saveDemoContact, tapCq } from '../support/contact.js';
+import { scratchFolder, startClubRelay, startRelayProcess } from '../support/relay.js';
+import { openRelayApp, receive, shown, startRelayStation } from '../support/relayApp.js';
+import { press, waitForState } from '../support/station.js';
+import { waitFor } from '../support/waitFor.js';
+
+async function register(browser, url, call) {
+  const page = await browser.newPage({ viewport: PORTRAIT });
+  await page.goto(url);
+  await page.getByLabel('Callsign').fill(call);
+  await page.getByLabel('Password').fill(PASSWORD);
+  await press(page, 'Create account');
+  return page;
+}
+
+async function assertFitsPhone(page, name) {
+  assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), PORTRAIT.width);
+  await page.screenshot({
+    path: join(process.env.HAMDIGI_SCREENSHOTS ?? 'out/screenshots', `${name}.png`),
+    fullPage: true,
+  });
+}
+
+test('from registration through approval to a logged contact', async t => {
+  const { origin } = await startRelayProcess(t, ['--data', scratchFolder(t)]);
+  const browser = await launchChromium();
+  t.after(() => browser.close());
+
+  const owner = await register(browser, `${origin}/register`, 'k1own');
+  await owner.getByLabel('Station name').fill('Hilltop club station');
+  await press(owner, 'Add station');
+  await shown(owner, `hamdigi companion --relay ${origin}`);
+  const { ptt } = await startRelayStation(t, origin);
+
+  const guest = await register(browser, await owner.getByText('/register?station=').innerText(), 'K1ABC');
+  await shown(guest, 'Waiting for approval by K1OWN');
+  await assertFitsPhone(guest, 'relay-page-home');
+  const { page } = await openRelayApp(t, { origin, user: 'K1ABC', settings: { mode: 'FT2' } });
+  await press(page, 'Receive');
+  await shown(page, 'Waiting for station owner approval');
+
+  await owner.reload();
+  await assertFitsPhone(owner, 'relay-page-request');
+  await owner.getByRole('form', { name: 'Access of K1ABC' }).getByRole('button', { name: 'Full' }).click();
+  await shown(owner, 'Access saved.');
+
+  await receive(page);
+  const call = await tapCq(page);
+  await saveDemoContact(page);
+  await assertLogged(page, call);
+  assert.ok(ptt.keyings() >= 2);
+
+  await owner.getByRole('link', { name: 'Refresh' }).click();
+  await shown(owner, /^Since 20/);
+  assert.ok((await owner.getByRole('cell', { name: 'K1ABC' }).count()) >= 2);
+  await assertFitsPhone(owner, 'relay-page-station');
+  await press(owner, 'Revoke');
+  await waitForState(page, 'Error');
+});
+
+test('the owner sees who has the rig, and takes it over', async t => {
+  const { origin, hilltop } = await startClubRelay(t);
+  const { rig } = await startRelayStation(t, origin);
+  const { page, screenshot } = await openRelayApp(t, { origin, user: 'K1OWN' });
+  await receive(page);
+  const guest = await openOperator(t, { ...hilltop, token: hilltop.tokens.K2FUL });
+  guest.client.tune({ offsetHz: 1500, gain: 0.1 });
+  await waitFor(rig.isKeyed);
+  await shown(page, 'K2FUL is using the rig.');
+  await screenshot('relay-take-over');
+  await press(page, 'Take over');
+  assert.equal((await waitFor(() => guest.last('txFailed'))).code, 'takenOver');
+  await waitFor(async () => !(await rig.isKeyed()));
+});
+
+test('an operator whom the owner makes listen-only comes back as a listener', async t => {
+  const { origin, hilltop } = await startClubRelay(t);
+  await startRelayStation(t, origin);
+  const { page } = await openRelayApp(t, { origin, user: 'K2FUL' });
+  await receive(page);
+  const owner = await createVisitor(origin).signIn('K1OWN');
+  await owner.post(`/stations/${hilltop.stationId}/guests/${hilltop.ids.K2FUL}`, { role: 'listen' });
+  await waitFor(() => page.getByRole('button', { name: 'Enable TX' }).isDisabled());
+  await waitForState(page, 'Not live');
+});
