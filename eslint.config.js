@@ -5,6 +5,13 @@ import globals from 'globals';
 
 const TESTS = ['**/*.test.js', '**/fixtures/**'];
 
+const NOT_ON_PHONES = {
+  message:
+    'Node and Chromium have this, so no test would fail, but Hermes or React Native has it in part or not at all.',
+  globals: ['TextDecoder', 'structuredClone', 'crypto', 'Intl', 'URL', 'WebAssembly', 'AbortSignal', 'ReadableStream'],
+  methods: ['toSorted', 'groupBy', 'fromAsync', 'withResolvers', 'isWellFormed', 'toWellFormed', 'isSubsetOf'],
+};
+
 /** Imports point one way: navigation → screens → components and redux → core. */
 const forbidImports = (files, regex, message) => ({
   files,
@@ -41,6 +48,20 @@ export default [
       'react/jsx-key': 'error',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['core/**', 'app/src/**', 'engine/{js,phone}/**'],
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_ON_PHONES.globals.map(name => ({ name, message: NOT_ON_PHONES.message })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_ON_PHONES.methods.map(property => ({ property, message: NOT_ON_PHONES.message })),
+      ],
     },
   },
   forbidImports(

@@ -45,6 +45,9 @@ const jsxInJs = {
   },
 };
 
+/** "use client" means nothing here, and the stack navigator copes without react-native-web's InteractionManager. */
+const isHarmless = ({ code, message }) => code === 'MODULE_LEVEL_DIRECTIVE' || message.includes('`InteractionManager`');
+
 export default defineConfig({
   root: resolve(APP, 'web'),
   base: './',
@@ -63,7 +66,7 @@ export default defineConfig({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       output: { keepNames: true },
-      onLog: (level, log, report) => log.code === 'MODULE_LEVEL_DIRECTIVE' || report(level, log),
+      onLog: (level, log, report) => isHarmless(log) || report(level, log),
     },
   },
 });

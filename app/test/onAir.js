@@ -79,16 +79,18 @@ export async function goOnAir({
   live = true,
   grid,
   role = 'full',
+  wholeAudio = false,
   services: overrides,
 } = {}) {
   const services = createFakeServices(overrides);
   const radio = createRadio();
   const played = [];
+  const spoken = [];
   const output = {
     isReady: () => true,
     playTones: signal => played.push({ ...signal, handedMs: Date.now() }),
     playCarrier: tone => played.push(tone),
-    playVoice() {},
+    playVoice: ({ samples }) => spoken.push(...samples),
     stop() {},
   };
   const station = createStation({ now: Date.now, rig: ptt === 'lease' ? radio : null, output, info: { live, grid } });
@@ -97,17 +99,16 @@ export async function goOnAir({
   const port = station.attach({ send: (_id, bytes) => network.isCut || socket.send(bytes, APP_PORT) });
   port.join({ id: 'app', role, call: '' });
   const samples = new Int16Array(12 * AUDIO_MS).fill(100);
-  let firstSample = 0;
+  const firstPushMs = Date.now() + AUDIO_MS;
   setInterval(station.tick, 25);
   setInterval(() => {
     station.pushAudio({
       streamId: 1,
-      firstSample,
+      firstSample: 12 * (Date.now() - firstPushMs),
       rateHz: 12000,
-      samples: samples.subarray(0, 120),
+      samples: wholeAudio ? samples : samples.subarray(0, 120),
       captureMs: Date.now() - AUDIO_MS,
     });
-    firstSample += samples.length;
   }, AUDIO_MS);
 
   const cat = serveCat(services.tcp, radio);
@@ -133,9 +134,10 @@ export async function goOnAir({
   });
 
   return {
-    ...{ services, radio, station, network, cat, played, decode },
+    ...{ services, radio, station, network, cat, played, spoken, decode },
     dispatch: store.dispatch,
     state: store.getState,
+    select: selector => selector(store.getState()),
     hear: (text, figures) => store.dispatch(decodesHeard({ decodes: [decode(text, figures)] })),
     tap: (text, figures) => store.dispatch(decodeTapped(decode(text, figures))),
     /** Runs to 0.1 s after the end of the signals of a slot, counted from `T0`, when its decodes would come. */

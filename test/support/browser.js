@@ -13,7 +13,7 @@ const ROOT = join(import.meta.dirname, '../..');
 const OPERATOR = { firstStartDone: true, callsign: 'K1ABC', locator: 'FN42' };
 
 /** Starts the Chromium on the PATH, with a fake microphone that beeps. */
-export function launchChromium({ microphone = 'granted' } = {}) {
+export function launchChromium({ microphone = 'granted', jitless = false } = {}) {
   const candidates = process.env.PATH.split(delimiter).flatMap(folder =>
     ['chromium', 'chromium-browser', 'google-chrome'].map(name => join(folder, name)),
   );
@@ -24,6 +24,7 @@ export function launchChromium({ microphone = 'granted' } = {}) {
     microphone === 'denied' ? '--deny-permission-prompts' : '--use-fake-ui-for-media-stream',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ];
+  if (jitless) args.push('--js-flags=--jitless');
   return chromium.launch({ executablePath, args });
 }
 
@@ -42,14 +43,27 @@ function takeOverDeviceState() {
  *   storage       more stored values, as {key: text}
  *   locale, viewport, colorScheme, hasTouch      as in Playwright
  *   microphone    'granted' or 'denied': the answer to the permission prompt
+ *   jitless       true to run the page's JavaScript in an interpreter, as a phone does
  *   ntp, cluster, pskReporter                    ports on loopback
  *   args, env     more for `hamdigi desktop`
  */
 export async function openApp(t, options = {}) {
-  const { settings = {}, storage = {}, microphone, ntp, cluster, pskReporter, args, env, ...contextOptions } = options;
+  const {
+    settings = {},
+    storage = {},
+    microphone,
+    jitless,
+    ntp,
+    cluster,
+    pskReporter,
+    args,
+    env,
+    ...contextOptions
+  } = options;
   const dataDir = await mkdtemp(join(tmpdir(), 'hamdigi-desktop-'));
   const errors = [];
-  let host, browser;
+  let host = null;
+  let browser = null;
   t.after(async () => {
     const seen = [...errors];
     await browser?.close();
@@ -64,7 +78,7 @@ export async function openApp(t, options = {}) {
 
   const startHost = () => startDesktopHost({ root: ROOT, dataDir, ntp, cluster, pskReporter, args, env });
   host = await startHost();
-  browser = await launchChromium({ microphone });
+  browser = await launchChromium({ microphone, jitless });
   const context = await browser.newContext({ locale: 'en-US', viewport: PORTRAIT, ...contextOptions });
   await context.addInitScript(takeOverDeviceState);
   const page = await context.newPage();

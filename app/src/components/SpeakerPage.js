@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPEAKER_PAGE } from '../../assets/speaker/page';
+import { PAGE } from '../../assets/speaker/page.generated';
 import { PageHost } from './PageHost';
 
 /**
@@ -13,7 +13,7 @@ export function SpeakerPage({ speaker }) {
   if (!isOpen) return null;
   return (
     <View style={styles.unseen} aria-hidden>
-      <PageHost ref={speaker.attach} html={SPEAKER_PAGE} title="" />
+      <PageHost ref={speaker.attach} html={PAGE} title="" />
     </View>
   );
 }

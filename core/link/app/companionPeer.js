@@ -12,6 +12,8 @@ const PING_MS = 1000;
 const NO_ANSWER_MS = 6000;
 /** A simulated band opens with as much as a whole slot at once. */
 const MAX_HELD_PACKETS = 500;
+/** Audio stamped further ahead shows that our clock stood still while the phone slept. It waits for the next pong. */
+const MAX_LEAD_MS = 2000;
 /** Taking and releasing the rig are not acknowledged, so each is said a few times. */
 const REPEATS = 3;
 
@@ -93,7 +95,8 @@ export function createCompanionPeer(context, nonce) {
     receive(packet) {
       if (packet.type === 'audio') {
         if (!gaps.heard(packet.sequence, monotonic())) return;
-        if (clock.tripCount()) deliver(packet);
+        const isFromTheFuture = packet.timeMs - clock.aheadMs() > monotonic() + MAX_LEAD_MS;
+        if (clock.tripCount() && !isFromTheFuture) deliver(packet);
         else held = [...held.slice(1 - MAX_HELD_PACKETS), { ...packet, data: new Uint8Array(packet.data) }];
       } else if (packet.type === 'status') {
         if (status && packet.sequence <= status.sequence) return;

@@ -1,19 +1,23 @@
-/** Played this long after it arrives, so that late packets leave no holes. */
+// Plays `{pcm, rateHz}` messages (base64 of 16-bit samples) one after another.
+import { host } from '../host';
+
+/** Sound is played this long after it arrives, so that late packets leave no holes. */
 const CUSHION_S = 0.15;
 /** More than this in the queue is a backlog after a stall, and is dropped. */
 const MAX_QUEUED_S = 0.6;
 
-/** Plays `{pcm, rateHz}` messages (base64 of 16-bit samples) one after another. */
-export const SPEAKER_PAGE = `<script>
 // Without this, an iPhone's silent switch mutes Web Audio.
-if (navigator.audioSession) navigator.audioSession.type = 'playback';
-let context = null;
+const audioSession = Reflect.get(navigator, 'audioSession');
+if (audioSession) audioSession.type = 'playback';
+
+/** @type {AudioContext | undefined} */
+let context;
 let nextSample = 0;
 
-host.onMessage(({ pcm, rateHz }) => {
+host.onMessage((/** @type {{pcm: string, rateHz: number}} */ { pcm, rateHz }) => {
   // A context at the stream's own rate joins chunks exactly; resampling each by itself would click at the seams.
-  if (!context || context.sampleRate !== rateHz) {
-    if (context) context.close();
+  if (context?.sampleRate !== rateHz) {
+    void context?.close();
     context = new AudioContext({ sampleRate: rateHz });
     nextSample = 0;
   }
@@ -21,15 +25,13 @@ host.onMessage(({ pcm, rateHz }) => {
 
   const samples = new Int16Array(Uint8Array.from(atob(pcm), char => char.charCodeAt(0)).buffer);
   const queuedS = nextSample / rateHz - context.currentTime;
-  if (samples.length === 0 || queuedS > ${MAX_QUEUED_S}) return;
-  if (queuedS <= 0) nextSample = Math.round((context.currentTime + ${CUSHION_S}) * rateHz);
+  if (samples.length === 0 || queuedS > MAX_QUEUED_S) return;
+  if (queuedS <= 0) nextSample = Math.round((context.currentTime + CUSHION_S) * rateHz);
 
-  const source = context.createBufferSource();
   const buffer = context.createBuffer(1, samples.length, rateHz);
   buffer.getChannelData(0).set(Float32Array.from(samples, sample => sample / 32768));
-  source.buffer = buffer;
+  const source = new AudioBufferSourceNode(context, { buffer });
   source.connect(context.destination);
   source.start(nextSample / rateHz);
   nextSample += samples.length;
 });
-</script>`;
