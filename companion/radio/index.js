@@ -25,6 +25,8 @@ export { listSerialPorts } from './serialLine.js';
  */
 
 const RETRY_MS = 1000;
+/** A radio that has just been lost may be keyed. */
+const FIRST_RETRY_MS = 100;
 
 /** @param {unknown} error */
 const messageOf = error => /** @type {Error} */ (error).message.replace(/^Error: /, '');
@@ -75,20 +77,20 @@ export function openRadio(config, { onStatus = () => {}, openLine = openSerialLi
     onStatus(status);
   }
 
-  /** @param {Rig | null} lostRig @param {string} cause */
-  async function startOver(lostRig, cause) {
+  /** @param {Rig | null} lostRig @param {string} cause @param {number} pauseMs */
+  async function startOver(lostRig, cause, pauseMs) {
     rig = null;
     await lostRig?.close();
     if (closed) return;
     report(cause);
-    retry = setTimeout(() => (attempt = connect()), RETRY_MS);
+    retry = setTimeout(() => (attempt = connect()), pauseMs);
   }
 
   async function connect() {
     /** @type {Rig | null} */
     let opened = null;
     const onGone = () => {
-      if (opened && opened === rig) startOver(opened, new CatError('disconnected').message);
+      if (opened && opened === rig) startOver(opened, new CatError('disconnected').message, FIRST_RETRY_MS);
     };
     try {
       opened = await connectRadio(config, { onGone, openLine });
@@ -96,7 +98,7 @@ export function openRadio(config, { onStatus = () => {}, openLine = openSerialLi
       rig = opened;
       report(null);
     } catch (error) {
-      await startOver(opened, messageOf(error));
+      await startOver(opened, messageOf(error), RETRY_MS);
     }
   }
 

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { openApp } from '../support/browser.js';
 import { startCompanion } from '../support/companion.js';
 import { startDummyRig } from '../support/rigctld.js';
+import { openTab, press } from '../support/station.js';
 import { freeUdpPort } from '../support/udp.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -13,11 +14,11 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const dialShows = (page, mhz) => page.getByTestId('rig-dial').getByText(`${mhz} MHz`).waitFor();
 
 async function connect(page, port) {
-  await page.getByRole('tab', { name: 'Transmit' }).click();
+  await openTab(page, 'Transmit');
   assert.equal(await field(page, 'Port').inputValue(), '4532');
   await field(page, 'Host').fill('127.0.0.1');
   await field(page, 'Port').fill(String(port));
-  await button(page, 'Connect').click();
+  await press(page, 'Connect');
 }
 
 test("acceptance 4: network CAT shows the rig's dial, and setting 14.074 MHz changes the rig", async t => {
@@ -30,10 +31,10 @@ test("acceptance 4: network CAT shows the rig's dial, and setting 14.074 MHz cha
   await dialShows(page, '7.0475');
 
   await field(page, 'Frequency (MHz)').fill('1407.4');
-  await button(page, 'Set').click();
+  await press(page, 'Set');
   await page.getByText('The frequency must be from 1.8 to 450 MHz.').waitFor();
   await field(page, 'Frequency (MHz)').fill('14,074');
-  await button(page, 'Set').click();
+  await press(page, 'Set');
   await dialShows(page, '14.074');
   assert.equal(await rig.ask('f'), '14074000');
 
@@ -64,19 +65,19 @@ test("without CAT the operator states the dial, and the table's own entries outl
   const app = await openApp(t);
   const { page } = app;
   const table = page.getByRole('combobox', { name: 'Band and mode' });
-  await page.getByRole('tab', { name: 'Transmit' }).click();
+  await openTab(page, 'Transmit');
   await field(page, 'Frequency (MHz)').fill('14.071');
   await field(page, 'Frequency (MHz)').press('Enter');
-  await button(page, 'Add this frequency to the table').click();
+  await press(page, 'Add this frequency to the table');
   await button(page, 'Remove this frequency from the table').waitFor();
   await waitFor(async () => (await readFile(join(app.dataDir, 'storage/settings.txt'), 'utf8')).includes('14071000'));
 
   await app.restart('SIGTERM');
-  await page.getByRole('tab', { name: 'Transmit' }).click();
+  await openTab(page, 'Transmit');
   await table.selectOption('FT8 14071000');
   await page.getByRole('status').filter({ hasText: 'Tune the radio to 14.071 MHz for FT8.' }).waitFor();
-  await button(page, 'Done').click();
+  await press(page, 'Done');
   await dialShows(page, '14.071');
-  await button(page, 'Remove this frequency from the table').click();
+  await press(page, 'Remove this frequency from the table');
   await table.locator('[value="FT8 14071000"]').waitFor({ state: 'detached' });
 });

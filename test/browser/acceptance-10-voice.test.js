@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { openApp } from '../support/browser.js';
 import { startCompanion } from '../support/companion.js';
 import { startDummyRig } from '../support/rigctld.js';
+import { openTab, press } from '../support/station.js';
 import { freeUdpPort, startUdpProxy } from '../support/udp.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -18,8 +19,8 @@ async function startInVoice(t, options) {
 
   const app = await openApp(t, { settings: { lanPort }, hasTouch: true, ...options });
   const { page } = app;
-  await page.getByRole('button', { name: 'Receive' }).click();
-  await page.getByRole('tab', { name: 'Transmit' }).click();
+  await press(page, 'Receive');
+  await openTab(page, 'Transmit');
   await page.getByText('Through the companion').waitFor();
   await page.getByTestId('rig-dial').getByText('7.150').waitFor();
   await page.getByRole('radio', { name: 'Voice' }).click();

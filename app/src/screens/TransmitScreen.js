@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../components/Banner';
 import { Screen } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
-import { selectIsListenOnly } from '../redux/connection/selectors';
+import { selectIsDemo, selectIsListenOnly } from '../redux/connection/selectors';
+import { selectCatPath } from '../redux/rig/selectors';
 import { selectIsVoice } from '../redux/voice/selectors';
 import { voiceChosen } from '../redux/voice/slice';
 import { CatSection } from './transmit/CatSection';
@@ -17,6 +18,9 @@ export function TransmitScreen() {
   const dispatch = useDispatch();
   const listenOnly = useSelector(selectIsListenOnly);
   const isVoice = useSelector(selectIsVoice);
+  const isDemo = useSelector(selectIsDemo);
+  // With nothing to set up, CAT gives its place to the messages.
+  const catIsSettled = useSelector(selectCatPath) === 'link' || isDemo;
   return (
     <Screen
       form
@@ -36,8 +40,9 @@ export function TransmitScreen() {
       footer={isVoice && <VoiceControls />}
     >
       <FrequencySection />
-      {!listenOnly && <CatSection />}
+      {!listenOnly && !catIsSettled && <CatSection />}
       {!isVoice && <SequencerSection />}
+      {!listenOnly && catIsSettled && <CatSection />}
     </Screen>
   );
 }

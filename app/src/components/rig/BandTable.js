@@ -30,7 +30,7 @@ export function BandTable({ table, current, disabled, onPick, onAdd, onRemove })
     () =>
       table.map(entry => ({
         value: keyOf(entry),
-        label: [entry.band, entry.mode, formatMhz(entry.dialHz), entry.userAdded && '★'].filter(Boolean).join('  '),
+        label: [entry.band, entry.mode, formatMhz(entry.dialHz), entry.userAdded && '★'].filter(Boolean).join(' · '),
       })),
     [table],
   );

@@ -8,6 +8,7 @@ import { Text } from '../Text';
 const LOOKS = /** @type {const} */ ({
   connecting: { icon: 'info', color: 'muted' },
   connected: { icon: 'check', color: 'good' },
+  failed: { icon: 'alert', color: 'bad' },
   lost: { icon: 'alert', color: 'bad' },
 });
 

@@ -1,4 +1,4 @@
-import { parseDial } from 'hamdigi-core/bands/frequencyText.js';
+import { formatMhz, parseDial } from 'hamdigi-core/bands/frequencyText.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,8 +7,8 @@ import { Field } from '../Field';
 import { Labelled } from '../Labelled';
 import { Row } from '../Screen';
 
-/** @param {{ hint?: string, disabled: boolean, onSet: (dialHz: number) => void }} props */
-export function FrequencyEntry({ hint, disabled, onSet }) {
+/** @param {{ exampleHz: number, hint?: string, disabled: boolean, onSet: (dialHz: number) => void }} props */
+export function FrequencyEntry({ exampleHz, hint, disabled, onSet }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState({ text: '', error: '' });
   const label = t('rig.frequency');
@@ -24,6 +24,7 @@ export function FrequencyEntry({ hint, disabled, onSet }) {
           label={label}
           hideLabel
           mono
+          placeholder={formatMhz(exampleHz)}
           inputMode="decimal"
           returnKeyType="done"
           editable={!disabled}

@@ -6,17 +6,20 @@ import { call, getContext, race } from 'redux-saga/effects';
 
 /** Long enough for a slow name look-up; the exchange itself may take only a second. */
 const ANSWER_TIMEOUT_MS = 5000;
+/** Whatever held an exchange up for longer, the network or our own busy thread, may have done so in one direction. */
+const ROUGH_AFTER_MS = 150;
 const NO_ANSWER = { problem: 'noAnswer' };
 
 /** Where the server was given by name, only the echoed random field can show who answered. @param {Address} from @param {Address} server */
 const isFrom = (from, server) => from.port === server.port && (from.host === server.host || /[^\d.]/.test(server.host));
 
-/** One SNTP exchange. Gives the offset, or a `problem`. @param {Address} server @returns {import('redux-saga').SagaIterator} */
+/** One SNTP exchange. Gives `offsetMs` and `isRough`, or a `problem`. @param {Address} server @returns {import('redux-saga').SagaIterator} */
 export function* askServer(server) {
   /** @type {Services} */
   const { udp, time } = yield getContext('services');
   const request = buildRequest(Math.random);
-  let sentAtMs = time.monotonicMs();
+  const askedAtMs = time.monotonicMs();
+  let sentAtMs = askedAtMs;
   /** @type {(result: object) => void} */
   let finish = () => {};
   const answered = new Promise(resolve => (finish = resolve));
@@ -26,7 +29,7 @@ export function* askServer(server) {
       const arrivedMs = time.now();
       const sentMs = arrivedMs - (time.monotonicMs() - sentAtMs);
       const result = isFrom(from, server) && readReply(bytes, { request, sentMs, arrivedMs });
-      if (result) finish(result);
+      if (result) finish({ ...result, isRough: time.monotonicMs() - askedAtMs > ROUGH_AFTER_MS });
     },
     onClose: () => finish(NO_ANSWER),
   });

@@ -10,7 +10,7 @@ const DEFAULT_SERVER = { host: 'time.cloudflare.com', port: 123 };
 
 /** A server inside the fake network. `aheadMs` is how far it is ahead of the fake clock. */
 function serveTime({ udp }, address, aheadMs) {
-  const server = { aheadMs, silent: false, kiss: null, askedAtMs: [] };
+  const server = { aheadMs, silent: false, kiss: null, lateMs: 0, askedAtMs: [] };
   udp.listen(address, (request, _, reply) => {
     server.askedAtMs.push(Date.now());
     const packet = Buffer.alloc(48);
@@ -19,7 +19,8 @@ function serveTime({ udp }, address, aheadMs) {
     packet.set(request.subarray(40), 24);
     const stamp = (BigInt(Date.now() + server.aheadMs + 2208988800000) << 32n) / 1000n;
     for (const at of [32, 40]) packet.writeBigUInt64BE(stamp, at);
-    if (!server.silent) reply(packet);
+    if (server.lateMs) setTimeout(reply, server.lateMs, packet);
+    else if (!server.silent) reply(packet);
   });
   return server;
 }
@@ -60,6 +61,23 @@ test('a failed sync keeps the offset and marks it stale, until the server is bac
   server.silent = false;
   await pass(5 * MINUTE_MS);
   expect(app.select(selectClockBadge)).toEqual({ grade: 'good', offsetMs: 120, stale: false });
+});
+
+test('an answer that was held up is checked soon, and does not displace a good offset', async () => {
+  const { app, server } = await startWithServer(1000);
+  const offsetMs = () => app.select(selectClockBadge).offsetMs;
+  server.lateMs = 600;
+  await app.dispatch(receivePressed());
+  await pass(1000);
+  expect(offsetMs()).toBe(700);
+  server.lateMs = 0;
+  await pass(17_000);
+  expect(offsetMs()).toBe(1000);
+
+  server.lateMs = 600;
+  while (server.askedAtMs.length < 3) await pass(5000);
+  await pass(1000);
+  expect(offsetMs()).toBe(1000);
 });
 
 test('a silent server is asked less and less often, however often Receive is pressed', async () => {

@@ -29,9 +29,12 @@ function* sync(memory, server, key) {
   const { time } = yield getContext('services');
   const asked = afterAsking(memory.schedules.get(key) ?? NEVER_ASKED, time.monotonicMs());
   memory.schedules.set(key, asked);
-  const { offsetMs, problem } = yield call(askServer, server);
-  memory.schedules.set(key, afterAnswer(asked, problem, Math.random()));
+  const { offsetMs, isRough, problem } = yield call(askServer, server);
+  memory.schedules.set(key, afterAnswer(asked, problem ?? (isRough ? 'slow' : undefined), Math.random()));
   if (problem) return yield put(syncFailed(problem));
+  // A rough answer is better than none, but a good offset stands until the second try, which comes soon.
+  const { offsetMs: knownMs, stale } = yield select(selectClockBadge);
+  if (isRough && asked.failures === 1 && memory.syncedWith === key && knownMs !== null && !stale) return;
   memory.syncedWith = key;
   yield put(clockSynced({ offsetMs: Math.round(offsetMs), atMs: Math.round(time.now() + offsetMs) }));
 }

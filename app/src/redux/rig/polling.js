@@ -1,6 +1,6 @@
 import { isCatError } from 'hamdigi-core/cat/rig.js';
 import { call, getContext, put, race, select } from 'redux-saga/effects';
-import { selectIsKeyed } from '../transmit/selectors';
+import { selectIsKeyed, selectTransmission } from '../transmit/selectors';
 import { waitUntil } from '../waitUntil';
 import { selectRig } from './selectors';
 import { rigMoved, rigRead, swrRead } from './slice';
@@ -40,16 +40,28 @@ export function* report(reading) {
 }
 
 /** A radio may refuse to be read while it transmits; only silence means that it is lost. @param {Rig} rig @returns {Saga} */
-function* pollKeyed(rig) {
-  const swr = yield call(rig.readSwr);
-  // Meters fall back as the carrier ends, and the last true reading is the one worth keeping.
-  if (yield select(selectIsKeyed)) yield put(swrRead(swr));
+function* readKeyedDial(rig) {
   try {
     const dialHz = yield call(readDialHz, rig);
     yield call(report, { ...(yield select(selectRig)).reading, dialHz });
   } catch (error) {
     if (!isCatError(error, 'refused')) throw error;
   }
+}
+
+/** @param {Rig} rig @returns {Saga} */
+function* pollWhileKeyed(rig) {
+  const { time } = yield getContext('services');
+  yield call(time.sleep, SWR_POLL_MS);
+  while (yield select(selectIsKeyed)) {
+    const swr = yield call(rig.readSwr);
+    // A meter falls back as the carrier ends, and the reading before that is the one worth keeping.
+    if ((yield select(selectTransmission))?.phase === 'onAir') yield put(swrRead(swr));
+    yield call(readKeyedDial, rig);
+    yield call(time.sleep, swr === null ? POLL_MS : SWR_POLL_MS);
+  }
+  // Mode and split went unread meanwhile, and the next transmission may be close.
+  yield call(report, yield call(readRig, rig));
 }
 
 /** Keeps `live.rig` set and the store current, until the radio fails with a `CatError`. @param {Rig} rig @returns {Saga} */
@@ -62,10 +74,8 @@ export function* poll(rig) {
     live.rig = rig;
     yield call(report, first);
     while (true) {
-      if (!(yield select(selectIsKeyed))) yield race([call(time.sleep, POLL_MS), call(waitUntil, selectIsKeyed)]);
-      if (yield select(selectIsKeyed)) yield call(time.sleep, SWR_POLL_MS);
-      if (yield select(selectIsKeyed)) yield call(pollKeyed, rig);
-      else yield call(report, yield call(readRig, rig));
+      const { keyed } = yield race({ keyed: call(waitUntil, selectIsKeyed), due: call(time.sleep, POLL_MS) });
+      yield keyed ? call(pollWhileKeyed, rig) : call(report, yield call(readRig, rig));
     }
   } finally {
     if (live.rig === rig) live.rig = null;

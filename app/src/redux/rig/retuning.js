@@ -1,4 +1,3 @@
-import { voiceSidebandOf } from 'hamdigi-core/bands/bands.js';
 import { entryForMode } from 'hamdigi-core/bands/dialTable.js';
 import { isDialInRange } from 'hamdigi-core/bands/frequencyText.js';
 import { CatError, isCatError } from 'hamdigi-core/cat/rig.js';
@@ -16,6 +15,7 @@ import {
   selectDialTable,
   selectIsDialManual,
   selectRig,
+  selectRightRigMode,
   USUAL_DIAL_HZ,
 } from './selectors';
 import { dialStated, rigModeRequested, rigMoved, tuneEnded, tuneHinted, tuneRequested, tuneStarted } from './slice';
@@ -31,10 +31,6 @@ const DIAL_STEP_HZ = 10;
 const CACHE_MS = 600;
 /** Marks the actions that a table entry brings with it, which must not start a retune of their own. */
 const PART_OF_ENTRY = { meta: { partOfEntry: true } };
-
-/** The phone's voice reaches the radio as computer audio, which plain sideband would pass over for the shack's microphone.
- * @param {number} dialHz @returns {SettableMode} */
-const voiceModeOf = dialHz => `PKT${voiceSidebandOf(dialHz)}`;
 
 /** "Done" from a radio proves nothing, so the dial is read back. @param {Rig} rig @param {Target} target @returns {Saga} */
 function* setAndCheck(rig, { dialHz, rigMode }) {
@@ -97,7 +93,7 @@ function* tune({ dialHz, mode }) {
     yield put(dialStated(dialHz));
     yield put(rigMoved());
   } else {
-    yield call(moveRadio, { dialHz, rigMode: isVoice ? voiceModeOf(dialHz) : undefined });
+    yield call(moveRadio, { dialHz, rigMode: isVoice ? yield select(selectRightRigMode, dialHz) : undefined });
   }
 }
 
@@ -113,8 +109,7 @@ function* followMode(mode) {
 /** @returns {Saga} */
 function* setRigMode() {
   if (!(yield select(selectCanTune))) return;
-  const rigMode = (yield select(selectIsVoice)) ? voiceModeOf(yield select(selectDialHz)) : 'PKTUSB';
-  yield call(moveRadio, { rigMode });
+  yield call(moveRadio, { rigMode: yield select(selectRightRigMode) });
 }
 
 /** @param {import('redux-saga').AnyAction} action */

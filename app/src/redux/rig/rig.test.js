@@ -1,13 +1,12 @@
 import { CatError } from 'hamdigi-core/cat/rig.js';
-import { createFakeServices } from '../../../test/fakeServices';
 import { pass, startApp } from '../../../test/startApp';
+import { goOnAir, until } from '../../../test/onAir';
 import { demoPressed, linkOpened, sessionStarted, stopPressed } from '../connection/slice';
 import { settingsChanged } from '../settings/slice';
-import { selectIsKeyed, selectTxEnabled, selectTxRefusal } from '../transmit/selectors';
+import { selectTxRefusal } from '../transmit/selectors';
 import { cqPressed, haltPressed, tunePressed } from '../transmit/slice';
 import { selectMode } from '../tuning/selectors';
 import { modeChosen } from '../tuning/slice';
-import { CAT, createRadio, serveCat, startReceiving } from './fixtures/shack';
 import {
   selectCanTune,
   selectDialHz,
@@ -19,13 +18,9 @@ import {
 } from './selectors';
 import { catConnectPressed, dialStated, rigModeRequested, tuneHinted, tuneRequested } from './slice';
 
-async function connectByNetwork(panel) {
-  const radio = createRadio(panel);
-  const app = await startApp({ settings: CAT });
-  const connections = serveCat(app.services, radio);
-  await app.dispatch(catConnectPressed());
-  return { app, radio, connections };
-}
+const CAT = { catKind: 'network', catHost: '192.0.2.20' };
+
+const panelOf = async radio => [await radio.readDialHz(), await radio.readMode()];
 
 describe('network CAT', () => {
   test('the radio is left alone until Connect or Receive', async () => {
@@ -35,35 +30,48 @@ describe('network CAT', () => {
   });
 
   test('the dial follows the radio, and the radio follows a typed frequency without a change of mode', async () => {
-    const { app, radio } = await connectByNetwork({ dialHz: 7_074_000, mode: 'USB' });
-    expect(app.select(selectDialHz)).toBe(7_074_000);
-    radio.dialHz = 7_075_000;
-    await pass(1000);
-    expect(app.select(selectDialHz)).toBe(7_075_000);
-    await app.dispatch(tuneRequested({ dialHz: 14_074_000 }));
-    expect([radio.dialHz, radio.mode, app.select(selectDialHz)]).toEqual([14_074_000, 'USB', 14_074_000]);
+    const { radio, select, dispatch } = await goOnAir({ ptt: 'cat' });
+    await Promise.all([radio.setDialHz(7_075_000), radio.setMode('USB'), pass(1000)]);
+    expect(select(selectDialHz)).toBe(7_075_000);
+    dispatch(tuneRequested({ dialHz: 14_074_000 }));
+    await pass();
+    expect([await panelOf(radio), select(selectDialHz)]).toEqual([[14_074_000, 'USB'], 14_074_000]);
   });
 
   test('a table entry sets the dial, then USB-data, and chooses its mode', async () => {
-    const { app, radio, connections } = await connectByNetwork({ mode: 'CW' });
-    await app.dispatch(tuneRequested({ dialHz: 3_568_000, mode: 'FT4' }));
-    expect(connections[0].filter(command => /^[FM]/.test(command))).toEqual(['F 3568000', 'M PKTUSB -1']);
-    expect([radio.mode, app.select(selectMode)]).toEqual(['PKTUSB', 'FT4']);
+    const { cat, select, dispatch } = await goOnAir({ ptt: 'cat' });
+    dispatch(tuneRequested({ dialHz: 3_568_000, mode: 'FT4' }));
+    await pass();
+    expect(cat.lines.filter(line => /^[FM]/.test(line))).toEqual(['F 3568000', 'M PKTUSB -1']);
+    expect(select(selectMode)).toBe('FT4');
   });
 
   test('2 s of silence lose CAT and keep the last dial as stale; on reconnecting T 0 comes first', async () => {
-    const { app, radio, connections } = await connectByNetwork();
-    Object.assign(radio, { silent: true, keyed: true });
-    await pass(1000 + 1999);
-    expect(app.select(selectIsDialStale)).toBe(false);
-    await pass(1);
-    expect([app.select(selectIsDialStale), app.select(selectDialHz), app.live.rig]).toEqual([true, 14_074_000, null]);
-    expect(app.select(selectCanTune)).toBe(false);
+    const { radio, cat, select } = await goOnAir({ ptt: 'cat' });
+    cat.isCut = true;
+    await radio.setPtt(true);
+    await pass(1999);
+    expect(select(selectIsDialStale)).toBe(false);
+    await pass(1001);
+    expect([select(selectIsDialStale), select(selectDialHz), select(selectCanTune)]).toEqual([true, 14_074_000, false]);
 
-    radio.silent = false;
+    Object.assign(cat, { isCut: false }).lines.length = 0;
     await pass(1000);
-    expect(connections[1].slice(0, 2)).toEqual(['\\chk_vfo', 'T 0']);
-    expect([radio.keyed, app.select(selectIsDialStale)]).toEqual([false, false]);
+    expect(cat.lines.slice(0, 2)).toEqual(['\\chk_vfo', 'T 0']);
+    expect([radio.keyed, select(selectIsDialStale)]).toEqual([false, false]);
+  });
+
+  test('after Stop it goes on trying for as long as the radio may be keyed, and no longer', async () => {
+    const { radio, cat, services, dispatch } = await goOnAir({ ptt: 'cat' });
+    dispatch(tunePressed());
+    await pass(1000);
+    cat.isCut = true;
+    dispatch(stopPressed());
+    await pass(10_000);
+    expect(radio.keyed).toBe(true);
+    cat.isCut = false;
+    await pass(10_000);
+    expect([radio.keyed, services.tcp.peers.size]).toEqual([false, 0]);
   });
 
   test('an unreachable server is tried after 1, 2, 4 and 8 s, until Disconnect', async () => {
@@ -79,110 +87,103 @@ describe('network CAT', () => {
   });
 
   test('a radio that says "done" and stays where it was is reported', async () => {
-    const { app, radio } = await connectByNetwork();
-    radio.rig.setDialHz = async () => {};
-    await app.dispatch(tuneRequested({ dialHz: 144_174_000 }));
+    const { radio, select, dispatch } = await goOnAir({ ptt: 'cat' });
+    radio.setDialHz = async () => {};
+    dispatch(tuneRequested({ dialHz: 144_174_000 }));
     await pass(1000);
-    expect([app.select(selectTuneProblem), app.select(selectDialHz)]).toEqual(['refused', 14_074_000]);
+    expect([select(selectTuneProblem), select(selectDialHz)]).toEqual(['refused', 14_074_000]);
   });
 
-  test('the demo closes CAT and cannot tune', async () => {
-    const { app, radio } = await connectByNetwork({ dialHz: 7_074_000 });
-    await app.dispatch(demoPressed());
-    await app.dispatch(tuneRequested({ dialHz: 21_074_000 }));
-    expect([app.services.tcp.peers.size, radio.dialHz, app.select(selectCanTune)]).toEqual([0, 7_074_000, false]);
+  test.each([
+    ['Stop', stopPressed],
+    ['the demo', demoPressed],
+  ])('%s closes it, and nothing tunes the radio afterwards', async (_, press) => {
+    const { radio, services, select, dispatch } = await goOnAir({ ptt: 'cat' });
+    dispatch(press());
+    await pass(1000);
+    dispatch(tuneRequested({ dialHz: 21_074_000 }));
+    await pass(1000);
+    expect([services.tcp.peers.size, await radio.readDialHz(), select(selectCanTune)]).toEqual([0, 14_074_000, false]);
   });
 
   test('a listener sends nothing to a configured radio, not even while signing in', async () => {
     const app = await startApp({ settings: CAT });
     await app.dispatch(sessionStarted('relay'));
-    await app.dispatch(linkOpened({ role: 'listen', source: { kind: 'companion', live: true, hasRadio: false } }));
     await app.dispatch(catConnectPressed());
+    await app.dispatch(linkOpened({ role: 'listen', source: { kind: 'companion', live: true, hasRadio: false } }));
     await pass(5000);
     expect(app.services.tcp.attempts).toEqual([]);
-  });
-
-  test('it joins a station that has no radio of its own, and Stop ends it', async () => {
-    const services = createFakeServices();
-    serveCat(services, createRadio({ dialHz: 21_074_000 }));
-    const app = await startReceiving({ services, settings: CAT });
-    expect(app.select(selectDialHz)).toBe(21_074_000);
-    await app.dispatch(stopPressed());
-    await pass(1500);
-    expect([services.tcp.peers.size, app.select(selectDialHz)]).toEqual([0, null]);
   });
 });
 
 describe("CAT through the companion's radio", () => {
   test("it wins over a configured address, which may be another radio's", async () => {
-    const app = await startReceiving({ radio: createRadio({ dialHz: 7_074_000 }), settings: CAT });
-    expect([app.select(selectDialHz), app.services.tcp.attempts]).toEqual([7_074_000, []]);
+    const { services, select } = await goOnAir({ settings: CAT });
+    expect([select(selectDialHz), services.tcp.attempts]).toEqual([14_074_000, []]);
   });
 
-  test('switching from FT8 to FT4 disarms TX and moves the radio to 14.080 MHz', async () => {
-    const radio = createRadio();
-    const app = await startReceiving({ radio });
-    await app.dispatch(cqPressed());
+  test('switching from FT8 to FT4 on the air disarms TX, unkeys, and only then moves to 14.080 MHz', async () => {
+    const { radio, dispatch, isArmed } = await goOnAir();
+    dispatch(cqPressed());
+    await until(2000);
+    expect([isArmed(), radio.keyed]).toEqual([true, true]);
+    const { setDialHz } = radio;
+    radio.setDialHz = dialHz => (radio.keyed ? Promise.reject(new Error('tuned while keyed')) : setDialHz(dialHz));
+    dispatch(modeChosen('FT4'));
     await pass(1000);
-    expect([app.select(selectTxEnabled), radio.keyed]).toEqual([true, true]);
-    const { setDialHz } = radio.rig;
-    radio.rig.setDialHz = dialHz => (radio.keyed ? Promise.reject(new Error('tuned while keyed')) : setDialHz(dialHz));
-    await app.dispatch(modeChosen('FT4'));
-    await pass(1000);
-    expect([app.select(selectTxEnabled), radio.keyed, radio.dialHz]).toEqual([false, false, 14_080_000]);
+    expect([isArmed(), radio.keyed, await radio.readDialHz()]).toEqual([false, false, 14_080_000]);
   });
 
   test('a turn of the dial at the radio disarms TX', async () => {
-    const radio = createRadio();
-    const app = await startReceiving({ radio });
-    await app.dispatch(cqPressed());
-    radio.dialHz += 500;
+    const { radio, dispatch, isArmed } = await goOnAir();
+    dispatch(cqPressed());
+    expect(isArmed()).toBe(true);
+    await radio.setDialHz(14_074_500);
     await pass(1500);
-    expect(app.select(selectTxEnabled)).toBe(false);
+    expect(isArmed()).toBe(false);
   });
 
   test('a request to tune is refused while transmitting, and SWR is read meanwhile', async () => {
-    const radio = createRadio({ swr: 1.4 });
-    const app = await startReceiving({ radio });
-    expect(app.select(selectSwr)).toBeNull();
-    await app.dispatch(tunePressed());
+    const { radio, select, dispatch, phase } = await goOnAir();
+    radio.swr = 1.4;
+    await pass(1500);
+    expect(select(selectSwr)).toBeNull();
+    dispatch(tunePressed());
     await pass(1000);
-    await app.dispatch(tuneRequested({ dialHz: 7_074_000, mode: 'FT8' }));
-    expect([app.select(selectIsKeyed), app.select(selectTuneProblem), app.select(selectSwr)]).toEqual([
-      true,
-      'transmitting',
-      1.4,
-    ]);
-    await app.dispatch(haltPressed());
+    dispatch(tuneRequested({ dialHz: 7_074_000, mode: 'FT8' }));
+    expect([phase(), select(selectTuneProblem), select(selectSwr)]).toEqual(['onAir', 'transmitting', 1.4]);
+    dispatch(haltPressed());
     await pass(2000);
-    expect(radio.dialHz).toBe(14_074_000);
+    expect(await radio.readDialHz()).toBe(14_074_000);
   });
 
-  test('the wrong mode and split each refuse TX, and the mode can be put right', async () => {
-    const radio = createRadio({ mode: 'LSB', split: true });
-    const app = await startReceiving({ radio });
-    expect(app.select(selectTxRefusal).code).toBe('wrongMode');
-    await app.dispatch(rigModeRequested());
-    expect([radio.mode, app.select(selectTxRefusal).code]).toEqual(['PKTUSB', 'split']);
+  test('the wrong mode can be put right from the app, and split remains', async () => {
+    const { radio, select, dispatch } = await goOnAir();
+    radio.split = true;
+    await Promise.all([radio.setMode('LSB'), pass(1500)]);
+    expect(select(selectTxRefusal).code).toBe('wrongMode');
+    dispatch(rigModeRequested());
+    await pass(500);
+    expect([await radio.readMode(), select(selectTxRefusal).code]).toEqual(['PKTUSB', 'split']);
   });
 
   test('the dial goes stale with the link, and is fresh again when the link is back', async () => {
-    const app = await startReceiving({ radio: createRadio() });
-    app.shack.cutOff = true;
+    const { network, select } = await goOnAir();
+    network.isCut = true;
     await pass(5000);
-    expect([app.select(selectIsDialStale), app.select(selectDialHz)]).toEqual([true, 14_074_000]);
-    app.shack.cutOff = false;
+    expect([select(selectIsDialStale), select(selectDialHz)]).toEqual([true, 14_074_000]);
+    network.isCut = false;
     await pass(10_000);
-    expect([app.select(selectIsDialStale), app.select(selectCanTune)]).toEqual([false, true]);
+    expect([select(selectIsDialStale), select(selectCanTune)]).toEqual([false, true]);
   });
 
   test('a radio on a bare PTT line may transmit, and its dial is stated by hand', async () => {
-    const radio = createRadio({ mode: null, split: null });
-    radio.rig.readDialHz = () => Promise.reject(new CatError('unsupported'));
-    const app = await startReceiving({ radio });
-    await app.dispatch(tuneRequested({ dialHz: 7_074_000 }));
+    const { radio, select, dispatch } = await goOnAir();
+    Object.assign(radio, { readDialHz: () => Promise.reject(new CatError('unsupported')), readMode: async () => null });
+    await pass(1500);
+    dispatch(tuneRequested({ dialHz: 7_074_000 }));
     await pass(2000);
-    expect([app.select(selectDialHz), app.select(selectTxRefusal)]).toEqual([7_074_000, null]);
+    expect([select(selectDialHz), select(selectTxRefusal)]).toEqual([7_074_000, null]);
   });
 
   test('a listener sees the dial that the station announces, and cannot tune', async () => {

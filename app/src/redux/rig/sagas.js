@@ -8,9 +8,9 @@ import { runStationCat, watchStationRig } from './stationCat';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 
-/** @param {NonNullable<ReturnType<typeof selectCatPath>>} path @returns {Saga} */
+/** @param {import('./slice').CatPath} path @returns {Saga} */
 function* runCat(path) {
-  yield put(catStarted());
+  yield put(catStarted(path));
   if (path === 'link') yield call(runStationCat);
   else if (path === 'watch') yield call(watchStationRig);
   else yield call(runDirectCat, path);

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { voiceSidebandOf } from 'hamdigi-core/bands/bands.js';
 import { dialTable, entryForMode } from 'hamdigi-core/bands/dialTable.js';
 import { selectConnection, selectHolder, selectIsDemo, selectIsListenOnly } from '../connection/selectors';
 import { selectSettings } from '../settings/selectors';
@@ -19,18 +20,19 @@ export const selectDialTable = createSelector([state => selectSettings(state).us
 
 /**
  * How the radio is reached. A station that has a radio always wins, since that is the radio that we hear and key.
- * 'watch' is a listener's view of the dial, with no commands.
- * @returns {'link' | 'watch' | 'network' | 'usb' | null}
+ * @returns {import('./slice').CatPath | null}
  */
 export function selectCatPath(/** @type {RootState} */ state) {
-  const { wanted, stationHasRadio } = state.rig;
+  const { wanted, stationHasRadio, path } = state.rig;
   if (selectIsDemo(state)) return null;
   if (stationHasRadio) return selectIsListenOnly(state) ? 'watch' : 'link';
   // The role is not known until the relay's link opens.
   const mayBeListener = selectConnection(state).type === 'relay' && stationHasRadio === null;
-  if (!wanted || mayBeListener || selectIsListenOnly(state)) return null;
   const { catKind } = selectSettings(state);
-  return catKind === 'none' ? null : catKind;
+  if (catKind === 'none' || mayBeListener || selectIsListenOnly(state)) return null;
+  // Not even Stop gives up on a radio that may be on the air, since nothing else would unkey it.
+  const mayBeKeyed = state.transmit.current !== null || state.transmit.problem?.code === 'unkeyFailed';
+  return wanted || (mayBeKeyed && path === catKind) ? catKind : null;
 }
 
 /** @type {(state: RootState) => number | null} */
@@ -66,6 +68,15 @@ export const selectCanTune = (/** @type {RootState} */ state) =>
   state.rig.reading.dialHz !== null &&
   !selectIsListenOnly(state) &&
   selectHolder(state)?.isMe !== false;
+
+/**
+ * Voice takes a data mode too: it reaches the radio as computer audio, which plain sideband would pass over for the
+ * microphone in the shack.
+ * @param {RootState} state @param {number | null} [dialHz]
+ * @returns {import('hamdigi-core/cat/rig.js').SettableMode}
+ */
+export const selectRightRigMode = (state, dialHz = selectDialHz(state)) =>
+  selectIsVoice(state) && dialHz !== null ? `PKT${voiceSidebandOf(dialHz)}` : 'PKTUSB';
 
 /** Plain USB passes for digital, since many radios report their data mode so, or have none. */
 export function selectIsWrongMode(/** @type {RootState} */ state) {

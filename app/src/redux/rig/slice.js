@@ -4,6 +4,7 @@ import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
 /** @typedef {{ dialHz: number | null, rigMode: string | null, split: boolean | null }} Reading Null where the radio cannot tell. */
+/** @typedef {'link' | 'watch' | 'network' | 'usb'} CatPath 'watch' is a listener's view of the dial, with no commands. */
 /** @typedef {{ dialHz: number, mode: ModeName }} TuneHint */
 
 /**
@@ -25,6 +26,7 @@ const initialState = {
   wanted: false,
   /** Of this session's last link. It outlasts a loss of the link, during which that CAT counts as lost. */
   stationHasRadio: /** @type {boolean | null} */ (null),
+  path: /** @type {CatPath | null} */ (null),
   cat: /** @type {'off' | 'connecting' | 'connected' | 'lost'} */ ('off'),
   /** Why CAT is lost; shown as `rig.error.<code>`. */
   problem: /** @type {string | null} */ (null),
@@ -46,8 +48,8 @@ const slice = createSlice({
     catConnectPressed(state) {
       state.wanted = true;
     },
-    catStarted(state) {
-      Object.assign(state, { cat: 'connecting', problem: null, tuneProblem: null, reading: UNREAD, swr: null });
+    catStarted(state, /** @type {Action<CatPath>} */ { payload: path }) {
+      Object.assign(state, { path, cat: 'connecting', problem: null, tuneProblem: null, reading: UNREAD, swr: null });
     },
     rigRead(state, /** @type {Action<Reading>} */ { payload }) {
       Object.assign(state, { cat: 'connected', problem: null });
@@ -61,7 +63,7 @@ const slice = createSlice({
       Object.assign(state, { cat: 'lost', problem: payload, swr: null });
     },
     catEnded(state) {
-      Object.assign(state, { cat: 'off', problem: null, tuneProblem: null, reading: UNREAD, swr: null });
+      Object.assign(state, { path: null, cat: 'off', problem: null, tuneProblem: null, reading: UNREAD, swr: null });
     },
     tuneStarted(state) {
       Object.assign(state, { tuning: true, tuneProblem: null });

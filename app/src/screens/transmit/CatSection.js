@@ -54,7 +54,7 @@ function CatForm() {
 export function CatSection() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { cat, problem } = useSelector(selectRig);
+  const { cat, problem, reading } = useSelector(selectRig);
   const path = useSelector(selectCatPath);
   const isDemo = useSelector(selectIsDemo);
   const { catHost, catPort, usbRadioId } = useSelector(selectSettings);
@@ -70,7 +70,7 @@ export function CatSection() {
         </Text>
       ) : (
         <CatStatus
-          state={cat}
+          state={cat === 'lost' && reading.dialHz === null ? 'failed' : cat}
           detail={problem ? t(`rig.error.${problem}`) : way}
           onDisconnect={isOwn ? () => dispatch(settingsChanged({ catKind: 'none' })) : undefined}
         />

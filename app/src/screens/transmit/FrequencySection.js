@@ -1,4 +1,4 @@
-import { isSameEntry } from 'hamdigi-core/bands/dialTable.js';
+import { entryForSpot, isSameEntry } from 'hamdigi-core/bands/dialTable.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -14,9 +14,11 @@ import {
   selectDialTable,
   selectIsDialManual,
   selectIsDialStale,
+  selectRightRigMode,
   selectRigMode,
   selectRigObstacle,
   selectSwr,
+  USUAL_DIAL_HZ,
 } from '../../redux/rig/selectors';
 import { rigModeRequested, tuneRequested } from '../../redux/rig/slice';
 import { selectSettings } from '../../redux/settings/selectors';
@@ -38,6 +40,7 @@ export function FrequencySection() {
   const isHeld = useSelector(selectHolder)?.isMe === false;
   const obstacle = useSelector(selectRigObstacle);
   const rigMode = useSelector(selectRigMode);
+  const rightMode = nameOfRigMode(useSelector(selectRightRigMode));
   const swr = useSelector(selectSwr);
   const mode = useSelector(selectMode);
   const table = useSelector(selectDialTable);
@@ -53,10 +56,17 @@ export function FrequencySection() {
         <Banner
           tone="warn"
           text={t('rig.wrongMode', { mode: nameOfRigMode(rigMode ?? '') })}
-          action={isKeyed ? undefined : { label: t('rig.setMode'), onPress: () => dispatch(rigModeRequested()) }}
+          action={
+            isKeyed
+              ? undefined
+              : { label: t('rig.setMode', { mode: rightMode }), onPress: () => dispatch(rigModeRequested()) }
+          }
         />
       )}
       {canTune && obstacle === 'split' && <Banner tone="warn" text={t('rig.split')} />}
+      {isVoice && dialHz !== null && entryForSpot(table, dialHz) && (
+        <Banner tone="warn" text={t('voice.digitalFrequency')} />
+      )}
       {!isVoice && (
         <BandTable
           table={table}
@@ -69,7 +79,12 @@ export function FrequencySection() {
           }
         />
       )}
-      <FrequencyEntry hint={hint} disabled={disabled} onSet={hz => dispatch(tuneRequested({ dialHz: hz }))} />
+      <FrequencyEntry
+        exampleHz={dialHz ?? USUAL_DIAL_HZ}
+        hint={hint}
+        disabled={disabled}
+        onSet={hz => dispatch(tuneRequested({ dialHz: hz }))}
+      />
     </View>
   );
 }
