@@ -61,7 +61,8 @@ class Channel : public Napi::ObjectWrap<Channel> {
 };
 
 Napi::Object init(Napi::Env env, Napi::Object exports) {
-  const auto methods = {Channel::InstanceMethod<&Channel::send>("send"), Channel::InstanceMethod<&Channel::close>("close")};
+  const auto methods = {Channel::InstanceMethod<&Channel::send>("send"),
+                        Channel::InstanceMethod<&Channel::close>("close")};
   exports.Set("Channel", Channel::DefineClass(env, "Channel", methods));
   return exports;
 }

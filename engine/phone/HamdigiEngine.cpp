@@ -36,7 +36,8 @@ std::map<std::string, double> numbers_of(jsi::Runtime& runtime, const jsi::Objec
 double HamdigiEngine::open(jsi::Runtime& runtime, jsi::Function on_message) {
   const AsyncCallback<> callback(runtime, std::move(on_message), jsInvoker_);
   engines_[++last_handle_] = std::make_unique<hamdigi::Engine>([callback](Message message) {
-    callback.call([message = std::move(message)](jsi::Runtime& js, jsi::Function& target) { deliver(js, target, message); });
+    callback.call(
+        [message = std::move(message)](jsi::Runtime& js, jsi::Function& target) { deliver(js, target, message); });
   });
   return last_handle_;
 }
@@ -45,7 +46,8 @@ void HamdigiEngine::send(jsi::Runtime& runtime, double handle, std::string name,
                          jsi::ArrayBuffer bytes, double byte_offset, double byte_length) {
   const auto engine = engines_.find(handle);
   if (engine == engines_.end()) return;
-  if (!(byte_offset >= 0 && byte_length >= 0 && byte_offset + byte_length <= static_cast<double>(bytes.size(runtime)))) {
+  if (!(byte_offset >= 0 && byte_length >= 0 &&
+        byte_offset + byte_length <= static_cast<double>(bytes.size(runtime)))) {
     throw jsi::JSError(runtime, name + ": the bytes lie outside their buffer");
   }
   Message message{std::move(name), numbers_of(runtime, fields), {}};

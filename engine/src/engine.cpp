@@ -85,9 +85,13 @@ class Engine::Handlers {
 
   void measure(const Message& message) {
     if (!spectrum_) spectrum_.emplace();
-    const auto row = spectrum_->row(audio_.read(message.whole("endPosition") - audio::Spectrum::kSamples, audio::Spectrum::kSamples));
+    const auto row = spectrum_->row(
+        audio_.read(message.whole("endPosition") - audio::Spectrum::kSamples, audio::Spectrum::kSamples));
     const audio::Level level = meter_.take();
-    post_(answer_to(message, {{"maxHz", audio::Spectrum::kMaxHz}, {"rms", level.rms}, {"peak", level.peak}, {"clipped", level.clipped}}, row));
+    post_(answer_to(
+        message,
+        {{"maxHz", audio::Spectrum::kMaxHz}, {"rms", level.rms}, {"peak", level.peak}, {"clipped", level.clipped}},
+        row));
   }
 
   void decode(const Message& message) {
@@ -101,7 +105,9 @@ class Engine::Handlers {
     job.deadline = message.has("budgetMs") ? asked + std::chrono::milliseconds(message.whole("budgetMs", 0, 1e9))
                                            : Clock::time_point::max();
     job.on_decode = [this, id = static_cast<double>(job.id)](const Decode& found) {
-      post_({"decoded", {{"jobId", id}, {"snrDb", found.snr_db}, {"dtSec", found.dt_s}, {"offsetHz", found.offset_hz}}, bytes_of(found.payload)});
+      post_({"decoded",
+             {{"jobId", id}, {"snrDb", found.snr_db}, {"dtSec", found.dt_s}, {"offsetHz", found.offset_hz}},
+             bytes_of(found.payload)});
     };
     job.on_end = [this, asked, answer = answer_to(message, {})](JobOutcome outcome) mutable {
       if (outcome == JobOutcome::failed) answer.name = "failed";

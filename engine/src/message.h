@@ -23,7 +23,8 @@ struct Message {
   [[nodiscard]] double number(const std::string& field, double min, double max) const {
     const auto found = fields.find(field);
     if (found == fields.end()) throw std::invalid_argument(name + " lacks " + field);
-    if (!(found->second >= min && found->second <= max)) throw std::invalid_argument(name + ": " + field + " is out of range");
+    if (!(found->second >= min && found->second <= max))
+      throw std::invalid_argument(name + ": " + field + " is out of range");
     return found->second;
   }
   [[nodiscard]] float real(const std::string& field, double min, double max) const {

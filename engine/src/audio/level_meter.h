@@ -37,7 +37,8 @@ class LevelMeter {
   Level take() {
     if (sums_.count == 0) return last_;
     const Sums sums = std::exchange(sums_, Sums{});
-    last_ = {static_cast<float>(std::sqrt(sums.energy / static_cast<double>(sums.count))), sums.peak, sums.clipped >= kClippedSamples};
+    last_ = {static_cast<float>(std::sqrt(sums.energy / static_cast<double>(sums.count))), sums.peak,
+             sums.clipped >= kClippedSamples};
     return last_;
   }
 

@@ -56,13 +56,15 @@ void BandSignal::add_to(std::vector<float>& audio, std::int64_t position) const 
     const float* phase = points_.phase_turns.data() + start / point_samples_;
     const float* envelope = points_.envelope.data() + start / point_samples_;
     const double carrier = turns_per_sample_ * static_cast<double>(start);
-    const float turns = phase[0] + static_cast<float>(carrier - static_cast<double>(static_cast<std::int64_t>(carrier)));
+    const float turns =
+        phase[0] + static_cast<float>(carrier - static_cast<double>(static_cast<std::int64_t>(carrier)));
     const float advance = phase[1] - phase[0] - vround(splat(phase[1] - phase[0]))[0];
     const float turns_step = static_cast<float>(turns_per_sample_) + advance * per_sample;
     const float envelope_step = (envelope[1] - envelope[0]) * per_sample;
     Vec steps{0, 1, 2, 3};
     for (int done = 0; done < point_samples_; done += 4, steps += 4.f) {
-      store(wave.data() + (start - first) + done, (envelope[0] + steps * envelope_step) * phasor(turns + steps * turns_step).im);
+      store(wave.data() + (start - first) + done,
+            (envelope[0] + steps * envelope_step) * phasor(turns + steps * turns_step).im);
     }
   }
   float* target = audio.data() + (position_ + from - position);

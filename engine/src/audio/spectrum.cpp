@@ -14,8 +14,11 @@ constexpr float kStepsPerDb = 4;
 constexpr float kSilenceDb = -200;
 /// The floor is judged from 300 to 2800 Hz, in stretches.
 constexpr int kFirstFloorBin = 51, kStretchBins = 53, kStretches = 8;
-/// The mean of the noise lies this far above its lower quartile.
-constexpr float kQuartileToMeanDb = 2.7f;
+/// A stretch's noise is judged by its lowest eighth, which even a crowded band leaves free. The mean lies above that.
+constexpr int kQuietBins = kStretchBins / 8;
+constexpr float kQuietToMeanDb = 4.7f;
+/// The quietest stretches may lie outside the radio's passband.
+constexpr int kStretchesOutside = 2;
 /// Behind a narrow filter most stretches hold nothing, and the floor is taken from those that do.
 constexpr float kMaxBelowLoudestStretchDb = 25;
 /// In audio without noise, the floor would otherwise be the rounding error.
@@ -25,15 +28,16 @@ constexpr float kFollowShare = 0.15f, kJumpDb = 8;
 
 float estimate_floor_db(std::vector<float> power_db) {
   const float peak_db = *std::max_element(power_db.begin() + kFirstFloorBin, power_db.end());
-  std::array<float, kStretches> quartiles;
+  std::array<float, kStretches> floors_db;
   auto stretch = power_db.begin() + kFirstFloorBin;
-  for (float& quartile : quartiles) {
-    std::nth_element(stretch, stretch + kStretchBins / 4, stretch + kStretchBins);
-    quartile = stretch[kStretchBins / 4] + kQuartileToMeanDb;
+  for (float& floor_db : floors_db) {
+    std::nth_element(stretch, stretch + kQuietBins, stretch + kStretchBins);
+    floor_db = stretch[kQuietBins] + kQuietToMeanDb;
     stretch += kStretchBins;
   }
-  std::sort(quartiles.begin(), quartiles.end());
-  return std::max({quartiles[kStretches / 2 - 1], quartiles.back() - kMaxBelowLoudestStretchDb, peak_db - kMaxBelowPeakDb});
+  std::sort(floors_db.begin(), floors_db.end());
+  return std::max(
+      {floors_db[kStretchesOutside], floors_db.back() - kMaxBelowLoudestStretchDb, peak_db - kMaxBelowPeakDb});
 }
 
 }  // namespace
@@ -62,7 +66,7 @@ std::vector<std::uint8_t> Spectrum::row(const std::vector<float>& audio) {
   std::vector<std::uint8_t> row(kBins);
   const auto power = power_db(audio);
   const float estimate_db = estimate_floor_db(power);
-  if (estimate_db <= kSilenceDb + kQuartileToMeanDb) return row;
+  if (estimate_db <= kSilenceDb + kQuietToMeanDb) return row;
 
   const bool jumps = !floor_db_ || std::abs(estimate_db - *floor_db_) > kJumpDb;
   floor_db_ = jumps ? estimate_db : *floor_db_ + kFollowShare * (estimate_db - *floor_db_);

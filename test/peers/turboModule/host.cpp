@@ -1,4 +1,5 @@
-// Runs a script in JavaScriptCore with the engine's TurboModule, as React Native would, until the script calls finish().
+// Runs a script in JavaScriptCore with the engine's TurboModule, as React Native would, until the script calls
+// finish().
 #include <HamdigiEngine.h>
 #include <JSCRuntime.h>
 
