@@ -7,7 +7,7 @@ import { call, getContext, race } from 'redux-saga/effects';
 /** Long enough for a slow name look-up; the exchange itself may take only a second. */
 const ANSWER_TIMEOUT_MS = 5000;
 /** Whatever held an exchange up for longer, the network or our own busy thread, may have done so in one direction. */
-const ROUGH_AFTER_MS = 150;
+const ROUGH_AFTER_MS = 100;
 const NO_ANSWER = { problem: 'noAnswer' };
 
 /** Where the server was given by name, only the echoed random field can show who answered. @param {Address} from @param {Address} server */

@@ -11,7 +11,6 @@ import { waitUntil } from '../waitUntil';
 import { readRig, report } from './polling';
 import {
   selectCanTune,
-  selectDialHz,
   selectDialTable,
   selectIsDialManual,
   selectRig,

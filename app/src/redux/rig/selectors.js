@@ -79,7 +79,7 @@ export const selectRightRigMode = (state, dialHz = selectDialHz(state)) =>
   selectIsVoice(state) && dialHz !== null ? `PKT${voiceSidebandOf(dialHz)}` : 'PKTUSB';
 
 /** Plain USB passes for digital, since many radios report their data mode so, or have none. */
-export function selectIsWrongMode(/** @type {RootState} */ state) {
+function selectIsWrongMode(/** @type {RootState} */ state) {
   const rigMode = selectRigMode(state);
   return rigMode !== null && !(selectIsVoice(state) ? /^(PKT)?[UL]SB$/ : /^(PKT)?USB$/).test(rigMode);
 }
