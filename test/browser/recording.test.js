@@ -14,20 +14,22 @@ const BIN = fileURLToPath(new URL('../../bin/hamdigi.js', import.meta.url));
 /** A hash resolves only once its call has been heard, which a replay allows sooner than a single file does. */
 const withoutHashes = text => text.replace(/<[^>]*>/g, '<>');
 
+const decode = file =>
+  execFileSync(process.execPath, [BIN, 'decode', '--json', file], { encoding: 'utf8' })
+    .split('\n')
+    .filter(Boolean)
+    .map(line => withoutHashes(JSON.parse(line).message));
+
 test('an off-air recording played by the companion shows what `hamdigi decode` finds in it', async t => {
   const folder = process.env.HAMDIGI_RECORDINGS;
   assert.ok(folder, 'Set HAMDIGI_RECORDINGS to a folder of off-air FT8 slots as WAV files.');
-  const file = join(
-    folder,
-    readdirSync(folder, { recursive: true })
-      .filter(name => name.endsWith('.wav'))
-      .sort()[0],
-  );
-  const expected = execFileSync(process.execPath, [BIN, 'decode', '--json', file], { encoding: 'utf8' })
-    .trim()
-    .split('\n')
-    .map(line => withoutHashes(JSON.parse(line).message));
-  assert.ok(expected.length > 0);
+  const files = readdirSync(folder, { recursive: true }).filter(name => name.endsWith('.wav'));
+  const file = files
+    .sort()
+    .map(name => join(folder, name))
+    .find(path => decode(path).length >= 10);
+  assert.ok(file, 'No recording gave ten decodes.');
+  const expected = decode(file);
 
   const lanPort = await freeUdpPort();
   await startCompanion(t, ['--phone', `127.0.0.1:${lanPort}`, '--play', file]);

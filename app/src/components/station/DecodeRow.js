@@ -9,7 +9,7 @@ import { makeStyles, SPACE, TARGET } from '../theme';
 /** @typedef {{ text: string, snrDb: number, dtSec: number, offsetHz: number, entity: string | null }} ShownDecode */
 
 /** Widths in points of the SNR, DT and Hz columns, before the system's text scale. */
-const COLUMNS = [26, 36, 36];
+const COLUMNS = [24, 40, 40];
 
 const clockTime = (/** @type {number} */ utcMs) => moment.utc(utcMs).format('HH:mm:ss');
 

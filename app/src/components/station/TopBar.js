@@ -69,7 +69,7 @@ export function TopBar({ now, clock, connection, dial, dialStale, mode, onMode, 
       >
         <Text
           testID="dial"
-          variant="call"
+          variant="readout"
           color={dialStale ? 'edge' : 'text'}
           numberOfLines={1}
           maxFontSizeMultiplier={TEXT_SCALE}

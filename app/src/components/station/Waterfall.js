@@ -90,7 +90,7 @@ export function Waterfall({ subscribe, slotMs, widthHz, rxOffsetHz, txOffsetHz, 
           {TICKS_HZ.map(hz => (
             <View key={hz} style={[styles.tick, hz % 500 === 0 && styles.majorTick, { left: placeOf(hz) }]} />
           ))}
-          {TICKS_HZ.filter(hz => hz % (width > 280 ? 500 : 1000) === 0).map(hz => (
+          {TICKS_HZ.filter(hz => (width > 280 ? hz % 500 === 0 : hz % 1000 === 500)).map(hz => (
             <Text
               key={hz}
               variant="figure"

@@ -9,6 +9,7 @@ import { dataCleared, settingsChanged } from '../settings/slice';
 import { selectIsKeyed } from '../transmit/selectors';
 import { haltPressed } from '../transmit/slice';
 import { modeChosen } from '../tuning/slice';
+import { waitUntil } from '../waitUntil';
 import { ConnectionError } from './connectionError';
 import { runDemoLink } from './demo';
 import { runLanLink } from './lan';
@@ -56,18 +57,13 @@ function* keepLinked(runOneLink) {
   }
 }
 
-/** @returns {Saga} */
-function* untilUnkeyed() {
-  while (yield select(selectIsKeyed)) yield take('*');
-}
-
 /** Waits for a command that ends the session, and returns it. @param {import('redux-saga').Channel<{}>} commands @returns {Saga} */
 function* untilEnded(commands) {
   const { time } = yield getContext('services');
   const command = yield take(commands);
   if (yield select(selectIsKeyed)) {
     yield put(haltPressed());
-    yield race([call(untilUnkeyed), call(time.sleep, UNKEY_WAIT_MS)]);
+    yield race([call(waitUntil, state => !selectIsKeyed(state)), call(time.sleep, UNKEY_WAIT_MS)]);
   }
   return command;
 }
