@@ -70,6 +70,7 @@ export async function startCompanion(settings, listeners = {}) {
       for (let waitedMs = 0; station.state().mayBeKeyed && waitedMs < UNKEY_WAIT_MS; waitedMs += TICK_MS) {
         await sleep(TICK_MS);
       }
+      if (station.state().mayBeKeyed) report('The radio has not confirmed that it is unkeyed. Check it.');
     });
 
     let catPort = null;

@@ -18,7 +18,7 @@ function describeRadio({ radio, dialHz, radioMode }) {
 }
 
 /** @param {StationState} state */
-const describeLink = ({ listening }) => (listening ? `${listening} connected` : 'waiting for the app');
+const describeLink = ({ listening }) => (listening ? `${listening} connected` : 'no app');
 
 /** @param {number | null} levelDb */
 function describeLevel(levelDb) {

@@ -28,6 +28,8 @@ export function createInterview(input, output) {
   /** @param {string} question */
   async function readLine(question) {
     output.write(`${question} `);
+    // Editing the answer redraws the line.
+    terminal.setPrompt(`${question.trimStart()} `);
     const { value, done } = await lines.next();
     if (done) throw new UserError('The set-up was not finished, so nothing was saved. See --help for the flags.');
     return value;

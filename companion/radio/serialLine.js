@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { promisify } from 'node:util';
 import { SerialPort } from 'serialport';
 
@@ -47,6 +48,8 @@ export async function openSerialLine({ path, baud, stopBits, idle, keysRadio, on
 
 /** The serial ports of this computer, USB ones first. @returns {Promise<{path: string, label: string}[]>} */
 export async function listSerialPorts() {
+  // On Linux the library runs udevadm, and crashes the process where there is none. A port can still be typed.
+  if (process.platform === 'linux' && spawnSync('udevadm', ['--version']).error) return [];
   const ports = await SerialPort.list();
   return ports
     .sort((a, b) => Number(Boolean(b.vendorId)) - Number(Boolean(a.vendorId)))

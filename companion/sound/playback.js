@@ -19,44 +19,38 @@ import { createVoiceBuffer } from './voiceBuffer.js';
 /** The one rate that every radio's USB codec has. */
 const RATE_HZ = 48000;
 const SAMPLES_PER_MS = RATE_HZ / 1000;
-/** From starting the device to its first sound; typical of PulseAudio. */
-const DEVICE_MS = 20;
+/** From starting the device to its first sound. PulseAudio takes 0 to 40 ms, depending on its buffers. */
+const DEVICE_MS = 10;
 /** What a device takes from the queue as it starts. */
 const OPENING_MS = 64;
-/** Made signals are queued well ahead, to ride out a busy PC. Voice cannot be. The queue holds 32 blocks. */
-const MADE = { blockMs: 100, aheadMs: 1500 };
+/** Made signals are queued well ahead, to ride out a busy PC. Voice cannot be. */
+const MADE = { blockMs: 250, aheadMs: 1000 };
 const VOICE = { blockMs: 20, aheadMs: 160 };
 const REOPEN_MS = 2000;
 
-/** @param {Speaker} speaker @param {Int16Array} samples */
-const write = (speaker, samples) => speaker.writeAsync(Buffer.from(samples.buffer));
-
 /**
  * Plays a programme so that each sample sounds at its own time. The device is started for each transmission, which
- * ties its count of samples to the clock. Whatever is past, at a late start or after an underrun, is left out.
+ * ties its count of samples to the clock. What is already past at a late start is left out.
  * @param {Speaker} speaker @param {Programme} programme @param {() => boolean} isWanted
  */
 async function perform(speaker, { source, gain, startMs }, isWanted) {
   const { blockMs, aheadMs } = startMs === null ? VOICE : MADE;
-  let written = OPENING_MS * SAMPLES_PER_MS;
-  const opening = write(speaker, new Int16Array(written));
-  const originMs = steadyNow() + DEVICE_MS;
-  await opening;
-  let taken = 0;
+  // Skipping takes time, so most of it is done before the device is waiting.
+  const skipped = source.read(Math.max(0, Math.round((steadyNow() - (startMs ?? Infinity)) * SAMPLES_PER_MS))).length;
+  // This write starts the device before it returns. Later ones must not be able to block, whatever the device does.
+  speaker.write(new Uint8Array(2 * OPENING_MS * SAMPLES_PER_MS));
+  let queuedUntilMs = steadyNow() + DEVICE_MS + OPENING_MS;
+  const leadIn = skipped + Math.round(((startMs ?? queuedUntilMs) - queuedUntilMs) * SAMPLES_PER_MS);
+  if (leadIn < 0) source.read(-leadIn);
 
-  while (isWanted()) {
-    const position = written + speaker.underrunCount;
-    if (originMs + position / SAMPLES_PER_MS - steadyNow() > aheadMs) {
-      await sleep(blockMs / 2);
-      continue;
-    }
-    const due = startMs === null ? taken : position - Math.round((startMs - originMs) * SAMPLES_PER_MS);
-    if (due > taken) taken += source.read(due - taken).length;
-    const block = due < 0 ? new Float32Array(-due) : source.read(blockMs * SAMPLES_PER_MS);
-    if (!block.length) return;
-    if (due >= 0) taken += block.length;
-    written += block.length;
-    await write(speaker, scaleToPcm(block, gain * FULL_SCALE));
+  for (let silence = Math.max(0, leadIn); isWanted(); silence = 0) {
+    const sound = source.read(blockMs * SAMPLES_PER_MS);
+    if (!sound.length) return;
+    const block = new Int16Array(silence + sound.length);
+    block.set(scaleToPcm(sound, gain * FULL_SCALE), silence);
+    await speaker.writeAsync(Buffer.from(block.buffer));
+    queuedUntilMs += block.length / SAMPLES_PER_MS;
+    if (queuedUntilMs - aheadMs > steadyNow()) await sleep(queuedUntilMs - aheadMs - steadyNow());
   }
 }
 
@@ -88,7 +82,7 @@ export function createPlayback({ Speaker, device, onStatus }) {
     next = Speaker.open({ device: selectorOf(device), sampleRate: RATE_HZ }).then(speaker => {
       failedMs = null;
       onStatus(null);
-      return speaker;
+      return speaker.on('error', error => playing?.speaker === speaker && fail(error));
     }, fail);
   }
 
