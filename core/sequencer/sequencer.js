@@ -25,10 +25,10 @@ import { standardMessages } from './messages.js';
  */
 
 /**
- * From the operator: `cq`, `choose`, `enable`, `halt`, `pickStep`, `edit` and `setParity`.
+ * From the operator: `cq`, `choose`, `enable`, `halt`, `dismiss`, `pickStep`, `edit` and `setParity`.
  * From the station: `heard` for each decode; `sent` once the radio is keyed; `idled` when one of our slots went by
  * with nothing due; `disarm`, which keeps the contact; `reset` on another band or mode; `filed`.
- * @typedef {{ type: 'cq' | 'enable' | 'halt' | 'disarm' | 'reset' | 'filed' }
+ * @typedef {{ type: 'cq' | 'enable' | 'halt' | 'dismiss' | 'disarm' | 'reset' | 'filed' }
  *   | { type: 'choose' | 'heard', heard: Heard }
  *   | { type: 'pickStep', step: Step }
  *   | { type: 'edit', step: Step, text: string | null }
@@ -73,11 +73,21 @@ const keepCq = ({ cq }) => (cq === undefined ? {} : { cq });
 /** @param {Heard} heard @returns {Parity} */
 const parityFacing = ({ mode, slotStartMs }) => parityOf(mode, slotStartMs + MODES[mode].slotMs);
 
+/** @param {Attempt} attempt @param {number} utcMs */
+const isRemembered = ({ heardMs, sentMs }, utcMs) => utcMs - Math.max(heardMs, sentMs) < REMEMBER_MS;
+
 /** @param {Sequencer} sequencer @param {Heard} heard */
 const findAttempt = ({ attempt, earlier }, { call, slotStartMs }) =>
-  [attempt, ...earlier].find(
-    known => known && isSameStation(known.dxCall, call) && slotStartMs - known.heardMs < REMEMBER_MS,
-  ) ?? null;
+  [attempt, ...earlier].find(known => known && isSameStation(known.dxCall, call) && isRemembered(known, slotStartMs)) ??
+  null;
+
+/** Ends the current attempt, and moves it to the earlier ones. @param {Sequencer} sequencer @returns {Sequencer} */
+function withoutPartner(sequencer) {
+  const { attempt, earlier, edits } = sequencer;
+  return attempt
+    ? { ...sequencer, attempt: null, earlier: [endAttempt(attempt), ...earlier], edits: keepCq(edits) }
+    : sequencer;
+}
 
 /**
  * Makes `attempt` the current one, and queues it for the log if it has just become complete.
@@ -89,13 +99,13 @@ function withAttempt(sequencer, attempt, before) {
   // After RR73 or an answered RRR we stay armed for one more period, in case he asks again.
   const isOver = attempt.state === 'done' && attempt.step === null && !attempt.owes73;
   const armed = sequencer.armed && (sequencer.callingCq || !isOver);
-  const current = sequencer.attempt;
-  if (isSameStation(current?.dxCall, attempt.dxCall)) return { ...sequencer, attempt, completed, armed };
+  if (isSameStation(sequencer.attempt?.dxCall, attempt.dxCall)) return { ...sequencer, attempt, completed, armed };
 
-  const earlier = [...(current ? [endAttempt(current)] : []), ...sequencer.earlier].filter(
-    other => !isSameStation(other.dxCall, attempt.dxCall) && attempt.heardMs - other.heardMs < REMEMBER_MS,
+  const cleared = withoutPartner(sequencer);
+  const earlier = cleared.earlier.filter(
+    other => !isSameStation(other.dxCall, attempt.dxCall) && isRemembered(other, attempt.heardMs),
   );
-  return { ...sequencer, attempt, completed, armed, earlier, edits: keepCq(sequencer.edits) };
+  return { ...cleared, attempt, completed, armed, earlier };
 }
 
 /** @param {Sequencer} sequencer @param {Attempt} attempt @param {Attempt | null} before @param {Heard} heard */
@@ -216,6 +226,8 @@ export function stepSequencer(sequencer, event, station) {
       return enable(sequencer);
     case 'halt':
       return { ...withAttemptEnded(sequencer), armed: false };
+    case 'dismiss':
+      return { ...withoutPartner(sequencer), armed: sequencer.armed && sequencer.callingCq };
     case 'pickStep':
       if (event.step === 'cq') return { ...withAttemptEnded(sequencer), callingCq: true };
       return attempt ? { ...sequencer, attempt: { ...resumeAttempt(attempt), step: event.step } } : sequencer;

@@ -295,3 +295,27 @@ test('tapping old lines of a finished contact logs nothing twice', () => {
   me.hear('G9ZZA K0ZZB RR73');
   assert.equal(me.log.length, 1);
 });
+
+test('a station that I have been calling for a quarter of an hour is still my partner when he answers', () => {
+  const me = createOperator('G9ZZA');
+  me.tap('CQ K0ZZB EN34');
+  for (let round = 0; round < 5; round++) {
+    sends(me, 7);
+    me.act('enable');
+  }
+  me.send();
+  me.hear('G9ZZA K0ZZB -05');
+  assert.equal(me.send(), 'K0ZZB G9ZZA R-10');
+});
+
+test('a dismissed partner is not called again, and is not logged again if he comes back', () => {
+  const me = afterMyRr73();
+  me.act('dismiss');
+  me.hear('G9ZZA K0ZZB R-08');
+  assert.deepEqual([me.send(), me.log.length], ['K0ZZB G9ZZA RR73', 1]);
+  me.tap('CQ JA0ZZC PM95');
+  me.act('dismiss');
+  assert.equal(me.send(), null);
+  me.act('enable');
+  assert.equal(me.send(), 'CQ G9ZZA IO91');
+});

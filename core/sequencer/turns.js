@@ -4,7 +4,7 @@ import { MODES, parityOf, slotStartOf } from '../modes.js';
 const LATE_FRACTION = 0.2;
 
 /** How far into its slot a transmission may still begin. @param {import('../modes.js').ModeName} mode */
-export const lateStartLimitMs = mode => Math.round(MODES[mode].txStartMs + LATE_FRACTION * MODES[mode].signalMs);
+const lateStartLimitMs = mode => Math.round(MODES[mode].txStartMs + LATE_FRACTION * MODES[mode].signalMs);
 
 /**
  * The start of the first slot of our parity in which we can still send. It may be the one that is running.

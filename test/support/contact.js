@@ -44,8 +44,11 @@ export async function openStation(
   t.after(ntp.close);
   const proxy = await startUdpProxy(t, { appPort: lanPort, ...network });
   const radio = ownCat ? ['--radio', 'none'] : ['--rigctld', rig.address];
-  await startCompanion(t, ['--phone', proxy.address, '--simulate', ...radio, ...(deaf ? ['--deaf'] : [])]);
+  const args = ['--phone', proxy.address, '--simulate', ...radio, ...(deaf ? ['--deaf'] : [])];
+  // The rig must outlive the companion, which unkeys it on the way out.
+  const started = startCompanion(t, args);
   const ptt = watchPtt(t, rig);
+  await started;
   const cat = ownCat && { catKind: 'network', catHost: rig.host, catPort: rig.port };
   const app = await openApp(t, { ntp: ntp.port, settings: { lanPort, mode, ...cat, ...settings }, ...options });
   await press(app.page, 'Receive');

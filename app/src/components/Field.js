@@ -3,10 +3,10 @@ import { TextInput } from 'react-native';
 import { Labelled } from './Labelled';
 import { makeStyles, RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
 
-/** @typedef {import('./Labelled').LabelProps & Omit<import('react-native').TextInputProps, 'style'> & { mono?: boolean }} FieldProps */
+/** @typedef {import('./Labelled').LabelProps & Omit<import('react-native').TextInputProps, 'style'> & { mono?: boolean, dense?: boolean }} FieldProps */
 
 /** @param {FieldProps} props */
-export function Field({ label, hideLabel, hint, error, style, mono, ...input }) {
+export function Field({ label, hideLabel, hint, error, style, mono, dense, ...input }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
   return (
@@ -22,6 +22,7 @@ export function Field({ label, hideLabel, hint, error, style, mono, ...input }) 
         style={[
           styles.input,
           mono && styles.mono,
+          dense && styles.dense,
           input.multiline && styles.multiline,
           input.editable === false && styles.readOnly,
           !!error && styles.invalid,
@@ -72,6 +73,7 @@ const useStyles = makeStyles(colors => ({
     fontSize: TYPE.body.fontSize,
   },
   mono: { fontFamily: TYPE.mono.fontFamily },
+  dense: { fontSize: TYPE.mono.fontSize, paddingHorizontal: SPACE.s },
   multiline: { minHeight: 2 * TARGET, textAlignVertical: 'top' },
   readOnly: { backgroundColor: colors.panel, borderColor: colors.rule, color: colors.muted },
   invalid: { borderColor: colors.bad, borderWidth: 2 },

@@ -18,11 +18,13 @@ export function ContactPanel({ attempt, entity, onResume, onDismiss }) {
   const styles = useStyles();
   const { dxCall, dxGrid, state, step, sentStep, sends, sentDb, rcvdDb } = attempt;
   const isOver = state === 'done' || state === 'abandoned';
-  const color = isOver ? (state === 'done' ? 'good' : 'muted') : 'accent';
-  const count = !isOver && step === sentStep && sends > 1 ? ` ${sends}/${MAX_SENDS}` : '';
+  const isPaused = !isOver && Boolean(onResume);
+  const isLive = !isOver && !isPaused;
+  const color = isLive ? 'accent' : state === 'done' ? 'good' : 'muted';
+  const count = isLive && step === sentStep && sends > 1 ? ` ${sends}/${MAX_SENDS}` : '';
   const line = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE };
   return (
-    <View testID="contact-panel" role="status" style={[styles.panel, !isOver && styles.live]}>
+    <View testID="contact-panel" role="status" style={[styles.panel, isLive && styles.live]}>
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="call" style={styles.kept} {...line}>
@@ -34,7 +36,7 @@ export function ContactPanel({ attempt, entity, onResume, onDismiss }) {
         </View>
         <View style={styles.line}>
           <Text variant="label" color={color} style={styles.shrinks} {...line}>
-            {t(`contact.state.${state}`) + count}
+            {t(`contact.state.${isPaused ? 'paused' : state}`) + count}
           </Text>
           {!onResume && (
             <Text variant="figure" style={styles.reports} {...line}>

@@ -63,6 +63,7 @@ export function MessageRow({ number, text, isNext, isEdited, disabled, explain, 
       </Pressable>
       <Field
         mono
+        dense
         hideLabel
         label={name}
         value={draft?.text ?? text}

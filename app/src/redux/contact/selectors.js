@@ -31,10 +31,6 @@ export const selectStation = createSelector(
   (myCall, myGrid, txOffsetHz) => ({ myCall, myGrid, txOffsetHz }),
 );
 
-/** The attempt to show: the current one, or the last until it is dismissed. */
-export const selectAttempt = (/** @type {RootState} */ state) =>
-  state.contact.dismissed ? null : selectSequencer(state).attempt;
-
 /** The sequencer keeps each decode as it was given. */
 export const selectWaitingCallers = (/** @type {RootState} */ state) =>
   /** @type {import('../decodes/slice').HeardDecode[]} */ (selectSequencer(state).waiting);

@@ -31,8 +31,6 @@ export const sequencerFed = createAction('contact/sequencerFed');
 const initialState = {
   sequencer: createSequencer(),
   place: /** @type {Place | null} */ (null),
-  /** The operator has cleared the last attempt off the Station screen. */
-  dismissed: false,
 };
 
 /** For the events that name no call. */
@@ -41,6 +39,7 @@ const NO_STATION = { myCall: '' };
 /** @param {import('@reduxjs/toolkit').Action} action @returns {SequencerEvent[]} */
 function eventsOf(action) {
   if (haltPressed.match(action)) return [{ type: 'halt' }];
+  if (contactDismissed.match(action)) return [{ type: 'dismiss' }];
   if (txDisarmed.match(action)) return [{ type: 'disarm' }];
   if (sessionEnded.match(action)) return [{ type: 'reset' }];
   if (messageEdited.match(action)) return [{ type: 'edit', ...action.payload }];
@@ -59,16 +58,10 @@ function eventsOf(action) {
  */
 export default function contactReducer(state = initialState, action) {
   if (placeChanged.match(action)) return { ...state, place: action.payload };
-  if (contactDismissed.match(action)) return { ...state, dismissed: true };
 
   const { events, station } = sequencerFed.match(action)
     ? action.payload
     : { events: eventsOf(action), station: NO_STATION };
   const sequencer = events.reduce((before, next) => stepSequencer(before, next, station), state.sequencer);
-  if (sequencer === state.sequencer) return state;
-  const hasNews =
-    sequencer.attempt !== state.sequencer.attempt &&
-    sequencer.attempt?.state !== 'abandoned' &&
-    Boolean(sequencer.attempt?.step);
-  return { ...state, sequencer, dismissed: state.dismissed && !hasNews };
+  return sequencer === state.sequencer ? state : { ...state, sequencer };
 }

@@ -137,10 +137,12 @@ function* follow(request, orders) {
  * @returns {SagaIterator}
  */
 export function* runKeying() {
+  /** @type {Live} */
+  const live = yield getContext('live');
   let unkeying = null;
   while (true) {
     const { payload: request } = yield take(txRequested.match);
-    if (yield select(selectTxRefusal, request)) {
+    if (!live.link || (yield select(selectTxRefusal, request))) {
       yield put(txRefused({ kind: request.kind, text: request.text }));
       continue;
     }

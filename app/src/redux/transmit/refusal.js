@@ -61,8 +61,8 @@ function isInBand(state, kind) {
 export function selectTxRefusal(state, { kind, text } = { kind: 'digital' }) {
   if (selectIsListenOnly(state)) return { code: 'listenOnly' };
   if (!selectStation(state).myCall) return { code: 'noCallsign' };
-  // Only slots need the clock, and the demo's band keeps our own time.
-  if (kind === 'digital' && selectClockBlocksTx(state) && !selectIsDemo(state)) {
+  // The demo's band keeps our own time, whatever that is.
+  if (selectClockBlocksTx(state) && !selectIsDemo(state)) {
     return { code: 'clock', params: { seconds: Math.round(Math.abs(selectClockOffsetMs(state)) / 100) / 10 } };
   }
   if (!selectIsReceiving(state)) return { code: 'notReceiving' };

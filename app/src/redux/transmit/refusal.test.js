@@ -102,9 +102,11 @@ test('digital TX is refused while voice is chosen, and the reason goes with its 
   expect([app.notice(), app.isArmed()]).toEqual([null, false]);
 });
 
-test('the word on the time-out timer holds for one radio, and is not asked for under a lease', async () => {
+test('nobody is asked about the time-out timer under a lease', async () => {
   expect(selectTxRefusal((await goOnAir({ settings: { timeoutTimerConfirmed: false } })).state())).toBeNull();
-  jest.setSystemTime(Date.now() - 2000);
+});
+
+test('the word on the time-out timer holds for one radio', async () => {
   const app = await goOnAir({ ptt: 'cat' });
   app.dispatch(settingsChanged({ catHost: selectSettings(app.state()).catHost }));
   expect(selectTxRefusal(app.state())).toBeNull();

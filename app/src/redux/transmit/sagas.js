@@ -1,6 +1,7 @@
 import { call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { channelOf } from '../channels';
-import { linkClosed, stopPressed } from '../connection/slice';
+import { selectIsDemo } from '../connection/selectors';
+import { linkClosed, networkChanged, stopPressed } from '../connection/slice';
 import { selectDue } from '../contact/selectors';
 import { rigMoved, swrRead } from '../rig/slice';
 import { selectSettings } from '../settings/selectors';
@@ -42,12 +43,16 @@ function* disarmIfActive(problem) {
   if (yield select(selectActiveIntent)) yield put(txDisarmed(problem));
 }
 
+/** The system knows that Wi-Fi has gone sooner than the link can tell. @param {import('@reduxjs/toolkit').Action} action */
+const wentOffline = action => networkChanged.match(action) && !action.payload.online;
+
 /** Whatever would refuse a transmission also ends one. @param {import('@reduxjs/toolkit').Action} action @returns {SagaIterator} */
 function* enforceRules(action) {
   const intent = yield select(selectActiveIntent);
   if (!intent) return;
   if (stopPressed.match(action)) yield put(haltPressed());
-  else if (linkClosed.match(action)) yield put(txDisarmed({ code: 'linkLost' }));
+  else if (linkClosed.match(action) || (wentOffline(action) && !(yield select(selectIsDemo))))
+    yield put(txDisarmed({ code: 'linkLost' }));
   else if (voiceChosen.match(action)) yield put(txDisarmed(null));
   else if (rigMoved.match(action) || modeChosen.match(action)) yield put(txDisarmed({ code: 'retuned' }));
   else {

@@ -55,6 +55,13 @@ describe.each(['lease', 'cat'])('with PTT by %s', ptt => {
     expect([app.state().connection.conn, app.radio.keyings]).toEqual(['receiving', 1]);
   });
 
+  test('losing Wi-Fi drops PTT without waiting for the link to time out', async () => {
+    const app = await onAir({ ptt });
+    app.services.network.set({ online: false, localIp: null });
+    await wait(50);
+    expect([isOff(app), app.notice()]).toEqual([true, 'linkLost']);
+  });
+
   test('Stop unkeys, and leaves no timer behind', async () => {
     const app = await onAir({ ptt });
     app.dispatch(stopPressed());
@@ -124,11 +131,32 @@ test('without a lease, a radio that cannot be reached is reported, and unkeyed f
   app.cat.isCut = true;
   await wait(8000);
   expect([app.radio.keyed, app.isArmed(), app.notice()]).toEqual([true, false, 'unkeyFailed']);
+  app.dispatch(enablePressed());
+  expect([app.isArmed(), app.notice()]).toEqual([false, 'unkeyFailed']);
   app.cat.lines.length = 0;
   app.cat.isCut = false;
   await wait(30000);
   expect(app.cat.lines.find(line => !line.startsWith('\\'))).toBe('T 0');
   expect([isOff(app), app.notice(), app.radio.keyings]).toEqual([true, null, 1]);
+});
+
+test("over USB-OTG the radio is keyed around the companion's audio, and unkeyed when the link fails", async () => {
+  const replies = { 0x03: [3, 0, 0x40, 0x07, 0x14, 0], 0x26: [0x26, 0, 1, 1, 1], 0x0f: [0x0f, 0], 0x1c: [0xfb] };
+  const ptt = [];
+  const { usbSerial } = createFakeServices();
+  usbSerial.plug({ id: 'cable' }, peer => {
+    peer.onData = frame => {
+      if (frame[4] === 0x1c) ptt.push(frame[6]);
+      peer.write(Uint8Array.of(0xfe, 0xfe, 0xe0, 0x94, ...(replies[frame[4]] ?? [0xfa]), 0xfd));
+    };
+  });
+  const settings = { catKind: 'usb', usbDeviceId: 'cable', usbRadioId: 'ic7300', timeoutTimerConfirmed: true };
+  const app = await onAir({ ptt: 'vox', settings, services: { usbSerial } });
+  await until(34000);
+  expect([ptt, app.played.length]).toEqual([[0, 1, 0, 1], 2]);
+  app.network.isCut = true;
+  await wait(1000);
+  expect(ptt).toEqual([0, 1, 0, 1, 0]);
 });
 
 test('with VOX the app says that no radio has confirmed the transmission', async () => {
@@ -168,12 +196,13 @@ test.each([
   expect([app.radio.keyed, app.isArmed()]).toEqual([keepsRunning, keepsRunning]);
 });
 
-test('choosing voice, or changing my call, stops the sequencer', async () => {
-  for (const action of [voiceChosen(true), settingsChanged({ callsign: 'G9ZZB' })]) {
-    const app = await goOnAir();
-    app.dispatch(cqPressed());
-    app.dispatch(action);
-    expect(app.isArmed()).toBe(false);
-    jest.setSystemTime(Date.now() - 2000);
-  }
+test.each([
+  ['choosing voice', voiceChosen(true)],
+  ['changing my call', settingsChanged({ callsign: 'G9ZZB' })],
+])('%s stops the sequencer', async (_, action) => {
+  const app = await goOnAir();
+  app.dispatch(cqPressed());
+  app.dispatch(action);
+  await until(4000);
+  expect([app.isArmed(), app.radio.keyings]).toEqual([false, 0]);
 });

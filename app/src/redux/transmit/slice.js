@@ -46,6 +46,11 @@ function stopCurrent({ current }) {
   if (current) current.phase = 'unkeying';
 }
 
+/** A radio that may still be keyed outranks all other news. @param {typeof initialState} state @param {TxProblem | null} problem */
+function report(state, problem) {
+  if (state.problem?.code !== 'unkeyFailed') state.problem = problem;
+}
+
 const slice = createSlice({
   name: 'transmit',
   initialState,
@@ -58,12 +63,13 @@ const slice = createSlice({
     /** Drops PTT and disarms, but keeps the contact. */
     txDisarmed(state, /** @type {Action<TxProblem | null>} */ { payload }) {
       stopCurrent(state);
-      state.problem = payload ?? state.problem;
+      if (payload) report(state, payload);
     },
     /** Ends the present transmission and nothing else. The last words of a voice transmission still play. */
     txReleased: stopCurrent,
     txRefused(state, /** @type {Action<TxIntent>} */ { payload }) {
-      Object.assign(state, { refused: payload, problem: null });
+      state.refused = payload;
+      report(state, null);
     },
     txBegan(state, /** @type {Action<Transmission>} */ { payload }) {
       Object.assign(state, { current: payload, refused: null, problem: null });
@@ -92,8 +98,7 @@ const slice = createSlice({
   extraReducers: builder =>
     builder.addCase(sessionStarted, state => {
       state.refused = null;
-      // A radio that may still be keyed stays news until it has answered.
-      if (state.problem?.code !== 'unkeyFailed') state.problem = null;
+      report(state, null);
     }),
 });
 

@@ -3,24 +3,23 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ContactPanel } from '../../components/contact/ContactPanel';
 import { WaitingCallers } from '../../components/contact/WaitingCallers';
 import { selectIsListenOnly } from '../../redux/connection/selectors';
-import { selectAttempt, selectNextMessage, selectWaitingCallers } from '../../redux/contact/selectors';
+import { selectNextMessage, selectSequencer, selectWaitingCallers } from '../../redux/contact/selectors';
 import { contactDismissed } from '../../redux/contact/slice';
 import { decodeTapped } from '../../redux/decodes/slice';
-import { selectIsKeyed, selectTxEnabled } from '../../redux/transmit/selectors';
+import { selectTxEnabled } from '../../redux/transmit/selectors';
 import { enablePressed } from '../../redux/transmit/slice';
 
 /** The contact in hand and who else is calling, pinned under the decodes. */
 export function ContactSection() {
   const dispatch = useDispatch();
-  const attempt = useSelector(selectAttempt);
+  const { attempt } = useSelector(selectSequencer);
   const callers = useSelector(selectWaitingCallers);
   const hasMoreToSend = Boolean(useSelector(selectNextMessage)?.dxCall);
   const isArmed = useSelector(selectTxEnabled);
-  const isKeyed = useSelector(selectIsKeyed);
   if (useSelector(selectIsListenOnly)) return null;
-  const isIdle = !isArmed && !isKeyed;
-  const canResume = isIdle && hasMoreToSend && attempt?.state !== 'done';
-  const canDismiss = isIdle || (!hasMoreToSend && (attempt?.state === 'done' || attempt?.state === 'abandoned'));
+  const isOver = attempt?.state === 'done' || attempt?.state === 'abandoned';
+  const canResume = !isArmed && hasMoreToSend && attempt?.state !== 'done';
+  const canDismiss = !isArmed || (isOver && !hasMoreToSend);
   return (
     <>
       {callers.length > 0 && <WaitingCallers callers={callers} onChoose={caller => dispatch(decodeTapped(caller))} />}

@@ -1,4 +1,5 @@
 import { TIME_LIMIT_MS } from 'hamdigi-core/link/timing.js';
+import { encodeMessage } from 'hamdigi-core/messages/index.js';
 import { STEPS } from 'hamdigi-core/sequencer/messages.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,7 +55,7 @@ export function SequencerSection() {
               disabled={readOnly || !hasCall || (step !== 'cq' && !attempt)}
               explain={explain}
               onPick={() => dispatch(stepPicked(step))}
-              onEdit={text => dispatch(messageEdited({ step, text }))}
+              onEdit={text => dispatch(messageEdited({ step, text: text && encodeMessage(text).text }))}
             />
           ))}
         </View>
