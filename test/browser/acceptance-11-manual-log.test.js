@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApp } from '../support/browser.js';
-import { mapOf, openTab, press } from '../support/log.js';
+import { mapOf } from '../support/log.js';
+import { openTab, press } from '../support/station.js';
 
 test('acceptance 11: a contact is added, edited and deleted, and its map marker comes and goes', async t => {
   const app = await openApp(t);

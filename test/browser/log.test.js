@@ -5,7 +5,8 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { contact } from '../../core/log/fixtures/contacts.js';
 import { openApp } from '../support/browser.js';
-import { importFile, mapOf, openTab, press, storedLog } from '../support/log.js';
+import { importFile, mapOf, storedLog } from '../support/log.js';
+import { openTab, press } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
 const SCRIPT = '<script>throw new Error("ran")</script><img src=x onerror=alert(1)>';
@@ -171,4 +172,27 @@ test('the map groups near squares, parts them on wheel and pinch, pans, and list
   for (const px of [30, 60, 100]) await fingers('touchMove', px);
   await fingers('touchEnd');
   await single.waitFor();
+});
+
+test('a long list draws few rows, also while another screen hides it, and keeps its place', async t => {
+  const records = Array.from({ length: 3000 }, (_, index) =>
+    contact({ call: `K${index}ZZ`, startMs: 1e12 - 60_000 * index }),
+  );
+  const { page } = await openLog(t, records);
+  const rows = page.getByTestId('qso-row');
+  const later = rows.filter({ hasText: 'K100ZZ' });
+  await rows.first().hover();
+  const { height } = await rows.first().boundingBox();
+  await page.mouse.wheel(0, 99 * height);
+  await later.waitFor();
+  await later.click({ trial: true });
+  const place = await later.boundingBox();
+
+  await later.click();
+  await page.getByRole('textbox', { name: 'Report sent' }).fill('-01');
+  await later.waitFor({ state: 'hidden' });
+  assert.ok((await rows.count()) < 100);
+  await press(page, 'Save');
+  await later.getByText('-01 / +03').waitFor();
+  assert.deepEqual(await later.boundingBox(), place);
 });

@@ -1,10 +1,9 @@
 import { encodeChunk } from '../../core/log/chunks.js';
+import { press } from './station.js';
 
 /** Stored values that hold these contacts, for `openApp`'s `storage`. */
 export const storedLog = records => ({ 'log.first': encodeChunk(records) });
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 export const mapOf = page => page.frameLocator('iframe[title="Map"]');
 
 /** Presses Import and picks a file, given as a path or as `{name, mimeType, buffer}`. */

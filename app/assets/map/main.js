@@ -26,7 +26,11 @@ const home = add(layer, 'div', { className: 'home' });
 const zoom = add(document.body, 'div', { className: 'zoom' });
 const zoomIn = add(zoom, 'button', { textContent: '+', onclick: () => zoomBy(2) });
 const zoomOut = add(zoom, 'button', { textContent: '−', onclick: () => zoomBy(0.5) });
-const markers = createMarkers(layer, squares => host.post({ squares }));
+const markers = createMarkers(layer, (squares, place) => {
+  handled = true;
+  tappedY = place.y;
+  host.post({ squares });
+});
 home.setAttribute('role', 'img');
 document.body.style.visibility = 'hidden';
 
@@ -35,19 +39,23 @@ let state = null;
 let view = { x: 0.5, y: 0.5, worldPx: 1, widthPx: 1, heightPx: 1 };
 /** Until the operator moves the map, it follows the contacts. */
 let handled = false;
+/** @type {number | null} */
+let tappedY = null;
 let frame = 0;
 
 function draw() {
   frame = 0;
   if (!state || innerWidth === 0) return;
-  view = { ...view, widthPx: innerWidth, heightPx: innerHeight };
+  // The list of a tapped marker takes its room from the map, and the marker must stay in view.
+  const y = tappedY !== null && innerHeight < view.heightPx ? tappedY : view.y;
+  view = { ...view, y, widthPx: innerWidth, heightPx: innerHeight };
   view = handled ? constrain(view) : fitted(view, [...state.squares, ...(state.home ? [state.home] : [])].map(project));
   drawWorld(canvas, view, state.colors);
   markers.place(view);
   home.style.display = state.home ? '' : 'none';
   if (state.home) {
-    const { x, y } = toScreen(view, project(state.home));
-    home.style.transform = `translate(${x}px, ${y}px)`;
+    const point = toScreen(view, project(state.home));
+    home.style.transform = `translate(${point.x}px, ${point.y}px)`;
   }
   document.body.style.visibility = '';
 }
@@ -57,6 +65,7 @@ const redraw = () => (frame ||= requestAnimationFrame(draw));
 /** @param {Parameters<typeof moved>[1]} change */
 function move(change) {
   handled = true;
+  tappedY = null;
   view = moved(view, change);
   redraw();
 }
@@ -73,6 +82,7 @@ addEventListener('resize', redraw);
 
 host.onMessage((/** @type {MapState} */ next) => {
   state = next;
+  zoom.style.display = next.selection.length > 0 ? 'none' : '';
   for (const [name, color] of Object.entries(next.colors)) document.body.style.setProperty(`--${name}`, color);
   zoomIn.setAttribute('aria-label', next.labels.zoomIn);
   zoomOut.setAttribute('aria-label', next.labels.zoomOut);

@@ -3,6 +3,7 @@ import { MAX_WORLD_PX, project, toScreen } from './view.js';
 
 /**
  * @typedef {import('hamdigi-core/log/search.js').MapSquare} MapSquare
+ * @typedef {import('./view.js').Place} Place
  * @typedef {{count: number, square: string, squareCount: number, selected: boolean}} Group
  */
 
@@ -16,7 +17,7 @@ const shortCount = count => (count < 1000 ? String(count) : `${Math.floor(count 
 /**
  * One button for each group of squares that would overlap on the screen.
  * @param {HTMLElement} layer
- * @param {(squares: string[]) => void} onTap
+ * @param {(squares: string[], place: Place) => void} onTap
  */
 export function createMarkers(layer, onTap) {
   /** @type {Supercluster<Group, Group>} */
@@ -34,8 +35,8 @@ export function createMarkers(layer, onTap) {
   /** @type {Map<string | number, HTMLElement>} */
   let shown = new Map();
 
-  /** @param {Group & {cluster_id?: number}} group */
-  function createButton({ count, square, squareCount, selected, cluster_id: clusterId }) {
+  /** @param {Group & {cluster_id?: number}} group @param {Place} place */
+  function createButton({ count, square, squareCount, selected, cluster_id: clusterId }, place) {
     const button = document.createElement('button');
     button.className = 'marker';
     button.setAttribute('aria-label', `${square}${squareCount > 1 ? ` +${squareCount - 1}` : ''}: ${count}`);
@@ -44,6 +45,7 @@ export function createMarkers(layer, onTap) {
     button.onclick = () =>
       onTap(
         clusterId === undefined ? [square] : index.getLeaves(clusterId, Infinity).map(leaf => leaf.properties.square),
+        place,
       );
     return layer.appendChild(button);
   }
@@ -74,10 +76,11 @@ export function createMarkers(layer, onTap) {
         [middle - halfSpan, -90, middle + halfSpan, 90],
         zoom,
       )) {
-        const { x, y } = toScreen(view, project({ lon: geometry.coordinates[0], lat: geometry.coordinates[1] }));
+        const place = project({ lon: geometry.coordinates[0], lat: geometry.coordinates[1] });
+        const { x, y } = toScreen(view, place);
         if (y < -RADIUS_PX || y > view.heightPx + RADIUS_PX) continue;
         const key = id ?? properties.square;
-        const button = before.get(key) ?? createButton(properties);
+        const button = before.get(key) ?? createButton(properties, place);
         button.style.transform = `translate(${Math.round(x)}px, ${Math.round(y)}px)`;
         shown.set(key, button);
       }

@@ -10,6 +10,6 @@ button:active { opacity: 0.6; }
 .marker[aria-pressed='true'] span { background: var(--ground); color: var(--text); border-color: var(--text); box-shadow: 0 0 0 2px var(--text); }
 .home { pointer-events: none; }
 .home::before { content: ''; width: 28px; height: 28px; border: 2px solid var(--good); border-radius: 50%; background: radial-gradient(var(--good) 4px, transparent 5px); }
-.zoom { position: absolute; top: 8px; right: 8px; display: grid; gap: 4px; }
+.zoom { position: absolute; bottom: 8px; right: 8px; display: flex; gap: 4px; }
 .zoom button { border: 1px solid var(--edge); border-radius: 4px; background: var(--ground); color: var(--text); font-size: 22px; font-weight: 400; }
 `;

@@ -86,6 +86,10 @@ export function drawWorld(canvas, view, colors) {
     pen.restore();
   }
 
+  // Mercator's square ends inside Antarctica, which goes on to the foot of a tall screen.
+  pen.fillStyle = colors.land;
+  pen.fillRect(0, toScreen(view, { x: 0, y: 1 }).y - 1, view.widthPx, view.heightPx);
+
   Object.assign(pen, { fillStyle: colors.edge, strokeStyle: colors.edge, lineWidth: 0.5 });
   if (view.worldPx >= FIELD_NAMES_FROM_WORLD_PX) drawFieldNames(pen, view);
   pen.globalAlpha = 0.35;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { NO_FILTER, searchLog } from 'hamdigi-core/log/search.js';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,13 +17,21 @@ import { selectChunks, selectLogLoaded, selectLogTotals } from '../redux/log/sel
 import { selectSettings } from '../redux/settings/selectors';
 import { LogActions, TransferState } from './log/LogActions';
 
+/** The tab stays mounted, and must not sort a long log behind the Station screen while a contact is being made. */
+function useChunksWhileFocused() {
+  const latest = useSelector(selectChunks);
+  const [shown, setShown] = useState(latest);
+  if (useIsFocused() && shown !== latest) setShown(latest);
+  return shown;
+}
+
 /** @param {import('../navigation/routes').ScreenProps<'Log'>} props */
 export function LogScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const landscape = useIsLandscape();
   const loaded = useSelector(selectLogLoaded);
-  const chunks = useSelector(selectChunks);
+  const chunks = useChunksWhileFocused();
   const { count, entityCount, bands, modes } = useSelector(selectLogTotals);
   const { locator } = useSelector(selectSettings);
   const [view, setView] = useState(/** @type {'list' | 'map'} */ ('list'));
@@ -75,7 +84,7 @@ export function LogScreen({ navigation }) {
         />
       }
       banner={<TransferState />}
-      footer={!landscape && actions}
+      footer={!landscape && view === 'list' && actions}
     >
       <View style={[styles.fill, landscape && styles.beside]}>
         {!landscape && filters}

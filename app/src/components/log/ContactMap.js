@@ -31,6 +31,7 @@ export function ContactMap({ records, locator, heading, onOpen }) {
     () => (selection.length > 0 ? recordsInSquares(records, selection) : []),
     [records, selection],
   );
+  const isListing = selected.length > 0;
 
   useEffect(() => {
     /** @type {import('../../../assets/map/main').MapState} */
@@ -39,10 +40,10 @@ export function ContactMap({ records, locator, heading, onOpen }) {
       labels: { zoomIn: t('log.map.zoomIn'), zoomOut: t('log.map.zoomOut'), home: t('log.map.home') },
       home: locatorToLatLon(locator),
       squares,
-      selection,
+      selection: isListing ? selection : [],
     };
     page.current?.post(state);
-  }, [loads, colors, dark, t, locator, squares, selection]);
+  }, [loads, colors, dark, t, locator, squares, selection, isListing]);
 
   return (
     <View style={styles.fill}>
@@ -55,7 +56,7 @@ export function ContactMap({ records, locator, heading, onOpen }) {
           onReady={() => setLoads(count => count + 1)}
           onMessage={(/** @type {{squares: string[]}} */ tap) => setSelection(tap.squares)}
         />
-        {selected.length > 0 && (
+        {isListing && (
           <View style={[styles.sheet, selected.length > 1 && styles.tall]}>
             <View style={styles.sheetBar}>
               <Text variant="monoBold" numberOfLines={1} style={styles.squares}>
@@ -77,12 +78,8 @@ export function ContactMap({ records, locator, heading, onOpen }) {
 const useStyles = makeStyles(colors => ({
   fill: { flex: 1 },
   sheet: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
     height: 124,
-    maxHeight: '100%',
+    maxHeight: '70%',
     backgroundColor: colors.ground,
     borderTopWidth: 1,
     borderTopColor: colors.edge,

@@ -1,5 +1,5 @@
 import { pass, startApp } from '../../../test/startApp';
-import { sessionStarted } from '../connection/slice';
+import { demoPressed, receivePressed, sessionStarted, stopPressed } from '../connection/slice';
 import { rigRead } from '../rig/slice';
 import { clearDataConfirmed } from '../settings/slice';
 import { selectMode, selectRxOffsetHz } from '../tuning/selectors';
@@ -78,6 +78,17 @@ test('pauses while offline and during the demo, and ends with Clear all data', a
   await app.dispatch(clusterConnectPressed(NODE));
   await app.dispatch(sessionStarted('demo'));
   expect([app.select(selectNetworkPause), tcp.peers.size]).toEqual(['demo', 0]);
+});
+
+test('Stop ends the connection, unless it was the demo that stopped', async () => {
+  const { app, tcp } = await connect();
+  await app.dispatch(demoPressed());
+  await app.dispatch(stopPressed());
+  expect(tcp.peers.size).toBe(1);
+  await app.dispatch(receivePressed());
+  await app.dispatch(stopPressed());
+  await pass(600_000);
+  expect([tcp.peers.size, tcp.attempts.length]).toEqual([0, 2]);
 });
 
 test('a spot is only shown without CAT, and with CAT moves the receiver to it', async () => {

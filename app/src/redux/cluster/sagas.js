@@ -3,12 +3,22 @@ import { clusterRetryMs, createClusterSession } from 'hamdigi-core/cluster/sessi
 import { tuningOf } from 'hamdigi-core/cluster/spot.js';
 import { buffers, channel } from 'redux-saga';
 import { call, cancel, fork, flush, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { selectIsDemo } from '../connection/selectors';
+import { stopPressed } from '../connection/slice';
 import { selectDialTable } from '../rig/selectors';
 import { tuneRequested } from '../rig/slice';
 import { offsetsMoved } from '../tuning/slice';
 import { waitUntil } from '../waitUntil';
 import { selectActiveNode, selectSpotTuneRefusal } from './selectors';
-import { clusterAttempted, clusterLoggedIn, clusterLost, clusterRefused, spotsHeard, spotTapped } from './slice';
+import {
+  clusterAttempted,
+  clusterDisconnectPressed,
+  clusterLoggedIn,
+  clusterLost,
+  clusterRefused,
+  spotsHeard,
+  spotTapped,
+} from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../services/types').Services} Services */
@@ -102,9 +112,15 @@ function* tuneToSpot({ payload: spot }) {
   if (offsetHz !== null) yield put(offsetsMoved({ rxOffsetHz: offsetHz }));
 }
 
+/** Stop leaves no socket open. Stopping the demo only ends the pause that the demo caused. @returns {Saga} */
+function* disconnectOnStop() {
+  if (!(yield select(selectIsDemo))) yield put(clusterDisconnectPressed());
+}
+
 /** @returns {Saga} */
 export default function* clusterSaga() {
   yield takeEvery(spotTapped.match, tuneToSpot);
+  yield takeEvery(stopPressed.match, disconnectOnStop);
   while (true) {
     const node = yield select(selectActiveNode);
     const task = node && (yield fork(stayConnected, node));

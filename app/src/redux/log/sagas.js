@@ -24,7 +24,7 @@ import { listChunks, readChunk, writeChunk } from './stored';
 /** @typedef {import('../services/types').Services} Services */
 
 /** Few enough that the screen is drawn between one group and the next. */
-const CHUNKS_PER_READ = 4;
+const CHUNKS_PER_READ = 8;
 const RETRY_MS = 5000;
 const CHANGES = [qsoCompleted, demoSaveAnswered, qsoAdded, qsoEdited, qsoDeleted].map(({ type }) => type);
 

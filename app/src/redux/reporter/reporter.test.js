@@ -1,6 +1,6 @@
 import { encodeMessage } from 'hamdigi-core/messages/index.js';
 import { pass, startApp } from '../../../test/startApp';
-import { linkOpened, sessionStarted } from '../connection/slice';
+import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
 import { decodesHeard } from '../decodes/slice';
 import { dialStated } from '../rig/slice';
 import { settingsChanged } from '../settings/slice';
@@ -95,6 +95,22 @@ test('a batch is kept while offline and after a failed send', async () => {
   udp.sendError = null;
   await pass(BATCH_MS);
   expect(app.sent()).toEqual([expect.stringContaining('K0ZZB')]);
+});
+
+test('Stop ends the socket and the timer, and what was waiting goes in the next session', async () => {
+  const app = await listen();
+  const { udp } = app.services;
+  await app.hear('CQ K0ZZB EN34');
+  await pass(BATCH_MS);
+  await app.hear('CQ JA0ZZC PM97');
+  await app.dispatch(sessionEnded({ error: null }));
+  await pass(4 * BATCH_MS);
+  expect([app.sent().length, udp.sockets.size, jest.getTimerCount()]).toEqual([1, 0, 0]);
+  await app.dispatch(sessionStarted('relay'));
+  await pass(299_999);
+  expect(app.sent()).toHaveLength(1);
+  await pass(BATCH_MS);
+  expect(app.sent()[1]).toContain('JA0ZZC');
 });
 
 test('switching off drops what was waiting', async () => {

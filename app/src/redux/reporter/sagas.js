@@ -1,13 +1,20 @@
 import { PRODUCT } from 'hamdigi-core/product.js';
 import { batchDelayMs, createReportQueue } from 'hamdigi-core/pskreporter/queue.js';
 import { reportOf } from 'hamdigi-core/pskreporter/reportable.js';
-import { call, cancel, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects';
+import { call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { selectNetworkPause } from '../cluster/selectors';
+import { selectIsSessionOpen } from '../connection/selectors';
 import { networkChanged } from '../connection/slice';
 import { decodesHeard } from '../decodes/slice';
 import { selectSettings } from '../settings/selectors';
 import { waitUntil } from '../waitUntil';
-import { selectReceiver, selectReportingOn, selectReportObstacle, selectTrustedDialHz } from './selectors';
+import {
+  selectReceiver,
+  selectReporter,
+  selectReportingOn,
+  selectReportObstacle,
+  selectTrustedDialHz,
+} from './selectors';
 import { reporterChanged, reporterStopped } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
@@ -45,7 +52,7 @@ function* sendBatches(queue) {
   const { udp, time, launch } = yield getContext('services');
   /** Kept between batches, because the service wants one source port. @type {import('../services/types').UdpSocket | null} */
   let socket = null;
-  let sentCount = 0;
+  let { sentCount } = yield select(selectReporter);
   try {
     while (true) {
       yield call(time.sleep, batchDelayMs(Math.random));
@@ -82,15 +89,21 @@ function* report(queue) {
   yield call(sendBatches, queue);
 }
 
+/** Stop ends the socket and the timer. What is waiting goes with the next session's first batch. @param {Queue} queue @returns {Saga} */
+function* reportInSessions(queue) {
+  while (true) {
+    yield call(waitUntil, selectIsSessionOpen);
+    yield race([call(report, queue), call(waitUntil, state => !selectIsSessionOpen(state))]);
+  }
+}
+
 /** @returns {Saga} */
 export default function* reporterSaga() {
   const { utcNow } = yield getContext('live');
   const queue = createReportQueue({ now: utcNow, random: Math.random, software: `${PRODUCT.name} ${PRODUCT.version}` });
   while (true) {
     yield call(waitUntil, selectReportingOn);
-    const task = yield fork(report, queue);
-    yield call(waitUntil, state => !selectReportingOn(state));
-    yield cancel(task);
+    yield race([call(reportInSessions, queue), call(waitUntil, state => !selectReportingOn(state))]);
     queue.clear();
     yield put(reporterStopped());
   }
