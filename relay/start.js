@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { isIP, isIPv6 } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { UserError } from '../cli/userError.js';
@@ -13,6 +14,12 @@ export const databaseIn = dataDir => join(dataDir, 'relay.sqlite');
 
 const inUrl = (/** @type {string} */ host) => (isIPv6(host) ? `[${host}]` : host);
 const messageOf = (/** @type {unknown} */ error) => /** @type {Error} */ (error).message;
+
+/** `::` takes IPv4 too, but fails on a machine that has IPv6 switched off. */
+function everyAddress() {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.some(address => address?.family === 'IPv6') ? '::' : '0.0.0.0';
+}
 
 /** @param {Network} network */
 function readCertificate({ cert, key }) {
@@ -32,7 +39,7 @@ function readCertificate({ cert, key }) {
  */
 export function planNetwork(network) {
   const certificate = network.cert || network.key ? readCertificate(network) : undefined;
-  const host = network.host ?? (certificate ? '::' : '127.0.0.1');
+  const host = network.host ?? (certificate ? everyAddress() : '127.0.0.1');
   if (!certificate && !network.proxy && !isLoopback(inUrl(host))) {
     throw new UserError(`plain HTTP on ${host} would expose passwords. Give --cert and --key, or name your --proxy`);
   }

@@ -14,7 +14,7 @@ const NOTICES = {
   registered: 'Your account is ready.',
   asked: 'Request sent. You can connect once the owner approves it.',
   left: 'Done. You no longer have or await access to that station.',
-  stationAdded: 'Station added. Now sign its companion in.',
+  stationAdded: 'Station added.',
   stationDeleted: 'Station deleted.',
   roleSet: 'Access saved.',
   guestRemoved: 'Access removed.',

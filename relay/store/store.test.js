@@ -1,18 +1,14 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { scratchFolder } from '../../test/support/cli.js';
 import { addStation, PASSWORD } from '../fixtures/relay.js';
 import { IN_MEMORY, openDatabase } from './database.js';
 import { openStore } from './index.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 
-function scratchFile(t) {
-  const folder = mkdtempSync(join(tmpdir(), 'hamdigi-store-'));
-  t.after(() => rmSync(folder, { recursive: true }));
-  return join(folder, 'relay.sqlite');
-}
+const scratchFile = t => join(scratchFolder(t), 'relay.sqlite');
 
 test('migrations run once each and keep the data; a failed one changes nothing; a newer file is refused', async t => {
   const file = scratchFile(t);

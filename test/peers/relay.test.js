@@ -12,10 +12,10 @@ import {
   PASSWORD,
   signIn,
 } from '../../relay/fixtures/relay.js';
+import { scratchFolder } from '../support/cli.js';
 import { spawnCompanion } from '../support/companion.js';
 import {
   createAuthority,
-  scratchFolder,
   signCompanionIn,
   spawnRelay,
   startClubRelay,

@@ -1,25 +1,19 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { addStation, PASSWORD } from '../../relay/fixtures/relay.js';
 import { databaseIn } from '../../relay/start.js';
 import { openStore } from '../../relay/store/index.js';
+import { scratchFolder } from './cli.js';
 import { spawnCompanion } from './companion.js';
 import { waitFor } from './waitFor.js';
 
 const BIN = fileURLToPath(new URL('../../bin/hamdigi.js', import.meta.url));
 /** The first simulated band compiles the engine. */
 const START = { timeoutMs: 300_000 };
-
-export function scratchFolder(t) {
-  const folder = mkdtempSync(join(tmpdir(), 'hamdigi-relay-'));
-  t.after(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
 
 /** Runs `hamdigi relay ARGS` until the test ends. `exited` resolves with the exit code. */
 export function spawnRelay(t, args) {
