@@ -3,7 +3,6 @@ import { UserError } from '../cli/userError.js';
 import { DEFAULT_CAT_PORT } from '../core/cat/rig.js';
 import { createSimulatedRig } from '../core/link/simulatedRig.js';
 import { serveLan } from './lan.js';
-import { openStation } from './openStation.js';
 
 /** @import { Address } from '../core/address.js' */
 /** @import { Settings } from './config.js' */
@@ -18,7 +17,7 @@ async function openRig({ radio, simulate }, onStatus) {
   if (radio === null) return null;
   const { openRadio } = await import('./radio/index.js');
   const rig = openRadio(radio, { onStatus: ({ problem }) => onStatus('Radio', problem) });
-  // The radio is unkeyed as it connects. After a crash that must come before anything slow.
+  // The radio is unkeyed as it connects. After a crash that must come before anything slow, loading the rest included.
   await rig.ready;
   return rig;
 }
@@ -51,6 +50,7 @@ export async function startCompanion(settings, listeners = {}) {
   try {
     const rig = await openRig(settings, onStatus);
     closers.push(() => rig?.close());
+    const { openStation } = await import('./openStation.js');
     const station = await openStation(settings, { rig, onStatus, onFatal });
     const ticker = setInterval(station.tick, TICK_MS);
     closers.push(() => clearInterval(ticker));

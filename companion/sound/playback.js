@@ -20,7 +20,7 @@ import { createVoiceBuffer } from './voiceBuffer.js';
 const RATE_HZ = 48000;
 const SAMPLES_PER_MS = RATE_HZ / 1000;
 /** From starting the device to its first sound. PulseAudio takes 0 to 40 ms, depending on its buffers. */
-const DEVICE_MS = 10;
+const DEVICE_MS = 20;
 /** What a device takes from the queue as it starts. */
 const OPENING_MS = 64;
 /** Made signals are queued well ahead, to ride out a busy PC. Voice cannot be. */
