@@ -1,21 +1,7 @@
-import { existsSync } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
 
 const APP = import.meta.dirname;
-
-/** Our imports name `x.js`; the desktop version takes `x.web.js` where there is one. */
-const webTwins = {
-  name: 'web-twins',
-  enforce: 'pre',
-  resolveId: {
-    filter: { id: /^\..*\.js$/ },
-    handler(source, importer) {
-      const twin = resolve(dirname(importer), source.replace(/\.js$/, '.web.js'));
-      return existsSync(twin) ? twin : null;
-    },
-  },
-};
 
 /** Babel is slow, so it sees only those of our files that can hold a worklet. */
 const worklets = {
@@ -52,7 +38,7 @@ export default defineConfig({
   root: resolve(APP, 'web'),
   base: './',
   logLevel: 'warn',
-  plugins: [webTwins, worklets, jsxInJs],
+  plugins: [worklets, jsxInJs],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -55,20 +55,26 @@ describe('the desktop host', { concurrency: true }, () => {
     assert.deepEqual((await ask(await openTab(url), 'storage', 'keys')).result, []);
   });
 
-  test('turns a second tab away, and closes a tab’s sockets when it goes', async t => {
+  test('turns a second tab away, and unkeys the radio and closes the sockets of a tab that goes', async t => {
     const { url } = await start(t);
     const radio = createServer().listen(0, '127.0.0.1');
     t.after(() => radio.close());
     await once(radio, 'listening');
     const first = await openTab(url);
-    first.send(encode({ target: 1, open: 'tcp', options: { host: '127.0.0.1', port: radio.address().port } }));
+    first.send(
+      encode({
+        target: 1,
+        open: 'tcp',
+        options: { host: '127.0.0.1', port: radio.address().port, lastWords: 'T 0\n' },
+      }),
+    );
     const [connection] = await once(radio, 'connection');
 
     const [code] = await once(new WebSocket(`${url}bridge`, { origin: url.origin }), 'close');
     assert.equal(code, 4001);
     assert.equal(connection.readableEnded, false);
     first.terminate();
-    await once(connection.resume(), 'end');
+    assert.equal((await connection.toArray()).join(''), 'T 0\n');
     assert.deepEqual((await ask(await openTab(url), 'storage', 'keys')).result, []);
   });
 

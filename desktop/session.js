@@ -11,10 +11,15 @@ import { Encoder } from 'cbor-x/encode';
  *
  * @typedef {(event: string, ...args: unknown[]) => void} Emit
  * @typedef {Record<string, Function>} Methods
- * @typedef {(options: never, emit: Emit) => Methods} Lender Makes a thing, which has a `close` method.
+ * @typedef {(options: never, emit: Emit) => Methods} Lender Makes a thing, which has a `close` method, and may
+ *   have an `orphaned` method to run first if the tab has gone without closing it.
  * @typedef {{target: number | string, open?: string, options: never, method: string, args: unknown[], reply?: number,
  *   close?: true}} Request
  */
+
+/** A frozen tab reads nothing, and would otherwise fill this process with audio that is of no use by then. */
+const PERISHABLE = new Set(['onMessage', 'onTick']);
+const MAX_BACKLOG_BYTES = 1 << 24;
 
 const codec = new Encoder({ useRecords: false, copyBuffers: true });
 
@@ -46,7 +51,7 @@ export function serveTab(socket, { objects, lenders }) {
   function lend(target, kind, options) {
     /** @type {Emit} */
     const emit = (event, ...args) => {
-      if (!lent.has(target)) return;
+      if (!lent.has(target) || (PERISHABLE.has(event) && socket.bufferedAmount > MAX_BACKLOG_BYTES)) return;
       send({ target, event, args });
       if (event === 'onClose') takeBack(target);
     };
@@ -84,5 +89,10 @@ export function serveTab(socket, { objects, lenders }) {
       socket.close(1002, 'Malformed request');
     }
   });
-  socket.on('close', () => [...lent.keys()].forEach(takeBack));
+  socket.on('close', () => {
+    for (const [target, thing] of [...lent]) {
+      thing.orphaned?.();
+      takeBack(target);
+    }
+  });
 }

@@ -47,8 +47,8 @@ export function lendUdp({ port = 0 }, emit) {
   };
 }
 
-/** @param {{host: string, port: number}} options @param {Emit} emit */
-export function lendTcp({ host, port }, emit) {
+/** @param {{host: string, port: number, lastWords?: string}} options @param {Emit} emit */
+export function lendTcp({ host, port, lastWords = '' }, emit) {
   const socket = connect({ host, port, noDelay: true, keepAlive: true, keepAliveInitialDelay: 30_000 });
   socket.on('connect', () => emit('onOpen'));
   socket.on('data', bytes => emit('onData', bytes));
@@ -57,6 +57,7 @@ export function lendTcp({ host, port }, emit) {
   return {
     /** @param {Uint8Array} bytes */
     write: bytes => void socket.write(bytes),
+    orphaned: () => void (socket.connecting || socket.write(lastWords)),
     // Destroying a socket with unread replies resets it, and the peer may then lose a last "PTT off".
     close() {
       if (socket.connecting) return void socket.destroy();

@@ -46,6 +46,14 @@ for (const platform of ['android', 'ios']) {
   });
 }
 
+test('the app starts on both phones’ JavaScript, over stand-ins for the native modules', () =>
+  run(process.execPath, [
+    'node_modules/jest/bin/jest.js',
+    'test/services/launch',
+    '--runInBand',
+    '--testPathIgnorePatterns=/node_modules/',
+  ]));
+
 test('autolinking finds both projects, the engine and every library with a native side', () => {
   assert.equal(config.project.android.packageName, 'org.hamdigi.app');
   assert.equal(config.project.ios.xcodeProject.name, 'Hamdigi.xcodeproj');

@@ -3,6 +3,7 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import { createServer } from 'node:net';
+import { Platform } from 'react-native';
 import WebSocket from 'ws';
 import { waitFor } from '../../../test/support/waitFor';
 import { startDesktop, startPhone } from './platforms';
@@ -31,11 +32,10 @@ async function listenForWebSockets(onConnection) {
   return `ws://${HOST}:${(await listen(server)).port}`;
 }
 
-describe.each([
-  ['Android', () => startPhone('android')],
-  ['iOS', () => startPhone('ios')],
-  ['the desktop', startDesktop],
-])('on %s', (_name, start) => {
+// This file runs once for each phone; the desktop needs only one turn.
+const PLATFORMS = [[Platform.OS, startPhone], ...(Platform.OS === 'ios' ? [['the desktop', startDesktop]] : [])];
+
+describe.each(PLATFORMS)('on %s', (_name, start) => {
   let platform, services;
   beforeAll(async () => ({ services } = platform = await start()), 120_000);
   afterAll(() => platform.stop());

@@ -3,35 +3,26 @@ import { startPhone } from './platforms';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// The preset would choose this library's empty iOS twin.
-jest.mock('@react-native-picker/picker/js/PickerAndroid', () =>
-  require('@react-native-picker/picker/js/PickerAndroid.android'),
-);
-
 beforeAll(() => {
   for (const name of ['TextDecoder', 'structuredClone', 'crypto', 'WebAssembly']) globalThis[name] = undefined;
   delete Intl.PluralRules;
 });
 
-test.each(['android', 'ios'])(
-  'on %s the app starts, and every tab opens',
-  async os => {
-    const phone = await startPhone(os);
-    const values = { firstStartDone: true, callsign: 'K1ABC', locator: 'FN42' };
-    await phone.services.storage.set('settings', JSON.stringify({ version: 1, values }));
-    const { AppRegistry } = require('react-native');
-    const { createElement } = require('react');
-    const { fireEvent, render } = require('@testing-library/react-native/pure');
-    const register = jest.spyOn(AppRegistry, 'registerComponent');
-    require('../../index');
-    const [[, getRoot]] = register.mock.calls;
+test('the app starts, and every tab opens', async () => {
+  const phone = await startPhone();
+  const values = { firstStartDone: true, callsign: 'K1ABC', locator: 'FN42' };
+  await phone.services.storage.set('settings', JSON.stringify({ version: 1, values }));
+  const { AppRegistry } = require('react-native');
+  const { createElement } = require('react');
+  const { fireEvent, render } = require('@testing-library/react-native/pure');
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  const [[, getRoot]] = register.mock.calls;
 
-    const view = await render(createElement(getRoot()));
-    const tabs = await view.findAllByRole('tab', {}, { timeout: 20_000 });
-    expect(tabs).toHaveLength(5);
-    for (const tab of tabs) await fireEvent.press(tab);
-    await view.unmount();
-    await phone.stop();
-  },
-  300_000,
-);
+  const view = await render(createElement(getRoot()));
+  const tabs = await view.findAllByRole('tab', {}, { timeout: 20_000 });
+  expect(tabs).toHaveLength(5);
+  for (const tab of tabs) await fireEvent.press(tab);
+  await view.unmount();
+  await phone.stop();
+}, 300_000);

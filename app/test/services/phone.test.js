@@ -2,17 +2,17 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
+import { Platform } from 'react-native';
 import { waitFor } from '../../../test/support/waitFor';
 import { startPhone } from './platforms';
 
 const ignore = () => {};
+const describeOn = (os, define) => Platform.OS === os && describe(`on ${os} alone`, define);
 let phone, services, device;
-const onPhone = os => beforeEach(async () => ({ services, device } = phone = await startPhone(os)), 120_000);
+beforeEach(async () => ({ services, device } = phone = await startPhone()), 120_000);
 afterEach(() => phone.stop());
 
-describe.each(['android', 'ios'])('on %s', os => {
-  onPhone(os);
-
+describe('on either phone', () => {
   test('the microphone is asked for once, and a refusal is remembered', async () => {
     device.allows = false;
     expect([await services.microphone.permission(), device.prompts]).toEqual(['undetermined', []]);
@@ -101,9 +101,7 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 });
 
-describe('on iOS alone', () => {
-  onPhone('ios');
-
+describeOn('ios', () => {
   test('there is no USB serial and no background receive', async () => {
     const error = await new Promise(onClose => services.usbSerial.open({ onClose }));
     expect([error.code, services.usbSerial.supported, services.background.keepsRunning]).toEqual([
@@ -114,8 +112,7 @@ describe('on iOS alone', () => {
   });
 });
 
-describe('on Android alone', () => {
-  onPhone('android');
+describeOn('android', () => {
   const NOTICE = { title: 'Receiving', text: 'FT8', stopLabel: 'Stop', haltLabel: 'Halt TX', channelName: 'Receiving' };
   const CP2102 = { vendorId: 0x10c4, productId: 0xea60 };
   const openUsb = handlers =>

@@ -10,21 +10,12 @@ const SERVICES = '../../src/redux/services';
 const makeFolder = () => mkdtemp(join(tmpdir(), 'hamdigi services-'));
 
 /** The phone's services, over the libraries' own JavaScript. Only the native modules are stand-ins. */
-export async function startPhone(os) {
+export async function startPhone() {
   const folder = await makeFolder();
   jest.resetModules();
-  // Metro chooses these files by their names; jest's preset always chooses as iOS does.
-  for (const name of ['background', 'usbSerial']) {
-    const path = `${SERVICES}/${name}`;
-    if (os === 'android') jest.doMock(path, () => jest.requireActual(`${path}.android`));
-    else jest.dontMock(path);
-  }
   const { AppState, DeviceEventEmitter, NativeModules, Platform } = require('react-native');
-  Object.defineProperties(Platform, {
-    OS: { value: os },
-    Version: { value: os === 'android' ? 37 : '27.0' },
-    select: { value: choices => choices[os] ?? choices.native ?? choices.default },
-  });
+  const os = Platform.OS;
+  Object.defineProperty(Platform, 'Version', { value: os === 'android' ? 37 : '27.0' });
 
   const emit = (event, payload) => DeviceEventEmitter.emit(event, payload);
   const device = {

@@ -29,7 +29,8 @@ const USB_PROBLEMS = { permissionDenied: 'usbDenied', unsupported: 'usbUnsupport
 
 /** @param {Services} services @param {Settings} settings @returns {DirectPath} */
 const networkPath = ({ tcp, time }, { catHost, catPort }) => ({
-  open: handlers => createRigctldRig(tcp.open({ host: catHost, port: catPort, ...handlers }), time.after),
+  open: handlers =>
+    createRigctldRig(tcp.open({ host: catHost, port: catPort, lastWords: 'T 0\n', ...handlers }), time.after),
   openTimeoutMs: CAT_TIMEOUT_MS,
   problemOfStream: () => 'unreachable',
 });

@@ -32,8 +32,8 @@ export function borrowServices(bridge) {
       },
     },
     tcp: {
-      open({ host, port, ...handlers }) {
-        const { tell, close } = bridge.open('tcp', { host, port }, handlers);
+      open({ host, port, lastWords, ...handlers }) {
+        const { tell, close } = bridge.open('tcp', { host, port, lastWords }, handlers);
         return { write: bytes => tell('write', bytes), close };
       },
     },

@@ -146,7 +146,8 @@
 /**
  * @typedef {object} Services
  * @property {{open: (options: UdpOptions) => UdpSocket}} udp
- * @property {{open: (options: Address & StreamHandlers) => ByteStream}} tcp No Nagle delay.
+ * @property {{open: (options: Address & StreamHandlers & {lastWords?: string}) => ByteStream}} tcp No Nagle delay.
+ *   The desktop host sends `lastWords` if the tab goes with the connection open. A phone has nobody to do that.
  * @property {RelayTransport} relay
  * @property {Storage} storage
  * @property {Secrets} secrets
