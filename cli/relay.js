@@ -47,24 +47,24 @@ async function run({ data, demo, ...network }) {
   const plan = planNetwork(network);
   const file = demo ? IN_MEMORY : databaseIn(resolve(data));
   const store = await openStore(file);
-  const simulation = demo ? await import('../relay/demo.js') : null;
-  const grant = await simulation?.fillDemoStore(store);
   const relay = await startRelay(store, plan);
-  const station = grant && (await simulation?.startDemoStation({ ...grant, origin: relay.origin }));
+  const simulation = demo ? await runDemo(store, relay.origin) : null;
 
   async function stop() {
     await relay.close();
-    station?.close();
+    simulation?.close();
     store.close();
     process.exit(0);
   }
   process.once('SIGINT', stop).once('SIGTERM', stop);
   process.on('SIGHUP', plan.certificate ? () => reloadCertificate(relay) : stop);
+  console.log(`The relay is at ${relay.origin}\n${simulation?.hint ?? `Its accounts are in ${file}`}`);
+}
 
-  console.log(`The relay is at ${relay.origin}`);
-  if (simulation) {
-    console.log(`Sign in as ${simulation.DEMO_LOGINS.join(', ')}, with the password ${simulation.DEMO_PASSWORD}.`);
-  } else console.log(`Its accounts are in ${file}`);
+/** Loaded only now, since it needs the engine. @param {import('../relay/store/index.js').Store} store @param {string} origin */
+async function runDemo(store, origin) {
+  const { startDemo } = await import('../relay/demo.js');
+  return startDemo(store, origin);
 }
 
 /** @param {{reloadCertificate: () => void}} relay */

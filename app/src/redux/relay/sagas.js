@@ -19,7 +19,7 @@ import {
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../services/types').Services} Services */
 
-/** After any of these, the answer to a sign-in would belong to another account. @param {import('redux').Action} action */
+/** After any of these, the answer to a sign-in would belong to another account. @param {import('@reduxjs/toolkit').Action} action */
 const outdatesSignIn = action =>
   (settingsChanged.match(action) && changesAccount(action.payload)) ||
   [passwordTyped, signOutPressed, sessionStarted, clearDataConfirmed].some(({ type }) => type === action.type);
