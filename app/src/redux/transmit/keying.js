@@ -98,31 +98,35 @@ function* follow(request, orders) {
   const link = /** @type {Link} */ (live.link);
   const path = yield select(selectPttPath);
   const events = channelOf(live.linkEvents.subscribe);
+  /** @type {import('redux-saga').Task | null} */
   let ownKeying = null;
+  const outcome = (/** @type {string | null} */ failure) => ({ failure, keyedByUs: ownKeying !== null });
   try {
     let txId = yield call(begin, link, request);
     while (true) {
       const { order, event } = yield race({ order: take(orders), event: take(events) });
       const phase = (yield select(selectTransmission))?.phase;
-      if (order && linkClosed.match(order)) return { failure: 'linkLost', keyedByUs: ownKeying !== null };
 
-      if (order && txRequested.match(order)) {
+      if (event) {
+        if (event.txId !== txId) continue;
+        if (event.type === 'txFailed') return outcome(event.code);
+        if (!event.on) return outcome(event.reason === 'timeLimit' ? 'timeLimit' : null);
+        if (phase !== 'keying') continue;
+        if (ownKeying) yield cancel(ownKeying);
+        if (path === 'cat') ownKeying = yield fork(keyByOwnCat);
+        else yield put(txKeyed());
+      } else if (linkClosed.match(order)) {
+        return outcome('linkLost');
+      } else if (txRequested.match(order)) {
         // Only a digital message can take the place of another, when a late decode has overtaken it.
         const fits = request.kind === 'digital' && order.payload.kind === 'digital' && phase !== 'unkeying';
         if (fits && !(yield select(selectTxRefusal, order.payload))) txId = yield call(begin, link, order.payload);
-      } else if (order && request.kind === 'voice' && txReleased.match(order)) link.endVoice();
-      else if (order) {
+      } else if (request.kind === 'voice' && txReleased.match(order)) {
+        link.endVoice();
+      } else {
         link.halt();
         // Our own CAT need not wait for the link's word, which may never come.
-        if (path === 'cat') return { failure: null, keyedByUs: ownKeying !== null };
-      } else if (event.txId !== txId) continue;
-      else if (event.type === 'txFailed') return { failure: event.code, keyedByUs: ownKeying !== null };
-      else if (!event.on)
-        return { failure: event.reason === 'timeLimit' ? 'timeLimit' : null, keyedByUs: ownKeying !== null };
-      else if (path !== 'cat') yield put(txKeyed());
-      else if (phase === 'keying') {
-        if (ownKeying) yield cancel(ownKeying);
-        ownKeying = yield fork(keyByOwnCat);
+        if (path === 'cat') return outcome(null);
       }
     }
   } finally {
