@@ -11,14 +11,15 @@ namespace {
 
 constexpr int kSamplesPerSymbol = 16;
 /// The rounded corners of the waveform spill into the other tones, which caps the SNR that a cell can show.
-constexpr float kMaxSignalPower = 100.0f;
-constexpr float kMinSignalPower = 1.2f;
+constexpr float kMaxSignalPower = 50.0f;
+constexpr float kMinSignalPower = 1.6f;
 /// Tones' levels that differ by less than this factor differ by chance.
 constexpr float kToneLevelSpread = 2.2f;
-constexpr float kSymbolLevelMargin8 = 12.0f;
+constexpr float kSymbolLevelMargin8 = 10.0f;
 constexpr float kSymbolLevelMargin4 = 4.0f;
+constexpr float kErrorFloor = 0.1f;
 constexpr float kLoudFactor = 3.0f;
-constexpr float kLoudAllowance = 6.0f;
+constexpr float kLoudAllowance = 12.0f;
 
 /// One Fourier transform per symbol, with the tones in the lanes.
 void transform_symbols(const Window& window, const Baseband& band, Position at, Cells& cells) {
@@ -95,13 +96,9 @@ Vec incoherent_metric(const Cells& cells, int n, int tone) {
 }
 
 void tone_probabilities(const ModeSpec& mode, const Cells& cells, int n, float* probability) {
-  Vec metric[kMaxTones / kLanes], top{}, sum{};
-  const int vectors = mode.tone_count / kLanes;
-  for (int v = 0; v < vectors; v++) top = vmax(top, metric[v] = incoherent_metric(cells, n, v * kLanes));
-  const float peak = std::max(std::max(top[0], top[1]), std::max(top[2], top[3]));
-  for (int v = 0; v < vectors; v++) sum += metric[v] = vexp(metric[v] - peak);
-  const float scale = 1 / sum_of(sum);
-  for (int v = 0; v < vectors; v++) store(probability + v * kLanes, metric[v] * scale);
+  float metric[kMaxTones] = {};
+  for (int tone = 0; tone < mode.tone_count; tone += kLanes) store(metric + tone, incoherent_metric(cells, n, tone));
+  normalise_log_probabilities(metric, mode.tone_count, probability);
 }
 
 }  // namespace
@@ -110,8 +107,8 @@ void extract_candidate(const Window& window, Position at, Baseband& out) {
   window.extract(at.tone0, 0.5f * kSamplesPerSymbol - window.mode().middle_tone(), kSamplesPerSymbol, out);
 }
 
-constexpr float kNoiseBias8 = 0.9f;
-constexpr float kNoiseBias4 = 0.8f;
+constexpr float kNoiseBias8 = 0.88f;
+constexpr float kNoiseBias4 = 0.85f;
 void measure_cells(const Window& window, const Baseband& band, Position at, LoudCells loud, Cells& cells) {
   const ModeSpec& mode = window.mode();
   transform_symbols(window, band, at, cells);
@@ -167,7 +164,6 @@ void guess_tones(const ModeSpec& mode, const Cells& cells, ToneTable& probabilit
 }
 
 float sync_log_odds(const ModeSpec& mode, const Cells& cells) {
-  constexpr float kErrorFloor = 0.02f;
   float odds = 1;
   for (int i = 0; i < mode.sync_symbols(); i++) {
     float probability[kMaxTones];

@@ -4,6 +4,7 @@
 #include <limits>
 
 #include "fine_sync.h"
+#include "incoherent.h"
 
 namespace hamdigi {
 
@@ -11,8 +12,8 @@ namespace {
 
 constexpr float kMaxDriftHzPerS = 0.2f;
 /// No symbol is trusted further than this: interference that the weights missed must not veto the right word.
-constexpr float kSymbolErrorFloor = 0.002f;
-constexpr float kRefineSweeps = 1.0f;
+constexpr float kSymbolErrorFloor = 0.01f;
+constexpr float kFlutterSpreadTones = 0.3f;
 constexpr float kSteadyPrior = -2.0f;
 constexpr float kDriftPrior = -5.0f;
 
@@ -52,8 +53,7 @@ float Demodulator::demodulate() {
   at_ = {position().tone0, at_.start + trackers_[best_].timing_error(lane_)};
   measure_cells(window_, band_, at_, loud_, cells_);
   track_all_channels();
-  for (int i = 0; i < kRefineSweeps; i++) trackers_[best_].refine();
-  read_symbols();
+  trackers_[best_].refine();
   return evidence_;
 }
 
@@ -84,9 +84,17 @@ void Demodulator::track_all_channels() {
   evidence_ = log_sum_exp(evidence);
 }
 
-void Demodulator::read_symbols() {
+void Demodulator::read(Reading reading) {
+  reading_ = reading;
   ToneTable probability;
-  trackers_[best_].tone_probabilities(lane_, probability);
+  if (reading == Reading::incoherent) {
+    if (trackers_[best_].channels().fading->spread_tones[lane_] > kFlutterSpreadTones) {
+      screen(centre_on_sync_power(window_, band_, at_), LoudCells::signal, -std::numeric_limits<float>::infinity());
+    }
+    read_incoherently(mode_, cells_, probability);
+  } else {
+    trackers_[best_].tone_probabilities(lane_, reading == Reading::gaussian ? Noise::gaussian : Noise::heavy_tailed, probability);
+  }
   const auto floored = [&](int n, int tone) {
     return (1 - kSymbolErrorFloor) * probability[n][tone] + kSymbolErrorFloor / mode_.tone_count;
   };

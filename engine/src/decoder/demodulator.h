@@ -7,6 +7,9 @@
 
 namespace hamdigi {
 
+/// How cells are turned into the probabilities of tones: see `Noise` and incoherent.h.
+enum class Reading { gaussian, heavy_tailed, incoherent };
+
 /// Turns a candidate into soft symbols: measures its cells, settles its time and frequency, and tracks its channel
 /// under a dozen hypotheses.
 class Demodulator {
@@ -18,6 +21,9 @@ class Demodulator {
   /// The full treatment of the candidate last screened. Returns the evidence; the rest then describes its result.
   float demodulate();
 
+  /// Works out `symbols` and `sync_log_odds`. The incoherent reading may move the candidate, so it comes last.
+  void read(Reading reading);
+
   /// ln of p(cells | a signal with random data) / p(cells | noise).
   [[nodiscard]] float evidence() const { return evidence_; }
   /// The same for a signal with these tones.
@@ -26,6 +32,7 @@ class Demodulator {
   [[nodiscard]] float sync_log_odds() const { return sync_log_odds_; }
   /// The probability of each value of each data symbol.
   [[nodiscard]] const SymbolTable& symbols() const { return symbols_; }
+  [[nodiscard]] Reading reading() const { return reading_; }
   [[nodiscard]] Position position() const;
   /// In tone spacings per symbol.
   [[nodiscard]] float drift() const { return trackers_[best_].channels().drift[lane_]; }
@@ -34,7 +41,6 @@ class Demodulator {
   static constexpr int kGroups = 3;
 
   void track_all_channels();
-  void read_symbols();
 
   const Window& window_;
   const ModeSpec& mode_;
@@ -42,6 +48,7 @@ class Demodulator {
 
   Position at_{};
   LoudCells loud_{};
+  Reading reading_{};
   Baseband band_;
   Cells cells_;
   std::array<Tracker, kGroups> trackers_;

@@ -9,26 +9,27 @@ namespace hamdigi {
 struct Effort {
   int passes;
   SearchGrid grid;
-  float min_sync;            // For three Costas arrays; each further one adds 1.
-  float max_candidates;      // In a pass.
-  float min_sync_log_odds;   // Of the cells' powers, before any tracking.
-  float min_first_evidence;  // After screening.
-  float min_promise;         // The odds, in nats, that the right word is expected to reach, for a form to be tried.
-  float max_forms;
-  float list_size;
-  float list_runs;  // For each form.
-  float retry_sync;  // A failed candidate above this is tried again with other weights.
+  float min_sync;           // Of a peak in the search.
+  int max_candidates;       // In a pass.
+  float min_sync_log_odds;  // From the cells' powers, before any tracking.
+  float min_evidence;       // After screening.
+  float retry_sync;         // A failed candidate above this is tried again with its loud cells taken for signal.
+  float min_promise;        // The log-odds that the right word must be expected to reach, for a form to be tried.
+  int max_forms;            // For each reading of a candidate.
+  int list_runs;            // For each form.
+  int list_size;
 };
 
 [[nodiscard]] inline Effort effort_of(Depth depth) {
   // clang-format off
-  switch (depth) {
-    case Depth::fast:   return {3, {9, 8},   14.0f, 200, 4, 22, -4,  2, 200,  1, 30};
-    case Depth::normal: return {3, {12, 8},  13.0f, 300, 2, 18, -8,  3, 800,  1, 22};
-    case Depth::deep:   break;
-  }
-  return                       {4, {12, 12}, 12.5f, 400, 0, 14, -12, 4, 2000, 2, 18};
+  static constexpr Effort kEfforts[] = {
+      // passes grid   sync   count odds evidence retry promise forms runs list
+      {3,    {9, 8},   14.5f, 150,  5,   24,      40,   -2,     2,    1,   200},
+      {3,    {12, 8},  13.0f, 300,  2,   18,      22,   -8,     3,    1,   800},
+      {5,    {12, 12}, 12.5f, 400,  0,   14,      18,   -14,    4,    2,   2500},
+  };
   // clang-format on
+  return kEfforts[static_cast<int>(depth)];
 }
 
 }  // namespace hamdigi

@@ -12,7 +12,7 @@ namespace {
 constexpr float kReachHz = 300.0f;
 /// On a full band only the quietest frequencies show the noise. By chance these read a little low.
 constexpr float kQuietShare = 0.15f;
-constexpr float kQuietBias = 1.15f;
+constexpr float kQuietBias = 1.0f;
 constexpr float kReferenceBandwidthHz = 2500.0f;
 constexpr float kMinSnrDb = -30.0f;
 constexpr float kMaxSnrDb = 49.0f;

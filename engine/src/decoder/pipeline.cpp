@@ -9,14 +9,19 @@ namespace {
 
 constexpr float kPriorityReachHz = 25.0f;
 constexpr float kMaxOffsetHz = 5500.0f;
-/// How much lower the search and the gates go where the priors expect a station.
-constexpr float kExpectedSyncBonus = 4.0f;
-constexpr float kExpectedEvidenceBonus = 8.0f;
-constexpr float kMinCoherentSyncLogOdds = 3.0f;
 /// A subtraction changes the cells of candidates up to this many tone spacings beyond its own tones.
 constexpr float kNeighbourMargin = 0.5f;
-/// A word that shares more of its data tones than chance by this share, with a decode at its place, is its residue.
-constexpr float kEchoExcessShare = 0.4f;
+
+/// How much lower the search and the gates go where the priors expect a station.
+constexpr float kExpectedSyncBonus = 3.0f;
+constexpr float kExpectedOddsBonus = 4.0f;
+constexpr float kMinSyncLogOdds = 3.0f;
+/// A candidate with this much evidence that still fails is likelier to be disturbed than weak.
+constexpr float kDisturbedEvidence = 60.0f;
+
+/// A word at a decode's place that shares this much more than chance of its data tones is that signal's residue.
+constexpr float kResidueShare = 0.4f;
+constexpr float kResidueReach = 0.7f;
 
 }  // namespace
 
@@ -69,15 +74,15 @@ void Pipeline::subtract_known() {
 
 void Pipeline::decode_region(const Region& region) {
   if (!(region.low.tone0 < region.high.tone0 && region.low.start < region.high.start)) return;
-  constexpr std::size_t kEverywhere = SIZE_MAX;
-  std::size_t first_change = kEverywhere;
+  std::optional<std::size_t> first_change;
   for (int pass = 0; pass < effort_.passes; pass++) {
     const std::size_t first_new = signals_.size();
     const bool is_last = pass + 1 == effort_.passes;
     for (const Candidate& candidate : search(region, first_change)) {
       if (should_stop()) return;
       // Beside a signal that has just gone, the next pass's search will know better.
-      if (is_last || !changed_near(candidate.at.tone0, candidate.at.tone0, first_new)) try_candidate(candidate);
+      if (!is_last && changed_near(candidate.at.tone0, candidate.at.tone0, first_new)) continue;
+      if (const auto word = decode_candidate(candidate)) take(*word);
     }
     if (is_last || signals_.size() == first_new) return;
     refit_neighbours(first_new);
@@ -85,8 +90,32 @@ void Pipeline::decode_region(const Region& region) {
   }
 }
 
+std::vector<Candidate> Pipeline::search(const Region& region, std::optional<std::size_t> first_change) {
+  const auto is_wanted = [&](float low, float high) { return !first_change || changed_near(low, high, *first_change); };
+  // Four short arrays carry less energy than three long ones, so their search has to reach further into the noise.
+  const float min_sync = effort_.min_sync - static_cast<float>(mode_.sync_blocks - 3);
+  const float min_expected_sync = min_sync - (priors_.places.empty() ? 0 : kExpectedSyncBonus);
+
+  std::vector<Candidate> found, kept;
+  // Starting below the region gives the noise floor something to measure on that side.
+  for (int tone = std::max(0, static_cast<int>(region.low.tone0) - 16); tone <= region.high.tone0; tone += kSearchedTones) {
+    if (should_stop()) return {};
+    if (!is_wanted(tone, tone + kSearchedTones)) continue;
+    whiten_strip(window_, tone, strip_);
+    noise_.update(tone, strip_.level);
+    search_strip(window_, strip_, region, effort_.grid, min_expected_sync, found);
+  }
+  for (Candidate candidate : found) {
+    if (!is_wanted(candidate.at.tone0, candidate.at.tone0)) continue;
+    if (is_expected(candidate.at)) candidate.sync += kExpectedSyncBonus;
+    if (candidate.sync >= min_sync) kept.push_back(candidate);
+  }
+  std::sort(kept.begin(), kept.end(), [](const Candidate& a, const Candidate& b) { return a.sync > b.sync; });
+  kept.resize(std::min<std::size_t>(kept.size(), effort_.max_candidates));
+  return kept;
+}
+
 bool Pipeline::changed_near(float low_tone, float high_tone, std::size_t first) const {
-  if (first == SIZE_MAX) return true;
   const float reach = mode_.tone_count + kNeighbourMargin;
   return std::any_of(signals_.begin() + first, signals_.end(),
                      [&](const Signal& signal) { return signal.at.tone0 > low_tone - reach && signal.at.tone0 < high_tone + reach; });
@@ -98,60 +127,44 @@ void Pipeline::refit_neighbours(std::size_t first_new) {
   }
 }
 
-float Pipeline::expectation_at(Position at) const {
-  const float offset_hz = offset_hz_of(at), dt_s = dt_s_of(at);
-  const auto expects = [&](const Form& form) { return form.is_placed() && form.applies_at(offset_hz, dt_s); };
-  return std::any_of(priors_.forms.begin(), priors_.forms.end(), expects);
+std::optional<Codeword> Pipeline::decode_candidate(const Candidate& candidate) {
+  const float bonus = is_expected(candidate.at) ? kExpectedOddsBonus : 0;
+  const auto demodulate = [&](LoudCells loud) {
+    const float evidence = demodulator_.screen(candidate.at, loud, effort_.min_sync_log_odds - bonus);
+    return evidence >= effort_.min_evidence - 2 * bonus ? demodulator_.demodulate() : 0;
+  };
+  const auto read = [&](Reading reading) -> std::optional<Codeword> {
+    demodulator_.read(reading);
+    if (demodulator_.sync_log_odds() < kMinSyncLogOdds - bonus) return std::nullopt;
+    return finder_.find(demodulator_, offset_hz_of(demodulator_.position()), dt_s_of(demodulator_.position()));
+  };
+
+  const float evidence = demodulate(LoudCells::interference);
+  if (const auto word = evidence > 0 ? read(Reading::gaussian) : std::nullopt) return word;
+  if (evidence > kDisturbedEvidence) {
+    if (const auto word = read(Reading::heavy_tailed)) return word;
+    if (const auto word = read(Reading::incoherent)) return word;
+  }
+  if (candidate.sync < effort_.retry_sync || demodulate(LoudCells::signal) <= kDisturbedEvidence) return std::nullopt;
+  return read(Reading::heavy_tailed);
 }
 
-std::vector<Candidate> Pipeline::search(const Region& region, std::size_t first_change) {
-  const float min_sync = effort_.min_sync + static_cast<float>(mode_.sync_blocks - 3);
-  std::vector<Candidate> found, kept;
-  // Starting below the region leaves the noise floor something to measure on that side.
-  for (int tone = std::max(0, static_cast<int>(region.low.tone0) - 16); tone <= region.high.tone0; tone += kSearchedTones) {
-    if (should_stop()) return {};
-    if (!changed_near(tone, tone + kSearchedTones, first_change)) continue;
-    whiten_strip(window_, tone, strip_);
-    noise_.update(tone, strip_.level);
-    search_strip(window_, strip_, region, effort_.grid, min_sync - kExpectedSyncBonus, found);
-  }
-  for (Candidate candidate : found) {
-    if (!changed_near(candidate.at.tone0, candidate.at.tone0, first_change)) continue;
-    candidate.sync += kExpectedSyncBonus * expectation_at(candidate.at);
-    if (candidate.sync >= min_sync) kept.push_back(candidate);
-  }
-  std::sort(kept.begin(), kept.end(), [](const Candidate& a, const Candidate& b) { return a.sync > b.sync; });
-  kept.resize(std::min<std::size_t>(kept.size(), effort_.max_candidates));
-  return kept;
+void Pipeline::take(const Codeword& word) {
+  Signal signal{payload_of(mode_, word), tones_of(mode_, word), demodulator_.position(), demodulator_.drift(), 0, {}};
+  if (is_residue(signal)) return;
+  // The same message elsewhere in the band, such as a transmitter's hum sideband, is subtracted but not reported.
+  const bool is_repeat = std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
+    return other.payload == signal.payload && std::abs(other.at.start - signal.at.start) < mode_.middle_symbol();
+  });
+  subtractor_.subtract(signal);
+  if (!is_repeat) on_decode_({signal.payload, noise_.snr_db(signal.power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
+  signals_.push_back(std::move(signal));
 }
 
-void Pipeline::try_candidate(const Candidate& candidate) {
-  const float bonus = kExpectedEvidenceBonus * expectation_at(candidate.at);
-  for (const LoudCells loud : {LoudCells::interference, LoudCells::signal}) {
-    if (loud == LoudCells::signal && candidate.sync < effort_.retry_sync) return;
-    if (demodulator_.screen(candidate.at, loud, effort_.min_sync_log_odds - bonus / 2) < effort_.min_first_evidence - bonus) continue;
-    demodulator_.demodulate();
-    if (demodulator_.sync_log_odds() < kMinCoherentSyncLogOdds - bonus / 2) continue;
-    const Position at = demodulator_.position();
-    const auto verdict = finder_.find(demodulator_, offset_hz_of(at), dt_s_of(at));
-    if (!verdict) continue;
-
-    Signal signal{payload_of(mode_, verdict->word), tones_of(mode_, verdict->word), at, demodulator_.drift(), 0, {}};
-    if (is_echo_of_decode(signal)) return;
-    const bool is_repeat = std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
-      return other.payload == signal.payload && std::abs(other.at.start - at.start) < mode_.middle_symbol();
-    });
-    subtractor_.subtract(signal);
-    if (!is_repeat) on_decode_({signal.payload, noise_.snr_db(signal.power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
-    signals_.push_back(std::move(signal));
-    return;
-  }
-}
-
-bool Pipeline::is_echo_of_decode(const Signal& signal) const {
-  const float chance = 1.0f / mode_.tone_count, limit = (chance + kEchoExcessShare * (1 - chance)) * mode_.data_symbols();
+bool Pipeline::is_residue(const Signal& signal) const {
+  const float chance = 1.0f / mode_.tone_count, limit = (chance + kResidueShare * (1 - chance)) * mode_.data_symbols();
   return std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
-    if (std::abs(other.at.tone0 - signal.at.tone0) > 0.7f || std::abs(other.at.start - signal.at.start) > 0.7f) return false;
+    if (std::max(std::abs(other.at.tone0 - signal.at.tone0), std::abs(other.at.start - signal.at.start)) > kResidueReach) return false;
     int shared = 0;
     for (int i = 0; i < mode_.data_symbols(); i++) shared += other.tones[mode_.data_position(i)] == signal.tones[mode_.data_position(i)];
     return shared > limit;

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <optional>
 #include <vector>
 
 #include "effort.h"
@@ -22,18 +23,20 @@ class Pipeline {
   [[nodiscard]] float dt_s_of(Position at) const { return request_.start_s + at.start * mode_.symbol_s() - kFirstSyncS; }
   [[nodiscard]] Position position_of(float offset_hz, float dt_s) const;
   [[nodiscard]] Region region_of(Range offset_hz) const;
+  [[nodiscard]] bool is_expected(Position at) const { return priors_.expect_station_at(offset_hz_of(at), dt_s_of(at)); }
   [[nodiscard]] bool should_stop();
 
   void subtract_known();
   void decode_region(const Region& region);
-  [[nodiscard]] std::vector<Candidate> search(const Region& region, std::size_t first_change);
-  [[nodiscard]] float expectation_at(Position at) const;
-  /// Whether a signal from `signals_[first]` on, subtracted between these frequencies, reaches into them.
+  /// Best first. With `first_change`, only near the signals from that index on.
+  [[nodiscard]] std::vector<Candidate> search(const Region& region, std::optional<std::size_t> first_change);
+  /// Whether a signal from `signals_[first]` on overlaps one whose lowest tone lies between these frequencies.
   [[nodiscard]] bool changed_near(float low_tone, float high_tone, std::size_t first) const;
   void refit_neighbours(std::size_t first_new);
 
-  void try_candidate(const Candidate& candidate);
-  [[nodiscard]] bool is_echo_of_decode(const Signal& signal) const;
+  [[nodiscard]] std::optional<Codeword> decode_candidate(const Candidate& candidate);
+  void take(const Codeword& word);
+  [[nodiscard]] bool is_residue(const Signal& signal) const;
 
   Window& window_;
   const ModeSpec& mode_;

@@ -1,7 +1,6 @@
 #include "priors.h"
 
 #include <algorithm>
-#include <cmath>
 #include <cstring>
 #include <functional>
 
@@ -13,6 +12,7 @@ namespace {
 
 constexpr std::uint32_t kVersion = 1;
 constexpr std::uint32_t kMaxFields = 32, kMaxFieldBits = 29, kMaxValues = 1 << 16, kMaxForms = 4096, kMaxKnown = 256;
+constexpr float kMaxHz = kSampleRateHz / 2, kMaxS = 100;
 
 /// Reads little-endian words, as every target stores them. After a failure it gives zeros.
 class Reader {
@@ -72,10 +72,7 @@ Field read_field(Reader& in) {
 Form read_form(Reader& in, std::size_t field_count) {
   Form form;
   form.weight = in.number(1e-12f, 1e6f);
-  form.offset_hz = in.number(0, kSampleRateHz / 2);
-  form.dt_s = in.number(-100, 100);
-  form.reach_hz = in.number(0, kSampleRateHz / 2);
-  form.reach_s = in.number(0, 100);
+  form.place = {in.number(0, kMaxHz), in.number(-kMaxS, kMaxS), in.number(0, kMaxHz), in.number(0, kMaxS)};
   form.mask = in.payload();
   form.bits = in.payload();
   form.fields = in.integer(static_cast<std::uint32_t>((std::uint64_t{1} << field_count) - 1));
@@ -85,8 +82,8 @@ Form read_form(Reader& in, std::size_t field_count) {
 
 }  // namespace
 
-bool Form::applies_at(float at_hz, float at_dt_s) const {
-  return !is_placed() || (std::abs(at_hz - offset_hz) <= reach_hz && std::abs(at_dt_s - dt_s) <= reach_s);
+bool Priors::expect_station_at(float offset_hz, float dt_s) const {
+  return std::any_of(places.begin(), places.end(), [&](const Place& place) { return place.contains(offset_hz, dt_s); });
 }
 
 Priors parse_priors(const std::vector<std::uint8_t>& bytes) {
@@ -98,10 +95,14 @@ Priors parse_priors(const std::vector<std::uint8_t>& bytes) {
   priors.forms.resize(in.integer(kMaxForms));
   for (Form& form : priors.forms) form = read_form(in, priors.fields.size());
   priors.known.resize(in.integer(kMaxKnown));
-  for (KnownSignal& signal : priors.known) signal = {in.payload(), in.number(0, kSampleRateHz / 2), in.number(-100, 100)};
+  for (KnownSignal& signal : priors.known) signal = {in.payload(), in.number(0, kMaxHz), in.number(-kMaxS, kMaxS)};
 
   if (!in.succeeded()) priors = {};
   if (priors.forms.empty()) priors.forms.emplace_back();
+  for (const Form& form : priors.forms) {
+    const bool is_repeat = !priors.places.empty() && std::memcmp(&priors.places.back(), &form.place, sizeof(Place)) == 0;
+    if (!form.place.is_everywhere() && !is_repeat) priors.places.push_back(form.place);
+  }
   return priors;
 }
 

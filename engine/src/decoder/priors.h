@@ -1,5 +1,6 @@
 #pragma once
 
+#include <cmath>
 #include <cstdint>
 #include <vector>
 
@@ -14,18 +15,24 @@ struct Field {
   std::vector<float> probabilities;
 };
 
+struct Place {
+  float offset_hz = 0, dt_s = 0;
+  float reach_hz = 0, reach_s = 0;  // 0 for everywhere.
+
+  [[nodiscard]] bool is_everywhere() const { return reach_hz == 0; }
+  [[nodiscard]] bool contains(float at_hz, float at_dt_s) const {
+    return is_everywhere() || (std::abs(at_hz - offset_hz) <= reach_hz && std::abs(at_dt_s - dt_s) <= reach_s);
+  }
+};
+
 /// A family of payloads: some bits are fixed, some follow fields, and the rest are equally likely either way.
 struct Form {
   /// For a form that applies everywhere, its share of the traffic. For one that is tied to a place, the odds that
   /// a signal there is of this form rather than an unknown station's.
   float weight = 1;
-  float offset_hz = 0, dt_s = 0;
-  float reach_hz = 0, reach_s = 0;  // How far from that place it applies; 0 for everywhere.
+  Place place;
   Payload mask{}, bits{};
   std::uint32_t fields = 0;  // A bit per index into `Priors::fields`.
-
-  [[nodiscard]] bool is_placed() const { return reach_hz > 0; }
-  [[nodiscard]] bool applies_at(float at_hz, float at_dt_s) const;
 };
 
 /// A signal that an earlier request has decoded already.
@@ -39,6 +46,9 @@ struct Priors {
   std::vector<Field> fields;
   std::vector<Form> forms;
   std::vector<KnownSignal> known;
+  std::vector<Place> places;  // Of the forms that have one, without repeats.
+
+  [[nodiscard]] bool expect_station_at(float offset_hz, float dt_s) const;
 };
 
 /// Bytes that are empty or malformed give priors under which all payloads are equally likely.

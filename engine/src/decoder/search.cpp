@@ -190,7 +190,7 @@ void search_strip(const Window& window, const Strip& strip, const Region& region
   ScoreMap map;
   map.first_symbol = static_cast<int>(std::floor(region.low.start - 0.25f));
   map.symbol_count = static_cast<int>(std::ceil(region.high.start + 0.25f)) - map.first_symbol;
-  map.steps_per_symbol = long_arrays ? grid.steps_per_symbol : 2 * grid.steps_per_symbol / 3;
+  map.steps_per_symbol = grid.steps_per_symbol;
   map.offset_pairs = long_arrays ? grid.steps_per_tone / 4 : 2;
   map.first_bin = std::max(0, static_cast<int>(2 * (region.low.tone0 - first_tone)) - 1) / kLanes * kLanes;
   map.end_bin = std::min(kSearchedBins, static_cast<int>(2 * (region.high.tone0 - first_tone)) + 3);

@@ -20,10 +20,10 @@ struct Candidate {
   float sync;  // Power in the Costas arrays over that of the noise: one per array on average where there is no signal.
 };
 
-/// How finely the search steps. Both numbers are for eight tones; four tones need two thirds as many.
+/// How finely the search steps.
 struct SearchGrid {
   int steps_per_symbol;  // 9 or 12.
-  int steps_per_tone;    // 8 or 12.
+  int steps_per_tone;    // 8 or 12; short arrays never need more than 8.
 };
 
 /// Lists the peaks above `min_sync` within `region`, by correlating each Costas array coherently and adding the powers.

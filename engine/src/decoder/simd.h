@@ -31,7 +31,10 @@ inline int best_lane(Vec v) {
   for (int lane = 1; lane < kLanes; lane++) best = v[lane] > v[best] ? lane : best;
   return best;
 }
-inline float max_of(Vec v) { return v[best_lane(v)]; }
+inline float max_of(Vec v) {
+  const Vec pairs = vmax(v, __builtin_shufflevector(v, v, 2, 3, 0, 1));
+  return vmax(pairs, __builtin_shufflevector(pairs, pairs, 1, 0, 3, 2))[0];
+}
 
 /// For magnitudes below 2^22: adding 1.5 * 2^23 pushes the fraction out of the mantissa.
 inline Vec vround(Vec x) { return (x + 12582912.0f) - 12582912.0f; }
@@ -50,6 +53,18 @@ inline Vec vlog(Vec x) {
   const Vec mantissa = from_bits(bits_of(x) - octaves * (1 << 23));
   const Vec t = (mantissa - 1.0f) / (mantissa + 1.0f);
   return __builtin_convertvector(octaves, Vec) * 0.69314718f + t * (2.0f + t * t * 0.6764f);
+}
+
+/// Turns `count` log-likelihoods, a multiple of four, into probabilities that add up to 1.
+inline void normalise_log_probabilities(const float* metric, int count, float* probability) {
+  Vec top = load(metric), total{};
+  for (int i = kLanes; i < count; i += kLanes) top = vmax(top, load(metric + i));
+  for (int i = 0; i < count; i += kLanes) {
+    const Vec likelihood = vexp(load(metric + i) - max_of(top));
+    store(probability + i, likelihood);
+    total += likelihood;
+  }
+  for (int i = 0; i < count; i += kLanes) store(probability + i, load(probability + i) / sum_of(total));
 }
 
 /// Four complex numbers.

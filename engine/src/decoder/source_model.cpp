@@ -63,7 +63,7 @@ void SourceModel::weigh(const SymbolTable& symbols, float offset_hz, float dt_s)
   fits_.clear();
   double total = 1e-300;
   for (const Form& form : priors_.forms) {
-    if (!form.applies_at(offset_hz, dt_s)) continue;
+    if (!form.place.contains(offset_hz, dt_s)) continue;
     double gain = form.weight * fixed_bits_gain(form);
     for (std::size_t index = 0; index < fields_.size(); index++) {
       if (form.fields >> index & 1) gain *= field_gain(static_cast<int>(index));

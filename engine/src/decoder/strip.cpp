@@ -11,7 +11,8 @@ namespace {
 
 /// A cell with more than this many times its frequency's level is scaled down to it.
 constexpr float kCellLimit = 4.0f;
-constexpr int kLevelHalfWidthBins = 2;
+constexpr float kLevelHalfWidthBins = 2.0f;
+constexpr float kExp = 0.5f;
 
 /// Two symbols long. Applied before and after the transform, its overlapping squares add up to 1.
 const std::array<float, kStripBins>& sine_window() {
@@ -69,14 +70,15 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
 
   measure_level(window, strip);
   const StripRow level = smooth_over_frequency(strip.level);
-  const float reference = *std::max_element(level.begin(), level.end());
+  StripRow boost;
+  for (int bin = 0; bin < kStripBins; bin++) boost[bin] = std::pow(level[bin], -kExp);
   std::fill(samples.begin(), samples.end(), 0);
   for (int m = 0; m < frames; m++) {
     Complex* frame = &spectra[m * kStripBins];
     for (int bin = 0; bin < kStripBins; bin++) {
       // Dividing the amplitude by the level, not by its root, is the matched filter for coloured noise.
       const float power = strip.power[m][bin];
-      const float gain_squared = reference / level[bin] / std::max(level[bin], power / kCellLimit);
+      const float gain_squared = boost[bin] / std::max(level[bin], power / kCellLimit);
       strip.power[m][bin] = power * gain_squared;
       frame[bin] *= std::sqrt(gain_squared);
     }

@@ -5,6 +5,12 @@
 
 namespace hamdigi {
 
+namespace {
+/// The shape of heavy-tailed noise, a Student distribution.
+constexpr float kTailPower = 2.5f;
+constexpr float kTailScale = 3.0f;
+}  // namespace
+
 void Tracker::start(const ModeSpec& mode, const Cells& cells, const Channels& channels) {
   mode_ = &mode, cells_ = &cells, channels_ = channels;
   power_ = splat(cells.signal_power);
@@ -97,27 +103,25 @@ Vec Tracker::evidence_of(const Tones& tones) const {
   return evidence;
 }
 
-void Tracker::tone_probabilities(int lane, ToneTable& out) const {
-  const int vectors = mode_->tone_count / kLanes;
+void Tracker::tone_probabilities(int lane, Noise noise, ToneTable& out) const {
   for (int n = 0; n < mode_->symbol_count; n++) {
     const ComplexVec expected = splat(lane_of(gains_[n].mean * turn_[n], lane));
-    Vec metric[kMaxTones / kLanes], top = splat(-1e30f), total{};
-    for (int v = 0; v < vectors; v++) {
-      const ComplexVec y = cells_->from(n, v * kLanes);
-      const Vec weight = load(&cells_->weight[n][v * kLanes]), shrink = 1.0f / (1.0f + gains_[n].variance[lane] * weight);
-      metric[v] = weight * (norm(y) - norm(y - expected) * shrink) + vlog(shrink);
-      top = vmax(top, metric[v]);
+    float metric[kMaxTones] = {};
+    for (int tone = 0; tone < mode_->tone_count; tone += kLanes) {
+      const ComplexVec y = cells_->from(n, tone);
+      const Vec weight = load(&cells_->weight[n][tone]), shrink = 1.0f / (1.0f + gains_[n].variance[lane] * weight);
+      const Vec as_noise = weight * norm(y), as_signal = weight * norm(y - expected) * shrink;
+      const Vec fit = noise == Noise::gaussian ? as_noise - as_signal : kTailPower * vlog((kTailScale + as_noise) / (kTailScale + as_signal));
+      store(metric + tone, fit + vlog(shrink));
     }
-    const float peak = max_of(top);
-    for (int v = 0; v < vectors; v++) total += metric[v] = vexp(metric[v] - peak);
-    for (int v = 0; v < vectors; v++) store(&out[n][v * kLanes], metric[v] / sum_of(total));
+    normalise_log_probabilities(metric, mode_->tone_count, out[n].data());
   }
 }
 
 float Tracker::timing_error(int lane) const {
   // A signal that is d symbols late has tone k turned by -k d cycles: this is one Newton step on that phase slope.
   ToneTable probability;
-  tone_probabilities(lane, probability);
+  tone_probabilities(lane, Noise::gaussian, probability);
   float slope = 0, curvature = 1e-3f;
   for (int n = 0; n < mode_->symbol_count; n++) {
     const Complex expected = std::conj(lane_of(gains_[n].mean * turn_[n], lane));

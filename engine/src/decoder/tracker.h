@@ -13,6 +13,11 @@ struct Channels {
   Vec log_prior;
 };
 
+enum class Noise {
+  gaussian,      // The best where there is only noise, but overconfident under another signal.
+  heavy_tailed,  // Any cell may hold another signal, so what counts is how closely a cell matches, not how loud it is.
+};
+
 /// Follows a signal's amplitude and phase through a frame whose data tones are unknown. Each symbol's mixture over
 /// tones is collapsed into one Gaussian observation of the gain (expectation propagation).
 class Tracker {
@@ -29,7 +34,7 @@ class Tracker {
   [[nodiscard]] Vec evidence_of(const Tones& tones) const;
 
   /// How likely each tone of each symbol is, sync symbols included, judged as if it were unknown.
-  void tone_probabilities(int lane, ToneTable& out) const;
+  void tone_probabilities(int lane, Noise noise, ToneTable& out) const;
   /// By how many symbols the signal starts later than the cells were measured.
   [[nodiscard]] float timing_error(int lane) const;
 

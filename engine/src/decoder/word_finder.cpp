@@ -10,14 +10,22 @@ namespace hamdigi {
 namespace {
 
 constexpr float kLn2 = 0.693147f;
-constexpr float kAcceptLogOdds = 6.0f;
 /// The search tries about this many places (ln of their number) for each one that holds a signal.
 constexpr float kSearchCost = 15.0f;
+
+constexpr float kAcceptLogOdds = 4.5f;
+/// A disturbed candidate is read in several ways, and each is one more chance of being wrong.
+constexpr float kDisturbedMargin = 2.0f;
+/// A word that the priors all but spell out would be believed if it were wrong, and may key the transmitter.
+constexpr float kPredictedMargin = 4.0f;
+constexpr float kPredictedLogPrior = -20.0f;
+/// Tracking with known tones is not worth its cost for a word that the soft symbols put this far short.
+constexpr float kHopelessShortfall = 18.0f;
+
+constexpr float kClearPromise = 10.0f;
 constexpr float kMinFormLogPosterior = -4.0f;
-constexpr float kFirstRounds = 2.0f;
-constexpr float kMoreRounds = 2.0f;
-constexpr float kLastRounds = 12.0f;
-constexpr float kSoftPenalty = 1.0f;
+constexpr int kRoundsPerGuide = 2;
+constexpr int kLastRounds = 12;
 
 }  // namespace
 
@@ -39,31 +47,35 @@ float WordFinder::promise_of(const SymbolTable& symbols) const {
   return (kCodeBits - kPayloadBits) * kLn2 + sum_of(minus_entropy);
 }
 
-std::optional<Verdict> WordFinder::find(const Demodulator& signal, float offset_hz, float dt_s) {
+std::optional<Codeword> WordFinder::find(const Demodulator& signal, float offset_hz, float dt_s) {
   source_.weigh(signal.symbols(), offset_hz, dt_s);
   const float penalty = noise_penalty(signal);
+  // A clear signal needs no priors, and they would mislead where it differs in a symbol or two from an expected one.
+  const float plain_promise = promise_of(signal.symbols()) - penalty;
+  if (plain_promise > kClearPromise) {
+    if (const auto word = try_form(signal, signal.symbols())) return word;
+  }
   int tried = 0;
   for (const SourceModel::Fit& fit : source_.fits()) {
     if (tried++ >= effort_.max_forms || fit.log_posterior < kMinFormLogPosterior) break;
     const SymbolTable symbols = source_.symbols_given(*fit.form);
     if (promise_of(symbols) + fit.log_posterior - penalty < effort_.min_promise) continue;
-    if (const auto verdict = try_form(signal, symbols)) return verdict;
+    if (const auto word = try_form(signal, symbols)) return word;
   }
   return std::nullopt;
 }
 
-std::optional<Verdict> WordFinder::try_form(const Demodulator& signal, const SymbolTable& symbols) {
+std::optional<Codeword> WordFinder::try_form(const Demodulator& signal, const SymbolTable& symbols) {
+  // Most signals end with belief propagation. Where it fails, its early rounds still sharpen the symbols for the lists.
   BeliefPropagation belief(mode_, symbols);
   std::vector<SymbolTable> guides;
-  for (int run = 0; run < effort_.list_runs; run++) {
-    if (const auto word = belief.run(run ? kMoreRounds : kFirstRounds)) return judge(signal, *word);
-    guides.push_back(belief.posterior());
-  }
-  if (const auto word = belief.run(kLastRounds)) return judge(signal, *word);
+  std::optional<Codeword> settled;
+  for (int run = 0; run < effort_.list_runs && !(settled = belief.run(kRoundsPerGuide)); run++) guides.push_back(belief.posterior());
+  if (settled || (settled = belief.run(kLastRounds))) return is_convincing(signal, *settled) ? settled : std::nullopt;
 
   for (const SymbolTable& guide : guides) {
     for (const Codeword& word : lists_.decode(mode_, guide, symbols, effort_.list_size)) {
-      if (const auto verdict = judge(signal, word)) return verdict;
+      if (is_convincing(signal, word)) return word;
     }
   }
   return std::nullopt;
@@ -71,19 +83,22 @@ std::optional<Verdict> WordFinder::try_form(const Demodulator& signal, const Sym
 
 /// Sets the word against all that the priors allow, each with random parity, and against noise. The priors count on
 /// both sides: otherwise a real but unreadable CQ would lend its evidence to an invented call.
-std::optional<Verdict> WordFinder::judge(const Demodulator& signal, const Codeword& word) const {
-  if (word == Codeword{}) return std::nullopt;  // A steady carrier reads as this word, whose CRC is right.
-  double fit = 1;
-  const int bits = mode_.bits_per_symbol;
-  for (int n = 0; n < mode_.data_symbols(); n++) fit *= mode_.tone_count * signal.symbols()[n][word.bits(n * bits, bits)];
-  const float prior = source_.log_prior(payload_of(mode_, word)) - source_.log_gain() - noise_penalty(signal);
+bool WordFinder::is_convincing(const Demodulator& signal, const Codeword& word) const {
+  if (word == Codeword{}) return false;  // A steady carrier reads as this word, whose CRC is right.
+  const float log_prior = source_.log_prior(payload_of(mode_, word));
+  const float required = kAcceptLogOdds + (signal.reading() == Reading::gaussian ? 0 : kDisturbedMargin) +
+                         (log_prior > kPredictedLogPrior ? kPredictedMargin : 0);
+  const float fit_needed = required - log_prior + source_.log_gain() + noise_penalty(signal);
 
   // The soft symbols give odds that hold under any interference. Tracking with the word's tones known gives sharper
   // ones where the channel model holds.
-  float log_odds = prior + static_cast<float>(std::log(fit)) - kSoftPenalty;
-  if (log_odds > -15) log_odds = std::max(log_odds, prior + signal.evidence_of(tones_of(mode_, word)) - signal.evidence());
-  if (!(log_odds >= kAcceptLogOdds)) return std::nullopt;
-  return Verdict{word, log_odds};
+  double fit = 1;
+  const int bits = mode_.bits_per_symbol;
+  for (int n = 0; n < mode_.data_symbols(); n++) fit *= mode_.tone_count * signal.symbols()[n][word.bits(n * bits, bits)];
+  const float shortfall = fit_needed - static_cast<float>(std::log(fit));
+  if (shortfall < -1) return true;
+  return signal.reading() == Reading::gaussian && shortfall < kHopelessShortfall &&
+         signal.evidence_of(tones_of(mode_, word)) - signal.evidence() > fit_needed;
 }
 
 }  // namespace hamdigi

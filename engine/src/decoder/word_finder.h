@@ -9,23 +9,18 @@
 
 namespace hamdigi {
 
-struct Verdict {
-  Codeword word;
-  float log_odds;  // That this word was sent, against any other word or none.
-};
-
 /// Looks for the codeword in a demodulated candidate, form by form, and accepts one only on the odds that it was sent.
 class WordFinder {
  public:
   WordFinder(const ModeSpec& mode, const Priors& priors, const Effort& effort) : mode_(mode), effort_(effort), source_(mode, priors) {}
 
-  [[nodiscard]] std::optional<Verdict> find(const Demodulator& signal, float offset_hz, float dt_s);
+  [[nodiscard]] std::optional<Codeword> find(const Demodulator& signal, float offset_hz, float dt_s);
 
  private:
   [[nodiscard]] float noise_penalty(const Demodulator& signal) const;
   [[nodiscard]] float promise_of(const SymbolTable& symbols) const;
-  [[nodiscard]] std::optional<Verdict> try_form(const Demodulator& signal, const SymbolTable& symbols);
-  [[nodiscard]] std::optional<Verdict> judge(const Demodulator& signal, const Codeword& word) const;
+  [[nodiscard]] std::optional<Codeword> try_form(const Demodulator& signal, const SymbolTable& symbols);
+  [[nodiscard]] bool is_convincing(const Demodulator& signal, const Codeword& word) const;
 
   const ModeSpec& mode_;
   const Effort& effort_;
