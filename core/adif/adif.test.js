@@ -190,6 +190,11 @@ test('export is ASCII, and importing it gives the same log', () => {
   );
 });
 
+test('a long note in Japanese survives export, though its exact copy is nine times as long', () => {
+  const notes = '交信'.repeat(5000);
+  assert.equal(imported(exported([contact({ notes })])).records[0].notes, notes);
+});
+
 test('a damaged file never throws, and yields only what can be stored and exported', () => {
   const edits = fc.array(fc.tuple(fc.nat(), fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('<>:09 ')))), {
     maxLength: 12,

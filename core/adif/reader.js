@@ -1,4 +1,5 @@
 import { bytesToLatin1, latin1ToUtf8Text } from '../utf8.js';
+import { EXACT_TEXT_PREFIX } from './text.js';
 
 /**
  * @typedef {Record<string, string>} Fields A record's values by upper-case field name, empty ones left out.
@@ -6,7 +7,9 @@ import { bytesToLatin1, latin1ToUtf8Text } from '../utf8.js';
  */
 
 /** Names and values of one record together. */
-export const MAX_RECORD_BYTES = 32000;
+const MAX_RECORD_BYTES = 32000;
+/** Our percent-encoded copies are counted apart, so that what was once imported can be imported from our export. */
+const MAX_EXACT_BYTES = 12 * MAX_RECORD_BYTES;
 
 const TAG = /<(\w[\w .-]{0,99})(?::(\d{1,12})(?::\w{0,20})?)?>/g;
 const MAX_TAG_BYTES = 140;
@@ -53,11 +56,12 @@ export function createAdifReader() {
   /** @type {AdifRecord} */
   let record = { fields: {}, fault: null };
   let recordBytes = 0;
+  let exactBytes = 0;
 
   function takeRecord() {
     const taken = record;
     record = { fields: {}, fault: null };
-    recordBytes = 0;
+    recordBytes = exactBytes = 0;
     return taken;
   }
 
@@ -90,7 +94,8 @@ export function createAdifReader() {
         if (name === 'EOR' && (recordBytes > 0 || record.fault)) records.push(takeRecord());
         continue;
       }
-      if (recordBytes + name.length + length > MAX_RECORD_BYTES) {
+      const isExact = name.startsWith(EXACT_TEXT_PREFIX);
+      if (name.length + length > (isExact ? MAX_EXACT_BYTES - exactBytes : MAX_RECORD_BYTES - recordBytes)) {
         // The length may be the damage, and following it could swallow the rest of the file.
         record.fault = 'tooLong';
         continue;
@@ -104,7 +109,8 @@ export function createAdifReader() {
       let span = length;
       if (NON_ASCII.test(value)) ({ value, span } = readNonAscii(text.slice(start, furthest), length));
       at = start + span;
-      recordBytes += name.length + length;
+      if (isExact) exactBytes += name.length + length;
+      else recordBytes += name.length + length;
       value = value.trim();
       if (value) keep(name, value);
     }
