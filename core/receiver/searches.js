@@ -15,17 +15,20 @@ import { MODES } from '../modes.js';
 /** Where a slot's share of the bursts that ignore the slots begins. */
 const EARLIEST_DT_SEC = -1;
 const MARGIN_MS = 30;
+/** A search can miss a signal on its very edge, so neighbours share this much. */
+const SEAM_SYMBOLS = 2;
 
 /** @param {ModeName} mode @param {number} dtSec */
 export const signalEndMs = (mode, dtSec) => MODES[mode].nominalStartMs + 1000 * dtSec + MODES[mode].signalMs;
 
 /**
- * Finds signals that start at any time. Consecutive slots' audio overlaps, but their ranges of DT only meet,
- * so no start is searched twice.
+ * Finds signals that start at any time. Consecutive slots' audio overlaps, but their ranges of DT barely do,
+ * so little is searched twice.
  * @param {ModeName} mode @returns {Search}
  */
 export function anyStartSearch(mode) {
-  const maxDtSec = EARLIEST_DT_SEC + MODES[mode].slotMs / 1000;
+  const { slotMs, toneSpacingHz } = MODES[mode];
+  const maxDtSec = EARLIEST_DT_SEC + slotMs / 1000 + SEAM_SYMBOLS / toneSpacingHz;
   return {
     fromMs: MODES[mode].nominalStartMs + 1000 * EARLIEST_DT_SEC - MARGIN_MS,
     toMs: signalEndMs(mode, maxDtSec) + MARGIN_MS,
