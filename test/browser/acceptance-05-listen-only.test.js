@@ -43,7 +43,7 @@ test('acceptance 5: a listen-only role has a read-only Transmit tab, no Enable T
   const operator = await openOperator(t, { ...hilltop, token: hilltop.tokens.K2FUL });
   await operator.client.cat('F 7074000');
   await page.getByTestId('dial').getByText('7.074').waitFor();
-  await shown(page, 'K2FUL is using the rig.');
+  await shown(page, 'K2FUL is using the radio.');
   assert.equal(await page.getByRole('button', { name: 'Take over' }).count(), 0);
   await openTab(page, 'Transmit');
   await screenshot('relay-listen-only');

@@ -34,7 +34,7 @@ test('the app refuses a certificate for the wrong host name, and receives over T
   const relay = await startClubRelay(t, authority.args);
   const { page } = await openRelayApp(t, { origin: `127.0.0.1:${relay.port}`, user: 'K2FUL', env });
   await press(page, 'Sign in');
-  await shown(page, 'The relay’s certificate cannot be trusted.');
+  await shown(page, "The relay's certificate cannot be trusted.");
 
   authority.issue('IP:127.0.0.1');
   relay.child.kill('SIGHUP');

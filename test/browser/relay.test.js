@@ -72,7 +72,7 @@ test('the owner sees who has the rig, and takes it over', async t => {
   const guest = await openOperator(t, { ...hilltop, token: hilltop.tokens.K2FUL });
   guest.client.tune({ offsetHz: 1500, gain: 0.1 });
   await waitFor(rig.isKeyed);
-  await shown(page, 'K2FUL is using the rig.');
+  await shown(page, 'K2FUL is using the radio.');
   await screenshot('relay-take-over');
   await press(page, 'Take over');
   assert.equal((await waitFor(() => guest.last('txFailed'))).code, 'takenOver');

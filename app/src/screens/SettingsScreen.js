@@ -3,6 +3,7 @@ import { PRODUCT } from 'hamdigi-core/product.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { SettingField } from '../components/Field';
@@ -10,6 +11,7 @@ import { Row, Screen, Section } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
 import { Select } from '../components/Select';
 import { Text } from '../components/Text';
+import { selectClockProblem } from '../redux/clock/selectors';
 import { LANGUAGES } from '../redux/settings/i18n';
 import { selectDevice, selectSettings } from '../redux/settings/selectors';
 import { clearDataConfirmed, settingsChanged } from '../redux/settings/slice';
@@ -24,6 +26,7 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
   const { canLockOrientation } = useSelector(selectDevice);
+  const clockProblem = useSelector(selectClockProblem);
   const [askingToClear, setAskingToClear] = useState(false);
 
   const save = (/** @type {keyof typeof settings} */ key) => (/** @type {string} */ value) =>
@@ -87,6 +90,7 @@ export function SettingsScreen({ navigation }) {
           invalidText={t('common.invalidHost')}
           onSave={save('ntpServer')}
         />
+        {clockProblem && <Banner tone="warn" text={t(`clock.error.${clockProblem}`)} />}
       </Section>
       <Section title={t('settings.data')}>
         <Text variant="small" color="muted">

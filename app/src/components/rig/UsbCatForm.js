@@ -81,7 +81,7 @@ export function UsbCatForm({ saved, devices, onRefresh, onConnect }) {
         </Row>
       )}
       <Row>
-        <Button label={t('rig.usb.refresh')} onPress={onRefresh} style={styles.half} />
+        <Button label={t('common.refresh')} onPress={onRefresh} style={styles.half} />
         <Button
           kind="primary"
           label={t('common.connect')}

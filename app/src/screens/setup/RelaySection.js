@@ -68,7 +68,7 @@ export function RelaySection() {
       {!locked && (
         <Row>
           <Button
-            label={t(isSigningIn ? 'relay.signingIn' : stations ? 'relay.refresh' : 'relay.signIn')}
+            label={t(isSigningIn ? 'relay.signingIn' : stations ? 'common.refresh' : 'relay.signIn')}
             disabled={isSigningIn}
             onPress={signIn}
             style={styles.half}

@@ -13,6 +13,6 @@ export function HolderNotice() {
   const station = useSelector(selectRelayStation);
   if (!holder || holder.isMe) return null;
   const takeOver = { label: t('relay.takeOver'), onPress: () => dispatch(takeOverPressed()) };
-  const text = holder.call ? t('relay.heldBy', { call: holder.call }) : t('relay.heldAtStation');
+  const text = holder.call ? t('transmit.error.heldBy', { call: holder.call }) : t('relay.heldAtStation');
   return <Banner text={text} action={station?.owner ? takeOver : undefined} />;
 }
