@@ -55,7 +55,8 @@ void transform_symbols(const Window& window, const Baseband& band, Position at, 
 std::array<float, kMaxTones> tone_levels(const ModeSpec& mode, const ToneTable& power, const std::vector<int>& heard) {
   std::array<float, kMaxTones> level{};
   for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
-    store(&level[tone], typical_level(static_cast<int>(heard.size()), [&](int i) { return load(&power[heard[i]][tone]); }));
+    store(&level[tone],
+          typical_level(static_cast<int>(heard.size()), [&](int i) { return load(&power[heard[i]][tone]); }));
   }
   const auto [lowest, highest] = std::minmax_element(level.begin(), level.begin() + mode.tone_count);
   if (*highest < kToneLevelSpread * *lowest) {
@@ -132,7 +133,8 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
   for (const int n : heard) {
     for (int tone = 0; tone < mode.tone_count; tone++) power[n][tone] *= 1 / noise;
     const float burst = symbol_level(mode, power[n].data(), inverse_level.data());
-    for (int tone = 0; tone < mode.tone_count; tone += kLanes) store(&cells.weight[n][tone], load(&inverse_level[tone]) / burst);
+    for (int tone = 0; tone < mode.tone_count; tone += kLanes)
+      store(&cells.weight[n][tone], load(&inverse_level[tone]) / burst);
   }
   // A few sync cells may be hit by a neighbour, so none counts for much more than the rest.
   float signal = sync_power(mode, power, cells.weight, 1e9f);

@@ -17,7 +17,9 @@ struct Cells {
   float signal_power;
 
   [[nodiscard]] Complex at(int symbol, int tone) const { return {re[symbol][tone], im[symbol][tone]}; }
-  [[nodiscard]] ComplexVec from(int symbol, int tone) const { return {load(&re[symbol][tone]), load(&im[symbol][tone])}; }
+  [[nodiscard]] ComplexVec from(int symbol, int tone) const {
+    return {load(&re[symbol][tone]), load(&im[symbol][tone])};
+  }
 };
 
 /// What a cell far above the signal's level is taken for.

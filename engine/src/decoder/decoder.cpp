@@ -13,7 +13,8 @@ struct Decoder::Workspace {
 Decoder::Decoder() : workspace_(std::make_unique<Workspace>()) {}
 Decoder::~Decoder() = default;
 
-bool Decoder::decode(const float* samples, std::size_t count, const DecodeRequest& request, const DecodeHandler& on_decode) {
+bool Decoder::decode(const float* samples, std::size_t count, const DecodeRequest& request,
+                     const DecodeHandler& on_decode) {
   const ModeSpec& mode = mode_spec(request.mode);
   const auto max_count = static_cast<std::size_t>(kMaxWindowSlots * mode.slot_s * kSampleRateHz);
   Window window(mode, samples, std::min(count, max_count), workspace_->plans);

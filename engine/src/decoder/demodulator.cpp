@@ -69,7 +69,8 @@ void Demodulator::track_all_channels() {
   // A narrow model had more frequencies and drifts to choose from, and pays for that in its prior.
   const Channels groups[kGroups] = {
       {&steady_, Vec{steady[0].offset, steady[1].offset, drifting[0].offset, drifting[1].offset},
-       Vec{0, 0, drifting[0].drift, drifting[1].drift}, Vec{kSteadyPrior, kSteadyPrior, kDriftPrior, kDriftPrior} - 1.0f},
+       Vec{0, 0, drifting[0].drift, drifting[1].drift},
+       Vec{kSteadyPrior, kSteadyPrior, kDriftPrior, kDriftPrior} - 1.0f},
       {&slow_, sync.offsets(slow_), Vec{}, Vec{-2.5f, -2, -1.5f, -1.5f}},
       {&fast_, fast_offsets, Vec{0, 0, 0, drifting[0].drift}, Vec{-1.5f, -2, -2.5f, -5}},
   };
@@ -93,16 +94,19 @@ void Demodulator::read(Reading reading) {
     }
     read_incoherently(mode_, cells_, probability);
   } else {
-    trackers_[best_].tone_probabilities(lane_, reading == Reading::gaussian ? Noise::gaussian : Noise::heavy_tailed, probability);
+    trackers_[best_].tone_probabilities(lane_, reading == Reading::gaussian ? Noise::gaussian : Noise::heavy_tailed,
+                                        probability);
   }
   const auto floored = [&](int n, int tone) {
     return (1 - kSymbolErrorFloor) * probability[n][tone] + kSymbolErrorFloor / mode_.tone_count;
   };
   for (int i = 0; i < mode_.data_symbols(); i++) {
-    for (int value = 0; value < mode_.tone_count; value++) symbols_[i][value] = floored(mode_.data_position(i), mode_.gray[value]);
+    for (int value = 0; value < mode_.tone_count; value++)
+      symbols_[i][value] = floored(mode_.data_position(i), mode_.gray[value]);
   }
   double odds = 1;
-  for (int i = 0; i < mode_.sync_symbols(); i++) odds *= mode_.tone_count * floored(mode_.sync_position(i), mode_.sync_tones[i]);
+  for (int i = 0; i < mode_.sync_symbols(); i++)
+    odds *= mode_.tone_count * floored(mode_.sync_position(i), mode_.sync_tones[i]);
   sync_log_odds_ = static_cast<float>(std::log(odds));
 }
 

@@ -17,8 +17,8 @@ struct VecAllocator {
   VecAllocator() = default;
   template <typename Other>
   VecAllocator(const VecAllocator<Other>&) {}
-  T* allocate(std::size_t count) { return static_cast<T*>(::operator new(count * sizeof(T), std::align_val_t{16})); }
-  void deallocate(T* block, std::size_t) { ::operator delete(block, std::align_val_t{16}); }
+  T* allocate(std::size_t count) { return static_cast<T*>(::operator new (count * sizeof(T), std::align_val_t{16})); }
+  void deallocate(T* block, std::size_t) { ::operator delete (block, std::align_val_t{16}); }
   bool operator==(const VecAllocator&) const { return true; }
   bool operator!=(const VecAllocator&) const { return false; }
 };

@@ -70,7 +70,8 @@ Vec FineSync::offsets(const Fading& fading) const {
   for (int lane = 0; lane < kLanes; lane++) {
     int best = first;
     for (int bin = first; bin <= last; bin++) best = score[bin][lane] > score[best][lane] ? bin : best;
-    offset[lane] = (best - kBins / 2 + peak_shift(score[best - 1][lane], score[best][lane], score[best + 1][lane])) / kBins;
+    offset[lane] =
+        (best - kBins / 2 + peak_shift(score[best - 1][lane], score[best][lane], score[best + 1][lane])) / kBins;
   }
   return offset;
 }
@@ -80,7 +81,8 @@ std::array<Track, 2> FineSync::strongest_lines(const Periodogram& power, float d
   for (int bin = kBins / 2 - reach_bins_; bin <= kBins / 2 + reach_bins_; bin++) {
     if (power[bin] <= best[1].power || power[bin] < power[bin - 1] || power[bin] < power[bin + 1]) continue;
     const float shift = peak_shift(power[bin - 1], power[bin], power[bin + 1]);
-    keep_strongest(best, {(bin - kBins / 2 + shift) / kBins, drift, power[bin] + 0.25f * shift * (power[bin + 1] - power[bin - 1])});
+    keep_strongest(best, {(bin - kBins / 2 + shift) / kBins, drift,
+                          power[bin] + 0.25f * shift * (power[bin + 1] - power[bin - 1])});
   }
   return best;
 }
@@ -91,7 +93,8 @@ std::array<Track, 2> FineSync::drifting_tracks(float max_drift) const {
   const float step = 2 * kDriftStepTurns / (mode_.middle_symbol() * mode_.middle_symbol());
   const int steps = static_cast<int>(std::ceil(max_drift / step));
   std::vector<Track> tracks;
-  for (int i = -steps; i <= steps; i++) tracks.push_back(strongest_lines(i ? periodogram(i * step) : steady_, i * step)[0]);
+  for (int i = -steps; i <= steps; i++)
+    tracks.push_back(strongest_lines(i ? periodogram(i * step) : steady_, i * step)[0]);
 
   std::array<Track, 2> best;
   for (int i = 0; i <= 2 * steps; i++) {

@@ -15,7 +15,9 @@ constexpr int kSpillTones = 3;
 /// The smaller, the more a cell may stray from its expected power.
 constexpr float kTailShape = 4.0f;
 
-float offset_of(int vector, int lane) { return (vector * kLanes + lane - 0.5f * (kOffsetVectors * kLanes - 1)) * kOffsetStepTones; }
+float offset_of(int vector, int lane) {
+  return (vector * kLanes + lane - 0.5f * (kOffsetVectors * kLanes - 1)) * kOffsetStepTones;
+}
 
 }  // namespace
 
@@ -28,7 +30,8 @@ Position centre_on_sync_power(const Window& window, const Baseband& band, Positi
   for (int v = 0; v < kOffsetVectors; v++) {
     const Vec offsets = offset_of(v, 0) + count_from(0) * kOffsetStepTones;
     for (int i = 0; i < mode.tone_count * per_symbol; i++) {
-      kernel[i] = phasor((offsets + static_cast<float>(i / per_symbol)) * (-static_cast<float>(i % per_symbol) / per_symbol));
+      kernel[i] =
+          phasor((offsets + static_cast<float>(i / per_symbol)) * (-static_cast<float>(i % per_symbol) / per_symbol));
     }
     for (int shift = -kMaxShiftSamples; shift <= kMaxShiftSamples; shift++) {
       const int first_sample = static_cast<int>(std::lround(at.start * per_symbol)) + shift;
@@ -37,7 +40,8 @@ Position centre_on_sync_power(const Window& window, const Baseband& band, Positi
         const int first = first_sample + mode.sync_position(s) * per_symbol;
         if (first < 0 || first + per_symbol > size) continue;
         ComplexVec cell{};
-        for (int i = 0; i < per_symbol; i++) cell = cell + splat(band.samples[first + i]) * kernel[mode.sync_tones[s] * per_symbol + i];
+        for (int i = 0; i < per_symbol; i++)
+          cell = cell + splat(band.samples[first + i]) * kernel[mode.sync_tones[s] * per_symbol + i];
         score += vexp(0.5f * vlog(norm(cell) + 1e-20f));  // Amplitudes, so that a few loud cells do not decide.
       }
       if (max_of(score) <= best_score) continue;

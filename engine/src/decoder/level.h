@@ -6,8 +6,9 @@
 
 namespace hamdigi {
 
-/// The least power that a tone cell is taken to have, with the audio at an RMS level of 1: below 16-bit rounding noise.
-constexpr float kLeastCellPower = 1e-13f;
+/// The least power that a tone cell is taken to have, with the audio at an RMS level of 1: more than 50 dB below
+/// white noise of that level, so only the silence in a made-up file is lower.
+constexpr float kLeastCellPower = 1e-9f;
 
 /// Per lane, the mean power of the noise among `count` cells, of which some hold signals. It is a mean of clipped
 /// powers, as robust as a median and much cheaper.

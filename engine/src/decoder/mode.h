@@ -30,7 +30,7 @@ struct ModeSpec {
   bool scrambled;
   float min_dt_s, max_dt_s;  // Where stations that keep to the slots are looked for.
   int sync_blocks;
-  int sync_length;                // Symbols in each Costas array.
+  int sync_length;                  // Symbols in each Costas array.
   const std::uint8_t* sync_starts;  // The first symbol of each array.
   const std::uint8_t* sync_tones;   // The arrays, one after the other.
   const std::uint8_t* gray;         // The tone for each value of a symbol's bits.

@@ -39,7 +39,8 @@ std::array<RankedParity, kCodeBits> rank_parities(const ModeSpec& mode, const Sy
       if (i == 1) doubt[mask ^ next[-2].mask] = 2;  // The sum of the first two adds nothing.
     }
   }
-  std::sort(ranked.begin(), ranked.end(), [](const RankedParity& a, const RankedParity& b) { return a.doubt < b.doubt; });
+  std::sort(ranked.begin(), ranked.end(),
+            [](const RankedParity& a, const RankedParity& b) { return a.doubt < b.doubt; });
   return ranked;
 }
 
@@ -72,7 +73,8 @@ bool eliminate(std::array<Codeword, kPayloadBits>& rows, int pivot, ParityReader
 }
 
 /// Fills in a symbol's costs, and returns the likeliest values of its parities, a bit for each.
-unsigned price_symbol(const ModeSpec& mode, const std::array<float, kMaxTones>& probability, ReliableBasis::Symbol& symbol) {
+unsigned price_symbol(const ModeSpec& mode, const std::array<float, kMaxTones>& probability,
+                      ReliableBasis::Symbol& symbol) {
   std::array<float, kMaxTones> joint, relative;
   joint.fill(1e-20f);
   for (int value = 0; value < mode.tone_count; value++) {

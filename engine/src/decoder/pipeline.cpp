@@ -40,7 +40,8 @@ Pipeline::Pipeline(Window& window, const DecodeRequest& request, const DecodeHan
 bool Pipeline::run() {
   if (!std::isfinite(request_.start_s)) return true;
   subtract_known();
-  if (request_.priority_hz) decode_region(region_of({*request_.priority_hz - kPriorityReachHz, *request_.priority_hz + kPriorityReachHz}));
+  if (request_.priority_hz)
+    decode_region(region_of({*request_.priority_hz - kPriorityReachHz, *request_.priority_hz + kPriorityReachHz}));
   if (!request_.priority_only) decode_region(region_of(request_.offset_hz));
   return !stopped_;
 }
@@ -98,7 +99,8 @@ std::vector<Candidate> Pipeline::search(const Region& region, std::optional<std:
 
   std::vector<Candidate> found, kept;
   // Starting below the region gives the noise floor something to measure on that side.
-  for (int tone = std::max(0, static_cast<int>(region.low.tone0) - 16); tone <= region.high.tone0; tone += kSearchedTones) {
+  for (int tone = std::max(0, static_cast<int>(region.low.tone0) - 16); tone <= region.high.tone0;
+       tone += kSearchedTones) {
     if (should_stop()) return {};
     if (!is_wanted(tone, tone + kSearchedTones)) continue;
     whiten_strip(window_, tone, strip_);
@@ -117,13 +119,15 @@ std::vector<Candidate> Pipeline::search(const Region& region, std::optional<std:
 
 bool Pipeline::changed_near(float low_tone, float high_tone, std::size_t first) const {
   const float reach = mode_.tone_count + kNeighbourMargin;
-  return std::any_of(signals_.begin() + first, signals_.end(),
-                     [&](const Signal& signal) { return signal.at.tone0 > low_tone - reach && signal.at.tone0 < high_tone + reach; });
+  return std::any_of(signals_.begin() + first, signals_.end(), [&](const Signal& signal) {
+    return signal.at.tone0 > low_tone - reach && signal.at.tone0 < high_tone + reach;
+  });
 }
 
 void Pipeline::refit_neighbours(std::size_t first_new) {
   for (std::size_t i = 0; i < signals_.size() && !should_stop(); i++) {
-    if (changed_near(signals_[i].at.tone0, signals_[i].at.tone0, std::max(first_new, i + 1))) subtractor_.subtract(signals_[i]);
+    if (changed_near(signals_[i].at.tone0, signals_[i].at.tone0, std::max(first_new, i + 1)))
+      subtractor_.subtract(signals_[i]);
   }
 }
 
@@ -157,16 +161,21 @@ void Pipeline::take(const Codeword& word) {
     return other.payload == signal.payload && std::abs(other.at.start - signal.at.start) < mode_.middle_symbol();
   });
   subtractor_.subtract(signal);
-  if (!is_repeat) on_decode_({signal.payload, noise_.snr_db(signal.power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
+  if (!is_repeat)
+    on_decode_(
+        {signal.payload, noise_.snr_db(signal.power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
   signals_.push_back(std::move(signal));
 }
 
 bool Pipeline::is_residue(const Signal& signal) const {
   const float chance = 1.0f / mode_.tone_count, limit = (chance + kResidueShare * (1 - chance)) * mode_.data_symbols();
   return std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
-    if (std::max(std::abs(other.at.tone0 - signal.at.tone0), std::abs(other.at.start - signal.at.start)) > kResidueReach) return false;
+    if (std::max(std::abs(other.at.tone0 - signal.at.tone0), std::abs(other.at.start - signal.at.start)) >
+        kResidueReach)
+      return false;
     int shared = 0;
-    for (int i = 0; i < mode_.data_symbols(); i++) shared += other.tones[mode_.data_position(i)] == signal.tones[mode_.data_position(i)];
+    for (int i = 0; i < mode_.data_symbols(); i++)
+      shared += other.tones[mode_.data_position(i)] == signal.tones[mode_.data_position(i)];
     return shared > limit;
   });
 }

@@ -20,7 +20,9 @@ class Pipeline {
 
  private:
   [[nodiscard]] float offset_hz_of(Position at) const { return at.tone0 * mode_.tone_spacing_hz(); }
-  [[nodiscard]] float dt_s_of(Position at) const { return request_.start_s + at.start * mode_.symbol_s() - kFirstSyncS; }
+  [[nodiscard]] float dt_s_of(Position at) const {
+    return request_.start_s + at.start * mode_.symbol_s() - kFirstSyncS;
+  }
   [[nodiscard]] Position position_of(float offset_hz, float dt_s) const;
   [[nodiscard]] Region region_of(Range offset_hz) const;
   [[nodiscard]] bool is_expected(Position at) const { return priors_.expect_station_at(offset_hz_of(at), dt_s_of(at)); }

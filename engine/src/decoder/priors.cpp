@@ -65,7 +65,8 @@ Field read_field(Reader& in) {
   field.probabilities.resize(field.values.size());
   for (auto& value : field.values) value = in.integer((1u << field.width) - 1);
   for (auto& probability : field.probabilities) probability = in.number(1e-12f, 1);
-  in.require(std::adjacent_find(field.values.begin(), field.values.end(), std::greater_equal<>()) == field.values.end());
+  in.require(std::adjacent_find(field.values.begin(), field.values.end(), std::greater_equal<>()) ==
+             field.values.end());
   return field;
 }
 
@@ -100,7 +101,8 @@ Priors parse_priors(const std::vector<std::uint8_t>& bytes) {
   if (!in.succeeded()) priors = {};
   if (priors.forms.empty()) priors.forms.emplace_back();
   for (const Form& form : priors.forms) {
-    const bool is_repeat = !priors.places.empty() && std::memcmp(&priors.places.back(), &form.place, sizeof(Place)) == 0;
+    const bool is_repeat =
+        !priors.places.empty() && std::memcmp(&priors.places.back(), &form.place, sizeof(Place)) == 0;
     if (!form.place.is_everywhere() && !is_repeat) priors.places.push_back(form.place);
   }
   return priors;

@@ -14,6 +14,8 @@ constexpr int kMaxOffsetPairs = 3;
 constexpr int kOffsetMask = 7;
 /// A stretch must be this much louder than its frequency's mean before its own level counts.
 constexpr float kLocalLevelMargin = 1.4f;
+/// Whitened noise has a power near 1. Less is silence, in which nothing should stand out.
+constexpr float kLeastWhitenedPower = 0.6f;
 /// One loud array alone is a fragment of another signal: it may count for this much more than twice the others.
 constexpr float kLoneArrayAllowance = 6.0f;
 
@@ -30,13 +32,14 @@ std::vector<StripRow> inverse_noise(const Window& window, const Strip& strip) {
   for (int m = 0; m < frames; m++) heard += window.heard(m + 0.5f);
 
   for (int bin = 0; bin < kSearchedBins; bin += kLanes) {
-    Vec mean = splat(1e-12f);
+    Vec mean{};
     for (int m = 0; m < frames; m++) {
       Vec sum{};
       for (int i = 0; i < band_bins; i++) sum += load(&strip.power[m][bin + i]);
       store(&band_power[m][bin], sum / static_cast<float>(band_bins));
       mean += sum / (band_bins * heard);
     }
+    mean = vmax(mean, splat(kLeastWhitenedPower));
     for (int m = 0; m < frames; m++) {
       Vec local{};
       for (int i = m; i < std::min(m + mode.sync_length, frames); i++) local += load(&band_power[i][bin]);
@@ -79,7 +82,8 @@ class Correlator {
   }
 
   /// `rows` and `inverse` begin at the frame's first symbol.
-  void score(const SpectrumRow* const* rows, const StripRow* const* inverse, int first_bin, int end_bin, StripRow& out) const {
+  void score(const SpectrumRow* const* rows, const StripRow* const* inverse, int first_bin, int end_bin,
+             StripRow& out) const {
     for (int bin = first_bin; bin < end_bin; bin += kLanes) {
       Vec sum[2 * kOffsetPairs] = {}, loudest[2 * kOffsetPairs] = {};
       for (int block = 0; block < mode_.sync_blocks; block++) {
@@ -97,7 +101,8 @@ class Correlator {
 
  private:
   /// Symbols at equal distances from the array's middle share their products between an offset and its negative.
-  void add_array(const SpectrumRow* const* rows, const std::uint8_t* tones, int bin, Vec scale, Vec* sum, Vec* loudest) const {
+  void add_array(const SpectrumRow* const* rows, const std::uint8_t* tones, int bin, Vec scale, Vec* sum,
+                 Vec* loudest) const {
     const auto cell = [&](int i) {
       return ComplexVec{load(&rows[i]->re[bin + 2 * tones[i]]), load(&rows[i]->im[bin + 2 * tones[i]])};
     };
@@ -150,14 +155,16 @@ void fill_scores(const Window& window, const Strip& strip, ScoreMap& map) {
   std::vector<bool> wanted(frames);
   for (int block = 0; block < mode.sync_blocks; block++) {
     const int first = map.first_symbol + mode.sync_starts[block];
-    for (int m = std::max(first, 0); m < std::min(first + map.symbol_count + kLength - 1, frames); m++) wanted[m] = true;
+    for (int m = std::max(first, 0); m < std::min(first + map.symbol_count + kLength - 1, frames); m++)
+      wanted[m] = true;
   }
 
   map.rows.assign(map.symbol_count * map.steps_per_symbol, StripRow{});
   for (int step = 0; step < map.steps_per_symbol; step++) {
     symbol_spectra(window, strip, step * kStripTones / map.steps_per_symbol, wanted, spectra);
     for (int m = 0; m < map.symbol_count; m++) {
-      correlator.score(&rows[m], &inverse_rows[m], map.first_bin, map.end_bin, map.rows[m * map.steps_per_symbol + step]);
+      correlator.score(&rows[m], &inverse_rows[m], map.first_bin, map.end_bin,
+                       map.rows[m * map.steps_per_symbol + step]);
     }
   }
 }

@@ -75,7 +75,9 @@ struct ComplexVec {
 inline ComplexVec operator+(ComplexVec a, ComplexVec b) { return {a.re + b.re, a.im + b.im}; }
 inline ComplexVec operator-(ComplexVec a, ComplexVec b) { return {a.re - b.re, a.im - b.im}; }
 inline ComplexVec operator*(ComplexVec a, Vec b) { return {a.re * b, a.im * b}; }
-inline ComplexVec operator*(ComplexVec a, ComplexVec b) { return {a.re * b.re - a.im * b.im, a.re * b.im + a.im * b.re}; }
+inline ComplexVec operator*(ComplexVec a, ComplexVec b) {
+  return {a.re * b.re - a.im * b.im, a.re * b.im + a.im * b.re};
+}
 inline ComplexVec conj(ComplexVec a) { return {a.re, -a.im}; }
 inline Vec norm(ComplexVec a) { return a.re * a.re + a.im * a.im; }
 

@@ -15,11 +15,14 @@ struct Overlap {
   unsigned mask;
   int shift;  // Moves the run's value right to line up with the symbol's; negative for left.
 
-  Overlap(int first_bit, int width, int symbol, int symbol_bits) : shift(first_bit + width - (symbol + 1) * symbol_bits) {
+  Overlap(int first_bit, int width, int symbol, int symbol_bits)
+      : shift(first_bit + width - (symbol + 1) * symbol_bits) {
     mask = (1u << symbol_bits) - 1;
     mask = part_of((1u << width) - 1);
   }
-  [[nodiscard]] unsigned part_of(unsigned run_value) const { return (shift >= 0 ? run_value >> shift : run_value << -shift) & mask; }
+  [[nodiscard]] unsigned part_of(unsigned run_value) const {
+    return (shift >= 0 ? run_value >> shift : run_value << -shift) & mask;
+  }
 };
 
 /// The probability of each pattern of a symbol's bits under `mask`.
@@ -81,7 +84,8 @@ double SourceModel::fixed_bits_gain(const Form& form) const {
   for (int n = 0; n < payload_symbols_; n++) {
     const unsigned mask = symbol_bits(form.mask, n);
     if (mask == 0) continue;
-    gain *= marginal(plain_[n], mode_.tone_count, mask)[symbol_bits(form.bits, n) & mask] * (1 << __builtin_popcount(mask));
+    gain *=
+        marginal(plain_[n], mode_.tone_count, mask)[symbol_bits(form.bits, n) & mask] * (1 << __builtin_popcount(mask));
   }
   return gain;
 }
@@ -92,7 +96,8 @@ void SourceModel::fill_likelihoods(Piece& piece) const {
   for (int n = piece.first_bit / bits; n * bits < piece.first_bit + piece.width; n++) {
     const Overlap overlap(piece.first_bit, piece.width, n, bits);
     const auto probability = marginal(plain_[n], mode_.tone_count, overlap.mask);
-    for (int value = 0; value < 1 << piece.width; value++) piece.likelihood[value] *= probability[overlap.part_of(value)];
+    for (int value = 0; value < 1 << piece.width; value++)
+      piece.likelihood[value] *= probability[overlap.part_of(value)];
   }
 }
 
@@ -107,7 +112,8 @@ double SourceModel::field_gain(int index) {
     const unsigned mask = (1u << piece.width) - 1;
     // The floor keeps the products clear of slow denormal numbers.
     for (std::size_t i = 0; i < count; i++) {
-      state.posterior[i] = std::max(state.posterior[i] * piece.likelihood[field.values[i] >> piece.shift & mask], 1e-25f);
+      state.posterior[i] =
+          std::max(state.posterior[i] * piece.likelihood[field.values[i] >> piece.shift & mask], 1e-25f);
     }
   }
   float sums[4] = {};
@@ -115,7 +121,8 @@ double SourceModel::field_gain(int index) {
   return state.gain = sums[0] + sums[1] + sums[2] + sums[3];
 }
 
-void SourceModel::apply_piece(const Piece& piece, const Field& field, const FieldState& state, SymbolTable& symbols) const {
+void SourceModel::apply_piece(const Piece& piece, const Field& field, const FieldState& state,
+                              SymbolTable& symbols) const {
   std::array<float, 1 << kChunkBits> posterior{};
   const unsigned mask = (1u << piece.width) - 1;
   const float negligible = static_cast<float>(state.gain) * 1e-5f;
@@ -131,7 +138,8 @@ void SourceModel::apply_piece(const Piece& piece, const Field& field, const Fiel
     for (unsigned value = 0; value <= mask; value++) after[overlap.part_of(value)] += posterior[value];
     for (int value = 0; value < mode_.tone_count; value++) {
       const unsigned part = value & overlap.mask;
-      symbols[n][value ^ scrambling_[n]] *= (after[part] + negligible) / (static_cast<float>(state.gain) * before[part]);
+      symbols[n][value ^ scrambling_[n]] *=
+          (after[part] + negligible) / (static_cast<float>(state.gain) * before[part]);
     }
   }
 }
@@ -146,7 +154,8 @@ SymbolTable SourceModel::symbols_given(const Form& form) {
     const unsigned mask = symbol_bits(form.mask, n), bits = symbol_bits(form.bits, n) ^ scrambling_[n];
     float total = 1e-30f;
     for (int value = 0; value < mode_.tone_count; value++) total += symbols[n][value] *= ((value ^ bits) & mask) == 0;
-    for (int value = 0; value < mode_.tone_count; value++) symbols[n][value] = std::max(symbols[n][value] / total, kImpossible);
+    for (int value = 0; value < mode_.tone_count; value++)
+      symbols[n][value] = std::max(symbols[n][value] / total, kImpossible);
   }
   return symbols;
 }

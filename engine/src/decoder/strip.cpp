@@ -11,8 +11,9 @@ namespace {
 
 /// A cell with more than this many times its frequency's level is scaled down to it.
 constexpr float kCellLimit = 4.0f;
-constexpr float kLevelHalfWidthBins = 2.0f;
-constexpr float kExp = 0.5f;
+constexpr int kLevelHalfWidthBins = 2;
+/// The level is held to this share of the strip's mean, or the skirts of a clean signal would be raised to its height.
+constexpr float kLeastLevelShare = 0.003f;
 
 /// Two symbols long. Applied before and after the transform, its overlapping squares add up to 1.
 const std::array<float, kStripBins>& sine_window() {
@@ -57,6 +58,7 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
 
   AlignedVector<Complex> spectra(frames * kStripBins);
   strip.power.resize(frames);
+  Vec total_power{};
   for (int m = 0; m < frames; m++) {
     Complex* frame = &spectra[m * kStripBins];
     for (int half = 0; half < 2; half++) {
@@ -65,20 +67,22 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
       for (int i = 0; i < kStripTones; i++) frame[first + i] = from[i] * (taper[first + i] / kStripTones);
     }
     fft.forward(frame, frame);
-    for (int bin = 0; bin < kStripBins; bin += kLanes) store(&strip.power[m][bin], norm(load(frame + bin)));
+    for (int bin = 0; bin < kStripBins; bin += kLanes) {
+      const Vec power = norm(load(frame + bin));
+      store(&strip.power[m][bin], power);
+      total_power += power;
+    }
   }
 
   measure_level(window, strip);
   const StripRow level = smooth_over_frequency(strip.level);
-  StripRow boost;
-  for (int bin = 0; bin < kStripBins; bin++) boost[bin] = std::pow(level[bin], -kExp);
+  const float least_level = kLeastLevelShare * sum_of(total_power) / (frames * kStripBins);
   std::fill(samples.begin(), samples.end(), 0);
   for (int m = 0; m < frames; m++) {
     Complex* frame = &spectra[m * kStripBins];
     for (int bin = 0; bin < kStripBins; bin++) {
-      // Dividing the amplitude by the level, not by its root, is the matched filter for coloured noise.
       const float power = strip.power[m][bin];
-      const float gain_squared = boost[bin] / std::max(level[bin], power / kCellLimit);
+      const float gain_squared = 1 / std::max({level[bin], least_level, power / kCellLimit});
       strip.power[m][bin] = power * gain_squared;
       frame[bin] *= std::sqrt(gain_squared);
     }

@@ -13,10 +13,13 @@ namespace {
 constexpr int kSamplesPerSymbol = 32;
 /// Keeps the filters within what single precision can resolve.
 constexpr float kMaxSnr = 3000.0f;
+/// A typical delay between two ionospheric paths, and the SNR below which its effect is not worth fitting.
 constexpr float kEchoDelayS = 0.0007f;
 constexpr float kMinEchoSnr = 0.05f;
+/// A symbol counts for less once the cells beside it hold twice the usual noise.
 constexpr float kLocalNoiseShare = 0.5f;
-constexpr float kFitRounds = 2.0f;
+constexpr float kGrossErrorMargin = 1.3f;
+constexpr int kGrossErrorSteps = 14;
 
 using PerSymbol = std::array<Complex, kMaxSymbols>;
 using Weights = std::array<float, kMaxSymbols>;
@@ -40,9 +43,11 @@ Reference make_reference(const Window& window, const Baseband& band, const Signa
   for (int i = 0; i < length; i += kLanes) {
     const Vec time = (count_from(i) - 0.5f * length) / static_cast<float>(kSamplesPerSymbol);
     const Vec phase = load(&wave.phase_turns[i]);
-    store(&reference.samples[i], phasor(phase + time * (offset + 0.5f * signal.drift * time)) * load(&wave.envelope[i]));
+    store(&reference.samples[i],
+          phasor(phase + time * (offset + 0.5f * signal.drift * time)) * load(&wave.envelope[i]));
     if (i == 0 || i + kLanes == length) continue;
-    const Vec advance = load(&wave.phase_turns[i + 1]) - load(&wave.phase_turns[i - 1]) - 2 * mode.middle_tone() / kSamplesPerSymbol;
+    const Vec advance =
+        load(&wave.phase_turns[i + 1]) - load(&wave.phase_turns[i - 1]) - 2 * mode.middle_tone() / kSamplesPerSymbol;
     store(&reference.tone[i], (advance - vround(advance)) * (kSamplesPerSymbol / 2.0f));
   }
   return reference;
@@ -58,7 +63,8 @@ struct Measured {
 Measured measure(const Window& window, const Baseband& band, const Signal& signal, const Reference& reference) {
   const ModeSpec& mode = window.mode();
   ComplexVec next_tone[kSamplesPerSymbol / kLanes];
-  for (int i = 0; i < kSamplesPerSymbol; i += kLanes) next_tone[i / kLanes] = phasor(count_from(i) / static_cast<float>(kSamplesPerSymbol));
+  for (int i = 0; i < kSamplesPerSymbol; i += kLanes)
+    next_tone[i / kLanes] = phasor(count_from(i) / static_cast<float>(kSamplesPerSymbol));
 
   // With the signal's own tone steps removed, the cells on either side of it show its noise and interference.
   Measured out;
@@ -99,7 +105,8 @@ struct Smoothed {
   float error = 1e30f, mean_power = 0;
 };
 
-void smooth(const Fading& fading, const PerSymbol& values, const Weights& weight, float power, int count, Smoothed& best) {
+void smooth(const Fading& fading, const PerSymbol& values, const Weights& weight, float power, int count,
+            Smoothed& best) {
   const float unit = std::sqrt(power);
   Observations seen{};
   for (int n = 0; n < count; n++) seen[n] = {splat(values[n] * (weight[n] * unit)), splat(weight[n] * power)};
@@ -122,6 +129,30 @@ void smooth(const Fading& fading, const PerSymbol& values, const Weights& weight
   best.mean_power = energy / heard;
 }
 
+/// A strong signal can decode from a candidate well off its true place. The steps in phase between neighbouring symbols
+/// show that, whatever the fading. Returns whether the signal was moved.
+bool correct_gross_error(const ModeSpec& mode, const Measured& measured, Signal& signal) {
+  std::array<Complex, 2 * kMaxTones> by_tone_step{};
+  for (int n = 1; n < mode.symbol_count; n++) {
+    by_tone_step[kMaxTones + signal.tones[n] - signal.tones[n - 1]] +=
+        times(measured.gain[n], std::conj(measured.gain[n - 1])) * std::min(measured.weight[n], measured.weight[n - 1]);
+  }
+  const auto rotation_if_late = [&](float symbols) {
+    ComplexVec sum{};
+    for (int i = 0; i < 2 * kMaxTones; i += kLanes)
+      sum = sum + load(&by_tone_step[i]) * phasor(count_from(i - kMaxTones) * symbols);
+    return sum_of(sum);
+  };
+  float best_late = 0, best_power = kGrossErrorMargin * power_of(rotation_if_late(0));
+  for (int step = -kGrossErrorSteps; step <= kGrossErrorSteps; step++) {
+    const float late = static_cast<float>(step) / kSamplesPerSymbol, power = power_of(rotation_if_late(late));
+    if (power > best_power) best_late = late, best_power = power;
+  }
+  if (best_late == 0) return false;
+  signal.at = {signal.at.tone0 + std::arg(rotation_if_late(best_late)) / kTwoPi, signal.at.start + best_late};
+  return true;
+}
+
 /// Moves the signal's time and frequency to where the measured gains put them.
 void realign(const ModeSpec& mode, const Measured& measured, const Smoothed& smoothed, Signal& signal) {
   float slope = 0, curvature = 1e-20f;
@@ -142,7 +173,8 @@ class Interpolator {
  public:
   Interpolator() {
     for (int i = 0; i < kSamplesPerSymbol; i += kLanes) {
-      const Vec t = (count_from(i) + 0.5f) / static_cast<float>(kSamplesPerSymbol) + (2 * i < kSamplesPerSymbol ? 0.5f : -0.5f);
+      const Vec t =
+          (count_from(i) + 0.5f) / static_cast<float>(kSamplesPerSymbol) + (2 * i < kSamplesPerSymbol ? 0.5f : -0.5f);
       basis_[i / kLanes] = {t * (-0.5f + t * (1.0f - 0.5f * t)), 1.0f + t * t * (-2.5f + 1.5f * t),
                             t * (0.5f + t * (2.0f - 1.5f * t)), t * t * (-0.5f + 0.5f * t)};
     }
@@ -151,7 +183,8 @@ class Interpolator {
   ComplexVec at(const PerSymbol& points, int count, int n, int sample) const {
     const int first = n - (2 * sample < kSamplesPerSymbol ? 2 : 1);
     ComplexVec sum{};
-    for (int k = 0; k < 4; k++) sum = sum + splat(points[std::clamp(first + k, 0, count - 1)]) * basis_[sample / kLanes][k];
+    for (int k = 0; k < 4; k++)
+      sum = sum + splat(points[std::clamp(first + k, 0, count - 1)]) * basis_[sample / kLanes][k];
     return sum;
   }
 
@@ -181,7 +214,8 @@ void rebuild(const Window& window, const Signal& signal, const Reference& refere
 
 Subtractor::Subtractor(Window& window)
     : window_(window),
-      fadings_{Fading(window.mode(), Vec{0.01f, 0.05f, 0.12f, 0.25f}), Fading(window.mode(), Vec{0.5f, 1.0f, 2.0f, 5.0f})},
+      fadings_{Fading(window.mode(), Vec{0.01f, 0.05f, 0.12f, 0.25f}),
+               Fading(window.mode(), Vec{0.5f, 1.0f, 2.0f, 5.0f})},
       echo_fading_(window.mode(), Vec{0.05f, 0.2f, 0.5f, 1.2f}) {}
 
 void Subtractor::subtract(Signal& signal) {
@@ -199,12 +233,15 @@ void Subtractor::subtract(Signal& signal) {
     for (const Fading& fading : fadings_) smooth(fading, values, measured.weight, measured.power, count, best);
     return best;
   };
-  for (int round = 0; round < kFitRounds; round++) {
-    if (round > 0) realign(mode, measured, gain, signal);
+  const auto remeasure = [&] {
     reference = make_reference(window_, band_, signal);
     measured = measure(window_, band_, signal, reference);
-    gain = smooth_gain(measured.gain);
-  }
+  };
+  remeasure();
+  if (correct_gross_error(mode, measured, signal)) remeasure();
+  realign(mode, measured, smooth_gain(measured.gain), signal);
+  remeasure();
+  gain = smooth_gain(measured.gain);
   signal.power = gain.mean_power;
 
   // A second path, a millisecond or two late, makes the gain differ from tone to tone. That tilt fades too.

@@ -111,7 +111,8 @@ void Tracker::tone_probabilities(int lane, Noise noise, ToneTable& out) const {
       const ComplexVec y = cells_->from(n, tone);
       const Vec weight = load(&cells_->weight[n][tone]), shrink = 1.0f / (1.0f + gains_[n].variance[lane] * weight);
       const Vec as_noise = weight * norm(y), as_signal = weight * norm(y - expected) * shrink;
-      const Vec fit = noise == Noise::gaussian ? as_noise - as_signal : kTailPower * vlog((kTailScale + as_noise) / (kTailScale + as_signal));
+      const Vec fit = noise == Noise::gaussian ? as_noise - as_signal
+                                               : kTailPower * vlog((kTailScale + as_noise) / (kTailScale + as_signal));
       store(metric + tone, fit + vlog(shrink));
     }
     normalise_log_probabilities(metric, mode_->tone_count, out[n].data());

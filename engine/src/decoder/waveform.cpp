@@ -12,7 +12,9 @@ constexpr double kPi = 3.14159265358979323846;
 double phase_pulse(float bt, double t) {
   // The frequency pulse is a difference of two error functions, so its integral has a closed form.
   const double c = kPi * std::sqrt(2 / std::log(2.0)) * bt;
-  const auto erf_integral = [c](double x) { return x * std::erf(c * x) + std::exp(-c * c * x * x) / (c * std::sqrt(kPi)); };
+  const auto erf_integral = [c](double x) {
+    return x * std::erf(c * x) + std::exp(-c * c * x * x) / (c * std::sqrt(kPi));
+  };
   return 0.5 + 0.5 * (erf_integral(t + 0.5) - erf_integral(t - 0.5));
 }
 

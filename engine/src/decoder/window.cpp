@@ -47,7 +47,8 @@ Window::Window(const ModeSpec& mode, const float* samples, std::size_t count, Ff
   const int block_samples = mode.symbol_samples / kBlocksPerSymbol;
   heard_before_.push_back(0);
   for (auto block = audio.begin(); block != audio.end(); block += block_samples) {
-    heard_before_.push_back(heard_before_.back() + std::any_of(block, block + block_samples, [](float x) { return x != 0; }));
+    heard_before_.push_back(heard_before_.back() +
+                            std::any_of(block, block + block_samples, [](float x) { return x != 0; }));
   }
   if (heard_before_.back() == 0) return;
 

@@ -70,7 +70,8 @@ std::optional<Codeword> WordFinder::try_form(const Demodulator& signal, const Sy
   BeliefPropagation belief(mode_, symbols);
   std::vector<SymbolTable> guides;
   std::optional<Codeword> settled;
-  for (int run = 0; run < effort_.list_runs && !(settled = belief.run(kRoundsPerGuide)); run++) guides.push_back(belief.posterior());
+  for (int run = 0; run < effort_.list_runs && !(settled = belief.run(kRoundsPerGuide)); run++)
+    guides.push_back(belief.posterior());
   if (settled || (settled = belief.run(kLastRounds))) return is_convincing(signal, *settled) ? settled : std::nullopt;
 
   for (const SymbolTable& guide : guides) {
@@ -94,7 +95,8 @@ bool WordFinder::is_convincing(const Demodulator& signal, const Codeword& word) 
   // ones where the channel model holds.
   double fit = 1;
   const int bits = mode_.bits_per_symbol;
-  for (int n = 0; n < mode_.data_symbols(); n++) fit *= mode_.tone_count * signal.symbols()[n][word.bits(n * bits, bits)];
+  for (int n = 0; n < mode_.data_symbols(); n++)
+    fit *= mode_.tone_count * signal.symbols()[n][word.bits(n * bits, bits)];
   const float shortfall = fit_needed - static_cast<float>(std::log(fit));
   if (shortfall < -1) return true;
   return signal.reading() == Reading::gaussian && shortfall < kHopelessShortfall &&

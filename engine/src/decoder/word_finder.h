@@ -12,7 +12,8 @@ namespace hamdigi {
 /// Looks for the codeword in a demodulated candidate, form by form, and accepts one only on the odds that it was sent.
 class WordFinder {
  public:
-  WordFinder(const ModeSpec& mode, const Priors& priors, const Effort& effort) : mode_(mode), effort_(effort), source_(mode, priors) {}
+  WordFinder(const ModeSpec& mode, const Priors& priors, const Effort& effort)
+      : mode_(mode), effort_(effort), source_(mode, priors) {}
 
   [[nodiscard]] std::optional<Codeword> find(const Demodulator& signal, float offset_hz, float dt_s);
 
