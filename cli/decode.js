@@ -67,33 +67,44 @@ async function decodeSlots(decoder, slots, { mode, depth, anyStart, myCall, dxCa
   const { slotMs } = MODES[mode];
   const search = anyStart ? anyStartSearch(mode) : wholeSearch(mode);
 
+  /** What each slot has yielded. A search may add to the slot before. @type {Decode[][]} */
+  const found = slots.map(() => []);
+  const last = slots.length - 1;
+
   /** Past the last slot comes the end of the last file. @param {number} number */
   function load(number) {
-    const last = Math.min(number, slots.length - 1);
-    const { recording, index } = slots[last];
+    const { recording, index } = slots[Math.min(number, last)];
+    const firstNumber = Math.min(number, last) - index;
     const frameAt = (/** @type {number} */ slot) =>
-      Math.round(((index + slot - last) * slotMs * recording.rateHz) / 1000);
+      Math.round(((slot - firstNumber) * slotMs * recording.rateHz) / 1000);
     decoder.engine.writeAudio({
-      origin: (last - index) * slotMs * SAMPLES_PER_MS,
+      origin: firstNumber * slotMs * SAMPLES_PER_MS,
       rateHz: recording.rateHz,
       firstSample: frameAt(number),
       samples: recording.read(frameAt(number), frameAt(number + 1) - frameAt(number)),
     });
   }
 
+  /** A burst at either end of the audio may be nearest to a slot that is not there. @param {Decode} decode */
+  function file(decode) {
+    const number = Math.max(0, Math.min(last, decode.slotStartMs / slotMs));
+    const dtSec = Number((decode.dtSec + (decode.slotStartMs - number * slotMs) / 1000).toFixed(2));
+    found[number].push({ ...decode, dtSec });
+  }
+
   try {
-    load(0);
-    for (const [number, recorded] of slots.entries()) {
-      load(number + 1); // A search may reach into the next slot.
-      const slotStartMs = number * slotMs;
-      const job = { slot: { mode, slotStartMs }, position: slotStartMs * SAMPLES_PER_MS, search, depth };
-      /** @type {Decode[]} */
-      const decodes = [];
-      await decoder.run({ ...job, hints: { myCall, dxCall, rxHz } }, decode => decodes.push(decode));
-      onSlot(
-        recorded,
-        decodes.sort((a, b) => a.offsetHz - b.offsetHz),
-      );
+    for (let number = 0; number <= slots.length; number++) {
+      if (number <= last || search.reachesBack) {
+        load(number);
+        const slotStartMs = number * slotMs;
+        const job = { slot: { mode, slotStartMs }, position: slotStartMs * SAMPLES_PER_MS, search, depth };
+        await decoder.run({ ...job, hints: { myCall, dxCall, rxHz } }, file);
+      }
+      if (number > 0)
+        onSlot(
+          slots[number - 1],
+          found[number - 1].splice(0).sort((a, b) => a.offsetHz - b.offsetHz),
+        );
     }
   } finally {
     decoder.engine.close();

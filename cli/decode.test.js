@@ -117,7 +117,7 @@ test('a recording that begins mid-slot gets a hint, and --any-start decodes it',
   const files = { 'a.wav': wavOf({ mode: 'FT8', signals: [{ ...ONE[0], dtSec: 9 }], durationMs: 30000 }) };
   assert.match((await decode(t, '--depth fast', files)).stdout, /0 decodes.*\n.*--any-start/);
   assert.deepEqual(
-    jsonLines((await decode(t, '--any-start --json', files)).stdout).map(line => line.dtSec),
+    jsonLines((await decode(t, '--any-start --json', files)).stdout).map(line => 15 * line.slot + line.dtSec),
     [9],
   );
 });

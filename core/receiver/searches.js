@@ -10,11 +10,9 @@ import { MODES } from '../modes.js';
  * @property {number} [minDtSec] With `maxDtSec`, in place of the mode's usual range.
  * @property {number} [maxDtSec]
  * @property {boolean} [priorityOnly]
+ * @property {boolean} [reachesBack] Some of what it finds belongs to the slot before.
  */
 
-/** Where a slot's share of the bursts that ignore the slots begins. */
-const EARLIEST_DT_SEC = -1;
-const MARGIN_MS = 30;
 /** A search can miss a signal on its very edge, so neighbours share this much. */
 const SEAM_SYMBOLS = 2;
 
@@ -22,19 +20,15 @@ const SEAM_SYMBOLS = 2;
 export const signalEndMs = (mode, dtSec) => MODES[mode].nominalStartMs + 1000 * dtSec + MODES[mode].signalMs;
 
 /**
- * Finds signals that start at any time. Consecutive slots' audio overlaps, but their ranges of DT barely do,
- * so little is searched twice.
+ * Finds the signals that end in a slot, wherever they start. It looks back and not ahead: signals that the audio's end
+ * cuts off cannot be decoded and subtracted, and strong ones are then misread as others.
  * @param {ModeName} mode @returns {Search}
  */
 export function anyStartSearch(mode) {
-  const { slotMs, toneSpacingHz } = MODES[mode];
-  const maxDtSec = EARLIEST_DT_SEC + slotMs / 1000 + SEAM_SYMBOLS / toneSpacingHz;
-  return {
-    fromMs: MODES[mode].nominalStartMs + 1000 * EARLIEST_DT_SEC - MARGIN_MS,
-    toMs: signalEndMs(mode, maxDtSec) + MARGIN_MS,
-    minDtSec: EARLIEST_DT_SEC,
-    maxDtSec,
-  };
+  const { slotMs, toneSpacingHz, nominalStartMs } = MODES[mode];
+  const maxDtSec = (slotMs - signalEndMs(mode, 0)) / 1000;
+  const minDtSec = maxDtSec - slotMs / 1000 - SEAM_SYMBOLS / toneSpacingHz;
+  return { fromMs: nominalStartMs + 1000 * minDtSec, toMs: slotMs, minDtSec, maxDtSec, reachesBack: true };
 }
 
 /** One search for everything in a slot. Many FT2 stations ignore the slots. @param {ModeName} mode @returns {Search} */
@@ -42,7 +36,7 @@ export const wholeSearch = mode => (mode === 'FT2' ? anyStartSearch(mode) : { fr
 
 /**
  * In live use the whole search is split. `main` runs when nearly every signal is complete and there is still time to
- * answer. `rest` then looks only for what started too late for it; in FT4 nothing does.
+ * answer. `rest` then subtracts those and looks for what lay outside it; in FT4 nothing does.
  * @type {Record<ModeName, {main: Search, rest: Search | null}>}
  */
 export const LIVE_SEARCHES = {
@@ -51,10 +45,7 @@ export const LIVE_SEARCHES = {
     rest: { ...wholeSearch('FT8'), minDtSec: 1, maxDtSec: 2.5 },
   },
   FT4: { main: { ...wholeSearch('FT4'), toMs: 6600 }, rest: null },
-  FT2: {
-    main: { ...wholeSearch('FT2'), toMs: 3300, maxDtSec: 0.8 },
-    rest: { ...wholeSearch('FT2'), minDtSec: 0.25 },
-  },
+  FT2: { main: { fromMs: -550, toMs: 3300, minDtSec: -1, maxDtSec: 0.75 }, rest: wholeSearch('FT2') },
 };
 
 /** Every signal ends in sync symbols, which the decoder can spare; this pays for the audio's way to us. */

@@ -1,4 +1,5 @@
 import { createDecodeSession } from '../decoding/session.js';
+import { MODES } from '../modes.js';
 import { SAMPLES_PER_MS } from './engine.js';
 
 /** @import { Decode, Hints, Slot } from '../decoding/session.js' */
@@ -26,9 +27,13 @@ export async function openSlotDecoder(openEngine) {
      * @param {Job} job @param {(decode: Decode) => void} onDecode
      * @returns {Promise<DecodeResult>}
      */
-    run({ slot, position, search: { fromMs, toMs, ...limits }, depth, hints = {}, budgetMs }, onDecode) {
+    run({ slot, position, search: { fromMs, toMs, reachesBack, ...limits }, depth, hints = {}, budgetMs }, onDecode) {
       onFound = found => {
-        const decode = session.accept(slot, found);
+        // A signal counts to the nearer slot, so that a station with a poor clock keeps its parity.
+        const { slotMs } = MODES[slot.mode];
+        const backMs = reachesBack && 1000 * found.dtSec < -slotMs / 2 ? slotMs : 0;
+        const heardIn = { ...slot, slotStartMs: slot.slotStartMs - backMs };
+        const decode = session.accept(heardIn, { ...found, dtSec: found.dtSec + backMs / 1000 });
         if (decode) onDecode(decode);
       };
       return engine.decode({
