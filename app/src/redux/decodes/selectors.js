@@ -14,7 +14,7 @@ const QUIET_SLOTS = 3;
 
 export const selectSlots = (/** @type {RootState} */ state) => state.decodes.slots;
 export const selectFilter = (/** @type {RootState} */ state) => state.decodes.filter;
-export const selectIsBandQuiet = (/** @type {RootState} */ state) => state.decodes.emptySlots >= QUIET_SLOTS;
+const selectIsBandQuiet = (/** @type {RootState} */ state) => state.decodes.emptySlots >= QUIET_SLOTS;
 /** The depth in use, while the device is too slow for the chosen one. */
 export const selectCutDepth = (/** @type {RootState} */ { decodes: { lastEnd } }) =>
   lastEnd?.depthCut ? lastEnd.depth : null;
