@@ -161,3 +161,7 @@ test('fuzz: the server answers every line, and only a T command keys', async () 
   });
   await fc.assert(property, { seed: 4, numRuns: 2000 });
 });
+
+test('an SWR beyond any meter is high, and finite', async () => {
+  assert.equal(await connect({ ...HAMLIB, 'l SWR': '1e999\n' }).rig.readSwr(), 99);
+});

@@ -8,6 +8,8 @@ import { errorOfReport } from './rigctldCodes.js';
 /** @typedef {(line: string, lineCount: number) => Promise<string[]>} Exchange */
 
 const MAX_REPLY_LENGTH = 1000;
+/** Anything higher, infinity included, must still trip the guard, and be a number that can be shown and passed on. */
+const HIGHEST_SWR = 99;
 const REPORT = /^RPRT (-?\d+)$/;
 
 /** @param {string} text */
@@ -74,7 +76,11 @@ function rigctldDriver(exchange) {
     // Decolink says "receiving" whenever it does not know.
     readPtt: async () => (isDecolink ? (await readFlag(get('t'))) || null : readFlag(get('t'))),
     // A radio that measures nothing says 0, which is no ratio.
-    readSwr: () => get('l', 1, ['SWR']).then(text => (Number(text) >= 1 ? Number(text) : null), nullIfUnavailable),
+    readSwr: () =>
+      get('l', 1, ['SWR']).then(
+        text => (Number(text) >= 1 ? Math.min(Number(text), HIGHEST_SWR) : null),
+        nullIfUnavailable,
+      ),
   };
 }
 

@@ -1,3 +1,5 @@
+import { FIRST_YEAR } from './record.js';
+
 /**
  * The log is a set of chunks, in memory and in storage alike. A chunk is small, stands alone and is never changed in
  * place, so a save writes one value and whatever is derived from a chunk can be kept for as long as the chunk lives.
@@ -74,6 +76,19 @@ function isRow(row) {
   return true;
 }
 
+const [EARLIEST_MS, LATEST_MS] = [Date.UTC(FIRST_YEAR, 0), Date.UTC(10001, 0)];
+
+/** A value of the right type can still break the list or the export of the whole log. @param {QsoRecord} record */
+function isUsable({ startMs, endMs, freqHz, dxccId, extra }) {
+  for (const name in extra) if (typeof extra[name] !== 'string') return false;
+  return (
+    startMs >= EARLIEST_MS &&
+    startMs < LATEST_MS &&
+    Math.abs(endMs ?? 0) < LATEST_MS &&
+    Number.isFinite((freqHz ?? 0) + (dxccId ?? 0))
+  );
+}
+
 /** Known sizes, so that a save need not measure the whole log to find room. @type {WeakMap<Chunk, number>} */
 const sizes = new WeakMap();
 
@@ -96,7 +111,8 @@ export function decodeChunk(text) {
   }
   if (stored?.version > VERSION) return 'newer';
   if (stored?.version !== VERSION || !Array.isArray(stored.rows) || !stored.rows.every(isRow)) return 'unreadable';
-  return sized(stored.rows.map(fromRow), text.length);
+  const records = stored.rows.map(fromRow);
+  return records.every(isUsable) ? sized(records, text.length) : 'unreadable';
 }
 
 /** @param {QsoRecord} record */

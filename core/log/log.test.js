@@ -141,3 +141,16 @@ test('the map groups contacts by square and counts those that have none', () => 
   });
   assert.deepEqual(recordsInSquares(records, ['JO62']), records.slice(0, 2));
 });
+
+test('a stored value that would break the list or the export makes its chunk unreadable', () => {
+  const broken = [{ startMs: -2e12 }, { startMs: 1e21 }, { endMs: 1e21 }, { extra: { NAME: 1 } }];
+  for (const change of broken) assert.equal(decodeChunk(encodeChunk([contact(change)])), 'unreadable');
+  assert.equal(decodeChunk(encodeChunk([contact({ freqHz: 7 })]).replace(',7,', ',1e999,')), 'unreadable');
+});
+
+test('a year mistyped by thousands is not lost from a large log', () => {
+  const records = Array(100_000)
+    .fill(contact())
+    .with(1, contact({ call: 'K0ZZY', startMs: Date.UTC(9024, 0) }));
+  assert.equal(searchLog({ records }, NO_FILTER)[0].call, 'K0ZZY');
+});

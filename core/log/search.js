@@ -34,7 +34,12 @@ function periodOf(word) {
 function newestFirst(records) {
   const count = records.length;
   const keys = new Float64Array(count);
-  for (let i = 0; i < count; i++) keys[i] = Math.floor((records[i].startMs - EPOCH_MS) / 1000) * count + i;
+  // In a large log, a year mistyped by thousands would leave its key no room for the place.
+  const lastSecond = Math.floor(Number.MAX_SAFE_INTEGER / count) - 1;
+  for (let i = 0; i < count; i++) {
+    const second = Math.floor((records[i].startMs - EPOCH_MS) / 1000);
+    keys[i] = (second < lastSecond ? second : lastSecond) * count + i;
+  }
   keys.sort();
   const sorted = [];
   for (let i = count - 1; i >= 0; i--) sorted.push(records[keys[i] % count]);

@@ -16,14 +16,17 @@ export class WavError extends Error {}
 
 const [PCM, FLOAT, EXTENSIBLE] = [1, 3, 0xfffe];
 
+/** One infinite sample would make its channel the loudest. @param {number} sample */
+const orSilence = sample => (Number.isFinite(Math.fround(sample)) ? sample : 0);
+
 /** By format and bytes a sample. @type {Record<string, (view: DataView, at: number) => number>} */
 const SAMPLE_READERS = {
   [`${PCM}/1`]: (view, at) => (view.getUint8(at) - 128) / 2 ** 7,
   [`${PCM}/2`]: (view, at) => view.getInt16(at, true) / 2 ** 15,
   [`${PCM}/3`]: (view, at) => (view.getUint8(at) + 256 * view.getInt16(at + 1, true)) / 2 ** 23,
   [`${PCM}/4`]: (view, at) => view.getInt32(at, true) / 2 ** 31,
-  [`${FLOAT}/4`]: (view, at) => view.getFloat32(at, true),
-  [`${FLOAT}/8`]: (view, at) => view.getFloat64(at, true),
+  [`${FLOAT}/4`]: (view, at) => orSilence(view.getFloat32(at, true)),
+  [`${FLOAT}/8`]: (view, at) => orSilence(view.getFloat64(at, true)),
 };
 
 /** What a recorder writes when it cannot go back to fill in the size: zero, or close to 2 or 4 GB. */
@@ -122,7 +125,7 @@ export function findRadioChannel({ channelCount, frameCount, read }) {
     for (let probe = 0; probe < PROBES; probe++) {
       const samples = read(Math.floor((probe * frameCount) / PROBES), PROBE_FRAMES, channel);
       // Differences, so that the steady offset of an unused input counts for nothing.
-      for (let at = 1; at < samples.length; at++) energy += (samples[at] - samples[at - 1]) ** 2 || 0;
+      for (let at = 1; at < samples.length; at++) energy += (samples[at] - samples[at - 1]) ** 2;
     }
     return energy;
   });

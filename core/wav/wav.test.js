@@ -83,3 +83,10 @@ test('writes the plain 16-bit form, and clips what is too loud', () => {
   const written = writeWav({ samples: Float32Array.of(0, 0.5, -1, 3), rateHz: 48000 });
   assert.deepEqual(Buffer.from(written), buildWav({ channels: [[0, 0.5, -1, 1]], rateHz: 48000 }));
 });
+
+test('a float that is no number is silence, and does not make its channel the radio’s', () => {
+  for (const broken of [NaN, Infinity, 1e300]) {
+    assertHolds(buildWav({ channels: [scaled(0).with(7, broken), TONE], encoding: 'f64' }));
+    assertHolds(buildWav({ channels: [TONE.with(7, broken)], encoding: 'f32' }), TONE.with(7, 0));
+  }
+});
