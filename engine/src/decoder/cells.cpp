@@ -13,11 +13,17 @@ constexpr int kSamplesPerSymbol = 16;
 /// The rounded corners of the waveform spill into the other tones, which caps the SNR that a cell can show.
 constexpr float kMaxSignalPower = 50.0f;
 constexpr float kMinSignalPower = 1.6f;
+/// The noise's share of the typical level, which a signal in one cell of eight, or of four, raises.
+constexpr float kNoiseBias8 = 0.88f;
+constexpr float kNoiseBias4 = 0.85f;
 /// Tones' levels that differ by less than this factor differ by chance.
 constexpr float kToneLevelSpread = 2.2f;
+/// With eight tones and with four: what a symbol's weaker cells may add up to before it counts as hit by a burst.
 constexpr float kSymbolLevelMargin8 = 10.0f;
 constexpr float kSymbolLevelMargin4 = 4.0f;
+/// The share of sync symbols that interference may have spoilt.
 constexpr float kErrorFloor = 0.1f;
+/// A cell is loud by what it has beyond this many times the signal's power, and this much noise.
 constexpr float kLoudFactor = 3.0f;
 constexpr float kLoudAllowance = 12.0f;
 
@@ -108,8 +114,6 @@ void extract_candidate(const Window& window, Position at, Baseband& out) {
   window.extract(at.tone0, 0.5f * kSamplesPerSymbol - window.mode().middle_tone(), kSamplesPerSymbol, out);
 }
 
-constexpr float kNoiseBias8 = 0.88f;
-constexpr float kNoiseBias4 = 0.85f;
 void measure_cells(const Window& window, const Baseband& band, Position at, LoudCells loud, Cells& cells) {
   const ModeSpec& mode = window.mode();
   transform_symbols(window, band, at, cells);
@@ -142,6 +146,7 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
 
   const float extra_noise = std::max(1.0f, signal / kMaxSignalPower);
   cells.signal_power = signal / extra_noise;
+  Vec total_weight{};
   const float amplitude_scale = 1 / std::sqrt(noise * extra_noise);
   const float loud_power = loud == LoudCells::interference ? kLoudFactor * cells.signal_power + kLoudAllowance : 1e30f;
   for (int n = 0; n < mode.symbol_count; n++) {
@@ -151,8 +156,10 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
       store(&cells.re[n][tone], y.re);
       store(&cells.im[n][tone], y.im);
       store(&cells.weight[n][tone], w);
+      total_weight += w;
     }
   }
+  cells.disturbance = 1 - sum_of(total_weight) / std::max<float>(heard.size() * mode.tone_count, 1);
 }
 
 void guess_tones(const ModeSpec& mode, const Cells& cells, ToneTable& probability) {

@@ -15,6 +15,7 @@ struct Cells {
   ToneTable re, im;
   ToneTable weight;  // One over each cell's noise and interference; 0 where there is no audio.
   float signal_power;
+  float disturbance;  // The share of the cells' weight that interference has taken.
 
   [[nodiscard]] Complex at(int symbol, int tone) const { return {re[symbol][tone], im[symbol][tone]}; }
   [[nodiscard]] ComplexVec from(int symbol, int tone) const {

@@ -32,6 +32,7 @@ class Demodulator {
   [[nodiscard]] float sync_log_odds() const { return sync_log_odds_; }
   /// The probability of each value of each data symbol.
   [[nodiscard]] const SymbolTable& symbols() const { return symbols_; }
+  [[nodiscard]] float disturbance() const { return cells_.disturbance; }
   [[nodiscard]] Reading reading() const { return reading_; }
   [[nodiscard]] Position position() const;
   /// In tone spacings per symbol.

@@ -7,43 +7,45 @@ namespace hamdigi {
 
 namespace {
 
+constexpr int kColumnTones = kPatchSize / 2;
 constexpr float kLeastReachHz = 300.0f;
 constexpr float kReachTones = 20.0f;
 /// Outside this a radio's filter may have removed the noise.
 constexpr float kPassbandLowHz = 300.0f, kPassbandHighHz = 2700.0f;
-/// On a full band only the quietest frequencies show the noise.
-constexpr float kQuietShare = 0.15f;
+/// On a full band only the quietest patches show the noise. By chance they hold less than its mean.
+constexpr float kQuietShare = 0.05f;
+constexpr float kQuietOverMean = 0.8f;
+
 constexpr float kReferenceBandwidthHz = 2500.0f;
-constexpr float kMinSnrDb = -30.0f;
-constexpr float kMaxSnrDb = 49.0f;
+/// The range of a report.
+constexpr float kMinSnrDb = -30.0f, kMaxSnrDb = 49.0f;
 
 }  // namespace
 
-void NoiseFloor::update(int first_tone, const StripRow& level) {
-  const int count = 2 * kSearchedTones;
-  level_.resize(std::max<std::size_t>(level_.size(), 2 * first_tone + count));
-  std::copy_n(level.begin(), count, level_.begin() + 2 * first_tone);
+void NoiseFloor::update(int first_tone, const Strip& strip) {
+  int column = (first_tone + kColumnTones / 2) / kColumnTones;
+  for (const auto& patches : strip.patches) patches_[column++] = patches;
+}
+
+std::vector<float> NoiseFloor::patches_around(float hz, float reach_hz) const {
+  std::vector<float> near;
+  for (const auto& [column, patches] : patches_) {
+    const float column_hz = (column + 0.5f) * kColumnTones * mode_.tone_spacing_hz();
+    if (std::abs(column_hz - hz) <= reach_hz) near.insert(near.end(), patches.begin(), patches.end());
+  }
+  return near;
 }
 
 float NoiseFloor::snr_db(float cell_power, float tone0) const {
-  const float reach_hz = std::max(kLeastReachHz, kReachTones * mode_.tone_spacing_hz());
-  const auto levels_around = [&](float hz) {
-    std::vector<float> levels;
-    const float bins_per_hz = 2 / mode_.tone_spacing_hz();
-    const int end = std::min(static_cast<int>((hz + reach_hz) * bins_per_hz), static_cast<int>(level_.size()));
-    for (int bin = std::max(static_cast<int>((hz - reach_hz) * bins_per_hz), 0); bin < end; bin++) {
-      if (level_[bin] > 0) levels.push_back(level_[bin]);
-    }
-    return levels;
-  };
   const float middle_hz = (tone0 + mode_.middle_tone()) * mode_.tone_spacing_hz();
-  std::vector<float> near = levels_around(std::clamp(middle_hz, kPassbandLowHz + reach_hz, kPassbandHighHz - reach_hz));
-  if (near.empty()) near = levels_around(middle_hz);
-  if (near.empty()) return kMaxSnrDb;
+  const float reach_hz = std::max(kLeastReachHz, kReachTones * mode_.tone_spacing_hz());
+  auto near = patches_around(std::clamp(middle_hz, kPassbandLowHz + reach_hz, kPassbandHighHz - reach_hz), reach_hz);
+  if (near.empty()) near = patches_around(middle_hz, reach_hz);
+  if (near.empty()) return kMinSnrDb;
   const auto quiet = near.begin() + static_cast<int>(kQuietShare * near.size());
   std::nth_element(near.begin(), quiet, near.end());
-  const float snr = cell_power / *quiet * mode_.tone_spacing_hz() / kReferenceBandwidthHz;
-  return std::clamp(10 * std::log10(snr + 1e-9f), kMinSnrDb, kMaxSnrDb);
+  const float noise = std::max(*quiet / kQuietOverMean, 1e-20f) * kReferenceBandwidthHz / mode_.tone_spacing_hz();
+  return std::clamp(10 * std::log10(cell_power / noise + 1e-9f), kMinSnrDb, kMaxSnrDb);
 }
 
 }  // namespace hamdigi

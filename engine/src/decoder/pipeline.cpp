@@ -104,7 +104,7 @@ std::vector<Candidate> Pipeline::search(const Region& region, std::optional<std:
     if (should_stop()) return {};
     if (!is_wanted(tone, tone + kSearchedTones)) continue;
     whiten_strip(window_, tone, strip_);
-    noise_.update(tone, strip_.level);
+    noise_.update(tone, strip_);
     search_strip(window_, strip_, region, effort_.grid, min_expected_sync, found);
   }
   for (Candidate candidate : found) {

@@ -25,15 +25,33 @@ const std::array<float, kStripBins>& sine_window() {
   return window;
 }
 
-void measure_level(const Window& window, Strip& strip) {
-  std::vector<const float*> heard_rows;
+std::vector<const float*> heard_rows(const Window& window, const Strip& strip) {
+  std::vector<const float*> rows;
   for (int m = 0; m < window.symbols(); m++) {
-    if (window.heard(m + 0.5f) > 0.9f) heard_rows.push_back(strip.power[m].data());
+    if (window.heard(m + 0.5f) > 0.9f) rows.push_back(strip.power[m].data());
   }
+  return rows;
+}
+
+void measure_patches(const std::vector<const float*>& rows, Strip& strip) {
+  for (std::size_t column = 0; column < strip.patches.size(); column++) {
+    strip.patches[column].clear();
+    for (std::size_t first = 0; first + kPatchSize <= rows.size(); first += kPatchSize / 2) {
+      Vec sum{};
+      for (int m = 0; m < kPatchSize; m++) {
+        for (int bin = 0; bin < kPatchSize; bin += kLanes) sum += load(rows[first + m] + column * kPatchSize + bin);
+      }
+      strip.patches[column].push_back(sum_of(sum) / (kPatchSize * kPatchSize));
+    }
+  }
+}
+
+StripRow measure_level(const std::vector<const float*>& rows) {
+  StripRow level;
   for (int bin = 0; bin < kStripBins; bin += kLanes) {
-    const auto power_at = [&](int row) { return load(heard_rows[row] + bin); };
-    store(&strip.level[bin], typical_level(static_cast<int>(heard_rows.size()), power_at));
+    store(&level[bin], typical_level(static_cast<int>(rows.size()), [&](int m) { return load(rows[m] + bin); }));
   }
+  return level;
 }
 
 StripRow smooth_over_frequency(const StripRow& level) {
@@ -74,8 +92,9 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
     }
   }
 
-  measure_level(window, strip);
-  const StripRow level = smooth_over_frequency(strip.level);
+  const auto rows = heard_rows(window, strip);
+  measure_patches(rows, strip);
+  const StripRow level = smooth_over_frequency(measure_level(rows));
   const float least_level = kLeastLevelShare * sum_of(total_power) / (frames * kStripBins);
   std::fill(samples.begin(), samples.end(), 0);
   for (int m = 0; m < frames; m++) {

@@ -17,11 +17,15 @@ constexpr int kSearchedTones = 60;
 
 using StripRow = std::array<float, kStripBins>;
 
+/// A patch of the strip, this many bins wide and symbols long, is small enough to fall between signals.
+constexpr int kPatchSize = 8;
+
 /// A strip with strong signals, carriers and changes of level pressed down, which would otherwise fill the search.
 struct Strip {
   Baseband band;                // Whitened, with its first searched frequency at 0 Hz.
   std::vector<StripRow> power;  // After whitening, a row per symbol. Row m is centred on time m + 1.
-  StripRow level;               // Before whitening: the typical power of a tone cell at each frequency.
+  /// Before whitening: for each column of patches, the mean power of a tone cell in those that hold audio.
+  std::array<std::vector<float>, 2 * kSearchedTones / kPatchSize> patches;
 };
 
 void whiten_strip(const Window& window, int first_tone, Strip& strip);

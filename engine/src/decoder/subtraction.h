@@ -13,7 +13,7 @@ struct Signal {
   Tones tones;
   Position at;
   float drift = 0;  // In tone spacings per symbol.
-  float power = 0;  // Of one tone cell, on the scale of `Strip::level`.
+  float power = 0;  // Of one tone cell, on the scale of `Strip::patches`.
   Baseband removed;
 };
 

@@ -15,12 +15,15 @@ constexpr float kSearchCost = 15.0f;
 
 constexpr float kAcceptLogOdds = 4.5f;
 /// A disturbed candidate is read in several ways, and each is one more chance of being wrong.
-constexpr float kDisturbedMargin = 2.0f;
+constexpr float kRereadMargin = 2.0f;
+/// Under interference the odds come out too high, by about this much for each unit of `disturbance`.
+constexpr float kDisturbanceMargin = 25.0f;
+constexpr float kMaxDisturbanceMargin = 3.5f;
 /// A word that the priors all but spell out would be believed if it were wrong, and may key the transmitter.
 constexpr float kPredictedMargin = 4.0f;
 constexpr float kPredictedLogPrior = -20.0f;
-/// Tracking with known tones is not worth its cost for a word that the soft symbols put this far short.
-constexpr float kHopelessShortfall = 18.0f;
+/// Known tones sharpen a right word's odds by a few nats. A greater gain means that the blind tracker was lost.
+constexpr float kMaxTrackingGain = 5.5f;
 
 constexpr float kClearPromise = 10.0f;
 constexpr float kMinFormLogPosterior = -4.0f;
@@ -87,7 +90,8 @@ std::optional<Codeword> WordFinder::try_form(const Demodulator& signal, const Sy
 bool WordFinder::is_convincing(const Demodulator& signal, const Codeword& word) const {
   if (word == Codeword{}) return false;  // A steady carrier reads as this word, whose CRC is right.
   const float log_prior = source_.log_prior(payload_of(mode_, word));
-  const float required = kAcceptLogOdds + (signal.reading() == Reading::gaussian ? 0 : kDisturbedMargin) +
+  const float required = kAcceptLogOdds + (signal.reading() == Reading::gaussian ? 0 : kRereadMargin) +
+                         std::min(kDisturbanceMargin * signal.disturbance(), kMaxDisturbanceMargin) +
                          (log_prior > kPredictedLogPrior ? kPredictedMargin : 0);
   const float fit_needed = required - log_prior + source_.log_gain() + noise_penalty(signal);
 
@@ -99,7 +103,7 @@ bool WordFinder::is_convincing(const Demodulator& signal, const Codeword& word) 
     fit *= mode_.tone_count * signal.symbols()[n][word.bits(n * bits, bits)];
   const float shortfall = fit_needed - static_cast<float>(std::log(fit));
   if (shortfall < -1) return true;
-  return signal.reading() == Reading::gaussian && shortfall < kHopelessShortfall &&
+  return signal.reading() == Reading::gaussian && shortfall < kMaxTrackingGain &&
          signal.evidence_of(tones_of(mode_, word)) - signal.evidence() > fit_needed;
 }
 
