@@ -18,6 +18,9 @@ constexpr float kEchoDelayS = 0.0007f;
 constexpr float kMinEchoSnr = 0.05f;
 /// A symbol counts for less once the cells beside it hold twice the usual noise.
 constexpr float kLocalNoiseShare = 0.5f;
+/// So does one that is this many times louder than most: another signal shares its cell.
+constexpr float kUsualShare = 0.65f;
+constexpr float kLoudFactor = 8.0f;
 constexpr float kGrossErrorMargin = 1.3f;
 constexpr int kGrossErrorSteps = 14;
 
@@ -88,9 +91,13 @@ Measured measure(const Window& window, const Baseband& band, const Signal& signa
 
   const int count = static_cast<int>(heard.size());
   const float noise = typical_level(count, [&](int i) { return splat(beside[heard[i]]); })[0];
+  std::vector<float> powers{0};
+  for (const int n : heard) powers.push_back(power_of(out.gain[n]));
+  const auto usual = powers.begin() + static_cast<int>(kUsualShare * count);
+  std::nth_element(powers.begin(), usual, powers.end());
   float weights = 1e-9f;
   for (const int n : heard) {
-    out.weight[n] = 1 / std::max(noise, kLocalNoiseShare * beside[n]);
+    out.weight[n] = 1 / std::max({noise, kLocalNoiseShare * beside[n], power_of(out.gain[n]) - kLoudFactor * *usual});
     out.power += noise * out.weight[n] * (power_of(out.gain[n]) - 1 / out.weight[n]);
     weights += noise * out.weight[n];
   }
