@@ -37,6 +37,15 @@ test('a recording reaches the app over UDP, flagged as not live, and nothing is 
   assert.deepEqual([await companion.exited, existsSync(companion.configFile)], [0, false]);
 });
 
+test("a recording begins on the app's slot grid, whatever this computer's clock says", async t => {
+  const recording = join(scratchFolder(t), 'click.wav');
+  writeFileSync(recording, writeWav({ rateHz: 12000, samples: new Int16Array(45_000).fill(77, 0, 1) }));
+  const app = await startLinkApp(t, { now: () => Date.now() - 1900 });
+  await startCompanion(t, ['--phone', app.address, '--play', recording]);
+  const isOnGrid = ({ captureMs }) => (captureMs + 400) % 3750 < 800;
+  await app.next('audio', ({ chunk }) => chunk.samples[0] === 77 && isOnGrid(chunk));
+});
+
 test('mistakes get one line that names them', async t => {
   const { cwd } = folderWithRecording(t);
   writeFileSync(join(cwd, 'text.wav'), 'This is no recording, although it is long enough to be one.');

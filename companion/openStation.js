@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { createStation } from '../core/link/station.js';
+import { createBandClock } from '../core/link/station/bandClock.js';
 import { steadyNow } from './clock.js';
 
 /** @import { Rig } from '../core/cat/rig.js' */
@@ -42,14 +43,13 @@ export async function openStation({ simulate, play, input, output, call, grid },
     return createSimulatedStation({ ...simulate, ...clocks, openEngine, onError: onFatal, rig, call, grid, nonce });
   }
 
-  const stationWith = (/** @type {Output} */ sink) =>
-    createStation({ now: steadyNow, rig, output: sink, info: { live: !play, call, grid }, nonce });
+  const common = { now: steadyNow, rig, info: { live: !play, call, grid }, nonce };
 
   if (play) {
     const { openReplay } = await import('./replay.js');
-    const replay = openReplay(play, chunk => station.pushAudio(chunk));
-    const station = stationWith(mute(true));
-    return withParts(station, [replay]);
+    const clock = createBandClock({ ownUtc: Date.now, steadyNow });
+    const station = createStation({ ...common, output: mute(true), onUtc: clock.follow });
+    return withParts(station, [openReplay(play, station.pushAudio, clock)]);
   }
 
   if (!input) throw new Error('A live station needs a sound input');
@@ -57,7 +57,7 @@ export async function openStation({ simulate, play, input, output, call, grid },
   const { startCapture } = await import('./sound/capture.js');
   const { createPlayback } = await import('./sound/playback.js');
   const playback = output && createPlayback({ Speaker, device: output, onStatus: p => onStatus('Sound output', p) });
-  const station = stationWith(playback ?? mute(false));
+  const station = createStation({ ...common, output: playback ?? mute(false) });
   let wasFailing = false;
   const capture = startCapture({
     Microphone,

@@ -2,7 +2,6 @@ import { openRecording } from '../cli/recording.js';
 import { UserError } from '../cli/userError.js';
 import { FULL_SCALE } from '../core/link/pcm.js';
 import { MODES } from '../core/modes.js';
-import { steadyNow } from './clock.js';
 
 /** @import { Recording } from '../cli/recording.js' */
 /** @import { AudioChunk } from '../core/link/types.js' */
@@ -47,8 +46,9 @@ function readPadded(recording, first, count) {
  * Plays WAV files in a loop on the UTC slot grid, each at its own rate. The first begins at the next slot; until then
  * the end of the last is heard.
  * @param {string[]} files @param {(chunk: AudioChunk) => void} onAudio Capture times are on the companion's clock.
+ * @param {{ now(): number, aheadMs(): number }} utc `aheadMs` is its lead on the companion's clock.
  */
-export function openReplay(files, onAudio) {
+export function openReplay(files, onAudio, utc) {
   const recordings = files.map(file => openRecording(file));
   const empty = recordings.find(recording => recording.durationMs === 0);
   if (empty) throw new UserError(`${empty.file} holds no audio`);
@@ -65,7 +65,7 @@ export function openReplay(files, onAudio) {
     const untilMs = Math.min(atMs + CHUNK_MS, endMs);
     const samples = readPadded(recording, frameAt(atMs), frameAt(untilMs) - frameAt(atMs));
     if (rateHz !== stream.rateHz) stream = { id: stream.id + 1, rateHz, nextSample: 0 };
-    const captureMs = sentMs - Date.now() + steadyNow();
+    const captureMs = sentMs - utc.aheadMs();
     onAudio({ streamId: stream.id, firstSample: stream.nextSample, rateHz, samples, captureMs, exact: true });
     stream.nextSample += samples.length;
     sentMs += untilMs - atMs;
@@ -73,12 +73,12 @@ export function openReplay(files, onAudio) {
 
   return {
     tick() {
-      if (Math.abs(Date.now() - sentMs) > MAX_DRIFT_MS) {
-        sentMs = Date.now();
+      if (Math.abs(utc.now() - sentMs) > MAX_DRIFT_MS) {
+        sentMs = utc.now();
         originMs = roundUp(sentMs, gridMs) - lengthMs;
         stream.rateHz = 0;
       }
-      while (sentMs + CHUNK_MS <= Date.now()) sendNext();
+      while (sentMs + CHUNK_MS <= utc.now()) sendNext();
     },
   };
 }

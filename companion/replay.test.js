@@ -16,10 +16,8 @@ function replay(t, files, timesMs) {
     return path;
   });
   let nowMs = minuteMs - 1234;
-  t.mock.method(Date, 'now', () => nowMs);
-  t.mock.method(performance, 'now', () => nowMs - performance.timeOrigin);
   const chunks = [];
-  const player = openReplay(paths, chunk => chunks.push(chunk));
+  const player = openReplay(paths, chunk => chunks.push(chunk), { now: () => nowMs, aheadMs: () => 0 });
   for (; nowMs < minuteMs + Math.max(...timesMs) + 100; nowMs += 10) player.tick();
 
   return timesMs.map(timeMs => {

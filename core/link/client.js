@@ -119,6 +119,7 @@ export function createLinkClient({ now, monotonic = now, send, emit, lean = fals
       if (farEnd?.nonce) oldNonces.add(farEnd.nonce);
       farEnd?.abandon();
       gaps.restart();
+      lastEvents.clear();
       source = from;
       audioMs = monotonic();
       farEnd = packet.type === 'status' ? createCompanionPeer(context, packet.nonce) : createDecolinkPeer(context);
@@ -170,7 +171,7 @@ export function createLinkClient({ now, monotonic = now, send, emit, lean = fals
       const loss = farEnd && !stalled ? findLoss(farEnd) : null;
       if (loss) lose(loss);
       farEnd?.tick();
-      cat.tick();
+      cat.tick(farEnd?.delayMs() ?? null);
       if (!isClosed && nowMs - statsMs >= STATS_MS) {
         statsMs = nowMs;
         const stats = { delayMs: farEnd?.delayMs() ?? null, lossPercent: gaps.lossPercent(), ...counts };

@@ -57,6 +57,7 @@ const LAYOUTS = {
 
   ping: { code: 32, fields: { ...PROOF, mode } },
   resend: { code: 33, fields: { ...PROOF, sequences: restSequences } },
+  utc: { code: 34, fields: { ...PROOF, utcMs: u48 } },
 
   digital: { code: 48, fields: { ...TX, gain: fraction, offsetHz: u16, startMs: u64, mode, tones: rest } },
   tune: { code: 49, fields: { ...TX, gain: fraction, offsetHz: u16 } },

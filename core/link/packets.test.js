@@ -29,6 +29,7 @@ const FROM_STATION = [
 const FROM_LISTENER = [
   { type: 'ping', nonce: 1, session: 2, mode: 'FT2' },
   { type: 'resend', nonce: 1, session: 2, sequences: [0, 2 ** 32 - 1] },
+  { type: 'utc', nonce: 1, session: 2, utcMs: 1718000000500 },
 ];
 const CONTROL = [
   { type: 'digital', ...TX, gain: 1, offsetHz: 1500, startMs: 1718000000500, mode: 'FT8', tones: hex('03 01 04') },

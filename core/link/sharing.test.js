@@ -114,6 +114,15 @@ test('a CAT command over a lossy link runs once, and one that gets no answer tim
   await timedOut;
 });
 
+test('on a LAN a CAT command outlasts eight lost tries, since one that times out disarms TX', async () => {
+  const { world, app } = await connectedWorld();
+  let tries = 0;
+  app.net.drop = packet => packet.type === 'cat' && ++tries <= 8;
+  const reply = app.client.cat('f');
+  await world.run(1900);
+  assert.equal(await reply, '14074000\n');
+});
+
 test('a T 1 that arrives after the T 0 which followed it keys nothing', async () => {
   const { world, app } = await connectedWorld();
   app.net.delayMs = 300;

@@ -42,9 +42,10 @@ const KEPT_SESSIONS = 4;
  * @param {Output} options.output
  * @param {{ live: boolean, call?: string, grid?: string }} options.info
  * @param {(mode: ModeName) => void} [options.onMode] The mode of the app that holds the rig, or of any app.
+ * @param {(aheadMs: number) => void} [options.onUtc] How far that app's UTC is ahead of `now`, where the band is not live.
  * @param {number} [options.nonce] 32 random bits, new at every start.
  */
-export function createStation({ now, rig, output, info, onMode = () => {}, nonce = randomId() }) {
+export function createStation({ now, rig, output, info, onMode = () => {}, onUtc = () => {}, nonce = randomId() }) {
   /** @type {Set<Port>} */
   const ports = new Set();
   const desk = createDesk({ rig, output, now, onChange });
@@ -94,7 +95,7 @@ export function createStation({ now, rig, output, info, onMode = () => {}, nonce
   function sessionOf({ sessions, operator, rig: guardedRig, send }, session) {
     const known = sessions.get(session);
     if (known) return known;
-    const created = createSession({ session, operator, desk, rig: guardedRig, output, now, send, onMode });
+    const created = createSession({ session, operator, desk, rig: guardedRig, output, now, send, onMode, onUtc });
     sessions.set(session, created);
     if (sessions.size > KEPT_SESSIONS) sessions.delete([...sessions.keys()][0]);
     return created;

@@ -62,7 +62,8 @@
 
 /**
  * Each `txId` ends in exactly one `ptt` with `on: false`, or one `txFailed`. With `hasRadio`, `ptt` is what the radio
- * confirmed. Without it, `ptt` says when the app must key and unkey by its own CAT.
+ * confirmed. Without it, `ptt` says when the app must key and unkey by its own CAT. A second `source` means that another
+ * program, or another run of it, has taken the place of the first.
  * @typedef {{ type: 'audio', chunk: AudioChunk }
  *   | { type: 'source', source: Source }
  *   | { type: 'rig', rig: RigReading }

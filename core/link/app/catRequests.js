@@ -1,6 +1,8 @@
 import { LinkError } from '../linkError.js';
 
-const RETRY_MS = 500;
+/** Decolink, whose round trip is unknown, runs a repeated command again. Our station does not. */
+const UNTIMED_RETRY_MS = 500;
+const RETRY_MARGIN_MS = 150;
 const TIMEOUT_MS = 2000;
 
 /**
@@ -27,13 +29,15 @@ export function createCatRequests({ monotonic, send }) {
       pending.delete(sequence);
     },
 
-    tick() {
+    /** @param {number | null} delayMs The round trip. */
+    tick(delayMs) {
       const nowMs = monotonic();
+      const retryMs = Math.min(UNTIMED_RETRY_MS, (delayMs ?? Infinity) + RETRY_MARGIN_MS);
       for (const [sequence, request] of pending) {
         if (nowMs - request.askedMs >= TIMEOUT_MS) {
           pending.delete(sequence);
           request.reject(new LinkError('catTimeout'));
-        } else if (sequence === latest && nowMs - request.sentMs >= RETRY_MS) {
+        } else if (sequence === latest && nowMs - request.sentMs >= retryMs) {
           // Only the latest is repeated: an old `T 1` must never follow a `T 0`.
           request.sentMs = nowMs;
           send(sequence, request.text);

@@ -47,6 +47,7 @@ export function createCompanionPeer(context, nonce) {
     pings.set(++pingCount, pingedMs);
     pings.delete(pingCount - 30);
     send({ type: 'ping', sequence: pingCount, ...proof(), mode: context.mode() });
+    if (status?.live === false && clock.tripCount()) send({ type: 'utc', ...proof(), utcMs: now() });
   }
 
   /** @param {Packet<'audio'>} packet */

@@ -13,6 +13,8 @@ import { LEASE_MS } from '../timing.js';
 const TRANSIT_MS = 150;
 const KEPT_TRANSMISSIONS = 4;
 const MAX_CAT_IN_FLIGHT = 8;
+/** Less than this is the wobble of the app's measurement, and no change of its clock. */
+const UTC_STEP_MS = 100;
 
 /** @param {Packet<'digital' | 'tune' | 'voice'>} packet @returns {TxRequest} */
 function requestOf(packet) {
@@ -35,8 +37,9 @@ function requestOf(packet) {
  * @param {() => number} options.now
  * @param {(packet: OutgoingPacket) => void} options.send
  * @param {(mode: ModeName) => void} options.onMode
+ * @param {(aheadMs: number) => void} options.onUtc
  */
-export function createSession({ session, operator, desk, rig, output, now, send, onMode }) {
+export function createSession({ session, operator, desk, rig, output, now, send, onMode, onUtc }) {
   const { transmitter } = desk;
   /** @type {Map<number, Transmission | TxEnding>} The latest few, by id. */
   const transmissions = new Map();
@@ -47,10 +50,12 @@ export function createSession({ session, operator, desk, rig, output, now, send,
   let highestPing = 0;
   /** @type {ModeName | null} */
   let mode = null;
+  let utcAheadMs = Infinity;
 
   /** @param {{ timeMs: number }} packet */
   const leaseOf = ({ timeMs }) => Math.min(now(), timeMs + TRANSIT_MS) + LEASE_MS;
   const isStale = (/** @type {{ timeMs: number }} */ packet) => leaseOf(packet) <= now();
+  const isInCharge = () => (desk.holder() ?? operator) === operator;
 
   /** @param {number} txId @param {Transmission | TxEnding} [known] */
   function sendState(txId, known = transmissions.get(txId) ?? 'halted') {
@@ -115,9 +120,17 @@ export function createSession({ session, operator, desk, rig, output, now, send,
     send({ type: 'pong', sequence: ping.sequence, session });
     if (ping.sequence <= highestPing) return;
     highestPing = ping.sequence;
-    if (ping.mode === mode || (desk.holder() ?? operator) !== operator) return;
+    if (ping.mode === mode || !isInCharge()) return;
     mode = ping.mode;
     onMode(mode);
+  }
+
+  /** Only a change is passed on, so that two apps which disagree do not pull the band to and fro. @param {Packet<'utc'>} packet */
+  function onUtcTold({ utcMs, timeMs }) {
+    const isFresh = Math.abs(timeMs - now()) < LEASE_MS;
+    if (!isFresh || !isInCharge() || Math.abs(utcMs - timeMs - utcAheadMs) < UTC_STEP_MS) return;
+    utcAheadMs = utcMs - timeMs;
+    onUtc(utcAheadMs);
   }
 
   return {
@@ -126,6 +139,8 @@ export function createSession({ session, operator, desk, rig, output, now, send,
       switch (packet.type) {
         case 'ping':
           return onPing(packet);
+        case 'utc':
+          return onUtcTold(packet);
         case 'digital':
         case 'tune':
         case 'voice':
