@@ -9,6 +9,7 @@ import { receivePressed } from '../src/redux/connection/slice';
 import { decodeTapped, decodesHeard } from '../src/redux/decodes/slice';
 import { createStore } from '../src/redux/store';
 import { selectTransmission, selectTxEnabled, selectTxNotice } from '../src/redux/transmit/selectors';
+import { cqPressed } from '../src/redux/transmit/slice';
 import { createFakeServices } from './fakeServices';
 
 /** The start of an even slot in every mode. */
@@ -38,10 +39,13 @@ function createRadio() {
     swr: null,
     split: false,
     refusesToKey: false,
+    /** So many commands to unkey are acknowledged and not carried out. */
+    missedUnkeys: 0,
     readSwr: async () => radio.swr,
     readSplit: async () => radio.split,
     async setPtt(keyed) {
       if (keyed && radio.refusesToKey) throw new Error('no PTT');
+      if (!keyed && radio.missedUnkeys > 0) return void radio.missedUnkeys--;
       if (keyed && !radio.keyed) radio.keyings++;
       radio.keyed = keyed;
       await simulated.setPtt(keyed);
@@ -93,14 +97,19 @@ export async function goOnAir({
     playVoice: ({ samples }) => spoken.push(...samples),
     stop() {},
   };
-  const station = createStation({ now: Date.now, rig: ptt === 'lease' ? radio : null, output, info: { live, grid } });
   const network = { isCut: false };
   const socket = services.udp.listen(STATION, bytes => network.isCut || port.receive('app', bytes));
-  const port = station.attach({ send: (_id, bytes) => network.isCut || socket.send(bytes, APP_PORT) });
-  port.join({ id: 'app', role, call: '' });
+  let station, port;
+  /** In place of the one that is running, and too quickly for the link to time out. */
+  function startStation({ hasRadio = ptt === 'lease', isLive = live } = {}) {
+    station = createStation({ now: Date.now, rig: hasRadio ? radio : null, output, info: { live: isLive, grid } });
+    port = station.attach({ send: (_id, bytes) => network.isCut || socket.send(bytes, APP_PORT) });
+    port.join({ id: 'app', role, call: '' });
+  }
+  startStation();
   const samples = new Int16Array(12 * AUDIO_MS).fill(100);
   const firstPushMs = Date.now() + AUDIO_MS;
-  setInterval(station.tick, 25);
+  setInterval(() => station.tick(), 25);
   setInterval(() => {
     station.pushAudio({
       streamId: 1,
@@ -134,7 +143,7 @@ export async function goOnAir({
   });
 
   return {
-    ...{ services, radio, station, network, cat, played, spoken, decode },
+    ...{ services, radio, station, startStation, network, cat, played, spoken, decode },
     dispatch: store.dispatch,
     state: store.getState,
     select: selector => selector(store.getState()),
@@ -154,3 +163,14 @@ export async function goOnAir({
     log: () => Object.values(store.getState().log.chunks).flat(),
   };
 }
+
+/** Stops 4 s into a CQ. */
+export async function onAir(options) {
+  const app = await goOnAir(options);
+  app.dispatch(cqPressed());
+  await until(4000);
+  expect(app.phase()).toBe('onAir');
+  return app;
+}
+
+export const isOff = app => !app.radio.keyed && !app.isArmed() && app.phase() === null;

@@ -27,8 +27,9 @@ import { standardMessages } from './messages.js';
 /**
  * From the operator: `cq`, `choose`, `enable`, `halt`, `dismiss`, `pickStep`, `edit` and `setParity`.
  * From the station: `heard` for each decode; `sent` once the radio is keyed; `idled` when one of our slots went by
- * with nothing due; `disarm`, which keeps the contact; `reset` on another band or mode; `filed`.
- * @typedef {{ type: 'cq' | 'enable' | 'halt' | 'dismiss' | 'disarm' | 'reset' | 'filed' }
+ * with nothing due; `disarm`, which keeps the contact; `stop`, which keeps only the memory of who was worked; `reset`
+ * on another band or mode; `filed`.
+ * @typedef {{ type: 'cq' | 'enable' | 'halt' | 'dismiss' | 'disarm' | 'stop' | 'reset' | 'filed' }
  *   | { type: 'choose' | 'heard', heard: Heard }
  *   | { type: 'pickStep', step: Step }
  *   | { type: 'edit', step: Step, text: string | null }
@@ -210,6 +211,9 @@ function withoutGoneCallers(sequencer, slotStartMs, mode) {
   return sequencer.waiting.every(isRecent) ? sequencer : { ...sequencer, waiting: sequencer.waiting.filter(isRecent) };
 }
 
+/** @param {Sequencer} sequencer @returns {Sequencer} */
+const afresh = ({ parity, completed, edits }) => ({ ...createSequencer(parity), completed, edits: keepCq(edits) });
+
 /**
  * The whole of the sequencer's behaviour. It has no clock and no radio, so a contact is a list of events.
  * @param {Sequencer} sequencer @param {SequencerEvent} event @param {Station} station
@@ -251,8 +255,10 @@ export function stepSequencer(sequencer, event, station) {
       return { ...withAttemptEnded(sequencer), armed: false };
     case 'disarm':
       return { ...sequencer, armed: false };
+    case 'stop':
+      return { ...afresh(sequencer), earlier: withoutPartner(sequencer).earlier };
     case 'reset':
-      return { ...createSequencer(sequencer.parity), completed: sequencer.completed, edits: keepCq(sequencer.edits) };
+      return afresh(sequencer);
     case 'filed':
       return { ...sequencer, completed: [] };
   }

@@ -6,6 +6,7 @@ export const selectConnection = (/** @type {RootState} */ state) => state.connec
 export const selectIsSessionOpen = (/** @type {RootState} */ state) => state.connection.type !== null;
 export const selectIsReceiving = (/** @type {RootState} */ state) => state.connection.conn === 'receiving';
 export const selectIsDemo = (/** @type {RootState} */ state) => state.connection.type === 'demo';
+export const selectIsRelay = (/** @type {RootState} */ state) => state.connection.type === 'relay';
 /** The role holds from sign-in, before any link is open. */
 export const selectIsListenOnly = (/** @type {RootState} */ state) =>
   state.connection.role === 'listen' || selectRelayStation(state)?.role === 'listen';

@@ -7,7 +7,7 @@ import { call, fork, getContext, put, race, select, take, takeEvery } from 'redu
 import { selectIsNotLive, selectIsReceiving } from '../connection/selectors';
 import { decodeTapped, decodesHeard } from '../decodes/slice';
 import { qsoCompleted } from '../log/slice';
-import { selectDialHz } from '../rig/selectors';
+import { selectDialHz, selectIsDialManual } from '../rig/selectors';
 import { selectSettings } from '../settings/selectors';
 import { selectTxEnabled, selectTxRefusal } from '../transmit/selectors';
 import {
@@ -116,6 +116,8 @@ function* logCompleted() {
   const place = selectPlace(state);
   if (!completed.length || !place) return;
   const { myCall, myGrid = null, txOffsetHz = 0 } = selectStation(state);
+  // The last dial that was known stands in while CAT reconnects, but not for one that is turned by hand.
+  const dialHz = selectIsDialManual(state) ? selectDialHz(state) : place.dialHz;
   yield call(feed, { type: 'filed' });
   for (const { dxCall, dxGrid, sentDb, rcvdDb, startMs, heardMs, sentMs } of completed) {
     yield put(
@@ -123,7 +125,7 @@ function* logCompleted() {
         call: dxCall,
         grid: dxGrid,
         mode: place.mode,
-        freqHz: place.dialHz && place.dialHz + txOffsetHz,
+        freqHz: dialHz && dialHz + txOffsetHz,
         startMs: startMs ?? heardMs,
         endMs: Math.max(heardMs, sentMs) + MODES[place.mode].slotMs,
         sentDb,

@@ -1,4 +1,9 @@
+import { encodeMessage } from 'hamdigi-core/messages/index.js';
+import { createFakeServices } from '../../../test/fakeServices';
 import { T0, goOnAir, until, wait } from '../../../test/onAir';
+import { receivePressed, stopPressed } from '../connection/slice';
+import { selectSlots } from '../decodes/selectors';
+import { dialStated, tuneRequested } from '../rig/slice';
 import { selectNextSlotMs } from '../transmit/selectors';
 import { cqPressed, enablePressed, haltPressed } from '../transmit/slice';
 import { modeChosen, offsetsMoved } from '../tuning/slice';
@@ -45,6 +50,17 @@ test('a tap 1.5 s into my slot sends in that slot, aligned to the slot clock', a
   await wait(100);
   expect(app.played).toMatchObject([{ startMs: T0 + 500 }]);
   expect(app.phase()).toBe('onAir');
+});
+
+test('a tap just after Halt still uses the running slot', async () => {
+  const app = await goOnAir();
+  app.dispatch(cqPressed());
+  await until(1000);
+  app.dispatch(haltPressed());
+  await until(1500);
+  app.tap('CQ K0ZZB EN34', { slotStartMs: T0 - 15000 });
+  await wait(100);
+  app.expectSent(['CQ G9ZZA IO91', 'K0ZZB G9ZZA IO91']);
 });
 
 test('a tap past the cut-off waits, says until when, and is then sent whole', async () => {
@@ -140,6 +156,43 @@ test('after a 10 s loss of the link the reports are kept, nothing is sent, and o
   expect(app.log()).toMatchObject([{ call: 'K0ZZB', rstSent: '-12', rstRcvd: '-05' }]);
 });
 
+test('a partner who asks again after Stop and Receive is not logged a second time', async () => {
+  const app = await goOnAir();
+  app.dispatch(cqPressed());
+  await app.untilDecodesOf(1);
+  app.hear('G9ZZA K0ZZB EN34');
+  await app.untilDecodesOf(3);
+  app.hear('G9ZZA K0ZZB R-08');
+  await app.untilDecodesOf(4);
+  app.dispatch(stopPressed());
+  await wait(1000);
+  expect(app.attempt()).toBeNull();
+  app.dispatch(receivePressed());
+  await app.untilDecodesOf(5);
+  app.tap('G9ZZA K0ZZB R-08');
+  await app.untilDecodesOf(7);
+  app.expectSent(['CQ G9ZZA IO91', 'K0ZZB G9ZZA -10', 'K0ZZB G9ZZA RR73', 'K0ZZB G9ZZA RR73']);
+  expect(app.log()).toHaveLength(1);
+});
+
+test.each([
+  [
+    'I was told to retune by hand',
+    { ptt: 'vox' },
+    [dialStated(14_074_000), tuneRequested({ dialHz: 7_074_000, mode: 'FT8' })],
+  ],
+  ['CAT was disconnected', { ptt: 'cat' }, [settingsChanged({ catKind: 'none' })]],
+])('the log does not get the old frequency after %s', async (_, options, actions) => {
+  const app = await goOnAir(options);
+  actions.forEach(app.dispatch);
+  await wait(100);
+  app.tap('G9ZZA K0ZZB -05', { dialHz: null });
+  await app.untilDecodesOf(1);
+  app.hear('G9ZZA K0ZZB RR73', { dialHz: null });
+  await wait(0);
+  expect(app.log()).toMatchObject([{ call: 'K0ZZB', freqHz: null }]);
+});
+
 test('a failure to key is an error and not a used repeat', async () => {
   const app = await goOnAir();
   app.radio.refusesToKey = true;
@@ -168,6 +221,23 @@ test('a contact on a simulated band stays out of the log, even if it completes a
   app.hear(rr73.text, rr73);
   await wait(0);
   expect([app.log().length, app.state().log.unconfirmed.length]).toEqual([0, 1]);
+});
+
+test('a made-up station is not taken for a real one when a live band takes over within its slot', async () => {
+  const { payload } = encodeMessage('CQ K0ZZB EN34');
+  const openEngine = async onEvent => ({
+    ...(await createFakeServices().openEngine()),
+    async decode({ jobId }) {
+      onEvent({ jobId, payload, snrDb: 0, dtSec: 0, offsetHz: 600 });
+      return { cut: false, elapsedMs: 0 };
+    },
+  });
+  const app = await goOnAir({ live: false, wholeAudio: true, services: { openEngine } });
+  await until(10000);
+  app.startStation({ isLive: true });
+  await until(31000);
+  const demoIn = startMs => selectSlots(app.state()).find(slot => slot.startMs === T0 + startMs).decodes[0].demo;
+  expect([demoIn(0), demoIn(15000)]).toEqual([true, false]);
 });
 
 test("I send the antenna's locator, my own wording, and the message I pick", async () => {

@@ -41,7 +41,7 @@ function eventsOf(action) {
   if (haltPressed.match(action)) return [{ type: 'halt' }];
   if (contactDismissed.match(action)) return [{ type: 'dismiss' }];
   if (txDisarmed.match(action)) return [{ type: 'disarm' }];
-  if (sessionEnded.match(action)) return [{ type: 'reset' }];
+  if (sessionEnded.match(action)) return [{ type: 'stop' }];
   if (messageEdited.match(action)) return [{ type: 'edit', ...action.payload }];
   if (stepPicked.match(action)) return [{ type: 'pickStep', step: action.payload }];
   if (parityChosen.match(action)) return [{ type: 'setParity', parity: action.payload }];

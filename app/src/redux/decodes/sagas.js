@@ -28,8 +28,8 @@ export function* runReceiver() {
   const events = channel(buffers.expanding());
   const judge = createAudioJudge(verdict => events.put({ type: 'audioJudged', verdict }));
   const dials = createDialHistory();
-  // Decodes can come in after their link has gone, when the store no longer says what kind of band it was.
-  let demo = true;
+  // A slot is decoded after its audio came, and by then the link may have gone or another station have taken over.
+  let notLiveUntilMs = -Infinity;
 
   /** @param {ReceiverEvent} event */
   function route(event) {
@@ -52,7 +52,7 @@ export function* runReceiver() {
       if (settings !== applied) receiver.configure(settings);
       applied = settings;
       dials.note(selectDialHz(state), live.utcNow());
-      if (state.connection.source) demo = selectIsNotLive(state);
+      notLiveUntilMs = selectIsNotLive(state) ? Infinity : Math.min(notLiveUntilMs, live.utcNow());
       if (linkOpened.match(yield take('*'))) judge.reset();
     }
   }
@@ -62,7 +62,7 @@ export function* runReceiver() {
     ...decode,
     dialHz: dials.dialOf(decode),
     entity: (decode.call && lookupDxcc(decode.call)?.name) || null,
-    demo,
+    demo: decode.slotStartMs < notLiveUntilMs,
   });
 
   try {

@@ -5,6 +5,7 @@ import { createSerialRig } from 'hamdigi-core/cat/serialRig.js';
 import { backoffMs } from 'hamdigi-core/link/backoff.js';
 import { call, getContext, put, race, select } from 'redux-saga/effects';
 import { selectSettings } from '../settings/selectors';
+import { selectIsStuck } from '../transmit/selectors';
 import { poll } from './polling';
 import { selectRig } from './selectors';
 import { catLost } from './slice';
@@ -104,7 +105,8 @@ export function* runDirectCat(kind) {
   if (!path) return yield put(catLost('usbUnsupported'));
   for (let attempt = 0; ; attempt++) {
     const problem = yield call(connectOnce, path);
-    if ((yield select(selectRig)).cat === 'connected') attempt = 0;
+    // A radio that may be on the air cannot wait for the longer pauses.
+    if ((yield select(selectRig)).cat === 'connected' || (yield select(selectIsStuck))) attempt = 0;
     yield put(catLost(problem));
     if (FINAL_PROBLEMS.includes(problem)) return;
     yield call(services.time.sleep, backoffMs(attempt));

@@ -106,14 +106,17 @@ describe('network CAT', () => {
     expect([services.tcp.peers.size, await radio.readDialHz(), select(selectCanTune)]).toEqual([0, 14_074_000, false]);
   });
 
-  test('a listener sends nothing to a configured radio, not even while signing in', async () => {
-    const app = await startApp({ settings: CAT });
-    await app.dispatch(sessionStarted('relay'));
-    await app.dispatch(catConnectPressed());
-    await app.dispatch(linkOpened({ role: 'listen', source: { kind: 'companion', live: true, hasRadio: false } }));
-    await pass(5000);
-    expect(app.services.tcp.attempts).toEqual([]);
-  });
+  test.each(['listen', 'full'])(
+    'through a relay, the configured radio is not the one heard, and role %s sends it nothing',
+    async role => {
+      const app = await startApp({ settings: CAT });
+      await app.dispatch(sessionStarted('relay'));
+      await app.dispatch(catConnectPressed());
+      await app.dispatch(linkOpened({ role, source: { kind: 'companion', live: true, hasRadio: false } }));
+      await pass(5000);
+      expect(app.services.tcp.attempts).toEqual([]);
+    },
+  );
 });
 
 describe("CAT through the companion's radio", () => {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { voiceSidebandOf } from 'hamdigi-core/bands/bands.js';
 import { dialTable, entryForMode } from 'hamdigi-core/bands/dialTable.js';
-import { selectConnection, selectHolder, selectIsDemo, selectIsListenOnly } from '../connection/selectors';
+import { selectHolder, selectIsDemo, selectIsListenOnly, selectIsRelay } from '../connection/selectors';
 import { selectSettings } from '../settings/selectors';
 import { selectMode } from '../tuning/selectors';
 import { selectIsVoice } from '../voice/selectors';
@@ -18,21 +18,25 @@ export const selectSwr = (/** @type {RootState} */ state) => state.rig.swr;
 /** @type {(state: RootState) => import('hamdigi-core/bands/dialTable.js').BandEntry[]} */
 export const selectDialTable = createSelector([state => selectSettings(state).userBands], dialTable);
 
+/** The CAT that is running is the app's own, and not a station's. */
+export const selectIsOwnCat = (/** @type {RootState} */ state) =>
+  state.rig.path === 'network' || state.rig.path === 'usb';
+
 /**
  * How the radio is reached. A station that has a radio always wins, since that is the radio that we hear and key.
  * @returns {import('./slice').CatPath | null}
  */
 export function selectCatPath(/** @type {RootState} */ state) {
   const { wanted, stationHasRadio, path } = state.rig;
-  if (selectIsDemo(state)) return null;
-  if (stationHasRadio) return selectIsListenOnly(state) ? 'watch' : 'link';
-  // The role is not known until the relay's link opens.
-  const mayBeListener = selectConnection(state).type === 'relay' && stationHasRadio === null;
   const { catKind } = selectSettings(state);
-  if (catKind === 'none' || mayBeListener || selectIsListenOnly(state)) return null;
-  // Not even Stop gives up on a radio that may be on the air, since nothing else would unkey it.
-  const mayBeKeyed = state.transmit.current !== null || state.transmit.problem?.code === 'unkeyFailed';
-  return wanted || (mayBeKeyed && path === catKind) ? catKind : null;
+  const isDemo = selectIsDemo(state);
+  // Only the CAT that keyed a radio can unkey it, so that outlasts Stop and Demo, and at first even Disconnect.
+  if (selectIsOwnCat(state) && state.transmit.current) return path;
+  if (stationHasRadio && !isDemo) return selectIsListenOnly(state) ? 'watch' : 'link';
+  if (state.transmit.stuck && path === catKind) return path;
+  // What we hear through a relay is another radio than the one at hand.
+  if (isDemo || selectIsRelay(state) || selectIsListenOnly(state)) return null;
+  return wanted && catKind !== 'none' ? catKind : null;
 }
 
 /** @type {(state: RootState) => number | null} */

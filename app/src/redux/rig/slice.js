@@ -1,5 +1,5 @@
 import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
+import { linkOpened, linkReported, sessionEnded, sessionStarted } from '../connection/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
@@ -85,6 +85,9 @@ const slice = createSlice({
     builder
       .addCase(linkOpened, (state, { payload }) => {
         Object.assign(state, { wanted: true, stationHasRadio: payload.source.hasRadio });
+      })
+      .addCase(linkReported, (state, { payload }) => {
+        state.stationHasRadio = payload.source?.hasRadio ?? state.stationHasRadio;
       })
       .addCase(sessionEnded, state => {
         state.wanted = false;

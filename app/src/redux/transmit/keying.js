@@ -3,32 +3,23 @@ import { encodeMessage } from 'hamdigi-core/messages/index.js';
 import { MODES } from 'hamdigi-core/modes.js';
 import { payloadToTones } from 'hamdigi-core/protocol/tones.js';
 import { buffers } from 'redux-saga';
-import { actionChannel, call, cancel, fork, getContext, put, race, select, take } from 'redux-saga/effects';
+import { actionChannel, call, cancel, fork, getContext, put, race, select, spawn, take } from 'redux-saga/effects';
 import { channelOf } from '../channels';
 import { linkClosed } from '../connection/slice';
-import { rigRead } from '../rig/slice';
 import { selectSettings } from '../settings/selectors';
 import { selectMode, selectTxOffsetHz } from '../tuning/selectors';
+import { waitUntil } from '../waitUntil';
+import { keyByOwnCat, unkeyByOwnCat } from './ownPtt';
 import { selectPttPath, selectTxRefusal } from './refusal';
-import { selectTransmission } from './selectors';
-import {
-  haltPressed,
-  txBegan,
-  txDisarmed,
-  txEnded,
-  txKeyed,
-  txRefused,
-  txReleased,
-  txRequested,
-  unkeyConfirmed,
-} from './slice';
+import { selectIsKeyed, selectTransmission } from './selectors';
+import { haltPressed, txBegan, txDisarmed, txEnded, txKeyed, txRefused, txReleased, txRequested } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} SagaIterator */
 /** @typedef {import('../live').Live} Live */
 /** @typedef {NonNullable<Live['link']>} Link */
 /** @typedef {import('./slice').TxRequest} TxRequest */
 
-const UNKEY_RETRY_MS = 250;
+const ORDERS = [txRequested, haltPressed, txDisarmed, txReleased, linkClosed].map(action => action.type);
 
 /** Failures that differ only to the link. @type {Record<string, string>} */
 const SAME_TO_OPERATOR = {
@@ -58,49 +49,27 @@ function* begin(link, request) {
   return txId;
 }
 
-/** Whether the radio took the command. @param {boolean} keyed @returns {SagaIterator} */
-function* setOwnPtt(keyed) {
-  /** @type {Live} */
-  const { rig } = yield getContext('live');
-  if (!rig) return false;
-  try {
-    yield call(rig.setPtt, keyed);
-    return true;
-  } catch {
-    return false; // The rig's own saga reports why.
-  }
+/** @param {boolean} keyedByUs @returns {SagaIterator} */
+function* end(keyedByUs) {
+  if (keyedByUs) yield call(unkeyByOwnCat);
+  yield put(txEnded());
 }
 
-/** @returns {SagaIterator} */
-function* keyByOwnCat() {
-  yield put((yield call(setOwnPtt, true)) ? txKeyed() : txDisarmed({ code: 'keyFailed' }));
-}
-
-/** Nothing else will unkey a radio without a lease, so this goes on across any loss of CAT. @returns {SagaIterator} */
-function* unkeyUntilConfirmed() {
-  /** @type {import('../services/types').Services} */
-  const { time } = yield getContext('services');
-  /** @type {Live} */
-  const live = yield getContext('live');
-  do yield live.rig ? call(time.sleep, UNKEY_RETRY_MS) : take(rigRead.match);
-  while (!(yield call(setOwnPtt, false)));
-  yield put(unkeyConfirmed());
-}
+/** @param {string} code */
+const disarmFor = code => put(txDisarmed({ code: SAME_TO_OPERATOR[code] ?? code }));
 
 /**
  * Follows one transmission until the link says that it is over, or is gone.
- * @param {TxRequest} request @param {import('redux-saga').Channel<import('@reduxjs/toolkit').Action>} orders
- * @returns {SagaIterator} `{ failure, keyedByUs }`: a problem's code, and whether our own CAT has to unkey.
+ * @param {Link} link @param {TxRequest} request @returns {SagaIterator}
  */
-function* follow(request, orders) {
+function* follow(link, request) {
   /** @type {Live} */
   const live = yield getContext('live');
-  const link = /** @type {Link} */ (live.link);
   const path = yield select(selectPttPath);
+  const orders = yield actionChannel(ORDERS, buffers.expanding());
   const events = channelOf(live.linkEvents.subscribe);
   /** @type {import('redux-saga').Task | null} */
   let ownKeying = null;
-  const outcome = (/** @type {string | null} */ failure) => ({ failure, keyedByUs: ownKeying !== null });
   try {
     let txId = yield call(begin, link, request);
     while (true) {
@@ -109,14 +78,15 @@ function* follow(request, orders) {
 
       if (event) {
         if (event.txId !== txId) continue;
-        if (event.type === 'txFailed') return outcome(event.code);
-        if (!event.on) return outcome(event.reason === 'timeLimit' ? 'timeLimit' : null);
+        if (event.type === 'txFailed') return yield disarmFor(event.code);
+        if (event.reason === 'timeLimit') return yield disarmFor('timeLimit');
+        if (!event.on) return;
         if (phase !== 'keying') continue;
         if (ownKeying) yield cancel(ownKeying);
         if (path === 'cat') ownKeying = yield fork(keyByOwnCat);
         else yield put(txKeyed());
       } else if (linkClosed.match(order)) {
-        return outcome('linkLost');
+        return yield disarmFor('linkLost');
       } else if (txRequested.match(order)) {
         // Only a digital message can take the place of another, when a late decode has overtaken it.
         const fits = request.kind === 'digital' && order.payload.kind === 'digital' && phase !== 'unkeying';
@@ -126,13 +96,16 @@ function* follow(request, orders) {
       } else {
         link.halt();
         // Our own CAT need not wait for the link's word, which may never come.
-        if (path === 'cat') return outcome(null);
+        if (path === 'cat') return;
       }
     }
   } finally {
+    orders.close();
     events.close();
-    link.halt();
     if (ownKeying) yield cancel(ownKeying);
+    // Detached, so that a fault which ends this saga cannot end the unkeying too.
+    yield spawn(end, ownKeying !== null);
+    link.halt();
   }
 }
 
@@ -143,28 +116,10 @@ function* follow(request, orders) {
 export function* runKeying() {
   /** @type {Live} */
   const live = yield getContext('live');
-  let unkeying = null;
   while (true) {
+    yield call(waitUntil, state => !selectIsKeyed(state));
     const { payload: request } = yield take(txRequested.match);
-    if (!live.link || (yield select(selectTxRefusal, request))) {
-      yield put(txRefused({ kind: request.kind, text: request.text }));
-      continue;
-    }
-    // A radio that may be stuck on the air gets nothing more to send.
-    if (unkeying?.isRunning() && (yield select(selectPttPath)) === 'cat') {
-      yield put(txRefused({ kind: request.kind }));
-      yield put(txDisarmed({ code: 'unkeyFailed' }));
-      continue;
-    }
-    const types = [txRequested, haltPressed, txDisarmed, txReleased, linkClosed].map(action => action.type);
-    const orders = yield actionChannel(types, buffers.expanding());
-    const { failure, keyedByUs } = yield call(follow, request, orders);
-    orders.close();
-    if (failure) yield put(txDisarmed({ code: SAME_TO_OPERATOR[failure] ?? failure }));
-    if (keyedByUs && !(yield call(setOwnPtt, false))) {
-      yield put(txDisarmed({ code: 'unkeyFailed' }));
-      unkeying = yield fork(unkeyUntilConfirmed);
-    }
-    yield put(txEnded());
+    if (live.link && !(yield select(selectTxRefusal, request))) yield call(follow, live.link, request);
+    else yield put(txRefused({ kind: request.kind, text: request.text }));
   }
 }

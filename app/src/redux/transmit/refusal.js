@@ -7,6 +7,7 @@ import {
   selectHolder,
   selectIsDemo,
   selectIsListenOnly,
+  selectIsNotLive,
   selectIsReceiving,
   selectSource,
 } from '../connection/selectors';
@@ -36,11 +37,12 @@ export const findMessageProblem = lruMemoize(
 
 /**
  * Who keys the radio: the station, under a lease; the app, by its own CAT; or the audio itself.
+ * A call to a made-up station must not key a real radio that the app happens to be connected to.
  * @param {RootState} state @returns {'lease' | 'cat' | 'vox'}
  */
 export function selectPttPath(state) {
   if (selectSource(state)?.hasRadio) return 'lease';
-  return selectCatPath(state) ? 'cat' : 'vox';
+  return selectCatPath(state) && !selectIsNotLive(state) ? 'cat' : 'vox';
 }
 
 /** False only where the dial is known. @param {RootState} state @param {TxIntent['kind']} kind */
@@ -71,6 +73,7 @@ export function selectTxRefusal(state, { kind, text } = { kind: 'digital' }) {
   const holder = selectHolder(state);
   if (holder && !holder.isMe)
     return holder.call ? { code: 'heldBy', params: { call: holder.call } } : { code: 'rigHeld' };
+  if (state.transmit.stuck && selectPttPath(state) === 'cat') return { code: 'unkeyFailed' };
   if (state.transmit.lockoutSwr !== null) return { code: 'swr' };
   const obstacle = selectRigObstacle(state);
   if (obstacle) return { code: obstacle };

@@ -1,7 +1,7 @@
 import { call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { channelOf } from '../channels';
 import { selectIsDemo } from '../connection/selectors';
-import { linkClosed, networkChanged, stopPressed } from '../connection/slice';
+import { linkClosed, linkFailed, linkReported, networkChanged, stopPressed } from '../connection/slice';
 import { selectDue } from '../contact/selectors';
 import { rigMoved, swrRead } from '../rig/slice';
 import { selectSettings } from '../settings/selectors';
@@ -9,6 +9,8 @@ import { settingsChanged } from '../settings/slice';
 import { modeChosen } from '../tuning/slice';
 import { voiceChosen } from '../voice/slice';
 import { runKeying } from './keying';
+import { freeStuckRadio } from './ownPtt';
+import { selectPttPath } from './refusal';
 import { selectTransmission, selectTxEnabled, selectTxRefusal } from './selectors';
 import {
   haltPressed,
@@ -30,6 +32,8 @@ import {
 const MAX_SWR = 3;
 /** An automatic tuner needs a few seconds of carrier, at a high SWR, to find its match. */
 const TUNER_GRACE_MS = 5000;
+/** The lockout raises its own, and the question about the timer waits until TX is next wanted. */
+const HAVE_DIALOGS = ['swr', 'timeoutTimer'];
 
 /** What is on the air or is about to be. @param {RootState} state @returns {import('./slice').TxIntent | null} */
 function selectActiveIntent(state) {
@@ -46,21 +50,37 @@ function* disarmIfActive(problem) {
 /** The system knows that Wi-Fi has gone sooner than the link can tell. @param {import('@reduxjs/toolkit').Action} action */
 const wentOffline = action => networkChanged.match(action) && !action.payload.online;
 
+/** A program that starts in the place of another, too soon for the link to time out. @param {import('@reduxjs/toolkit').Action} action */
+const stationReplaced = action => linkReported.match(action) && 'source' in action.payload;
+
+/** @param {import('@reduxjs/toolkit').Action} action */
+const catChosen = action => settingsChanged.match(action) && 'catKind' in action.payload;
+
 /** Whatever would refuse a transmission also ends one. @param {import('@reduxjs/toolkit').Action} action @returns {SagaIterator} */
 function* enforceRules(action) {
   const intent = yield select(selectActiveIntent);
   if (!intent) return;
   if (stopPressed.match(action)) yield put(haltPressed());
-  else if (linkClosed.match(action) || (wentOffline(action) && !(yield select(selectIsDemo))))
+  else if (
+    linkClosed.match(action) ||
+    stationReplaced(action) ||
+    (wentOffline(action) && !(yield select(selectIsDemo)))
+  )
     yield put(txDisarmed({ code: 'linkLost' }));
-  else if (voiceChosen.match(action)) yield put(txDisarmed(null));
+  else if (voiceChosen.match(action) || (catChosen(action) && (yield select(selectPttPath)) !== 'lease'))
+    yield put(txDisarmed(null));
   else if (rigMoved.match(action) || modeChosen.match(action)) yield put(txDisarmed({ code: 'retuned' }));
   else {
     const refusal = yield select(selectTxRefusal, intent);
     if (refusal?.code === 'retuning') yield put(txDisarmed({ code: 'retuned' }));
-    // The lockout has a dialog of its own.
-    else if (refusal) yield put(txDisarmed(refusal.code === 'swr' ? null : refusal));
+    else if (refusal) yield put(txDisarmed(HAVE_DIALOGS.includes(refusal.code) ? null : refusal));
   }
+}
+
+/** CAT through the station falls silent before the link is known to be lost, and is not the cause. @returns {SagaIterator} */
+function* blameLink() {
+  const code = yield select((/** @type {RootState} */ state) => state.transmit.problem?.code);
+  if (code === 'catLost' || code === 'notReceiving') yield put(txDisarmed({ code: 'linkLost' }));
 }
 
 /** @param {ReturnType<typeof swrRead>} action @returns {SagaIterator} */
@@ -130,7 +150,9 @@ function* askAgainForAnotherRadio() {
 /** @returns {SagaIterator} */
 export default function* transmitSaga() {
   yield takeEvery('*', enforceRules);
+  yield takeEvery(linkFailed.match, blameLink);
   yield takeEvery(swrRead.match, guardSwr);
   yield takeEvery(tunePressed.match, toggleTune);
-  for (const saga of [runKeying, tickOnKeying, disarmInBackground, askAgainForAnotherRadio]) yield fork(saga);
+  for (const saga of [runKeying, freeStuckRadio, tickOnKeying, disarmInBackground, askAgainForAnotherRadio])
+    yield fork(saga);
 }

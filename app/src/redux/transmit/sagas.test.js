@@ -1,22 +1,11 @@
 import { createFakeServices } from '../../../test/fakeServices';
-import { goOnAir, until, wait } from '../../../test/onAir';
+import { goOnAir, isOff, onAir, until, wait } from '../../../test/onAir';
 import { stopPressed } from '../connection/slice';
 import { selectSwr } from '../rig/selectors';
 import { settingsChanged } from '../settings/slice';
 import { voiceChosen } from '../voice/slice';
 import { selectLockoutSwr, selectTransmission } from './selectors';
 import { cqPressed, enablePressed, haltPressed, operatorTouched, swrAcknowledged, tunePressed } from './slice';
-
-/** Stops 4 s into a CQ. */
-async function onAir(options) {
-  const app = await goOnAir(options);
-  app.dispatch(cqPressed());
-  await until(4000);
-  expect(app.phase()).toBe('onAir');
-  return app;
-}
-
-const isOff = app => !app.radio.keyed && !app.isArmed() && app.phase() === null;
 
 describe.each(['lease', 'cat'])('with PTT by %s', ptt => {
   test('Halt drops PTT at once, ends the attempt, and nothing follows', async () => {
@@ -55,6 +44,14 @@ describe.each(['lease', 'cat'])('with PTT by %s', ptt => {
     expect([app.state().connection.conn, app.radio.keyings]).toEqual(['receiving', 1]);
   });
 
+  test('a link that is lost between transmissions is named as the cause', async () => {
+    const app = await onAir({ ptt });
+    await until(14000);
+    app.network.isCut = true;
+    await wait(5000);
+    expect([isOff(app), app.notice()]).toEqual([true, 'linkLost']);
+  });
+
   test('losing Wi-Fi drops PTT without waiting for the link to time out', async () => {
     const app = await onAir({ ptt });
     app.services.network.set({ online: false, localIp: null });
@@ -69,6 +66,31 @@ describe.each(['lease', 'cat'])('with PTT by %s', ptt => {
     expect(isOff(app)).toBe(true);
     await wait(5000);
     expect(jest.getTimerCount()).toBe(2); // The station's own.
+  });
+
+  test('a fault in the transmit sagas unkeys the radio at once, and TX works again afterwards', async () => {
+    const app = await goOnAir({ ptt });
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(app.services.haptics, 'tick').mockImplementationOnce(() => {
+      throw new Error('no vibrator');
+    });
+    app.dispatch(cqPressed());
+    await until(500);
+    logged.mockRestore();
+    expect([app.radio.keyings, isOff(app)]).toEqual([1, true]);
+    await wait(2000);
+    app.dispatch(tunePressed());
+    await wait(500);
+    expect(app.radio.keyed).toBe(true);
+  });
+
+  test('a companion that was started again finds TX off', async () => {
+    const app = await goOnAir({ ptt });
+    app.dispatch(cqPressed());
+    await until(20000);
+    app.startStation();
+    await until(34000);
+    expect([isOff(app), app.notice(), app.radio.keyings]).toEqual([true, 'linkLost', 1]);
   });
 
   test('a turn of the dial disarms, also in mid-transmission', async () => {
@@ -124,39 +146,6 @@ test('Tune takes over from a CQ, and gives a tuner 5 s at a high SWR', async () 
   expect([selectTransmission(app.state()).kind, app.isArmed(), app.radio.keyed]).toEqual(['tune', false, true]);
   await wait(2000);
   expect([isOff(app), selectLockoutSwr(app.state())]).toEqual([true, 6]);
-});
-
-test('without a lease, a radio that cannot be reached is reported, and unkeyed first when it can be', async () => {
-  const app = await onAir({ ptt: 'cat' });
-  app.cat.isCut = true;
-  await wait(8000);
-  expect([app.radio.keyed, app.isArmed(), app.notice()]).toEqual([true, false, 'unkeyFailed']);
-  app.dispatch(enablePressed());
-  expect([app.isArmed(), app.notice()]).toEqual([false, 'unkeyFailed']);
-  app.cat.lines.length = 0;
-  app.cat.isCut = false;
-  await wait(30000);
-  expect(app.cat.lines.find(line => !line.startsWith('\\'))).toBe('T 0');
-  expect([isOff(app), app.notice(), app.radio.keyings]).toEqual([true, null, 1]);
-});
-
-test("over USB-OTG the radio is keyed around the companion's audio, and unkeyed when the link fails", async () => {
-  const replies = { 0x03: [3, 0, 0x40, 0x07, 0x14, 0], 0x26: [0x26, 0, 1, 1, 1], 0x0f: [0x0f, 0], 0x1c: [0xfb] };
-  const ptt = [];
-  const { usbSerial } = createFakeServices();
-  usbSerial.plug({ id: 'cable' }, peer => {
-    peer.onData = frame => {
-      if (frame[4] === 0x1c) ptt.push(frame[6]);
-      peer.write(Uint8Array.of(0xfe, 0xfe, 0xe0, 0x94, ...(replies[frame[4]] ?? [0xfa]), 0xfd));
-    };
-  });
-  const settings = { catKind: 'usb', usbDeviceId: 'cable', usbRadioId: 'ic7300', timeoutTimerConfirmed: true };
-  const app = await onAir({ ptt: 'vox', settings, services: { usbSerial } });
-  await until(34000);
-  expect([ptt, app.played.length]).toEqual([[0, 1, 0, 1], 2]);
-  app.network.isCut = true;
-  await wait(1000);
-  expect(ptt).toEqual([0, 1, 0, 1, 0]);
 });
 
 test('with VOX the app says that no radio has confirmed the transmission', async () => {

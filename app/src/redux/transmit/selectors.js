@@ -14,6 +14,7 @@ export const selectTxEnabled = (/** @type {RootState} */ state) => selectSequenc
 export const selectTransmission = (/** @type {RootState} */ state) => state.transmit.current;
 /** From asking for PTT until the radio has confirmed that it is off. */
 export const selectIsKeyed = (/** @type {RootState} */ state) => state.transmit.current !== null;
+export const selectIsStuck = (/** @type {RootState} */ state) => state.transmit.stuck;
 export const selectLockoutSwr = (/** @type {RootState} */ state) => state.transmit.lockoutSwr;
 
 /** Why TX stopped, or why it did not start. Compare by value. */

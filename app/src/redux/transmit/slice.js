@@ -31,7 +31,9 @@ export const txRequested = createAction('transmit/txRequested');
 
 const initialState = {
   current: /** @type {Transmission | null} */ (null),
-  /** The slot of the latest digital transmission that went on the air. */
+  /** The app's own CAT keyed the radio and has failed to unkey it. It outlasts the warning, which can be dismissed. */
+  stuck: false,
+  /** The slot of the latest digital transmission that went on the air, unless the operator has halted since. */
   sentSlotMs: 0,
   /** What the operator last asked for in vain. The reason is derived, so it goes when its cause does. */
   refused: /** @type {TxIntent | null} */ (null),
@@ -58,7 +60,7 @@ const slice = createSlice({
     /** Drops PTT, disarms and ends the attempt. */
     haltPressed(state) {
       stopCurrent(state);
-      state.refused = null;
+      Object.assign(state, { refused: null, sentSlotMs: 0 });
     },
     /** Drops PTT and disarms, but keeps the contact. */
     txDisarmed(state, /** @type {Action<TxProblem | null>} */ { payload }) {
@@ -82,7 +84,11 @@ const slice = createSlice({
     txEnded(state) {
       state.current = null;
     },
+    unkeyMissed(state) {
+      Object.assign(state, { stuck: true, problem: { code: 'unkeyFailed' } });
+    },
     unkeyConfirmed(state) {
+      Object.assign(state, { stuck: false, refused: null });
       if (state.problem?.code === 'unkeyFailed') state.problem = null;
     },
     swrTripped(state, /** @type {Action<number>} */ { payload }) {
@@ -110,6 +116,7 @@ export const {
   txBegan,
   txKeyed,
   txEnded,
+  unkeyMissed,
   unkeyConfirmed,
   swrTripped,
   swrAcknowledged,

@@ -8,8 +8,8 @@ import { UsbCatForm } from '../../components/rig/UsbCatForm';
 import { Section } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
-import { selectIsDemo, selectSource } from '../../redux/connection/selectors';
-import { selectCatPath, selectRig } from '../../redux/rig/selectors';
+import { selectIsDemo, selectIsRelay, selectSource } from '../../redux/connection/selectors';
+import { selectIsOwnCat, selectRig } from '../../redux/rig/selectors';
 import { catConnectPressed, usbListRequested } from '../../redux/rig/slice';
 import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
@@ -54,12 +54,12 @@ function CatForm() {
 export function CatSection() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { cat, problem, reading } = useSelector(selectRig);
-  const path = useSelector(selectCatPath);
+  const { path, cat, problem, reading } = useSelector(selectRig);
+  const isOwn = useSelector(selectIsOwnCat);
+  const isRelay = useSelector(selectIsRelay);
   const isDemo = useSelector(selectIsDemo);
   const { catHost, catPort, usbRadioId } = useSelector(selectSettings);
 
-  const isOwn = path === 'network' || path === 'usb';
   const ownWay = path === 'usb' ? `${radioById(usbRadioId)?.name ?? ''} (USB)` : `${catHost}:${catPort}`;
   const way = isOwn ? ownWay : t('rig.viaCompanion');
   return (
@@ -75,7 +75,7 @@ export function CatSection() {
           onDisconnect={isOwn ? () => dispatch(settingsChanged({ catKind: 'none' })) : undefined}
         />
       )}
-      {!isDemo && (cat === 'off' || (isOwn && cat === 'lost')) && <CatForm />}
+      {!isDemo && !isRelay && (cat === 'off' || (isOwn && cat === 'lost')) && <CatForm />}
     </Section>
   );
 }
