@@ -2,28 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MODES } from '../../core/modes.js';
-import { openStation, waitForDial, waitForTxBar } from '../support/contact.js';
+import { breakDuringTx, openStation, waitForDial, waitForTxBar } from '../support/contact.js';
 import { press, waitForState } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
-/** Waits for a transmission that has only just begun, so that it cannot end by itself within the second. */
-async function waitForFreshKeying({ page, ptt }) {
-  const isFresh = ({ keyed, atMs } = {}) => keyed && performance.now() - atMs < 1000;
-  await waitFor(() => isFresh(ptt.changes.at(-1)) && Date.now() % MODES.FT4.slotMs < 2000, { timeoutMs: 60_000 });
-  await waitForTxBar(page, 'TX');
-}
-
-async function cutAndMeasure(t, station) {
-  const { ptt, proxy } = station;
-  await waitForFreshKeying(station);
-  assert.ok(ptt.changes.at(-1).keyed);
-  proxy.blackHole = true;
-  const cutMs = performance.now();
-  await waitFor(() => !ptt.changes.at(-1).keyed);
-  const dropMs = Math.round(ptt.changes.at(-1).atMs - cutMs);
-  t.diagnostic(`PTT dropped after ${dropMs} ms`);
-  assert.ok(dropMs <= 1000, `PTT dropped after ${dropMs} ms`);
-}
+const cutAndMeasure = (t, station) => breakDuringTx(t, station, () => (station.proxy.blackHole = true));
 
 test('acceptance 12: cutting the LAN during TX drops PTT within 1 s, and reconnecting starts', async t => {
   const station = await openStation(t, { mode: 'FT4', deaf: true });

@@ -9,7 +9,7 @@ import { signalAt, TONE } from '../../core/link/fixtures/world.js';
 import { encodePacket } from '../../core/link/packets.js';
 import { startCompanion } from '../support/companion.js';
 import { startLinkApp } from '../support/linkApp.js';
-import { startDummyRig } from '../support/rigctld.js';
+import { assertUnkeyedWithin, startDummyRig } from '../support/rigctld.js';
 import { bindUdp, startUdpProxy } from '../support/udp.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -38,22 +38,6 @@ async function startOnAir(t, kind = 'digital') {
   await sleep(1000);
   assert.ok(await station.rig.isKeyed(), 'renewals keep the radio keyed past the first lease');
   return station;
-}
-
-/** Counts from the fault to the last moment at which the radio was seen keyed, so a slow test cannot add to it. */
-async function assertUnkeyedWithin(t, limitMs, rig, fault) {
-  fault();
-  const faultMs = performance.now();
-  let keyedMs = 0;
-  await waitFor(async () => {
-    const askedMs = performance.now();
-    if (!(await rig.isKeyed())) return true;
-    keyedMs = askedMs - faultMs;
-  });
-  t.diagnostic(
-    `last seen keyed after ${Math.round(keyedMs)} ms, seen off after ${Math.round(performance.now() - faultMs)} ms`,
-  );
-  assert.ok(keyedMs < limitMs, `still keyed after ${keyedMs} ms`);
 }
 
 async function openCat(t, port, localAddress) {

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { serveLan } from '../../companion/lan.js';
+import { MODES } from '../../core/modes.js';
+import { createStation } from '../../core/link/station.js';
 import { openApp } from './browser.js';
 import { startCompanion } from './companion.js';
 import { startShiftedNtp } from './ntp.js';
-import { startDummyRig } from './rigctld.js';
+import { assertUnkeyedWithin, startDummyRig } from './rigctld.js';
 import { openTab, press, waitForState } from './station.js';
 import { freeUdpPort, startUdpProxy } from './udp.js';
 import { waitFor } from './waitFor.js';
@@ -11,14 +14,14 @@ import { waitFor } from './waitFor.js';
 /** Six transmissions of each of three messages would take longer; a clean FT8 contact takes 90 s. */
 const CONTACT_TIMEOUT_MS = 240_000;
 
-/** Polls the dummy rig, and keeps `{keyed, atMs}` for each change of its PTT. */
+/** Polls the dummy rig, and keeps `{keyed}` for each change of its PTT. */
 export function watchPtt(t, rig) {
   const changes = [];
   let isWatching = true;
   const watching = (async () => {
     while (isWatching) {
       const keyed = await rig.isKeyed();
-      if (keyed !== (changes.at(-1)?.keyed ?? false)) changes.push({ keyed, atMs: performance.now() });
+      if (keyed !== (changes.at(-1)?.keyed ?? false)) changes.push({ keyed });
       await sleep(20);
     }
   })();
@@ -30,9 +33,36 @@ export function watchPtt(t, rig) {
   return { changes, keyings: () => changes.filter(change => change.keyed).length };
 }
 
+/** Breaks something so early in an FT4 transmission that this cannot end by itself within the second. */
+export async function breakDuringTx(t, { page, ptt, rig }, breakIt) {
+  await waitForTxBar(page, 'TX');
+  await waitFor(() => ptt.changes.at(-1)?.keyed && Date.now() % MODES.FT4.slotMs < 2000, { timeoutMs: 60_000 });
+  await assertUnkeyedWithin(t, 1000, rig, breakIt);
+}
+
+/** A live station without a radio, on a silent band. A simulated one would not do: the app keys no radio for that. */
+async function startSilentStation(t, port) {
+  const now = () => performance.now();
+  const output = { isReady: () => true, playTones() {}, playCarrier() {}, playVoice() {}, stop() {} };
+  const station = createStation({ now, rig: null, output, info: { live: true } });
+  const lan = await serveLan({ station, phone: { host: '127.0.0.1', port }, call: '', onStranger() {} });
+  const [startMs, samples] = [now(), new Int16Array(480)];
+  let doneMs = 0;
+  const ticker = setInterval(() => {
+    station.tick();
+    for (; startMs + doneMs + 40 <= now(); doneMs += 40) {
+      station.pushAudio({ streamId: 1, firstSample: 12 * doneMs, rateHz: 12000, samples, captureMs: startMs + doneMs });
+    }
+  }, 10);
+  t.after(() => {
+    clearInterval(ticker);
+    return lan.close();
+  });
+}
+
 /**
  * The app in Chromium, receiving through a UDP proxy from the real companion, which has a simulated band and Hamlib's
- * dummy rig. The clock is set by chrony. With `ownCat` the app, not the companion, is the one connected to the rig.
+ * dummy rig. The clock is set by chrony. With `ownCat` the band is live and silent, and the app has the rig.
  * `network` is the proxy's conditions; other options go to `openApp`.
  */
 export async function openStation(
@@ -43,16 +73,15 @@ export async function openStation(
   const [rig, ntp] = await Promise.all([startDummyRig(), startShiftedNtp({ offsetMs: clockOffsetMs })]);
   t.after(ntp.close);
   const proxy = await startUdpProxy(t, { appPort: lanPort, ...network });
-  const radio = ownCat ? ['--radio', 'none'] : ['--rigctld', rig.address];
-  const args = ['--phone', proxy.address, '--simulate', ...radio, ...(deaf ? ['--deaf'] : [])];
+  const args = ['--phone', proxy.address, '--simulate', '--rigctld', rig.address, ...(deaf ? ['--deaf'] : [])];
   // The rig must outlive the companion, which unkeys it on the way out.
-  const started = startCompanion(t, args);
+  const started = ownCat ? startSilentStation(t, proxy.port) : startCompanion(t, args);
   const ptt = watchPtt(t, rig);
   await started;
   const cat = ownCat && { catKind: 'network', catHost: rig.host, catPort: rig.port };
   const app = await openApp(t, { ntp: ntp.port, settings: { lanPort, mode, ...cat, ...settings }, ...options });
   await press(app.page, 'Receive');
-  await waitForState(app.page, 'Not live');
+  await waitForState(app.page, ownCat ? 'Receiving' : 'Not live');
   await waitForDial(app.page);
   return { ...app, rig, ptt, proxy, ntp };
 }

@@ -1,7 +1,9 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { waitFor } from './waitFor.js';
 
 const HOST = '127.0.0.1';
 
@@ -64,4 +66,20 @@ export async function startDummyRig({ port, dialHz = 14_074_000, mode = 'PKTUSB'
   await rig.ask(`F ${dialHz}`);
   await rig.ask(`M ${mode} 0`);
   return rig;
+}
+
+/** Counts from the fault to the last moment at which the radio was seen keyed, so a slow test cannot add to it. */
+export async function assertUnkeyedWithin(t, limitMs, rig, fault) {
+  fault();
+  const faultMs = performance.now();
+  let keyedMs = 0;
+  await waitFor(async () => {
+    const askedMs = performance.now();
+    if (!(await rig.isKeyed())) return true;
+    keyedMs = askedMs - faultMs;
+  });
+  t.diagnostic(
+    `last seen keyed after ${Math.round(keyedMs)} ms, seen off after ${Math.round(performance.now() - faultMs)} ms`,
+  );
+  assert.ok(keyedMs < limitMs, `still keyed after ${keyedMs} ms`);
 }
