@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { makeStyles, SPACE } from './theme';
+import { Text, TextScaleLimit } from './Text';
+import { BAR_TEXT_SCALE, makeStyles, SPACE } from './theme';
 
 const TONES = /** @type {const} */ ({
   info: { color: 'accent', icon: 'info' },
@@ -21,21 +21,23 @@ export function Banner({ text, detail, tone = 'info', action, onDismiss }) {
   const styles = useStyles();
   const { color, icon } = TONES[tone];
   return (
-    <View role={tone === 'bad' ? 'alert' : 'status'} style={styles.banner}>
-      <Icon name={icon} size={18} color={color} />
-      <View style={styles.words}>
-        <Text variant={detail ? 'label' : 'small'} color={tone === 'info' ? 'text' : color}>
-          {text}
-        </Text>
-        {!!detail && (
-          <Text variant="small" color="muted">
-            {detail}
+    <TextScaleLimit value={BAR_TEXT_SCALE}>
+      <View role={tone === 'bad' ? 'alert' : 'status'} style={styles.banner}>
+        <Icon name={icon} size={18} color={color} />
+        <View style={styles.words}>
+          <Text variant={detail ? 'label' : 'small'} color={tone === 'info' ? 'text' : color}>
+            {text}
           </Text>
-        )}
+          {!!detail && (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {action && <Button {...action} style={styles.action} />}
+        {onDismiss && <IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />}
       </View>
-      {action && <Button {...action} style={styles.action} />}
-      {onDismiss && <IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />}
-    </View>
+    </TextScaleLimit>
   );
 }
 
@@ -51,5 +53,5 @@ const useStyles = makeStyles(colors => ({
     borderBottomColor: colors.rule,
   },
   words: { flex: 1, paddingVertical: SPACE.s },
-  action: { maxWidth: '45%', marginVertical: SPACE.xs, paddingHorizontal: SPACE.m },
+  action: { maxWidth: '40%', marginVertical: SPACE.xs, paddingHorizontal: SPACE.m },
 }));

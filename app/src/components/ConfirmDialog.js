@@ -35,7 +35,7 @@ export function ConfirmDialog({
   return (
     <Dialog.Container
       visible
-      onRequestClose={onCancel}
+      onRequestClose={onCancel ?? onConfirm}
       {...MODAL_PROPS}
       blurComponentIOS={<View />}
       headerStyle={styles.noHeader}

@@ -1,14 +1,25 @@
-import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { Keyboard, Platform, TextInput } from 'react-native';
 import { Labelled } from './Labelled';
-import { makeStyles, RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
+import { makeStyles, MAX_TEXT_SCALE, RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
 
 /** @typedef {import('./Labelled').LabelProps & Omit<import('react-native').TextInputProps, 'style'> & { mono?: boolean, dense?: boolean }} FieldProps */
 
-/** @param {FieldProps} props */
-export function Field({ label, hideLabel, hint, error, style, mono, dense, ...input }) {
+/** @typedef {{ finish: () => boolean }} Draft `finish` saves what was typed, and is false if that was refused. */
+
+/**
+ * `onFinish` is called when the operator submits or leaves the field, and may be called again after that.
+ * @param {FieldProps & { onFinish?: () => void, ref?: import('react').Ref<import('react').ComponentRef<typeof TextInput>> }} props
+ */
+export function Field({ label, hideLabel, hint, error, style, mono, dense, onFinish, ...input }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  useEffect(() => {
+    // Android's back button closes the keyboard and leaves the focus in the field.
+    if (!onFinish || Platform.OS !== 'android') return undefined;
+    const listener = Keyboard.addListener('keyboardDidHide', onFinish);
+    return () => listener.remove();
+  }, [onFinish]);
   return (
     <Labelled {...{ label, hideLabel, hint, error, style }}>
       <TextInput
@@ -19,6 +30,9 @@ export function Field({ label, hideLabel, hint, error, style, mono, dense, ...in
         disableFullscreenUI
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.edge}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        onBlur={onFinish}
+        onSubmitEditing={onFinish}
         style={[
           styles.input,
           mono && styles.mono,
@@ -35,25 +49,26 @@ export function Field({ label, hideLabel, hint, error, style, mono, dense, ...in
 
 /**
  * A field for a stored value. What is typed stays a draft until the field is left, and is saved only if it parses.
+ * On a phone a button does not take the focus, so one that needs the value calls `ref.current.finish()` first.
  * @template T
- * @param {Omit<FieldProps, 'value' | 'error'> & { value: T, parse: (text: string) => T | null, invalidText?: string, onSave: (value: T) => void }} props
+ * @param {Omit<FieldProps, 'value' | 'error'> & { value: T, parse: (text: string) => T | null, invalidText?: string, onSave: (value: T) => void, ref?: import('react').Ref<Draft> }} props
  */
-export function SettingField({ value, parse, invalidText, onSave, ...rest }) {
+export function SettingField({ value, parse, invalidText, onSave, ref, ...rest }) {
   const [draft, setDraft] = useState(/** @type {{ text: string, refused: boolean } | null} */ (null));
-  const save = () => {
-    if (!draft) return;
-    const parsed = parse(draft.text);
-    if (parsed === null) return setDraft({ ...draft, refused: true });
-    if (parsed !== value) onSave(parsed);
-    setDraft(null);
+  const finish = () => {
+    if (!draft) return true;
+    const parsed = draft.text === String(value ?? '') ? value : parse(draft.text);
+    setDraft(parsed === null ? { ...draft, refused: true } : null);
+    if (parsed !== null && parsed !== value) onSave(parsed);
+    return parsed !== null;
   };
+  useImperativeHandle(ref, () => ({ finish }));
   return (
     <Field
       value={draft?.text ?? String(value ?? '')}
       error={draft?.refused && invalidText}
       onChangeText={text => setDraft({ text, refused: false })}
-      onBlur={save}
-      onSubmitEditing={save}
+      onFinish={finish}
       returnKeyType="done"
       {...rest}
     />

@@ -1,33 +1,21 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useIsLandscape, useTheme } from './theme';
+import { useIsTyping } from './useIsTyping';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function useIsKeyboardOpen() {
-  const [isOpen, setIsOpen] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-  return isOpen;
-}
-
 /**
- * Keeps every screen clear of the notch, the home bar and the keyboard. The TX bar rides on top of the keyboard, and
- * the tabs give way to it.
- * @param {{ tabBar: import('react').ReactNode, txBar: import('react').ReactNode, onTouch: () => void, children: import('react').ReactNode }} props
+ * Keeps every screen clear of the notch, the home bar and the keyboard. The tabs give way to the keyboard. So does the
+ * TX bar, unless there is something to halt.
+ * @param {{ tabBar: import('react').ReactNode, txBar: import('react').ReactNode, canHalt: boolean, onTouch: () => void, children: import('react').ReactNode }} props
  */
-export function Frame({ tabBar, txBar, onTouch, children }) {
+export function Frame({ tabBar, txBar, canHalt, onTouch, children }) {
   const styles = useStyles();
   const { dark } = useTheme();
   const insets = useSafeAreaInsets();
   const landscape = useIsLandscape();
-  const typing = useIsKeyboardOpen();
+  const typing = useIsTyping();
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -48,7 +36,7 @@ export function Frame({ tabBar, txBar, onTouch, children }) {
         >
           <View style={styles.fill}>
             <View style={styles.fill}>{children}</View>
-            {txBar}
+            {(canHalt || !typing) && txBar}
           </View>
           {!typing && tabBar}
         </View>

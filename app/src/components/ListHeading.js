@@ -1,11 +1,11 @@
 import { Text } from './Text';
-import { makeStyles, SPACE } from './theme';
+import { BAR_TEXT_SCALE, makeStyles, SPACE } from './theme';
 
 /** A line that says what the list or the map below it holds. @param {{text: string}} props */
 export function ListHeading({ text }) {
   const styles = useStyles();
   return (
-    <Text variant="caption" color="muted" style={styles.heading}>
+    <Text variant="caption" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.heading}>
       {text}
     </Text>
   );

@@ -57,7 +57,7 @@ const useStyles = makeStyles(colors => ({
     minHeight: TARGET,
     minWidth: TARGET,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.s,
+    paddingHorizontal: SPACE.s + 2,
   },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.rule },
   pressed: { backgroundColor: colors.pressed },

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Picker from 'react-native-picker-select';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
@@ -7,7 +8,8 @@ import { Text } from './Text';
 import { makeStyles, RADIUS, SPACE, TARGET, useTheme } from './theme';
 
 const FILL = /** @type {const} */ ({ position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' });
-const styleOfPicker = StyleSheet.create({ fill: FILL, unseen: { ...FILL, opacity: 0 } });
+const OVER_BORDER = /** @type {const} */ ({ position: 'absolute', top: -1, right: -1, bottom: -1, left: -1 });
+const styleOfPicker = StyleSheet.create({ overBorder: OVER_BORDER, fill: FILL, unseen: { ...FILL, opacity: 0 } });
 
 /**
  * Our face with the platform's own picker lying unseen on top of it.
@@ -19,6 +21,9 @@ export function Select({ value, options, onChange, placeholder = '', disabled, m
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const chosen = options.find(option => option.value === value);
+  const current = chosen ? chosen.value : '';
+  // iOS's wheel reports each row that it rests on. Only Done chooses, or the radio would follow it across the bands.
+  const [wheel, setWheel] = useState(/** @type {T | '' | null} */ (null));
   // The web picker answers with strings whatever it was given.
   const choose = (/** @type {unknown} */ picked) => {
     const option = options.find(candidate => String(candidate.value) === String(picked));
@@ -38,21 +43,26 @@ export function Select({ value, options, onChange, placeholder = '', disabled, m
         </Text>
         <Icon name="down" size={16} color="muted" />
         <Picker
-          value={chosen ? chosen.value : ''}
+          value={wheel ?? current}
           items={options}
           placeholder={chosen ? {} : { label: placeholder, value: '' }}
-          onValueChange={choose}
+          onValueChange={wheel === null ? choose : setWheel}
+          onOpen={Platform.OS === 'ios' ? () => setWheel(current) : undefined}
+          onClose={isDone => {
+            setWheel(null);
+            if (isDone) choose(wheel);
+          }}
           disabled={disabled}
           darkTheme={dark}
           doneText={t('common.done')}
           pickerProps={{ accessibilityLabel: labelled.label }}
           touchableWrapperProps={{
-            style: styleOfPicker.fill,
+            style: Platform.OS === 'android' ? styleOfPicker.overBorder : styleOfPicker.fill,
             accessibilityRole: 'button',
             accessibilityLabel: `${labelled.label}: ${chosen?.label ?? placeholder}`,
           }}
           style={{
-            viewContainer: styleOfPicker.fill,
+            viewContainer: styleOfPicker.overBorder,
             headlessAndroidContainer: styleOfPicker.fill,
             inputWeb: { ...styleOfPicker.unseen, color: colors.text, backgroundColor: colors.ground },
           }}

@@ -5,6 +5,9 @@ import { SlotProgress } from './SlotProgress';
 import { Text } from './Text';
 import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET } from './theme';
 
+/** What fits beside Halt TX on a small phone. Large text must not cut the report off a long message. */
+const LINE_CHARACTERS = 25;
+
 /**
  * The transmitter's state and Halt TX, under every screen.
  * @param {{ state: 'off' | 'receiving' | 'armed' | 'onAir', title: string, detail?: string | null, now: () => number, slotMs: number, onHalt: () => void }} props
@@ -26,7 +29,7 @@ export function TxBar({ state, title, detail, now, slotMs, onHalt }) {
             variant="mono"
             color={state === 'onAir' ? 'ground' : 'text'}
             numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={Math.max(1, Math.min(BAR_TEXT_SCALE, LINE_CHARACTERS / detail.length))}
           >
             {detail}
           </Text>

@@ -50,7 +50,9 @@ export const RADIUS = 4;
 export const TARGET = Platform.OS === 'android' ? 48 : 44;
 /** Forms and prose stop growing here on tablets and desktops. */
 export const MAX_FORM_WIDTH = 640;
-/** How far the bars around the waterfall follow the system's text size; lists and forms follow it all the way. */
+/** How far lists and forms follow the system's text size. */
+export const MAX_TEXT_SCALE = 2;
+/** The same for bars and banners, which do not scroll and must leave room for what does. */
 export const BAR_TEXT_SCALE = 1.25;
 
 const MONO = 'AtkinsonHyperlegibleMono-Medium';
@@ -92,4 +94,19 @@ export function makeStyles(build) {
 export function useIsLandscape() {
   const { width, height } = useWindowDimensions();
   return width > height;
+}
+
+/** A phone on its side. */
+export const useIsShort = () => useWindowDimensions().height < 500;
+
+/** Large text on a phone, where what usually shares a row no longer fits. */
+export function useIsNarrow() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 270;
+}
+
+/** A form has room for two columns. */
+export function useIsWide() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= 720;
 }

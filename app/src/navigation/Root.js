@@ -1,9 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Keyboard, useColorScheme, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TabBar } from '../components/TabBar';
 import { ThemeContext, THEMES, useIsLandscape } from '../components/theme';
@@ -36,9 +42,20 @@ const TABS = /** @type {const} */ ([
 /** The shell draws the tab bar, outside the navigators, so that it and Halt TX keep their place on every screen. */
 const noTabBar = () => null;
 
+/** A browser only covers the other tabs, and its Tab key would still reach them. Phones detach them, and ignore this. */
+const UNSEEN = /** @type {import('react-native').ViewStyle} */ ({ visibility: 'hidden' });
+
+/** @param {{ children: import('react').ReactNode }} props */
+function TabPage({ children }) {
+  return <View style={[{ flex: 1 }, !useIsFocused() && UNSEEN]}>{children}</View>;
+}
+
+/** @param {{ children: import('react').ReactNode }} props */
+const tabLayout = ({ children }) => <TabPage>{children}</TabPage>;
+
 function Tabs() {
   return (
-    <Tab.Navigator tabBar={noTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={noTabBar} screenLayout={tabLayout} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name, screen }) => (
         <Tab.Screen key={name} name={name} component={/** @type {any} */ (screen)} />
       ))}
@@ -62,18 +79,25 @@ export function Root() {
   const navigation = useNavigationContainerRef();
   const [route, setRoute] = useState(/** @type {string | undefined} */ (ROUTES.station));
   const landscape = useIsLandscape();
+  const tab = route === ROUTES.qso ? ROUTES.log : route === ROUTES.tabs ? ROUTES.station : route;
+  /** @param {import('./routes').TabName} screen */
+  const openTab = screen => {
+    // A tab stays mounted, and leaving its field saves what was typed.
+    Keyboard.dismiss();
+    navigation.navigate(ROUTES.tabs, { screen }, { pop: true });
+  };
   const tabBar = (
     <TabBar
       tabs={TABS.map(({ name, key }) => ({ name, icon: key, label: t(`tabs.${key}`) }))}
-      current={route === ROUTES.qso ? ROUTES.log : route === ROUTES.tabs ? ROUTES.station : route}
+      current={tab}
       vertical={landscape}
-      onPress={screen => navigation.navigate(ROUTES.tabs, { screen }, { pop: true })}
+      onPress={openTab}
     />
   );
 
   return (
     <ThemeContext value={theme}>
-      <Shell tabBar={firstStartDone ? tabBar : null}>
+      <Shell tabBar={firstStartDone ? tabBar : null} isOnStation={tab === ROUTES.station}>
         {loaded && (
           <NavigationContainer
             ref={navigation}

@@ -5,7 +5,9 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { NodeForm } from '../components/cluster/NodeForm';
 import { Form, Screen, Section } from '../components/Screen';
-import { makeStyles, SPACE, useIsLandscape } from '../components/theme';
+import { TextScaleLimit } from '../components/Text';
+import { BAR_TEXT_SCALE, makeStyles, SPACE, useIsLandscape } from '../components/theme';
+import { useIsTyping } from '../components/useIsTyping';
 import { selectCluster, selectNetworkPause } from '../redux/cluster/selectors';
 import { clusterConnectPressed, clusterDisconnectPressed } from '../redux/cluster/slice';
 import { selectSettings } from '../redux/settings/selectors';
@@ -18,6 +20,7 @@ export function ClusterScreen() {
   const dispatch = useDispatch();
   const styles = useStyles();
   const landscape = useIsLandscape();
+  const isTyping = useIsTyping();
   const { node, problem } = useSelector(selectCluster);
   const paused = useSelector(selectNetworkPause);
   const { clusterHost, clusterPort, clusterLogin, callsign } = useSelector(selectSettings);
@@ -38,15 +41,7 @@ export function ClusterScreen() {
   return (
     <Screen
       title={t('cluster.title')}
-      actions={
-        node && (
-          <Button
-            label={t('common.disconnect')}
-            onPress={() => dispatch(clusterDisconnectPressed())}
-            style={styles.action}
-          />
-        )
-      }
+      actions={node && <Button label={t('common.disconnect')} onPress={() => dispatch(clusterDisconnectPressed())} />}
       banner={
         paused ? (
           <Banner tone="warn" text={t(`cluster.paused.${paused}`)} />
@@ -70,8 +65,13 @@ export function ClusterScreen() {
             </Form>
           )}
         </View>
-        <ScrollView style={landscape ? styles.side : styles.foot} contentContainerStyle={styles.reporter}>
-          <ReporterToggle />
+        <ScrollView
+          style={landscape ? styles.side : isTyping ? styles.hidden : styles.foot}
+          contentContainerStyle={styles.reporter}
+        >
+          <TextScaleLimit value={BAR_TEXT_SCALE}>
+            <ReporterToggle />
+          </TextScaleLimit>
         </ScrollView>
       </View>
     </Screen>
@@ -81,8 +81,8 @@ export function ClusterScreen() {
 const useStyles = makeStyles(colors => ({
   fill: { flex: 1 },
   beside: { flexDirection: 'row' },
-  action: { marginRight: SPACE.xs },
+  hidden: { display: 'none' },
   foot: { flexGrow: 0, maxHeight: '35%', borderTopWidth: 1, borderTopColor: colors.rule },
-  side: { flexGrow: 0, width: 240, borderLeftWidth: 1, borderLeftColor: colors.rule },
-  reporter: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  side: { flexGrow: 0, width: '40%', maxWidth: 360, borderLeftWidth: 1, borderLeftColor: colors.rule },
+  reporter: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
 }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -8,7 +8,7 @@ import { Mark } from '../components/Mark';
 import { Form, Row } from '../components/Screen';
 import { Select } from '../components/Select';
 import { Text } from '../components/Text';
-import { SPACE } from '../components/theme';
+import { BAR_TEXT_SCALE, SPACE } from '../components/theme';
 import { demoPressed } from '../redux/connection/slice';
 import { LANGUAGES } from '../redux/settings/i18n';
 import { selectSettings } from '../redux/settings/selectors';
@@ -22,6 +22,9 @@ export function FirstStartScreen() {
   const [callText, setCallText] = useState('');
   const [locatorText, setLocatorText] = useState('');
   const [submitted, setSubmitted] = useState(false);
+  const locatorField = useRef(
+    /** @type {import('react').ComponentRef<typeof import('react-native').TextInput> | null} */ (null),
+  );
   const callsign = parseCallsign(callText);
   const locator = parseLocator(locatorText);
 
@@ -38,7 +41,7 @@ export function FirstStartScreen() {
       <View style={{ gap: SPACE.m, paddingTop: SPACE.l }}>
         <Row align="center">
           <Mark size={44} />
-          <Text role="heading" variant="brand" style={{ marginLeft: SPACE.xs }}>
+          <Text role="heading" variant="brand" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={{ marginLeft: SPACE.xs }}>
             Hamdigi
           </Text>
         </Row>
@@ -57,14 +60,18 @@ export function FirstStartScreen() {
           label={t('common.callsign')}
           value={callText}
           onChangeText={setCallText}
-          onSubmitEditing={start}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => locatorField.current?.focus()}
           error={submitted && !callsign && t('common.invalidCallsign')}
         />
         <Field
           mono
           autoCapitalize="characters"
           label={t('common.locator')}
+          ref={locatorField}
           value={locatorText}
+          returnKeyType="go"
           onChangeText={setLocatorText}
           onSubmitEditing={start}
           hint={t('firstStart.locatorHint')}

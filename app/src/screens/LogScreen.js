@@ -3,7 +3,7 @@ import { NO_FILTER, searchLog } from 'hamdigi-core/log/search.js';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { EmptyState } from '../components/EmptyState';
 import { ContactMap } from '../components/log/ContactMap';
 import { ListHeading } from '../components/ListHeading';
@@ -38,7 +38,12 @@ export function LogScreen({ navigation }) {
   const [typed, setFilter] = useState(NO_FILTER);
   // The field follows each key at once, and the list when there is time.
   const filter = useDeferredValue(typed);
-  const records = useMemo(() => searchLog(chunks, filter), [chunks, filter]);
+  // The whole log takes the longest to sort, so it is kept for when the search is cleared.
+  const all = useMemo(() => searchLog(chunks, NO_FILTER), [chunks]);
+  const records = useMemo(
+    () => (shallowEqual(filter, NO_FILTER) ? all : searchLog(chunks, filter)),
+    [all, chunks, filter],
+  );
   const open = useCallback((/** @type {string} */ id) => navigation.navigate(ROUTES.qso, { id }), [navigation]);
 
   const heading =
@@ -49,10 +54,11 @@ export function LogScreen({ navigation }) {
   function content() {
     if (!loaded) return <EmptyState text={t('log.loading')} />;
     if (view === 'map') return <ContactMap records={records} locator={locator} heading={heading} onOpen={open} />;
-    if (count === 0) return <EmptyState text={t('log.empty')} />;
+    if (count === 0) return <EmptyState icon="log" text={t('log.empty')} />;
     if (records.length === 0) {
       return (
         <EmptyState
+          icon="search"
           title={t('log.noMatch')}
           text={t('log.searchHint')}
           action={{ label: t('log.showAll'), onPress: () => setFilter(NO_FILTER) }}
@@ -108,7 +114,7 @@ const useStyles = makeStyles(colors => ({
   fill: { flex: 1 },
   beside: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
-  views: { minWidth: 144, marginRight: SPACE.xs },
+  views: { minWidth: 144 },
   side: { flexGrow: 0, flexShrink: 0, width: 240, borderLeftWidth: 1, borderLeftColor: colors.rule },
   sideContent: { flexGrow: 1 },
   sideActions: { marginTop: 'auto', padding: SPACE.s },

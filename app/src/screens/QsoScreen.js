@@ -3,14 +3,13 @@ import { findRecord } from 'hamdigi-core/log/chunks.js';
 import { applyDraft, blankQso, editDraft, toDraft } from 'hamdigi-core/log/draft.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { shallowEqual, useDispatch, useStore } from 'react-redux';
 import { Banner } from '../components/Banner';
 import { Button, IconButton } from '../components/Button';
 import { ConfirmDialog } from '../components/ConfirmDialog';
+import { DiscardDialog } from '../components/DiscardDialog';
 import { QsoForm } from '../components/log/QsoForm';
 import { Screen } from '../components/Screen';
-import { SPACE } from '../components/theme';
 import { useLive } from '../redux/live';
 import { selectChunks } from '../redux/log/selectors';
 import { qsoAdded, qsoDeleted, qsoEdited } from '../redux/log/slice';
@@ -67,7 +66,7 @@ export function QsoScreen({ navigation, route }) {
       actions={
         <>
           {!!id && <IconButton icon="trash" color="bad" label={t('common.delete')} onPress={() => setDeleting(true)} />}
-          <Button kind="primary" label={t('common.save')} onPress={save} style={styles.save} />
+          <Button kind="primary" label={t('common.save')} onPress={save} />
         </>
       }
       banner={
@@ -92,20 +91,14 @@ export function QsoScreen({ navigation, route }) {
         onConfirm={() => id && finishWith(qsoDeleted(id))}
         onCancel={() => setDeleting(false)}
       />
-      <ConfirmDialog
+      <DiscardDialog
         visible={leaving !== null}
-        danger
-        title={t('log.form.discardTitle')}
-        confirmLabel={t('log.discard')}
-        cancelLabel={t('log.form.keepEditing')}
-        onConfirm={() => {
+        onDiscard={() => {
           setLeaving(null);
           if (leaving) navigation.dispatch(leaving);
         }}
-        onCancel={() => setLeaving(null)}
+        onStay={() => setLeaving(null)}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ save: { marginHorizontal: SPACE.xs } });

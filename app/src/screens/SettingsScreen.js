@@ -1,13 +1,14 @@
 import { parseAddress } from 'hamdigi-core/address.js';
 import { PRODUCT } from 'hamdigi-core/product.js';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../components/ConfirmDialog';
+import { DiscardDialog } from '../components/DiscardDialog';
 import { SettingField } from '../components/Field';
-import { Row, Screen, Section } from '../components/Screen';
+import { FieldRow, Screen, Section } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
 import { Select } from '../components/Select';
 import { Text } from '../components/Text';
@@ -16,6 +17,8 @@ import { LANGUAGES } from '../redux/settings/i18n';
 import { selectDevice, selectSettings } from '../redux/settings/selectors';
 import { clearDataConfirmed, settingsChanged } from '../redux/settings/slice';
 import { parseCallsign, parseLocator } from './profileRules';
+
+/** @typedef {import('../components/Field').Draft} Draft */
 
 /** @param {string} text */
 const parseServer = text => (parseAddress(text, 1) ? text.trim().toLowerCase() : null);
@@ -28,6 +31,24 @@ export function SettingsScreen({ navigation }) {
   const { canLockOrientation } = useSelector(selectDevice);
   const clockProblem = useSelector(selectClockProblem);
   const [askingToClear, setAskingToClear] = useState(false);
+  const [leaving, setLeaving] = useState(
+    /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
+  );
+  const callsign = useRef(/** @type {Draft | null} */ (null));
+  const locator = useRef(/** @type {Draft | null} */ (null));
+  const ntpServer = useRef(/** @type {Draft | null} */ (null));
+
+  // Back, on a phone, takes the screen away without a blur.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        const saved = [callsign, locator, ntpServer].map(field => field.current?.finish());
+        if (!saved.includes(false)) return;
+        event.preventDefault();
+        setLeaving(event.data.action);
+      }),
+    [navigation],
+  );
 
   const save = (/** @type {keyof typeof settings} */ key) => (/** @type {string} */ value) =>
     dispatch(settingsChanged({ [key]: value }));
@@ -46,11 +67,12 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen form title={t('settings.title')} onBack={navigation.goBack}>
       <Section title={t('settings.operator')}>
-        <Row>
+        <FieldRow>
           <SettingField
             mono
             autoCapitalize="characters"
             label={t('common.callsign')}
+            ref={callsign}
             value={settings.callsign}
             parse={parseCallsign}
             invalidText={t('common.invalidCallsign')}
@@ -61,13 +83,14 @@ export function SettingsScreen({ navigation }) {
             mono
             autoCapitalize="characters"
             label={t('common.locator')}
+            ref={locator}
             value={settings.locator}
             parse={parseLocator}
             invalidText={t('common.invalidLocator')}
             onSave={save('locator')}
             style={{ flex: 2 }}
           />
-        </Row>
+        </FieldRow>
       </Section>
       <Section title={t('settings.display')}>
         <Select
@@ -85,6 +108,7 @@ export function SettingsScreen({ navigation }) {
           inputMode="url"
           label={t('settings.ntpServer')}
           hint={t('settings.ntpHint')}
+          ref={ntpServer}
           value={settings.ntpServer}
           parse={parseServer}
           invalidText={t('common.invalidHost')}
@@ -109,6 +133,14 @@ export function SettingsScreen({ navigation }) {
         confirmLabel={t('settings.clearConfirm')}
         onConfirm={clear}
         onCancel={() => setAskingToClear(false)}
+      />
+      <DiscardDialog
+        visible={leaving !== null}
+        onDiscard={() => {
+          setLeaving(null);
+          if (leaving) navigation.dispatch(leaving);
+        }}
+        onStay={() => setLeaving(null)}
       />
     </Screen>
   );

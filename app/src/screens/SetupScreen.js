@@ -1,9 +1,11 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, IconButton } from '../components/Button';
 import { Screen, Section } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
+import { useIsLandscape } from '../components/theme';
 import { ROUTES } from '../navigation/routes';
 import { selectIsSessionOpen } from '../redux/connection/selectors';
 import { receivePressed, stopPressed } from '../redux/connection/slice';
@@ -23,19 +25,40 @@ export function SetupScreen({ navigation }) {
   const dispatch = useDispatch();
   const { connectionType } = useSelector(selectSettings);
   const isOpen = useSelector(selectIsSessionOpen);
+  const landscape = useIsLandscape();
+  const port = useRef(/** @type {import('../components/Field').Draft | null} */ (null));
   const start = () => {
-    // Leaving the field saves what was typed into it.
+    if (port.current?.finish() === false) return;
     Keyboard.dismiss();
     dispatch(receivePressed());
   };
+  const mainAction = isOpen ? (
+    <Button label={t('station.stop')} onPress={() => dispatch(stopPressed())} />
+  ) : (
+    <Button kind="primary" label={t('station.receive')} onPress={start} />
+  );
   return (
     <Screen
       form
       title={t('tabs.setup')}
       actions={
-        <IconButton icon="settings" label={t('settings.title')} onPress={() => navigation.navigate(ROUTES.settings)} />
+        <>
+          {landscape && mainAction}
+          <IconButton
+            icon="settings"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate(ROUTES.settings)}
+          />
+        </>
       }
       banner={<ConnectionBanner />}
+      footer={!landscape && mainAction}
+      secondColumn={
+        <>
+          <AudioSection />
+          <LinkSection />
+        </>
+      }
     >
       <Section title={t('setup.connection')}>
         <Segmented
@@ -47,15 +70,8 @@ export function SetupScreen({ navigation }) {
           options={TYPES.map(value => ({ value, label: t(`setup.${value}`) }))}
           onChange={value => dispatch(settingsChanged({ connectionType: value }))}
         />
-        {connectionType === 'lan' ? <LanSection /> : <RelaySection />}
-        {isOpen ? (
-          <Button label={t('station.stop')} onPress={() => dispatch(stopPressed())} />
-        ) : (
-          <Button kind="primary" label={t('station.receive')} onPress={start} />
-        )}
+        {connectionType === 'lan' ? <LanSection portRef={port} /> : <RelaySection />}
       </Section>
-      <AudioSection />
-      <LinkSection />
     </Screen>
   );
 }

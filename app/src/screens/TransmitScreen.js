@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../components/Banner';
 import { Screen } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
+import { useIsWide } from '../components/theme';
 import { selectIsDemo, selectIsListenOnly } from '../redux/connection/selectors';
 import { selectCatPath } from '../redux/rig/selectors';
 import { selectIsVoice } from '../redux/voice/selectors';
@@ -19,8 +20,10 @@ export function TransmitScreen() {
   const listenOnly = useSelector(selectIsListenOnly);
   const isVoice = useSelector(selectIsVoice);
   const isDemo = useSelector(selectIsDemo);
-  // With nothing to set up, CAT gives its place to the messages.
   const catIsSettled = useSelector(selectCatPath) === 'link' || isDemo;
+  // In one column, and with nothing to set up, CAT gives its place to the messages.
+  const catIsLast = !useIsWide() && catIsSettled && !isVoice;
+  const cat = !listenOnly && <CatSection />;
   return (
     <Screen
       form
@@ -38,11 +41,17 @@ export function TransmitScreen() {
       }
       banner={listenOnly ? <Banner text={t('rig.listenOnly')} detail={t('rig.listenOnlyDetail')} /> : <TuneHint />}
       footer={isVoice && <VoiceControls />}
+      secondColumn={
+        !isVoice && (
+          <>
+            <SequencerSection />
+            {catIsLast && cat}
+          </>
+        )
+      }
     >
       <FrequencySection />
-      {!listenOnly && !catIsSettled && <CatSection />}
-      {!isVoice && <SequencerSection />}
-      {!listenOnly && catIsSettled && <CatSection />}
+      {!catIsLast && cat}
     </Screen>
   );
 }

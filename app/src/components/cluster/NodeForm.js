@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../Button';
 import { Field } from '../Field';
-import { Row } from '../Screen';
+import { FieldRow } from '../Screen';
 
 /** @typedef {{host: string, port: number, login: string}} Node */
 
@@ -35,7 +35,7 @@ export function NodeForm({ node, onConnect }) {
 
   return (
     <>
-      <Row>
+      <FieldRow>
         <Field
           {...bound('host')}
           label={t('common.host')}
@@ -52,7 +52,7 @@ export function NodeForm({ node, onConnect }) {
           error={tried && !port && t('common.invalidPort')}
           style={styles.port}
         />
-      </Row>
+      </FieldRow>
       <Field
         {...bound('login')}
         label={t('cluster.login')}

@@ -34,7 +34,12 @@ function Row({ spot, newEntity, newCall, tuned, onPress }) {
       </View>
       <View style={styles.line}>
         {news && <Tag label={news} color={newEntity ? 'accent' : 'muted'} />}
-        <Text variant="caption" color="muted" numberOfLines={2} style={styles.filler}>
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          style={[styles.filler, !!spot.comment && styles.comment]}
+        >
           {spot.comment}
         </Text>
         <Text
@@ -61,7 +66,8 @@ const useStyles = makeStyles(colors => ({
   },
   tuned: { backgroundColor: colors.highlight },
   pressed: { backgroundColor: colors.pressed },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
   shrinking: { flexShrink: 1 },
   filler: { flex: 1 },
+  comment: { minWidth: '30%' },
 }));

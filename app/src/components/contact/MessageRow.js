@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../Button';
 import { Field } from '../Field';
-import { Text } from '../Text';
-import { makeStyles, RADIUS, SPACE, TARGET } from '../theme';
+import { Text, TextScaleLimit } from '../Text';
+import { BAR_TEXT_SCALE, makeStyles, RADIUS, SPACE, TARGET } from '../theme';
 
 /**
  * @typedef {object} MessageRowProps
@@ -26,11 +26,12 @@ export function MessageRow({ number, text, isNext, isEdited, disabled, explain, 
   const name = `Tx${number}`;
 
   function finish() {
-    if (!draft) return;
+    if (!draft) return true;
     const typed = draft.text.trim();
     const error = typed ? explain(typed) : null;
     setDraft(error ? { ...draft, error } : null);
     if (!error && typed !== text) onEdit(typed || null);
+    return !error;
   }
   function restore() {
     setDraft(null);
@@ -44,7 +45,8 @@ export function MessageRow({ number, text, isNext, isEdited, disabled, explain, 
         aria-label={t('contact.sendNext', { name })}
         aria-checked={isNext}
         disabled={disabled}
-        onPress={onPick}
+        // On a phone the field keeps the focus, and the old text must not go out while the new one shows.
+        onPress={() => finish() && onPick()}
         style={({ pressed }) => [
           styles.pick,
           disabled && styles.disabled,
@@ -52,18 +54,22 @@ export function MessageRow({ number, text, isNext, isEdited, disabled, explain, 
           isNext && styles.next,
         ]}
       >
-        <Text variant="monoBold" color={isNext ? 'ground' : disabled ? 'muted' : 'text'}>
-          {name}
-        </Text>
-        {isNext && (
-          <Text variant="caption" color="ground" numberOfLines={1}>
-            {t('contact.next')}
+        <TextScaleLimit value={BAR_TEXT_SCALE}>
+          <Text variant="monoBold" color={isNext ? 'ground' : disabled ? 'muted' : 'text'}>
+            {name}
           </Text>
-        )}
+          {isNext && (
+            <Text variant="caption" color="ground" numberOfLines={1}>
+              {t('contact.next')}
+            </Text>
+          )}
+        </TextScaleLimit>
       </Pressable>
       <Field
         mono
         dense
+        // The whole message must be in view.
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         hideLabel
         label={name}
         value={draft?.text ?? text}
@@ -72,8 +78,7 @@ export function MessageRow({ number, text, isNext, isEdited, disabled, explain, 
         autoCapitalize="characters"
         returnKeyType="done"
         onChangeText={typed => setDraft({ text: typed, error: null })}
-        onBlur={finish}
-        onSubmitEditing={finish}
+        onFinish={finish}
         style={styles.field}
       />
       {(isEdited || !!draft?.error) && (

@@ -1,8 +1,8 @@
 import { formatReport } from 'hamdigi-core/messages/fields.js';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Text } from '../Text';
-import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET } from '../theme';
+import { Text, TextScaleLimit } from '../Text';
+import { makeStyles, SPACE, TARGET } from '../theme';
 
 /**
  * The other stations that are calling us. A tap makes one the partner.
@@ -13,12 +13,9 @@ export function WaitingCallers({ callers, onChoose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.heading}>
-        {t('contact.waiting')}
-      </Text>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        {callers.map(caller => (
+    <TextScaleLimit value={1.1}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
+        {callers.map((caller, index) => (
           <Pressable
             key={caller.call}
             role="button"
@@ -26,36 +23,34 @@ export function WaitingCallers({ callers, onChoose }) {
             onPress={() => onChoose(caller)}
             style={({ pressed }) => [styles.caller, pressed && styles.pressed]}
           >
-            <Text variant="monoBold" color="accent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-              {caller.call}
+            <Text variant="caption" color="muted">
+              {t('contact.waiting') + (callers.length > 1 ? ` ${index + 1}/${callers.length}` : '')}
             </Text>
-            <Text variant="figure" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-              {formatReport(caller.snrDb)}
-            </Text>
+            <View style={styles.line}>
+              <Text variant="monoBold" color="accent">
+                {caller.call}
+              </Text>
+              <Text variant="figure" color="muted">
+                {formatReport(caller.snrDb)}
+              </Text>
+            </View>
           </Pressable>
         ))}
       </ScrollView>
-    </View>
+    </TextScaleLimit>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: colors.panel,
-    borderTopWidth: 1,
-    borderTopColor: colors.rule,
-  },
-  heading: { paddingHorizontal: SPACE.m },
+  row: { flexGrow: 0, flexShrink: 1 },
   caller: {
     minHeight: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.m,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.s,
+    backgroundColor: colors.highlight,
     borderLeftWidth: 1,
     borderLeftColor: colors.rule,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   pressed: { backgroundColor: colors.pressed },
 }));

@@ -5,7 +5,7 @@ import { MODE_NAMES } from 'hamdigi-core/modes.js';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Field } from '../Field';
-import { Row, Section } from '../Screen';
+import { FieldRow, Section } from '../Screen';
 import { Select } from '../Select';
 import { Text } from '../Text';
 import { SPACE } from '../theme';
@@ -62,46 +62,46 @@ export function QsoForm({ draft, errors, before, onEdit }) {
   return (
     <>
       <View style={styles.group}>
-        <Row>
+        <FieldRow>
           {input('call', { ...CAPITALS, autoFocus: before.call === '', hint: lookupDxcc(draft.call)?.name })}
           {input('grid', CAPITALS)}
-        </Row>
-        <Row>
+        </FieldRow>
+        <FieldRow>
           {input('rstSent', FIGURES)}
           {input('rstRcvd', FIGURES)}
-        </Row>
-        <Row>
+        </FieldRow>
+        <FieldRow>
           {choice('band', BAND_NAMES)}
           {choice('mode', MODES)}
-        </Row>
-        <Row>
+        </FieldRow>
+        <FieldRow>
           {input('freq', { inputMode: 'decimal' })}
           {input('date', { ...FIGURES, placeholder: '2024-06-10' })}
-        </Row>
-        <Row>
+        </FieldRow>
+        <FieldRow>
           {input('start', FIGURES)}
           {input('end', FIGURES)}
-        </Row>
+        </FieldRow>
         {input('notes', { mono: false, multiline: true, autoCapitalize: 'sentences', style: undefined })}
       </View>
       <Section title={t('log.form.station')}>
-        <Row>
+        <FieldRow>
           {input('stationCall', CAPITALS)}
           {input('myGrid', CAPITALS)}
-        </Row>
+        </FieldRow>
         {input('operator', { ...CAPITALS, style: undefined })}
       </Section>
       {before.extra && (
         <Section title={t('log.form.extra')}>
           {Object.entries(before.extra).map(([name, value]) => (
-            <Row key={name}>
+            <FieldRow key={name}>
               <Text variant="mono" color="muted" style={styles.cell}>
                 {name}
               </Text>
               <Text variant="small" selectable style={styles.cell}>
                 {value}
               </Text>
-            </Row>
+            </FieldRow>
           ))}
         </Section>
       )}

@@ -56,7 +56,7 @@ const QsoRow = memo(function QsoRow(
           {[band, mode === 'MFSK' && submode ? submode : mode].filter(Boolean).join(' ')}
         </Text>
       </View>
-      <View style={[styles.line, styles.wrapping]}>
+      <View style={styles.line}>
         <Text variant="figure" color="muted">
           {moment.utc(record.startMs).format('YYYY-MM-DD HH:mm')}
         </Text>
@@ -92,8 +92,7 @@ const useStyles = makeStyles(colors => ({
     borderBottomColor: colors.rule,
   },
   pressed: { backgroundColor: colors.pressed },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.s },
-  wrapping: { flexWrap: 'wrap' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
   call: { flexShrink: 1 },
   filler: { flex: 1 },
   grid: { flexGrow: 1 },

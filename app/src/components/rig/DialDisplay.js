@@ -29,7 +29,7 @@ export function DialDisplay({ dialHz, stale, note, rigMode, swr }) {
           style={styles.dial}
         >
           {dialHz === null ? '--.---' : formatMhz(dialHz)}
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {' MHz'}
           </Text>
         </Text>

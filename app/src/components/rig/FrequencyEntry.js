@@ -33,10 +33,10 @@ export function FrequencyEntry({ exampleHz, hint, disabled, onSet }) {
           onSubmitEditing={submit}
           style={styles.field}
         />
-        <Button label={t('rig.set')} disabled={disabled} onPress={submit} />
+        <Button label={t('rig.set')} disabled={disabled} onPress={submit} style={styles.set} />
       </Row>
     </Labelled>
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 } });
+const styles = StyleSheet.create({ field: { flex: 1 }, set: { alignSelf: 'stretch' } });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../Button';
 import { Field } from '../Field';
-import { Row } from '../Screen';
+import { FieldRow } from '../Screen';
 
 /** @param {{ host: string, port: number, onConnect: (address: { catHost: string, catPort: number }) => void }} props */
 export function NetworkCatForm({ host, port, onConnect }) {
@@ -16,7 +16,7 @@ export function NetworkCatForm({ host, port, onConnect }) {
   const connect = () => (catHost && catPort ? onConnect({ catHost, catPort }) : setDraft({ ...draft, tried: true }));
   return (
     <>
-      <Row>
+      <FieldRow>
         <Field
           label={t('common.host')}
           mono
@@ -37,7 +37,7 @@ export function NetworkCatForm({ host, port, onConnect }) {
           onSubmitEditing={connect}
           style={styles.port}
         />
-      </Row>
+      </FieldRow>
       <Button kind="primary" label={t('common.connect')} onPress={connect} />
     </>
   );

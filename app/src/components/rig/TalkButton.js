@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { makeStyles, MAX_FORM_WIDTH, RADIUS, SPACE, TARGET, useIsLandscape } from '../theme';
+import { makeStyles, RADIUS, SPACE, TARGET, useIsShort } from '../theme';
 
 /** A thumb wanders during a long over, and that must not cut it off. */
 const ANY_DISTANCE = 10_000;
@@ -18,7 +18,7 @@ export function TalkButton({ onAir, disabled, onHold, onRelease }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [held, setHeld] = useState(false);
-  const minHeight = useIsLandscape() ? TARGET : 2 * TARGET;
+  const minHeight = useIsShort() ? TARGET : 2 * TARGET;
   const gesture = useLongPressGesture({
     runOnJS: true,
     enabled: !disabled,
@@ -57,9 +57,6 @@ export function TalkButton({ onAir, disabled, onHold, onRelease }) {
 
 const useStyles = makeStyles(colors => ({
   button: {
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,13 +3,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Tag } from '../Tag';
-import { Text } from '../Text';
-import { makeStyles, SPACE, TARGET } from '../theme';
+import { Text, TextScaleLimit } from '../Text';
+import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET, useIsNarrow } from '../theme';
 
 /** @typedef {{ text: string, snrDb: number, dtSec: number, offsetHz: number, entity: string | null }} ShownDecode */
 
 /** Widths in points of the SNR, DT and Hz columns, before the system's text scale. */
 const COLUMNS = [24, 40, 40];
+
+/** At this size a standard message still fits one line of a small phone. */
+const MESSAGE_SCALE = 1.7;
 
 const clockTime = (/** @type {number} */ utcMs) => moment.utc(utcMs).format('HH:mm:ss');
 
@@ -21,13 +24,13 @@ function signed(value, digits) {
 
 /** @param {{ cells: string[] }} props */
 function Figures({ cells }) {
-  const scale = Math.min(useWindowDimensions().fontScale, 1.3);
+  const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
   return cells.map((cell, column) => (
     <Text
       key={column}
       variant="figure"
       color="muted"
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
       style={{ width: COLUMNS[column] * scale, textAlign: 'right' }}
     >
       {cell}
@@ -41,7 +44,7 @@ export function SlotHeading({ startMs, mode, count, gapEndMs }) {
   const styles = useStyles();
   if (gapEndMs) {
     return (
-      <Text variant="caption" color="warn" style={styles.heading}>
+      <Text variant="caption" color="warn" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.heading}>
         {t('station.gap', { from: clockTime(startMs), to: clockTime(gapEndMs) })}
       </Text>
     );
@@ -49,10 +52,10 @@ export function SlotHeading({ startMs, mode, count, gapEndMs }) {
   return (
     <View testID="slot-heading" style={styles.heading}>
       <Figures cells={['dB', 'DT', 'Hz']} />
-      <Text variant="figure" style={styles.words}>
+      <Text variant="figure" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.time}>
         {clockTime(startMs)}
       </Text>
-      <Text variant="figure" color="muted">
+      <Text variant="figure" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {mode} · {count}
       </Text>
     </View>
@@ -69,6 +72,9 @@ function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
   const { text, snrDb, dtSec, offsetHz, entity } = decode;
   const news = (newEntity && t('station.newEntity')) || (newCall && t('station.newCall'));
   const spoken = [forMe && t('station.forMe'), text, `${Math.round(snrDb)} dB`, entity, news];
+  // Large text needs the whole width for the message, and the figures go under it.
+  const isNarrow = useIsNarrow();
+  const figures = <Figures cells={[signed(snrDb, 0), signed(dtSec, 1), offsetHz.toFixed(0)]} />;
   return (
     <Pressable
       testID="decode"
@@ -78,19 +84,29 @@ function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
       onPress={() => onPress?.(decode)}
       style={({ pressed }) => [styles.row, forMe && styles.forMe, pressed && styles.pressed]}
     >
-      <Figures cells={[signed(snrDb, 0), signed(dtSec, 1), offsetHz.toFixed(0)]} />
-      <View style={styles.words}>
-        <Text testID="decode-text" variant={isCq || forMe ? 'monoBold' : 'mono'} color={isCq ? 'good' : 'text'}>
+      {!isNarrow && figures}
+      <View style={[styles.words, !isNarrow && styles.indented]}>
+        <Text
+          testID="decode-text"
+          maxFontSizeMultiplier={MESSAGE_SCALE}
+          variant={isCq || forMe ? 'monoBold' : 'mono'}
+          color={isCq ? 'good' : 'text'}
+        >
           {text}
         </Text>
-        <View style={styles.facts}>
-          {forMe && <Tag solid label={t('station.forMe')} />}
-          {!!entity && (
-            <Text variant="caption" color={newEntity ? 'accent' : 'muted'} numberOfLines={1} style={styles.entity}>
-              {entity}
-            </Text>
-          )}
-          {news && <Tag label={news} color={newEntity ? 'accent' : 'muted'} />}
+        <View style={styles.line}>
+          {isNarrow && figures}
+          <View style={[styles.facts, isNarrow && [styles.indented, styles.wrapping]]}>
+            <TextScaleLimit value={BAR_TEXT_SCALE}>
+              {forMe && <Tag solid label={t('station.forMe')} />}
+              {!!entity && (
+                <Text variant="caption" color={newEntity ? 'accent' : 'muted'} numberOfLines={1} style={styles.entity}>
+                  {entity}
+                </Text>
+              )}
+              {news && <Tag label={news} color={newEntity ? 'accent' : 'muted'} />}
+            </TextScaleLimit>
+          </View>
         </View>
       </View>
     </Pressable>
@@ -118,7 +134,11 @@ const useStyles = makeStyles(colors => ({
   },
   forMe: { backgroundColor: colors.highlight },
   pressed: { backgroundColor: colors.pressed },
-  words: { flex: 1, marginLeft: SPACE.m },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
+  time: { flex: 1, marginLeft: SPACE.m },
+  words: { flex: 1 },
+  indented: { marginLeft: SPACE.m },
+  line: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  facts: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACE.xs + 2 },
   entity: { flexShrink: 1 },
 }));

@@ -32,11 +32,11 @@ export function FilterTabs({ value, onChange }) {
 const useStyles = makeStyles(colors => ({
   row: { flexDirection: 'row' },
   tab: {
-    minWidth: 60,
+    minWidth: TARGET + SPACE.xs,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.s,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',

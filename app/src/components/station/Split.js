@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,6 +8,8 @@ import { makeStyles, SPACE, TARGET } from '../theme';
 
 const MIN_SHARE = 0.15;
 const MAX_SHARE = 0.8;
+/** The toolbar, a slot heading and one decode. */
+const LEAST_HEIGHT = 2.5 * TARGET;
 
 /** @param {number} share */
 function clampShare(share) {
@@ -17,21 +19,24 @@ function clampShare(share) {
 
 /**
  * Two panels with a drag handle between them. The handle shares a row with `toolbar`, at the top of the second panel,
- * so that it is a full-sized target and takes no room of its own.
- * @param {{ share: number, onShare: (share: number) => void, sideBySide: boolean, first: import('react').ReactNode, toolbar: import('react').ReactNode, second: import('react').ReactNode }} props
+ * so that it is a full-sized target and takes no room of its own. `foot` takes its room from the bottom of the second
+ * panel, so that nothing above it moves, and from the first panel only if it would otherwise be out of sight.
+ * @param {{ share: number, onShare: (share: number) => void, sideBySide: boolean, first: import('react').ReactNode, toolbar: import('react').ReactNode, second: import('react').ReactNode, foot: import('react').ReactNode }} props
  */
-export function Split({ share, onShare, sideBySide, first, toolbar, second }) {
+export function Split({ share, onShare, sideBySide, first, toolbar, second, foot }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const shown = useSharedValue(share);
-  const length = useSharedValue(1);
+  const [length, setLength] = useState(1);
+  const [footHeight, setFootHeight] = useState(0);
+  const below = [styles.below, { minHeight: Math.min(length, LEAST_HEIGHT + footHeight) }];
   useEffect(() => shown.set(share), [share, shown]);
 
   const drag = usePanGesture({
     minDistance: 2,
     onUpdate: event => {
       'worklet';
-      shown.set(clampShare(share + (sideBySide ? event.translationX : event.translationY) / length.get()));
+      shown.set(clampShare(share + (sideBySide ? event.translationX : event.translationY) / length));
     },
     onDeactivate: () => {
       'worklet';
@@ -44,10 +49,10 @@ export function Split({ share, onShare, sideBySide, first, toolbar, second }) {
   return (
     <View
       style={[styles.split, sideBySide && styles.row]}
-      onLayout={({ nativeEvent: { layout } }) => length.set(Math.max(1, sideBySide ? layout.width : layout.height))}
+      onLayout={({ nativeEvent: { layout } }) => setLength(Math.max(1, sideBySide ? layout.width : layout.height))}
     >
       <Animated.View style={[styles.panel, firstSize]}>{first}</Animated.View>
-      <Animated.View style={[styles.panel, sideBySide ? styles.beside : styles.below, secondSize]}>
+      <Animated.View style={[styles.panel, sideBySide ? styles.beside : below, secondSize]}>
         <View style={[styles.toolbar, sideBySide && styles.mirrored]}>
           {toolbar}
           <GestureDetector gesture={drag}>
@@ -69,6 +74,12 @@ export function Split({ share, onShare, sideBySide, first, toolbar, second }) {
           </GestureDetector>
         </View>
         {second}
+        <ScrollView
+          style={[styles.foot, footHeight > 0 && styles.ruled]}
+          onContentSizeChange={(_, height) => setFootHeight(height)}
+        >
+          {foot}
+        </ScrollView>
       </Animated.View>
     </View>
   );
@@ -78,7 +89,9 @@ const useStyles = makeStyles(colors => ({
   split: { flex: 1 },
   row: { flexDirection: 'row' },
   panel: { flexBasis: 0, flexShrink: 1, overflow: 'hidden', borderColor: colors.rule },
-  below: { minHeight: 2 * TARGET, borderTopWidth: 1 },
+  below: { borderTopWidth: 1 },
+  foot: { flexGrow: 0 },
+  ruled: { marginBottom: -1, borderTopWidth: 1, borderTopColor: colors.rule },
   beside: { minWidth: 280, borderLeftWidth: 1 },
   toolbar: {
     flexDirection: 'row',
@@ -88,14 +101,14 @@ const useStyles = makeStyles(colors => ({
   },
   mirrored: { flexDirection: 'row-reverse' },
   handle: {
-    flex: 1,
+    flexGrow: 1,
     minWidth: TARGET,
     minHeight: TARGET,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.m,
   },
   handleBeside: { alignItems: 'flex-start', paddingHorizontal: SPACE.s },
-  grip: { width: 28, height: 9, borderTopWidth: 2, borderBottomWidth: 2, borderColor: colors.edge },
+  grip: { width: 20, height: 9, borderTopWidth: 2, borderBottomWidth: 2, borderColor: colors.edge },
   gripUpright: { transform: [{ rotate: '90deg' }] },
 }));

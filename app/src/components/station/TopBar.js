@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../Button';
 import { Select } from '../Select';
-import { Text } from '../Text';
+import { Text, TextScaleLimit } from '../Text';
 import { makeStyles, SPACE, TARGET, useTheme } from '../theme';
 import { useNow } from '../useNow';
 
@@ -21,14 +21,7 @@ function LampLine({ label, color, testID }) {
   return (
     <View style={styles.lampLine}>
       <View style={[styles.lamp, { backgroundColor: colors[color] }]} />
-      <Text
-        testID={testID}
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={TEXT_SCALE}
-        style={styles.lampLabel}
-      >
+      <Text testID={testID} variant="caption" color={color} numberOfLines={1} style={styles.lampLabel}>
         {label}
       </Text>
     </View>
@@ -37,11 +30,7 @@ function LampLine({ label, color, testID }) {
 
 /** @param {{ now: () => number }} props */
 function UtcClock({ now }) {
-  return (
-    <Text variant="call" maxFontSizeMultiplier={TEXT_SCALE}>
-      {moment.utc(useNow(now, 1000)).format('HH:mm:ss')}
-    </Text>
-  );
+  return <Text variant="call">{moment.utc(useNow(now, 1000)).format('HH:mm:ss')}</Text>;
 }
 
 /**
@@ -60,31 +49,27 @@ export function TopBar({ now, clock, connection, dial, dialStale, mode, onMode, 
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
-      <Pressable
-        role="button"
-        aria-label={`${t('station.dial', { dial })}, ${connection.label}`}
-        onPress={onDial}
-        style={({ pressed }) => [styles.cell, styles.dial, pressed && styles.pressed]}
-      >
-        <Text
-          testID="dial"
-          variant="readout"
-          color={dialStale ? 'edge' : 'text'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={TEXT_SCALE}
+    <TextScaleLimit value={TEXT_SCALE}>
+      <View style={styles.bar}>
+        <Pressable
+          role="button"
+          aria-label={`${t('station.dial', { dial })}, ${connection.label}`}
+          onPress={onDial}
+          style={({ pressed }) => [styles.cell, styles.dial, pressed && styles.pressed]}
         >
-          {dial}
-        </Text>
-        <LampLine testID="connection-state" {...connection} />
-      </Pressable>
-      <View accessible aria-label={`UTC, ${clock.label}`} style={[styles.cell, styles.clock]}>
-        <UtcClock now={now} />
-        <LampLine testID="clock-badge" {...clock} />
+          <Text testID="dial" variant="readout" color={dialStale ? 'edge' : 'text'} numberOfLines={1}>
+            {dial}
+          </Text>
+          <LampLine testID="connection-state" {...connection} />
+        </Pressable>
+        <View accessible style={[styles.cell, styles.clock]}>
+          <UtcClock now={now} />
+          <LampLine testID="clock-badge" {...clock} />
+        </View>
+        <Select hideLabel mono label={t('common.mode')} value={mode} options={MODE_OPTIONS} onChange={onMode} />
+        <IconButton icon="settings" label={t('settings.title')} onPress={onSettings} />
       </View>
-      <Select hideLabel mono label={t('common.mode')} value={mode} options={MODE_OPTIONS} onChange={onMode} />
-      <IconButton icon="settings" label={t('settings.title')} onPress={onSettings} />
-    </View>
+    </TextScaleLimit>
   );
 }
 

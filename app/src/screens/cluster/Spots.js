@@ -48,7 +48,7 @@ export function Spots() {
       <DecodeList
         rows={rows}
         newRowsLabel={t('cluster.newSpots')}
-        empty={<EmptyState text={t('cluster.empty')} />}
+        empty={<EmptyState icon="cluster" text={t('cluster.empty')} />}
         renderRow={({ spot, tuning }) => (
           <SpotRow
             spot={spot}

@@ -5,7 +5,8 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ImportProgress } from '../../components/log/ImportProgress';
 import { ImportResultDialog } from '../../components/log/ImportResultDialog';
-import { SPACE } from '../../components/theme';
+import { Text } from '../../components/Text';
+import { BAR_TEXT_SCALE, SPACE } from '../../components/theme';
 import { selectLog, selectLogTotals } from '../../redux/log/selectors';
 import {
   exportFailureDismissed,
@@ -24,6 +25,11 @@ export function LogActions({ onAdd }) {
   const busy = !loaded || importProgress !== null || exporting === 'busy';
   return (
     <View style={styles.row}>
+      {count > 0 && count === demoCount && (
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.reason}>
+          {t('log.demo.notExported')}
+        </Text>
+      )}
       <Button
         compact
         label={t('log.import.action')}
@@ -62,5 +68,6 @@ export function TransferState() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  reason: { width: '100%', textAlign: 'center' },
   action: { flexGrow: 1, minWidth: 64 },
 });

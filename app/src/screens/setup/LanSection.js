@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { SettingField } from '../../components/Field';
 import { Labelled } from '../../components/Labelled';
-import { Row } from '../../components/Screen';
+import { FieldRow } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { TARGET } from '../../components/theme';
+import { BAR_TEXT_SCALE, TARGET } from '../../components/theme';
 import { selectIsSessionOpen, selectNetwork } from '../../redux/connection/selectors';
 import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
 
-export function LanSection() {
+/** @param {{ portRef: import('react').Ref<import('../../components/Field').Draft> }} props */
+export function LanSection({ portRef }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { localIp } = useSelector(selectNetwork);
@@ -18,13 +19,19 @@ export function LanSection() {
   const isOpen = useSelector(selectIsSessionOpen);
   return (
     <>
-      <Row>
+      <FieldRow>
         <Labelled label={t('setup.phoneIp')} style={{ flex: 2 }}>
-          <Text selectable variant="readout" style={{ paddingVertical: (TARGET - 24) / 2 }}>
+          <Text
+            selectable
+            variant="readout"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={{ paddingVertical: (TARGET - 24) / 2 }}
+          >
             {localIp ?? '--'}
           </Text>
         </Labelled>
         <SettingField
+          ref={portRef}
           mono
           inputMode="numeric"
           editable={!isOpen}
@@ -35,7 +42,7 @@ export function LanSection() {
           onSave={value => dispatch(settingsChanged({ lanPort: value }))}
           style={{ flex: 1 }}
         />
-      </Row>
+      </FieldRow>
       <Text variant="small" color={localIp ? 'muted' : 'warn'}>
         {localIp ? t('setup.lanHint') : t('setup.noWifi')}
       </Text>

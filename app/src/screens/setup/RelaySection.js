@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { StationList } from '../../components/relay/StationList';
-import { Row } from '../../components/Screen';
+import { FieldRow, Row } from '../../components/Screen';
 import { selectIsSessionOpen } from '../../redux/connection/selectors';
 import { selectHasSavedPassword, selectRelay } from '../../redux/relay/selectors';
 import { passwordTyped, registerPressed, signInPressed, signOutPressed } from '../../redux/relay/slice';
@@ -38,13 +38,14 @@ export function RelaySection() {
         inputMode="url"
         editable={!locked}
       />
-      <Row align="flex-end">
+      <FieldRow align="flex-end">
         <Field
           mono
           label={t('relay.user')}
           value={relayUser}
           onChangeText={text => changeAccount({ relayUser: text })}
           autoCapitalize="characters"
+          placeholder={t('common.callsign')}
           autoComplete="username"
           editable={!locked}
           style={styles.half}
@@ -61,7 +62,7 @@ export function RelaySection() {
           editable={!locked}
           style={styles.half}
         />
-      </Row>
+      </FieldRow>
       {error && !isAddressError && (
         <Banner tone={error === 'pending' ? 'warn' : 'bad'} text={t(`relay.error.${error}`)} />
       )}

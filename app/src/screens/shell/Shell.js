@@ -9,11 +9,15 @@ import { settingsProblemDismissed } from '../../redux/settings/slice';
 import { selectIsKeyed, selectTxEnabled } from '../../redux/transmit/selectors';
 import { haltPressed, operatorTouched } from '../../redux/transmit/slice';
 import { LogNotices } from '../log/LogNotices';
-import { TxNotices } from '../transmit/TxNotices';
+import { TimeoutTimerDialog, TxNotices } from '../transmit/TxNotices';
 import { TxSection } from './TxSection';
 
-/** What surrounds every screen. With no `tabBar`, as on the first start, there is no TX bar either. @param {{ tabBar: import('react').ReactNode, children: import('react').ReactNode }} props */
-export function Shell({ tabBar, children }) {
+/**
+ * What surrounds every screen. With no `tabBar`, as on the first start, there is no TX bar either. Station places the
+ * TX notices itself, where they move no row and no button.
+ * @param {{ tabBar: import('react').ReactNode, isOnStation: boolean, children: import('react').ReactNode }} props
+ */
+export function Shell({ tabBar, isOnStation, children }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const problem = useSelector(selectSettingsProblem);
@@ -23,7 +27,12 @@ export function Shell({ tabBar, children }) {
   const halt = useCallback(() => void dispatch(haltPressed()), [dispatch]);
   return (
     <HaltContext value={canHalt ? halt : null}>
-      <Frame tabBar={tabBar} txBar={tabBar && <TxSection onHalt={halt} />} onTouch={() => dispatch(operatorTouched())}>
+      <Frame
+        tabBar={tabBar}
+        txBar={tabBar && <TxSection onHalt={halt} />}
+        canHalt={canHalt}
+        onTouch={() => dispatch(operatorTouched())}
+      >
         {problem && (
           <Banner
             tone="bad"
@@ -33,7 +42,8 @@ export function Shell({ tabBar, children }) {
         )}
         <LogNotices />
         {children}
-        <TxNotices />
+        {!isOnStation && <TxNotices />}
+        <TimeoutTimerDialog />
       </Frame>
     </HaltContext>
   );

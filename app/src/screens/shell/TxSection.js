@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { TxBar } from '../../components/TxBar';
 import { useNow } from '../../components/useNow';
-import { selectIsListenOnly, selectIsNotLive, selectIsReceiving } from '../../redux/connection/selectors';
+import {
+  selectIsListenOnly,
+  selectIsNotLive,
+  selectIsReceiving,
+  selectIsSessionOpen,
+} from '../../redux/connection/selectors';
 import { selectDue } from '../../redux/contact/selectors';
 import { useLive } from '../../redux/live';
 import { selectNextSlotMs, selectTransmission, selectTxEnabled } from '../../redux/transmit/selectors';
@@ -22,6 +27,7 @@ export function TxSection({ onHalt }) {
   const nextSlotMs = useSelector((/** @type {RootState} */ state) => (isArmed ? selectNextSlotMs(state, nowMs) : 0));
   const due = useSelector(selectDue);
   const isReceiving = useSelector(selectIsReceiving);
+  const isOpen = useSelector(selectIsSessionOpen);
   const isNotLive = useSelector(selectIsNotLive);
   const isListenOnly = useSelector(selectIsListenOnly);
 
@@ -42,7 +48,8 @@ export function TxSection({ onHalt }) {
       />
     );
   }
-  if (!isReceiving) return <TxBar {...bar} state="off" title={t('txBar.off')} />;
+  if (!isReceiving)
+    return <TxBar {...bar} state="off" title={t(isOpen ? 'connection.status.connecting' : 'txBar.off')} />;
   return (
     <TxBar
       {...bar}

@@ -8,7 +8,7 @@ import { demoPressed, receivePressed, stopPressed } from '../../redux/connection
 import { selectTxEnabled } from '../../redux/transmit/selectors';
 import { cqPressed, enablePressed, txDisarmed } from '../../redux/transmit/slice';
 
-/** Four buttons that never change places. @param {{ vertical: boolean }} props */
+/** From Receive to Stop the buttons keep their places, and Demo is not offered. @param {{ vertical: boolean }} props */
 export function ActionsSection({ vertical }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -16,7 +16,7 @@ export function ActionsSection({ vertical }) {
   const isOpen = useSelector(selectIsSessionOpen);
   const isArmed = useSelector(selectTxEnabled);
   const isListenOnly = useSelector(selectIsListenOnly);
-  const style = vertical ? styles.stacked : styles.button;
+  const style = vertical ? styles.stacked : isOpen ? styles.third : styles.button;
   return (
     <View style={[styles.bar, vertical ? styles.column : styles.row]}>
       <Button
@@ -26,13 +26,7 @@ export function ActionsSection({ vertical }) {
         label={t(isOpen ? 'station.stop' : 'station.receive')}
         onPress={() => dispatch(isOpen ? stopPressed() : receivePressed())}
       />
-      <Button
-        compact
-        style={style}
-        label={t('station.demo')}
-        disabled={isOpen}
-        onPress={() => dispatch(demoPressed())}
-      />
+      {!isOpen && <Button compact style={style} label={t('station.demo')} onPress={() => dispatch(demoPressed())} />}
       <Button compact style={style} label="CQ" disabled={isListenOnly} onPress={() => dispatch(cqPressed())} />
       <Button
         compact
@@ -57,5 +51,6 @@ const useStyles = makeStyles(colors => ({
   row: { flexDirection: 'row', borderTopWidth: 1 },
   column: { width: 104 + 2 * SPACE.s + 1, justifyContent: 'flex-end', borderLeftWidth: 1 },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
+  third: { flex: 1 },
   stacked: { flexGrow: 1, maxHeight: 72 },
 }));
