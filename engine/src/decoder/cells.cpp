@@ -162,13 +162,14 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
   cells.disturbance = 1 - sum_of(total_weight) / std::max<float>(heard.size() * mode.tone_count, 1);
 }
 
-void guess_tones(const ModeSpec& mode, const Cells& cells, ToneTable& probability) {
-  for (int i = 0; i < mode.data_symbols(); i++) {
-    tone_probabilities(mode, cells, mode.data_position(i), probability[mode.data_position(i)].data());
-  }
-  for (int i = 0; i < mode.sync_symbols(); i++) {
-    probability[mode.sync_position(i)] = {};
-    probability[mode.sync_position(i)][mode.sync_tones[i]] = 1;
+void guess_tones(const ModeSpec& mode, const Cells& cells, const Pilots& pilots, ToneTable& probability) {
+  for (int n = 0; n < mode.symbol_count; n++) {
+    if (pilots[n] == kUnknownTone) {
+      tone_probabilities(mode, cells, n, probability[n].data());
+    } else {
+      probability[n] = {};
+      probability[n][pilots[n]] = 1;
+    }
   }
 }
 

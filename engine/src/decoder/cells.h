@@ -2,7 +2,7 @@
 
 #include <array>
 
-#include "window.h"
+#include "pilots.h"
 
 namespace hamdigi {
 
@@ -34,8 +34,8 @@ void extract_candidate(const Window& window, Position at, Baseband& out);
 
 void measure_cells(const Window& window, const Baseband& band, Position at, LoudCells loud, Cells& out);
 
-/// How likely each tone is from the cells' powers alone. Sync symbols get their known tones.
-void guess_tones(const ModeSpec& mode, const Cells& cells, ToneTable& probability);
+/// How likely each tone is from the cells' powers alone. Pilots get their known tones.
+void guess_tones(const ModeSpec& mode, const Cells& cells, const Pilots& pilots, ToneTable& probability);
 
 /// The log-odds, from the cells' powers alone, that the sync symbols hold the Costas arrays and not random tones.
 [[nodiscard]] float sync_log_odds(const ModeSpec& mode, const Cells& cells);

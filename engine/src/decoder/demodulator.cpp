@@ -35,16 +35,16 @@ Demodulator::Demodulator(const Window& window)
       slow_(mode_, Vec{0.08f, 0.2f, 0.4f, 0.75f}),
       fast_(mode_, Vec{1.3f, 2.5f, 7.0f, 0.2f}) {}
 
-float Demodulator::screen(Position at, LoudCells loud, float min_sync_log_odds) {
-  at_ = at, loud_ = loud;
+float Demodulator::screen(Position at, const Pilots& pilots, LoudCells loud, float min_sync_log_odds) {
+  at_ = at, pilots_ = pilots, loud_ = loud;
   extract_candidate(window_, at, band_);
   measure_cells(window_, band_, at, loud, cells_);
   if (hamdigi::sync_log_odds(mode_, cells_) < min_sync_log_odds) return -std::numeric_limits<float>::infinity();
 
   ToneTable guess;
-  guess_tones(mode_, cells_, guess);
+  guess_tones(mode_, cells_, pilots_, guess);
   const FineSync sync(mode_, window_.plans(), cells_, guess);
-  trackers_[0].start(mode_, cells_, {&screening_, sync.offsets(screening_), Vec{}, Vec{-2, -1, -1, -1}});
+  trackers_[0].start(mode_, cells_, pilots_, {&screening_, sync.offsets(screening_), Vec{}, Vec{-2, -1, -1, -1}});
   best_ = 0, lane_ = best_lane(trackers_[0].evidence());
   return trackers_[0].evidence()[lane_];
 }
@@ -59,7 +59,7 @@ float Demodulator::demodulate() {
 
 void Demodulator::track_all_channels() {
   ToneTable guess;
-  guess_tones(mode_, cells_, guess);
+  guess_tones(mode_, cells_, pilots_, guess);
   const FineSync sync(mode_, window_.plans(), cells_, guess);
   const auto steady = sync.steady_tracks();
   const auto drifting = sync.drifting_tracks(kMaxDriftHzPerS * mode_.symbol_s() * mode_.symbol_s());
@@ -77,7 +77,7 @@ void Demodulator::track_all_channels() {
   std::array<Vec, kGroups> evidence;
   best_ = 0;
   for (int group = 0; group < kGroups; group++) {
-    trackers_[group].start(mode_, cells_, groups[group]);
+    trackers_[group].start(mode_, cells_, pilots_, groups[group]);
     evidence[group] = trackers_[group].evidence();
     if (max_of(evidence[group]) > max_of(evidence[best_])) best_ = group;
   }
@@ -90,7 +90,8 @@ void Demodulator::read(Reading reading) {
   ToneTable probability;
   if (reading == Reading::incoherent) {
     if (trackers_[best_].channels().fading->spread_tones[lane_] > kFlutterSpreadTones) {
-      screen(centre_on_sync_power(window_, band_, at_), LoudCells::signal, -std::numeric_limits<float>::infinity());
+      screen(centre_on_sync_power(window_, band_, at_), pilots_, LoudCells::signal,
+             -std::numeric_limits<float>::infinity());
     }
     read_incoherently(mode_, cells_, probability);
   } else {
@@ -103,6 +104,11 @@ void Demodulator::read(Reading reading) {
   for (int i = 0; i < mode_.data_symbols(); i++) {
     for (int value = 0; value < mode_.tone_count; value++)
       symbols_[i][value] = floored(mode_.data_position(i), mode_.gray[value]);
+  }
+  pilot_fit_ = 0;
+  for (int i = 0; i < mode_.data_symbols(); i++) {
+    const int n = mode_.data_position(i);
+    if (pilots_[n] != kUnknownTone) pilot_fit_ += std::log(mode_.tone_count * floored(n, pilots_[n]));
   }
   double odds = 1;
   for (int i = 0; i < mode_.sync_symbols(); i++)

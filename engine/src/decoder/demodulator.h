@@ -17,7 +17,7 @@ class Demodulator {
   explicit Demodulator(const Window& window);
 
   /// A cheap first look. Returns the evidence of a signal, or minus infinity if the Costas arrays fall short.
-  float screen(Position at, LoudCells loud, float min_sync_log_odds);
+  float screen(Position at, const Pilots& pilots, LoudCells loud, float min_sync_log_odds);
   /// The full treatment of the candidate last screened. Returns the evidence; the rest then describes its result.
   float demodulate();
 
@@ -25,7 +25,7 @@ class Demodulator {
   void read(Reading reading);
 
   /// ln of p(cells | a signal with random data) / p(cells | noise).
-  [[nodiscard]] float evidence() const { return evidence_; }
+  [[nodiscard]] float evidence() const { return evidence_ - pilot_fit_; }
   /// The same for a signal with these tones.
   [[nodiscard]] float evidence_of(const Tones& tones) const;
   /// The log-odds that the sync symbols hold the Costas arrays and not random tones.
@@ -48,6 +48,7 @@ class Demodulator {
   const Fading screening_, steady_, slow_, fast_;
 
   Position at_{};
+  Pilots pilots_{};
   LoudCells loud_{};
   Reading reading_{};
   Baseband band_;
@@ -55,6 +56,7 @@ class Demodulator {
   std::array<Tracker, kGroups> trackers_;
   int best_ = 0, lane_ = 0;
   float evidence_ = 0, sync_log_odds_ = 0;
+  float pilot_fit_ = 0;  // What taking data symbols for pilots has added to `evidence_`.
   SymbolTable symbols_;
 };
 

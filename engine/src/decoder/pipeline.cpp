@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <cmath>
+#include <limits>
 
 namespace hamdigi {
 
@@ -32,6 +33,7 @@ Pipeline::Pipeline(Window& window, const DecodeRequest& request, const DecodeHan
       on_decode_(on_decode),
       effort_(effort_of(request.depth)),
       priors_(parse_priors(request.priors)),
+      sync_pilots_(sync_pilots(mode_)),
       demodulator_(window),
       finder_(mode_, priors_, effort_),
       subtractor_(window),
@@ -40,9 +42,19 @@ Pipeline::Pipeline(Window& window, const DecodeRequest& request, const DecodeHan
 bool Pipeline::run() {
   if (!std::isfinite(request_.start_s)) return true;
   subtract_known();
-  if (request_.priority_hz)
-    decode_region(region_of({*request_.priority_hz - kPriorityReachHz, *request_.priority_hz + kPriorityReachHz}));
-  if (!request_.priority_only) decode_region(region_of(request_.offset_hz));
+  const std::optional<float> priority_hz = request_.priority_hz;
+  if (priority_hz) {
+    decode_region(region_of({*priority_hz - kPriorityReachHz, *priority_hz + kPriorityReachHz}));
+    match_replies();
+  }
+  if (request_.priority_only) return !stopped_;
+
+  const std::size_t first_elsewhere = signals_.size();
+  // A signal on the very edge of the band may be measured just outside it.
+  const float margin_hz = 0.5f * mode_.tone_spacing_hz();
+  decode_region(region_of({request_.offset_hz.min - margin_hz, request_.offset_hz.max + margin_hz}));
+  const float priority_tone = position_of(priority_hz.value_or(0), 0).tone0;
+  if (priority_hz && changed_near(priority_tone, priority_tone, first_elsewhere)) match_replies();
   return !stopped_;
 }
 
@@ -54,10 +66,8 @@ Position Pipeline::position_of(float offset_hz, float dt_s) const {
 
 Region Pipeline::region_of(Range offset_hz) const {
   const Range dt_s = request_.dt_s.value_or(Range{mode_.min_dt_s, mode_.max_dt_s});
-  // A signal on the very edge may be measured just outside it.
-  const float margin_hz = 0.5f * mode_.tone_spacing_hz();
-  Region region{position_of(std::max(offset_hz.min - margin_hz, 0.0f), dt_s.min),
-                position_of(std::min(offset_hz.max + margin_hz, kMaxOffsetHz), dt_s.max)};
+  Region region{position_of(std::max(offset_hz.min, 0.0f), dt_s.min),
+                position_of(std::min(offset_hz.max, kMaxOffsetHz), dt_s.max)};
   // Less than half a frame cannot be decoded.
   region.low.start = std::max(region.low.start, -mode_.middle_symbol());
   region.high.start = std::min(region.high.start, window_.symbols() - mode_.middle_symbol());
@@ -74,7 +84,7 @@ void Pipeline::subtract_known() {
 }
 
 void Pipeline::decode_region(const Region& region) {
-  if (!(region.low.tone0 < region.high.tone0 && region.low.start < region.high.start)) return;
+  if (region.is_empty()) return;
   std::optional<std::size_t> first_change;
   for (int pass = 0; pass < effort_.passes; pass++) {
     const std::size_t first_new = signals_.size();
@@ -131,16 +141,38 @@ void Pipeline::refit_neighbours(std::size_t first_new) {
   }
 }
 
+void Pipeline::match_replies() {
+  for (const ExpectedReply& reply : expected_replies(mode_, priors_, *request_.priority_hz)) {
+    const float reach_hz = std::min(reply.place.reach_hz, kPriorityReachHz);
+    const Region region = region_of({reply.place.offset_hz - reach_hz, reply.place.offset_hz + reach_hz});
+    const auto is_reply = [&](const Signal& signal) {
+      return region.contains(signal.at) && has_pilots(signal.tones, reply.pilots);
+    };
+    if (region.is_empty() || should_stop() || std::any_of(signals_.begin(), signals_.end(), is_reply)) continue;
+    for (const Position at : search_by_pilots(window_, reply.pilots, region)) {
+      demodulator_.screen(at, reply.pilots, LoudCells::interference, -std::numeric_limits<float>::infinity());
+      demodulator_.demodulate();
+      demodulator_.read(Reading::gaussian);
+      if (const auto word = find_word()) return take(*word);
+    }
+  }
+}
+
+std::optional<Codeword> Pipeline::find_word() {
+  const Position at = demodulator_.position();
+  return finder_.find(demodulator_, offset_hz_of(at), dt_s_of(at));
+}
+
 std::optional<Codeword> Pipeline::decode_candidate(const Candidate& candidate) {
   const float bonus = is_expected(candidate.at) ? kExpectedOddsBonus : 0;
   const auto demodulate = [&](LoudCells loud) {
-    const float evidence = demodulator_.screen(candidate.at, loud, effort_.min_sync_log_odds - bonus);
+    const float evidence = demodulator_.screen(candidate.at, sync_pilots_, loud, effort_.min_sync_log_odds - bonus);
     return evidence >= effort_.min_evidence - 2 * bonus ? demodulator_.demodulate() : 0;
   };
   const auto read = [&](Reading reading) -> std::optional<Codeword> {
     demodulator_.read(reading);
     if (demodulator_.sync_log_odds() < kMinSyncLogOdds - bonus) return std::nullopt;
-    return finder_.find(demodulator_, offset_hz_of(demodulator_.position()), dt_s_of(demodulator_.position()));
+    return find_word();
   };
 
   const float evidence = demodulate(LoudCells::interference);

@@ -36,6 +36,8 @@ class Pipeline {
   [[nodiscard]] bool changed_near(float low_tone, float high_tone, std::size_t first) const;
   void refit_neighbours(std::size_t first_new);
 
+  void match_replies();
+  [[nodiscard]] std::optional<Codeword> find_word();
   [[nodiscard]] std::optional<Codeword> decode_candidate(const Candidate& candidate);
   void take(const Codeword& word);
   [[nodiscard]] bool is_residue(const Signal& signal) const;
@@ -46,6 +48,7 @@ class Pipeline {
   const DecodeHandler& on_decode_;
   const Effort effort_;
   const Priors priors_;
+  const Pilots sync_pilots_;
   Demodulator demodulator_;
   WordFinder finder_;
   Subtractor subtractor_;

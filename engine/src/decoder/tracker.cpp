@@ -11,13 +11,12 @@ constexpr float kTailPower = 2.5f;
 constexpr float kTailScale = 3.0f;
 }  // namespace
 
-void Tracker::start(const ModeSpec& mode, const Cells& cells, const Channels& channels) {
+void Tracker::start(const ModeSpec& mode, const Cells& cells, const Pilots& pilots, const Channels& channels) {
   mode_ = &mode, cells_ = &cells, channels_ = channels;
   power_ = splat(cells.signal_power);
-  known_tone_.fill(-1);
-  for (int i = 0; i < mode.sync_symbols(); i++) known_tone_[mode.sync_position(i)] = mode.sync_tones[i];
+  known_tone_ = pilots;
 
-  // The chain rule gives the evidence: the sync symbols first, then each data symbol given them and the data before it.
+  // The chain rule gives the evidence: the pilots first, then each data symbol given them and the data before it.
   evidence_ = channels.log_prior;
   GainFilter filter(power_);
   for (int n = mode.symbol_count - 1; n >= 0; n--) {

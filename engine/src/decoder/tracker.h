@@ -23,12 +23,12 @@ enum class Noise {
 class Tracker {
  public:
   /// Runs the first sweep. `cells` must outlive the tracker's use.
-  void start(const ModeSpec& mode, const Cells& cells, const Channels& channels);
+  void start(const ModeSpec& mode, const Cells& cells, const Pilots& pilots, const Channels& channels);
   /// Sweeps back and forth once more, which lets each symbol profit from the data symbols after it.
   void refine();
 
   [[nodiscard]] const Channels& channels() const { return channels_; }
-  /// Per lane, ln of prior times p(cells | random data tones) / p(cells | noise).
+  /// Per lane, ln of prior times p(cells | the pilots and random other tones) / p(cells | noise).
   [[nodiscard]] Vec evidence() const { return evidence_; }
   /// The same for one known sequence of tones.
   [[nodiscard]] Vec evidence_of(const Tones& tones) const;
@@ -48,7 +48,7 @@ class Tracker {
   const Cells* cells_ = nullptr;
   Channels channels_{};
   Vec power_{}, evidence_{};
-  std::array<int, kMaxSymbols> known_tone_;   // -1 for a data symbol.
+  Pilots known_tone_{};
   std::array<ComplexVec, kMaxSymbols> turn_;  // What offset and drift do to the phase.
   std::array<GainFilter, kMaxSymbols> before_, after_;
   Observations seen_;

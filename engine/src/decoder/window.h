@@ -14,6 +14,17 @@ struct Position {
   float start;  // From the window's first sample to the first sync symbol.
 };
 
+/// A rectangle of time and frequency.
+struct Region {
+  Position low, high;
+
+  /// Also where a bound is not a number.
+  [[nodiscard]] bool is_empty() const { return !(low.tone0 < high.tone0 && low.start < high.start); }
+  [[nodiscard]] bool contains(Position at) const {
+    return at.tone0 >= low.tone0 && at.tone0 <= high.tone0 && at.start >= low.start && at.start <= high.start;
+  }
+};
+
 /// A narrow band of the window as complex samples. They span the whole window and wrap around.
 struct Baseband {
   AlignedVector<Complex> samples;

@@ -20,7 +20,7 @@ constexpr float kRereadMargin = 2.0f;
 constexpr float kDisturbanceMargin = 25.0f;
 constexpr float kMaxDisturbanceMargin = 3.5f;
 /// A word that the priors all but spell out would be believed if it were wrong, and may key the transmitter.
-constexpr float kPredictedMargin = 4.0f;
+constexpr float kPredictedMargin = 5.0f;
 constexpr float kPredictedLogPrior = -20.0f;
 /// Known tones sharpen a right word's odds by a few nats. A greater gain means that the blind tracker was lost.
 constexpr float kMaxTrackingGain = 5.5f;
