@@ -1,4 +1,4 @@
-import { codeOfMode, fromBcd, joinDataMode, modeOfCode, splitDataMode, toBcd } from './coding.js';
+import { codeOfMode, fromBcd, joinDataMode, modeOfCode, splitDataMode, takesDataFlag, toBcd } from './coding.js';
 import { CatError, nullIfUnavailable } from './rig.js';
 
 /** @import { Driver } from './commandQueue.js' */
@@ -73,7 +73,7 @@ export function civDriver({ civAddress, hasVfoMode, dataSubcommand, needsPttLine
       const code = codeOfMode(MODE_CODES, plain);
       if ((await tryVfoMode(() => set(0x26, 0x00, code, Number(isData), WIDE_FILTER))) !== null) return;
       await set(0x06, code, WIDE_FILTER);
-      if (dataSubcommand && ['USB', 'LSB', 'FM'].includes(plain)) {
+      if (dataSubcommand && takesDataFlag(plain)) {
         await set(0x1a, dataSubcommand, Number(isData), isData ? WIDE_FILTER : 0);
       }
     },

@@ -39,5 +39,8 @@ export const splitDataMode = mode => ({
   isData: mode.startsWith('PKT'),
 });
 
+/** @param {string} plain */
+export const takesDataFlag = plain => ['USB', 'LSB', 'FM'].includes(plain);
+
 /** @param {string} plain @param {boolean} isData */
-export const joinDataMode = (plain, isData) => (isData && ['USB', 'LSB', 'FM'].includes(plain) ? `PKT${plain}` : plain);
+export const joinDataMode = (plain, isData) => (isData && takesDataFlag(plain) ? `PKT${plain}` : plain);

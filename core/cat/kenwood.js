@@ -1,4 +1,4 @@
-import { codeOfMode, fromDigits, joinDataMode, modeOfCode, splitDataMode, toDigits } from './coding.js';
+import { codeOfMode, fromDigits, joinDataMode, modeOfCode, splitDataMode, takesDataFlag, toDigits } from './coding.js';
 import { CatError, nullIfUnavailable } from './rig.js';
 import { semicolonCommands } from './semicolonCommands.js';
 
@@ -27,7 +27,7 @@ const MODE_COMMANDS = {
       joinDataMode(modeOfCode(KENWOOD_MODES, await get('MD')), (await get('DA').catch(nullIfUnavailable)) === '1'),
     async setMode(mode) {
       const { plain, isData } = splitDataMode(mode);
-      const flag = ['USB', 'LSB', 'FM'].includes(plain) ? [`DA${Number(isData)}`] : [];
+      const flag = takesDataFlag(plain) ? [`DA${Number(isData)}`] : [];
       await set(`MD${codeOfMode(KENWOOD_MODES, plain)}`, ...flag);
     },
   }),

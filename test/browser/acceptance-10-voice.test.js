@@ -43,7 +43,7 @@ test('acceptance 10: with the microphone denied, holding the voice button sends 
   assert.equal(await rig.isKeyed(), false);
   await touch('touchEnd');
   assert.equal(await talk.isDisabled(), true);
-  assert.deepEqual(new Set(sent.map(packet => packet.type)), new Set(['ping', 'cat']));
+  assert.deepEqual(new Set(sent.map(packet => packet.type)), new Set(['ping', 'utc', 'cat']));
   assert.ok(!sent.some(packet => packet.text?.startsWith('T')));
 });
 

@@ -24,7 +24,7 @@ async function serveRadio(t, swr) {
   return { rig, address: `127.0.0.1:${server.address().port}` };
 }
 
-test('SWR 4:1 stops TX, and a dialog keeps it locked until the operator answers', async t => {
+test('SWR 4:1 stops TX, and it stays locked until the operator unlocks it', async t => {
   const [lanPort, { rig, address }] = await Promise.all([freeUdpPort(), serveRadio(t, 4)]);
   await startCompanion(t, ['--phone', `127.0.0.1:${lanPort}`, '--simulate', '--deaf', '--rigctld', address]);
   const { page, screenshot } = await openApp(t, { settings: { lanPort, mode: 'FT4' } });
@@ -39,6 +39,7 @@ test('SWR 4:1 stops TX, and a dialog keeps it locked until the operator answers'
   await page.emulateMedia({ colorScheme: 'dark' });
   await screenshot('swr-lockout-landscape');
 
+  await press(page, 'Enable TX');
   await press(page, 'Unlock TX');
   await title.waitFor({ state: 'detached' });
   await page.getByRole('button', { name: 'Enable TX' }).waitFor();

@@ -1,9 +1,9 @@
+import { CAT_TIMEOUT_MS } from '../../cat/rig.js';
 import { LinkError } from '../linkError.js';
 
 /** Decolink, whose round trip is unknown, runs a repeated command again. Our station does not. */
 const UNTIMED_RETRY_MS = 500;
 const RETRY_MARGIN_MS = 150;
-const TIMEOUT_MS = 2000;
 
 /**
  * Matches CAT replies to requests over a link that loses packets.
@@ -34,7 +34,7 @@ export function createCatRequests({ monotonic, send }) {
       const nowMs = monotonic();
       const retryMs = Math.min(UNTIMED_RETRY_MS, (delayMs ?? Infinity) + RETRY_MARGIN_MS);
       for (const [sequence, request] of pending) {
-        if (nowMs - request.askedMs >= TIMEOUT_MS) {
+        if (nowMs - request.askedMs >= CAT_TIMEOUT_MS) {
           pending.delete(sequence);
           request.reject(new LinkError('catTimeout'));
         } else if (sequence === latest && nowMs - request.sentMs >= retryMs) {

@@ -2,6 +2,7 @@ import { buffers, channel } from 'redux-saga';
 import { all, call, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { sessionEnded, sessionStarted, stopPressed } from '../connection/slice';
 import { selectIsKeyed, selectTxEnabled } from '../transmit/selectors';
+import { SLEPT_MS } from '../transmit/sleep';
 import { haltPressed, txDisarmed } from '../transmit/slice';
 import { selectNotice } from './selectors';
 
@@ -10,8 +11,6 @@ import { selectNotice } from './selectors';
 
 /** Shorter than the notice that a transmission needs, so that waking disarms before anything is keyed. */
 const HEARTBEAT_MS = 200;
-/** A heartbeat this late means that the device slept, and not merely that it was busy. */
-const SLEPT_MS = 5000;
 
 /** @returns {Saga} */
 function* keepScreenOn() {

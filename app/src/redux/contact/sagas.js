@@ -115,7 +115,7 @@ function* logCompleted() {
   const { completed } = selectSequencer(state);
   const place = selectPlace(state);
   if (!completed.length || !place) return;
-  const { myCall, myGrid = null, txOffsetHz = 0 } = selectStation(state);
+  const { myCall, txOffsetHz = 0 } = selectStation(state);
   // The last dial that was known stands in while CAT reconnects, but not for one that is turned by hand.
   const dialHz = selectIsDialManual(state) ? selectDialHz(state) : place.dialHz;
   yield call(feed, { type: 'filed' });
@@ -132,7 +132,7 @@ function* logCompleted() {
         rcvdDb,
         stationCall: myCall,
         operator: myCall,
-        myGrid,
+        myGrid: place.myGrid ?? null,
         demo: place.demo,
       }),
     );
@@ -142,7 +142,12 @@ function* logCompleted() {
 /** Null while there is no link to tell a real band from a simulated one. @param {RootState} state @returns {Place | null} */
 const selectPlaceNow = state =>
   selectIsReceiving(state)
-    ? { mode: selectMode(state), dialHz: selectDialHz(state), demo: selectIsNotLive(state) }
+    ? {
+        mode: selectMode(state),
+        dialHz: selectDialHz(state),
+        demo: selectIsNotLive(state),
+        myGrid: selectStation(state).myGrid,
+      }
     : null;
 
 /** A contact does not follow us to another band or mode, nor from a simulated band to a real one. @returns {SagaIterator} */
@@ -151,8 +156,9 @@ function* followPlace() {
   const known = yield select(selectPlace);
   if (!place) return;
   const isSame = known && isSamePlace(known, place);
-  if (isSame && (place.dialHz === known.dialHz || place.dialHz === null)) return;
-  yield put(placeChanged(place));
+  const dialHz = place.dialHz ?? (isSame ? known.dialHz : null);
+  if (isSame && dialHz === known.dialHz && place.myGrid === known.myGrid) return;
+  yield put(placeChanged({ ...place, dialHz }));
   if (known && !isSame) yield call(feed, { type: 'reset' });
 }
 

@@ -223,6 +223,18 @@ test('a contact on a simulated band stays out of the log, even if it completes a
   expect([app.log().length, app.state().log.unconfirmed.length]).toEqual([0, 1]);
 });
 
+test("a contact that completes after the link has gone is logged with the antenna's locator", async () => {
+  const app = await goOnAir({ grid: 'JO62QM' });
+  app.tap('G9ZZA K0ZZB -05');
+  await app.untilDecodesOf(1);
+  const rr73 = app.decode('G9ZZA K0ZZB RR73');
+  app.network.isCut = true;
+  await wait(4000);
+  app.hear(rr73.text, rr73);
+  await wait(0);
+  expect(app.log()).toMatchObject([{ myGrid: 'JO62QM' }]);
+});
+
 test('a made-up station is not taken for a real one when a live band takes over within its slot', async () => {
   const { payload } = encodeMessage('CQ K0ZZB EN34');
   const openEngine = async onEvent => ({

@@ -11,7 +11,7 @@ import { haltPressed, txDisarmed } from '../transmit/slice';
 /**
  * Where the contacts are being made. It outlasts a loss of the link, so a contact that a late decode completes is
  * still logged as what it was.
- * @typedef {{ mode: import('hamdigi-core/modes.js').ModeName, dialHz: number | null, demo: boolean }} Place
+ * @typedef {{ mode: import('hamdigi-core/modes.js').ModeName, dialHz: number | null, demo: boolean, myGrid?: string | null }} Place
  */
 
 /** @template P @typedef {import('@reduxjs/toolkit').ActionCreatorWithPayload<P>} Creator */

@@ -10,6 +10,7 @@ import {
   selectTravelMs,
   selectTxEnabled,
 } from '../transmit/selectors';
+import { SLEPT_MS } from '../transmit/sleep';
 import { txDisarmed, txReleased, txRequested } from '../transmit/slice';
 import { feed } from './feed';
 import { selectDue } from './selectors';
@@ -21,8 +22,6 @@ import { sequencerFed } from './slice';
 const TICK_MS = 50;
 /** Covers one tick, jitter, and one lost request. */
 const HANDOVER_MARGIN_MS = 200;
-/** No timer is this late unless the phone has slept. */
-const SLEPT_MS = 10_000;
 
 /**
  * What to do about the transmitter now. A message is handed over as late as is safe, to give the decoder time, but
@@ -56,6 +55,7 @@ export function* takeTurns() {
   let lastMs = utcNow();
   while (yield select(selectTxEnabled)) {
     const nowMs = utcNow();
+    // On waking this timer may fire before any other, and a late start would key at once.
     if (nowMs - lastMs > SLEPT_MS) return yield put(txDisarmed({ code: 'suspended' }));
 
     const slotStartMs = yield select(selectReachableSlotMs, lastMs);

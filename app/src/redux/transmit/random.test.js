@@ -1,10 +1,19 @@
 import { createRandom } from 'hamdigi-core/simulation/random.js';
 import { goOnAir, wait } from '../../../test/onAir';
-import { receivePressed, stopPressed } from '../connection/slice';
+import { demoPressed, receivePressed, stopPressed } from '../connection/slice';
 import { parityChosen, stepPicked } from '../contact/slice';
-import { tuneRequested } from '../rig/slice';
+import { catConnectPressed, tuneRequested } from '../rig/slice';
 import { voiceChosen } from '../voice/slice';
-import { cqPressed, enablePressed, haltPressed, tunePressed, txDisarmed, txReleased, txRequested } from './slice';
+import {
+  cqPressed,
+  enablePressed,
+  haltPressed,
+  tunePressed,
+  txDisarmed,
+  txNoticeCleared,
+  txReleased,
+  txRequested,
+} from './slice';
 
 const CALLS = ['G9ZZA K0ZZB EN34', 'G9ZZA K0ZZB -05', 'G9ZZA K0ZZB R-05', 'G9ZZA K0ZZB RR73', 'G9ZZA JA0ZZC PM95'];
 
@@ -26,6 +35,10 @@ function happenings(app, random) {
     () => [stopPressed(), receivePressed()].forEach(app.dispatch),
     () => app.tap('CQ K0ZZB EN34', { dialHz: null }),
     ...CALLS.map(text => () => app.hear(text, { dialHz: null })),
+    () => [demoPressed(), receivePressed()].forEach(app.dispatch),
+    press(txNoticeCleared),
+    press(catConnectPressed),
+    () => (app.radio.missedUnkeys = 1),
     forAWhile(app.network, 1500),
     forAWhile(app.cat, 2500),
   ];
