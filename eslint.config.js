@@ -33,7 +33,10 @@ export default [
   { ignores: ['core/**', 'app/src/**', 'app/assets/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.node } },
   { files: ['app/**/*.test.js', 'app/test/**', 'app/jest.*'], languageOptions: { globals: globals.jest } },
-  { files: ['app/src/**'], languageOptions: { globals: { ...globals['shared-node-browser'], require: 'readonly' } } },
+  {
+    files: ['app/src/**', 'app/assets/locales/**'],
+    languageOptions: { globals: { ...globals['shared-node-browser'], require: 'readonly' } },
+  },
   {
     files: ['**/*.web.js', 'app/web/**', 'app/assets/**', 'test/browser/**', 'test/support/**', 'bench/**'],
     languageOptions: { globals: globals.browser },

@@ -13,6 +13,7 @@ import { Keyboard, useColorScheme, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TabBar } from '../components/TabBar';
 import { ThemeContext, THEMES, useIsLandscape } from '../components/theme';
+import { usePageLanguage } from '../components/usePageLanguage';
 import { selectSettings, selectSettingsLoaded } from '../redux/settings/selectors';
 import { ClusterScreen } from '../screens/ClusterScreen';
 import { FirstStartScreen } from '../screens/FirstStartScreen';
@@ -64,7 +65,8 @@ function Tabs() {
 }
 
 export function Root() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  usePageLanguage(i18n.language);
   const loaded = useSelector(selectSettingsLoaded);
   const firstStartDone = useSelector((/** @type {RootState} */ state) => selectSettings(state).firstStartDone);
   const themeChoice = useSelector((/** @type {RootState} */ state) => selectSettings(state).theme);

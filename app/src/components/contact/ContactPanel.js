@@ -35,7 +35,7 @@ export function ContactPanel({ attempt, entity, onResume, onDismiss }) {
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="label" color={color} style={styles.shrinks} {...line}>
+          <Text testID="contact-state" variant="label" color={color} style={styles.shrinks} {...line}>
             {t(`contact.state.${isPaused ? 'paused' : state}`) + count}
           </Text>
           {!onResume && (

@@ -5,6 +5,13 @@ import { LOCALES } from '../../../assets/locales';
 
 export const LANGUAGES = Object.entries(LOCALES).map(([value, { name }]) => ({ value, label: name }));
 
+/** i18next reads `translation` only of a language that it is asked for. @param {() => object} load */
+const onDemand = load => ({
+  get translation() {
+    return load();
+  },
+});
+
 export function createI18n() {
   const i18n = createInstance();
   i18n.init({
@@ -12,7 +19,7 @@ export function createI18n() {
     fallbackLng: 'en',
     load: 'currentOnly',
     initAsync: false,
-    resources: Object.fromEntries(Object.entries(LOCALES).map(([code, { texts }]) => [code, { translation: texts }])),
+    resources: Object.fromEntries(Object.entries(LOCALES).map(([code, { load }]) => [code, onDemand(load)])),
     // Texts go into <Text>, never into markup.
     interpolation: { escapeValue: false },
   });
