@@ -9,7 +9,7 @@ const { existsSync, readdirSync, readFileSync, renameSync, statSync, writeFileSy
 const ENGINE_FOLDER = dirname(dirname(fileURLToPath(import.meta.url)));
 
 /** The package's own folder may be read-only or shared between users, so builds go to the user's cache. */
-function cacheFolder() {
+export function cacheFolder() {
   const { HAMDIGI_CACHE, XDG_CACHE_HOME } = process.env;
   const base = XDG_CACHE_HOME || join(homedir(), process.platform === 'darwin' ? 'Library/Caches' : '.cache');
   return HAMDIGI_CACHE || join(base, 'hamdigi');
