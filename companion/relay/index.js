@@ -13,6 +13,12 @@ const SILENCE_LIMIT_MS = 5 * RELAY_PING_MS;
 const MAX_QUEUED_BYTES = 64_000;
 /** Trying again cannot mend these; after `replaced`, two companions would push each other off for ever. */
 const FINAL_PROBLEMS = ['tokenRefused', 'notAllowed', 'replaced'];
+/** A request that we gave up on can still reach the relay for this long, and there replace our own later connection. */
+const STRAY_REQUEST_MS = 120_000;
+
+/** @param {{url: string, headers: Record<string, string>}} request */
+const openWebSocket = ({ url, headers }) =>
+  new WebSocket(url, { headers, rejectUnauthorized: true, perMessageDeflate: false, maxPayload: MAX_FRAME_BYTES });
 
 /**
  * Keeps a station attached to its relay, and reconnects by itself.
@@ -20,21 +26,25 @@ const FINAL_PROBLEMS = ['tokenRefused', 'notAllowed', 'replaced'];
  * @param {Pick<Station, 'attach'>} options.station
  * @param {import('./signIn.js').RelayConfig} options.config
  * @param {(status: RelayStatus) => void} options.report
+ * @param {typeof openWebSocket} [options.openSocket]
  */
-export function connectRelay({ station, config, report }) {
+export function connectRelay({ station, config, report, openSocket = openWebSocket }) {
   const request = socketRequest(config, 'companion');
   let failures = 0;
+  let gaveUpMs = -Infinity;
   /** Ends the attempt or the wait that is under way. */
   let stop = () => {};
 
   function connect() {
     report({ state: 'connecting', text: `connecting to ${config.origin}` });
-    stop = attachOnce(station, request, {
+    stop = attachOnce(station, openSocket(request), {
       onAdmitted() {
         failures = 0;
         report({ state: 'online', text: `online as ${config.stationName} at ${config.origin}` });
       },
       onEnd(problem) {
+        if (problem === 'unreachable') gaveUpMs = performance.now();
+        if (problem === 'replaced' && performance.now() - gaveUpMs < STRAY_REQUEST_MS) problem = 'lost';
         if (FINAL_PROBLEMS.includes(problem)) return report({ state: 'stopped', text: describeProblem(problem) });
         const waitMs = backoffMs(failures++);
         const timer = setTimeout(connect, waitMs);
@@ -50,13 +60,11 @@ export function connectRelay({ station, config, report }) {
 
 /**
  * One connection. However it ends, its operators leave the station at once, which unkeys the radio.
- * @param {Pick<Station, 'attach'>} station @param {{url: string, headers: Record<string, string>}} request
+ * @param {Pick<Station, 'attach'>} station @param {WebSocket} socket
  * @param {{onAdmitted: () => void, onEnd: (problem: string) => void}} handlers
  * @returns {() => void} Ends it without calling `onEnd`.
  */
-function attachOnce(station, { url, headers }, { onAdmitted, onEnd }) {
-  const options = { headers, rejectUnauthorized: true, perMessageDeflate: false, maxPayload: MAX_FRAME_BYTES };
-  const socket = new WebSocket(url, options);
+function attachOnce(station, socket, { onAdmitted, onEnd }) {
   const silence = setTimeout(() => fail('unreachable'), SILENCE_LIMIT_MS);
   const port = station.attach({
     lean: true,

@@ -81,3 +81,9 @@ test('a decode gets the dial that it was heard on, and none if the dial moved un
   const dialOf = slotStartMs => dials.dialOf({ mode: 'FT8', slotStartMs });
   expect([0, 15000, 30000, 45000].map(dialOf)).toEqual([14074000, 7074000, null, 21074000]);
 });
+
+test('after the clock is set back, what is heard still comes on top of a full list', () => {
+  const before = Array.from({ length: 60 }, (_, slot) => heard(3_600_000 + 15000 * slot, [BAND[0]]));
+  const state = stateAfter(...before, heard(0, [BAND[1]]), heard(30000, [BAND[1]]), heard(15000, [BAND[3]]));
+  expect(listed(state).slice(0, 7)).toEqual([30000, BAND[1], 15000, BAND[3], 0, BAND[1], 3_600_000 + 15000 * 59]);
+});

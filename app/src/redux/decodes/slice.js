@@ -1,4 +1,5 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
+import { HELD_MS } from 'hamdigi-core/receiver/timeline.js';
 import { sessionStarted } from '../connection/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
@@ -28,11 +29,18 @@ const initialState = {
   emptySlots: 0,
 };
 
-/** @param {Slot[]} slots @param {Slot} slot */
-const withSlot = (slots, slot) =>
-  [slot, ...slots.filter(({ mode, startMs }) => mode !== slot.mode || startMs !== slot.startMs)]
-    .sort((a, b) => b.startMs - a.startMs)
-    .slice(0, MAX_SLOTS);
+/**
+ * A slot goes on top, or below those that overtook it. One that is older than any audio that the receiver holds has not
+ * been overtaken: the clock was set back, and sorting by time would bury all that is heard from now on.
+ * @param {Slot[]} slots @param {Slot} slot
+ */
+function withSlot(slots, slot) {
+  const others = slots.filter(({ mode, startMs }) => mode !== slot.mode || startMs !== slot.startMs);
+  const endMs = slot.gapEndMs ?? slot.startMs;
+  const place = others.findIndex(({ startMs }) => startMs <= slot.startMs || startMs > endMs + HELD_MS);
+  others.splice(place < 0 ? others.length : place, 0, slot);
+  return others.slice(0, MAX_SLOTS);
+}
 
 const slice = createSlice({
   name: 'decodes',
