@@ -11,10 +11,13 @@ export function createOperator(station) {
   /** @type {string[]} */
   const worked = [];
   let slotsSinceCq = 0;
+  /** Kept, because the population asks everyone for it many times in each slot. */
+  let due = dueMessage(sequencer, station);
 
   /** @param {SequencerEvent} event */
   function act(event) {
     sequencer = stepSequencer(sequencer, event, station);
+    due = dueMessage(sequencer, station);
     if (sequencer.completed.length === 0) return;
     worked.push(...sequencer.completed.map(attempt => attempt.dxCall));
     act({ type: 'filed' });
@@ -23,7 +26,7 @@ export function createOperator(station) {
   return {
     call: station.myCall,
     /** Whom the next transmission is for; null if the operator is free. */
-    partner: () => dueMessage(sequencer, station)?.dxCall ?? null,
+    partner: () => due?.dxCall ?? null,
     contactCount: () => worked.length,
     /** Counts the operator's own slots. */
     slotsSinceCq: () => slotsSinceCq,
@@ -34,8 +37,7 @@ export function createOperator(station) {
 
     /** With nothing else to send, a CQ. @param {number} slotStartMs */
     send(slotStartMs) {
-      if (!dueMessage(sequencer, station)) act({ type: 'cq' });
-      const due = dueMessage(sequencer, station);
+      if (!due) act({ type: 'cq' });
       if (!due) return null;
       slotsSinceCq = due.step === 'cq' ? 0 : slotsSinceCq + 1;
       try {
