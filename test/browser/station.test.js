@@ -38,6 +38,39 @@ test('Clear all data asks first, and then leads to the first start', async t => 
   await page.getByRole('button', { name: 'Skip to demo' }).waitFor();
 });
 
+test('Back saves the field that has the focus, and asks before it drops text that was refused', async t => {
+  const { page } = await openApp(t);
+  // As on a phone, the press leaves the focus in the field.
+  const back = () => page.getByRole('button', { name: 'Back' }).dispatchEvent('click');
+  await press(page, 'Settings');
+  await page.getByLabel('Callsign').fill('k0zzb');
+  await back();
+  await press(page, 'Settings');
+  assert.equal(await page.getByLabel('Callsign').inputValue(), 'K0ZZB');
+
+  await page.getByLabel('Callsign').fill('NOCALL');
+  await back();
+  await press(page, 'Keep editing');
+  await page.getByText('with at least one digit').waitFor();
+  await back();
+  await press(page, 'Discard');
+  await press(page, 'Settings');
+  assert.equal(await page.getByLabel('Callsign').inputValue(), 'K0ZZB');
+});
+
+test('a refusal moves no button, and is in view however large the waterfall is', async t => {
+  const { page } = await openApp(t, { settings: { split: 0.8 } });
+  const enable = page.getByRole('button', { name: 'Enable TX' });
+  const before = await enable.boundingBox();
+  await enable.click();
+  const notice = page.getByText('TX needs the station.');
+  await waitFor(async () => {
+    const { y, height } = await notice.boundingBox();
+    return y + height <= before.y;
+  });
+  assert.deepEqual(await enable.boundingBox(), before);
+});
+
 test('a tap on the waterfall sets the offset, within 200 to 3000 Hz, and the handle resizes it', async t => {
   const { page } = await openApp(t);
   const waterfall = page.getByRole('slider', { name: /^Waterfall/ });

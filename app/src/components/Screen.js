@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from './Button';
 import { Text, TextScaleLimit } from './Text';
-import { BAR_TEXT_SCALE, makeStyles, MAX_FORM_WIDTH, SPACE, TARGET, useIsNarrow, useIsShort, useIsWide } from './theme';
+import {
+  BAR_TEXT_SCALE,
+  makeStyles,
+  MAX_FORM_WIDTH,
+  SPACE,
+  TARGET,
+  useHasLargeText,
+  useIsLandscape,
+  useIsShort,
+  useIsWide,
+} from './theme';
 import { useIsTyping } from './useIsTyping';
 
 /** @typedef {import('react').ReactNode} Node */
@@ -78,7 +88,8 @@ export function Row({ align = 'flex-start', children }) {
 /** Fields side by side, each with a `flex`, or one under the other when the text is large. @param {Parameters<typeof Row>[0]} props */
 export function FieldRow({ align = 'flex-start', children }) {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const landscape = useIsLandscape();
+  const isNarrow = useHasLargeText() && !landscape;
   return (
     <View style={[styles.fields, { alignItems: align }, isNarrow && styles.wrapping]}>
       {Children.map(children, (field, index) => (

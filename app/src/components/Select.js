@@ -31,7 +31,7 @@ export function Select({ value, options, onChange, placeholder = '', disabled, m
   };
   return (
     <Labelled {...labelled}>
-      <View style={[styles.face, disabled && styles.disabled]}>
+      <View style={[styles.face, disabled && styles.disabled, !!labelled.error && styles.invalid]}>
         <Text
           aria-hidden
           variant={mono ? 'call' : 'body'}
@@ -88,5 +88,6 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.ground,
   },
   disabled: { backgroundColor: colors.panel, borderColor: colors.rule },
+  invalid: { borderColor: colors.bad },
   value: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -99,10 +99,10 @@ export function useIsLandscape() {
 /** A phone on its side. */
 export const useIsShort = () => useWindowDimensions().height < 500;
 
-/** Large text on a phone, where what usually shares a row no longer fits. */
-export function useIsNarrow() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < 270;
+/** Text so large that what usually shares a row no longer fits across the screen's shorter side. */
+export function useHasLargeText() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return Math.min(width, height) / fontScale < 290;
 }
 
 /** A form has room for two columns. */

@@ -9,6 +9,14 @@ import { SPACE } from '../theme';
 const SETTLE_MS = 700;
 const SCROLLED_BACK_PT = 8;
 const NO_ANCHOR = { disabled: true };
+/**
+ * For browsers. Rows are recycled, so one that kept the focus after a click would soon stand for another station: Space
+ * would call it, and a dialog that closes would scroll the list to it.
+ * @type {object}
+ */
+const CLICKS_TAKE_NO_FOCUS = {
+  onMouseDown: (/** @type {{ preventDefault: () => void }} */ event) => event.preventDefault(),
+};
 
 /**
  * Newest at the top. A tap can start a transmission, so new rows wait while the list is touched or scrolled back.
@@ -48,6 +56,7 @@ export function DecodeList({ rows, renderRow, empty, newRowsLabel }) {
         onPointerDown={hold}
         onPointerUp={letGo}
         onPointerLeave={letGo}
+        {...CLICKS_TAKE_NO_FOCUS}
       >
         <FlashList
           ref={list}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Tag } from '../Tag';
 import { Text, TextScaleLimit } from '../Text';
-import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET, useIsNarrow } from '../theme';
+import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET, useHasLargeText } from '../theme';
 
 /** @typedef {{ text: string, snrDb: number, dtSec: number, offsetHz: number, entity: string | null }} ShownDecode */
 
@@ -73,7 +73,7 @@ function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
   const news = (newEntity && t('station.newEntity')) || (newCall && t('station.newCall'));
   const spoken = [forMe && t('station.forMe'), text, `${Math.round(snrDb)} dB`, entity, news];
   // Large text needs the whole width for the message, and the figures go under it.
-  const isNarrow = useIsNarrow();
+  const isNarrow = useHasLargeText();
   const figures = <Figures cells={[signed(snrDb, 0), signed(dtSec, 1), offsetHz.toFixed(0)]} />;
   return (
     <Pressable

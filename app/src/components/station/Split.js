@@ -48,7 +48,7 @@ export function Split({ share, onShare, sideBySide, first, toolbar, second, foot
 
   return (
     <View
-      style={[styles.split, sideBySide && styles.row]}
+      style={[styles.fill, sideBySide && styles.row]}
       onLayout={({ nativeEvent: { layout } }) => setLength(Math.max(1, sideBySide ? layout.width : layout.height))}
     >
       <Animated.View style={[styles.panel, firstSize]}>{first}</Animated.View>
@@ -73,7 +73,7 @@ export function Split({ share, onShare, sideBySide, first, toolbar, second, foot
             </View>
           </GestureDetector>
         </View>
-        {second}
+        <View style={styles.fill}>{second}</View>
         <ScrollView
           style={[styles.foot, footHeight > 0 && styles.ruled]}
           onContentSizeChange={(_, height) => setFootHeight(height)}
@@ -86,7 +86,7 @@ export function Split({ share, onShare, sideBySide, first, toolbar, second, foot
 }
 
 const useStyles = makeStyles(colors => ({
-  split: { flex: 1 },
+  fill: { flex: 1 },
   row: { flexDirection: 'row' },
   panel: { flexBasis: 0, flexShrink: 1, overflow: 'hidden', borderColor: colors.rule },
   below: { borderTopWidth: 1 },

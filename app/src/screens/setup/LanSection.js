@@ -5,7 +5,7 @@ import { SettingField } from '../../components/Field';
 import { Labelled } from '../../components/Labelled';
 import { FieldRow } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { BAR_TEXT_SCALE, TARGET } from '../../components/theme';
+import { TARGET } from '../../components/theme';
 import { selectIsSessionOpen, selectNetwork } from '../../redux/connection/selectors';
 import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
@@ -21,12 +21,7 @@ export function LanSection({ portRef }) {
     <>
       <FieldRow>
         <Labelled label={t('setup.phoneIp')} style={{ flex: 2 }}>
-          <Text
-            selectable
-            variant="readout"
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            style={{ paddingVertical: (TARGET - 24) / 2 }}
-          >
+          <Text selectable variant="readout" maxFontSizeMultiplier={1.1} style={{ paddingVertical: (TARGET - 24) / 2 }}>
             {localIp ?? '--'}
           </Text>
         </Labelled>

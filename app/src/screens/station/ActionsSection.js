@@ -52,5 +52,5 @@ const useStyles = makeStyles(colors => ({
   column: { width: 104 + 2 * SPACE.s + 1, justifyContent: 'flex-end', borderLeftWidth: 1 },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
   third: { flex: 1 },
-  stacked: { flexGrow: 1, maxHeight: 72 },
+  stacked: { flex: 1, maxHeight: 96 },
 }));

@@ -18,6 +18,9 @@ export function DecodesSection({ onSetup }) {
   const filter = useSelector(selectFilter);
   const newFlagsOf = useSelector(selectNewFlags);
   const mode = useSelector(selectMode);
+  const session = useSelector(
+    (/** @type {import('../../redux/store').RootState} */ state) => selectConnection(state).type,
+  );
   const isReceiving = useSelector(selectIsReceiving);
   const isListenOnly = useSelector(selectIsListenOnly);
   const tap = useCallback(
@@ -38,8 +41,15 @@ export function DecodesSection({ onSetup }) {
     return <DecodeRow {...{ decode, isCq, forMe }} {...flags} onPress={canCall ? tap : undefined} />;
   }
 
-  // A new filter is the operator's own doing, so it starts a new list rather than waiting behind a held one.
-  return <DecodeList key={filter} rows={rows} renderRow={renderRow} empty={<NoDecodes onSetup={onSetup} />} />;
+  // A new filter, mode or session is the operator's own doing, so it starts a new list rather than waiting behind a held one.
+  return (
+    <DecodeList
+      key={`${filter} ${mode} ${session}`}
+      rows={rows}
+      renderRow={renderRow}
+      empty={<NoDecodes onSetup={onSetup} />}
+    />
+  );
 }
 
 /** @param {{ onSetup: () => void }} props */
