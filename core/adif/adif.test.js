@@ -132,6 +132,45 @@ test('every file reads the same in pieces of any size, adds nothing twice, and s
   }
 });
 
+const line = fields => `<CALL:6>DL1ZZA <QSO_DATE:8>20240610 <TIME_ON:4>0613 ${fields} <MODE:3>FT8 <EOR>\r\n`;
+
+test('UTF-16 reads like the UTF-8 file that it was saved from, in pieces of any size', () => {
+  for (const name of ['ft8cn.adi', 'qrz.adi', 'log4om.adi', 'headerless.adi']) {
+    const littleEndian = Buffer.from(`\ufeff${fixture(name)}`, 'utf16le');
+    for (const bytes of [littleEndian, Buffer.from(littleEndian).swap16()]) {
+      for (const pieceBytes of [1, 7, Infinity])
+        assert.deepEqual(imported(bytes, { pieceBytes }), imported(fixture(name)));
+    }
+  }
+});
+
+test('Windows-1252 keeps its quotes, dashes and letters', () => {
+  const { records } = imported(Buffer.from(line('<NAME:5>Milo\x9a <NOTES:11>\x93it\x92s\x94 \x96 5\x80'), 'latin1'));
+  assert.deepEqual([records[0].extra, records[0].notes], [{ NAME: 'Miloš' }, '“it’s” – 5€']);
+});
+
+test('a note survives a change of line ends that left its length behind', () => {
+  for (const field of ['<NOTES:15>one\ntwo\nthree', '<NOTES:13>one\r\ntwo\r\nthree']) {
+    for (const gap of ['', ' ']) {
+      const [{ notes, band }] = imported(line(`${field}${gap}<BAND:3>20m`)).records;
+      assert.deepEqual([notes, band], ['one\ntwo\nthree', '20m']);
+    }
+  }
+});
+
+test('a value that was edited without its length is read whole or skipped aloud, and never misread', () => {
+  const rest = '<QSO_DATE:8>20240610 <TIME_ON:4>0613 <MODE:3>FT8 <EOR>\n';
+  const { records, skipped } = imported(
+    `<PROGRAMID:6>Log <EOH><CALL:5>JA0ZZC ${rest}<CALL:7>K0ZZB <BAND:3>20m ${rest}` +
+      `<CALL:6>VK9ZZD <NAME:14>Bob <QTH:4>Rome ${rest}`,
+  );
+  assert.deepEqual(
+    records.map(({ call, band, extra }) => [call, band, extra]),
+    [['K0ZZB', '20m', null]],
+  );
+  assert.deepEqual(skipped, [{ reason: 'damaged', count: 2, first: [1, 3] }]);
+});
+
 test('a contact without its seconds is a duplicate; another second, band, mode or station is not', () => {
   const known = [contact()];
   const isAdded = changes => imported(exported([contact(changes)]), { known }).records.length === 1;

@@ -1,5 +1,6 @@
-import { bytesToLatin1, latin1ToUtf8Text } from '../utf8.js';
+import { createByteStream } from './encodings.js';
 import { EXACT_TEXT_PREFIX } from './text.js';
+import { bytesToSee, isBeyondDoubt, MAX_TAG_BYTES, readValue, TAG_PATTERN } from './value.js';
 
 /**
  * @typedef {Record<string, string>} Fields A record's values by upper-case field name, empty ones left out.
@@ -11,47 +12,13 @@ const MAX_RECORD_BYTES = 32000;
 /** Our percent-encoded copies are counted apart, so that what was once imported can be imported from our export. */
 const MAX_EXACT_BYTES = 12 * MAX_RECORD_BYTES;
 
-const TAG = /<(\w[\w .-]{0,99})(?::(\d{1,12})(?::\w{0,20})?)?>/g;
-const MAX_TAG_BYTES = 140;
-const NON_ASCII = /[\x80-\xff]/;
-const UTF8_CHARACTER = /[^\x80-\xbf][\x80-\xbf]{0,3}/g;
-const LOOK_AHEAD_BYTES = 64;
-/** What may follow a value, the surer sign first. */
-const VALUE_ENDS = [/^\s*(?:<|\/\/|$)/, /^\s/];
+const TAG = new RegExp(TAG_PATTERN, 'g');
 /** Two of these in one record mean that a wrong length has swallowed an `<EOR>`. */
 const IDENTIFYING_FIELDS = new Set(['CALL', 'QSO_DATE', 'TIME_ON']);
 
-/** How many bytes hold `count` characters. @param {string} bytes @param {number} count @param {1 | 2} astralCount */
-function spanOfCharacters(bytes, count, astralCount) {
-  let span = 0;
-  let left = count;
-  for (const character of bytes.match(UTF8_CHARACTER) ?? []) {
-    if (left <= 0) break;
-    span += character.length;
-    left -= character.length === 4 ? astralCount : 1;
-  }
-  return span;
-}
-
-/**
- * ADIF allows only ASCII, so programs disagree: QRZ counts UTF-8 bytes, FT8CN UTF-16 units, others code points, and
- * WSJT-X writes Latin-1.
- * @param {string} bytes From the start of the value, with enough to spare for any of the readings.
- * @param {number} length
- */
-function readNonAscii(bytes, length) {
-  const spans = [length, spanOfCharacters(bytes, length, 2), spanOfCharacters(bytes, length, 1)];
-  for (const valueEnd of [...VALUE_ENDS, /^/]) {
-    for (const span of spans) {
-      const value = valueEnd.test(bytes.slice(span)) ? latin1ToUtf8Text(bytes.slice(0, span)) : null;
-      if (value !== null) return { value, span };
-    }
-  }
-  return { value: bytes.slice(0, length), span: length };
-}
-
 /** Reads an .adi file piece by piece. Where the pieces are cut makes no difference to the records. */
 export function createAdifReader() {
+  const toByteText = createByteStream();
   let unread = '';
   /** @type {AdifRecord} */
   let record = { fields: {}, fault: null };
@@ -100,18 +67,22 @@ export function createAdifReader() {
         record.fault = 'tooLong';
         continue;
       }
-      const furthest = start + 4 * length + LOOK_AHEAD_BYTES;
+      const furthest = start + bytesToSee(length);
       if (furthest > text.length && !isLast) {
         at = tag.index;
         break;
       }
+      /** @type {string | null} */
       let value = text.slice(start, start + length);
       let span = length;
-      if (NON_ASCII.test(value)) ({ value, span } = readNonAscii(text.slice(start, furthest), length));
+      if (!isBeyondDoubt(value, text.charAt(start + length))) {
+        ({ value, span } = readValue(text.slice(start, furthest), length));
+      }
       at = start + span;
       if (isExact) exactBytes += name.length + length;
       else recordBytes += name.length + length;
-      value = value.trim();
+      if (value === null) record.fault ??= 'damaged';
+      value &&= value.trim();
       if (value) keep(name, value);
     }
     unread = text.slice(at);
@@ -121,7 +92,7 @@ export function createAdifReader() {
   return {
     /** @param {Uint8Array} bytes @returns {AdifRecord[]} The records that these bytes complete. */
     push(bytes) {
-      unread += bytesToLatin1(bytes);
+      unread += toByteText(bytes);
       return scan(false);
     },
     /** @returns {AdifRecord[]} */
