@@ -44,13 +44,6 @@ export async function openFileStore(folder) {
   return {
     /** @param {string} key */
     get: key => inTurn(() => read(key)),
-    /** @param {string[]} keys */
-    getMany: keys =>
-      inTurn(async () => {
-        const values = [];
-        for (const key of keys) values.push(await read(key));
-        return values;
-      }),
     /** @param {string} key @param {string} value */
     set: (key, value) => inTurn(() => write(key, value)),
     /** @param {string} key */

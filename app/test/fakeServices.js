@@ -218,7 +218,6 @@ function createStorage() {
     data: new Map(),
     writeError: null,
     get: async key => storage.data.get(key) ?? null,
-    getMany: async keys => keys.map(key => storage.data.get(key) ?? null),
     keys: async () => [...storage.data.keys()],
     set: (key, value) => write(() => storage.data.set(key, value)),
     remove: key => write(() => storage.data.delete(key)),
@@ -262,6 +261,7 @@ function createFiles() {
   const files = {
     shared: [],
     toPick: null,
+    clear: async () => void files.shared.splice(0),
     async share({ name, mimeType, parts }) {
       let text = '';
       for await (const part of parts) text += part;

@@ -41,6 +41,11 @@ export function fileModules(device, folder) {
       ...listenerStubs,
       RNFSCachesDirectoryPath: folder,
       mkdir: path => fs.mkdir(path, { recursive: true }),
+      exists: path =>
+        fs.access(path).then(
+          () => true,
+          () => false,
+        ),
       unlink: path => fs.rm(path, { recursive: true }),
       writeFile: (path, data) => fs.writeFile(path, data, 'base64'),
       appendFile: (path, data) => fs.appendFile(path, data, 'base64'),

@@ -53,6 +53,9 @@ describe('on either phone', () => {
     await services.files.share({ name: 'log.adi', mimeType: 'text/plain', parts: ['an older, longer export'] });
     await services.files.share({ name: 'log.adi', mimeType: 'text/plain', parts: ['Jürgen ', '東京'] });
     expect(device.shared).toEqual({ name: 'log.adi', mimeType: 'text/plain', text: 'Jürgen 東京' });
+    await services.files.clear();
+    await services.files.clear();
+    expect(existsSync(`${device.cacheFolder}/export`)).toBe(false);
   });
 
   test.each([5, undefined])(

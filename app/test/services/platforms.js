@@ -20,6 +20,7 @@ export async function startPhone() {
   const emit = (event, payload) => DeviceEventEmitter.emit(event, payload);
   const device = {
     emit,
+    cacheFolder: folder,
     allows: true,
     granted: new Set(),
     prompts: [],

@@ -183,3 +183,25 @@ test('clearing all data wipes the log, even during an import, and the log works 
   await app.dispatch(completed('JA0ZZC'));
   expect([app.select(selectLog).loaded, callsOf(await restart(app))]).toEqual([true, ['JA0ZZC']]);
 });
+
+test('a fault in the middle of an import loses nothing, and leaves Import usable', async () => {
+  const app = await startApp();
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  pickFileOf(app, 300);
+  const file = await app.services.files.pick();
+  jest.spyOn(app.services.files, 'pick').mockResolvedValueOnce({ ...file, close: () => JSON.parse('{') });
+  await app.dispatch(importPressed());
+  await app.dispatch(completed('JA0ZZC'));
+  await pass(1000);
+  logged.mockRestore();
+  expect([app.select(selectLog).importProgress, callsOf(app).length]).toEqual([null, 301]);
+  expect(callsOf(await restart(app))).toEqual(callsOf(app));
+});
+
+test('clearing all data removes the copy that an export left', async () => {
+  const app = await startApp();
+  await app.dispatch(completed('K0ZZB'));
+  await app.dispatch(exportPressed());
+  await app.dispatch(clearDataConfirmed());
+  expect(app.services.files.shared).toEqual([]);
+});

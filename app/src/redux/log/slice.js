@@ -64,6 +64,9 @@ const slice = createSlice({
       setChunks(state, { ...payload.chunks, ...chunksOf(state) });
       state.loaded = true;
       state.readFault = payload.fault;
+      // After a fault the log is loaded again, and whatever was running has ended.
+      state.importProgress = null;
+      if (state.exporting === 'busy') state.exporting = 'failed';
     },
     logNotListed(state) {
       state.readFault = 'unreadable';

@@ -10,13 +10,18 @@ const discard = path => fs.unlink(path).catch(() => {});
 /** @param {string} uri */
 const toPath = uri => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
+/** The receiving app may read a file long after the sheet has closed, so it stays until the next export. */
+const exportFolder = () => `${fs.CachesDirectoryPath}/export`;
+
+async function clear() {
+  if (await fs.exists(exportFolder())) await fs.unlink(exportFolder());
+}
+
 /** @type {import('./types').Files['share']} */
 async function share({ name, mimeType, parts }) {
-  // The receiving app may read the file long after the sheet has closed, so it stays until the next export.
-  const folder = `${fs.CachesDirectoryPath}/export`;
-  const path = `${folder}/${name}`;
-  await discard(folder);
-  await fs.mkdir(folder);
+  const path = `${exportFolder()}/${name}`;
+  await clear();
+  await fs.mkdir(exportFolder());
   await fs.writeFile(path, '', 'base64');
   for await (const part of parts) await fs.appendFile(path, Buffer.from(part).toString('base64'), 'base64');
   await Share.open({ url: `file://${encodeURI(path)}`, type: mimeType, failOnCancel: false });
@@ -55,6 +60,7 @@ async function pickFile() {
 /** @type {import('./types').Files} */
 export const files = {
   share: file => share(file).catch(throwServiceError),
+  clear: () => clear().catch(throwServiceError),
   pick: () =>
     pickFile().catch(error => (error.code === errorCodes.OPERATION_CANCELED ? null : throwServiceError(error))),
 };

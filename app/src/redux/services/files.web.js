@@ -13,6 +13,9 @@ export const files = {
     setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
   },
 
+  // A download is the user's own file.
+  async clear() {},
+
   async pick() {
     const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
     await new Promise(resolve => {

@@ -15,7 +15,6 @@ export function borrowServices(bridge) {
   /** @param {string} name @returns {Services['storage']} */
   const store = name => ({
     get: key => bridge.call(name, 'get', key),
-    getMany: keys => bridge.call(name, 'getMany', keys),
     set: (key, value) => bridge.call(name, 'set', key, value),
     remove: key => bridge.call(name, 'remove', key),
     keys: () => bridge.call(name, 'keys'),

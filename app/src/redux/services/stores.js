@@ -16,7 +16,6 @@ export function createStorage() {
   const ordered = createOrdered();
   return {
     get: key => ordered(() => database.getItem(key)),
-    getMany: keys => ordered(() => database.getMany(keys)).then(values => keys.map(key => values[key] ?? null)),
     set: (key, value) => ordered(() => database.setItem(key, value)),
     remove: key => ordered(() => database.removeItem(key)),
     keys: () => ordered(() => database.getAllKeys()),

@@ -52,6 +52,7 @@
  *
  * @typedef {object} RelayTransport
  * @property {(request: HttpRequest) => Promise<{status: number, text: string}>} request Rejects only without a reply.
+ *   A redirect comes back as its status, and no body is sent to its target.
  * @property {(options: WebSocketOptions) => Closable & {send: (data: Uint8Array | string) => void}} openSocket
  *   Anything sent before `onOpen` is dropped.
  */
@@ -61,7 +62,6 @@
  * Keep a value under 1 MB: Android cannot read back a row of 2 MB.
  * @typedef {object} Storage
  * @property {(key: string) => Promise<string | null>} get
- * @property {(keys: string[]) => Promise<(string | null)[]>} getMany
  * @property {(key: string, value: string) => Promise<void>} set
  * @property {(key: string) => Promise<void>} remove
  * @property {() => Promise<string[]>} keys
@@ -123,6 +123,7 @@
  * @property {(file: {name: string, mimeType: string, parts: Iterable<string> | AsyncIterable<string>}) => Promise<void>} share
  *   Writes the parts as UTF-8 and opens the share sheet, or downloads the file. Dismissing the sheet is no failure.
  * @property {() => Promise<PickedFile | null>} pick Null when the user cancels.
+ * @property {() => Promise<void>} clear Removes the app's own copy of what was last shared.
  */
 
 /**

@@ -1,5 +1,5 @@
 import { buffers } from 'redux-saga';
-import { actionChannel, call, fork, getContext, put, select, take, takeEvery, takeLeading } from 'redux-saga/effects';
+import { actionChannel, call, cancel, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects';
 import { selectIsSessionOpen } from '../connection/selectors';
 import { sessionEnded, stopPressed } from '../connection/slice';
 import { chooseLanguage } from './i18n';
@@ -57,36 +57,52 @@ export function* loadSettings() {
 function* saveChanges() {
   const { storage } = yield getContext('services');
   const changes = yield actionChannel(settingsChanged.match, buffers.sliding(1));
-  while (true) {
-    yield take(changes);
-    try {
-      yield call(writeSettings, storage, yield select(selectSettings));
-      yield put(settingsSaved());
-    } catch {
-      yield put(settingsFailed('notSaved'));
+  try {
+    while (true) {
+      yield take(changes);
+      try {
+        yield call(writeSettings, storage, yield select(selectSettings));
+        yield put(settingsSaved());
+      } catch {
+        yield put(settingsFailed('notSaved'));
+      }
     }
+  } finally {
+    changes.close();
   }
 }
 
-/** @returns {Saga} */
+/** @returns {import('redux-saga').SagaIterator<boolean>} */
 function* clearData() {
   /** @type {Services} */
-  const { storage, secrets } = yield getContext('services');
+  const { storage, secrets, files } = yield getContext('services');
   yield put(stopPressed());
   if (yield select(selectIsSessionOpen)) yield take(sessionEnded.match);
   try {
     yield call(secrets.clear);
+    yield call(files.clear);
     yield call(storage.clear);
   } catch {
-    return yield put(settingsFailed('notCleared'));
+    return false;
   }
   yield put(dataCleared());
   yield call(begin, {});
+  return true;
 }
 
 /** @returns {Saga} */
 export default function* settingsSaga() {
-  yield fork(saveChanges);
   yield takeEvery(settingsChanged.match, ({ payload }) => apply(payload));
-  yield takeLeading(clearDataConfirmed.match, clearData);
+  let saving = yield fork(saveChanges);
+  while (true) {
+    yield take(clearDataConfirmed.match);
+    // A save that queued behind the clearing would bring the profile back.
+    yield cancel(saving);
+    const cleared = yield call(clearData);
+    saving = yield fork(saveChanges);
+    if (cleared) continue;
+    // The settings stay in force, so what was not saved, or was half cleared, is written again.
+    yield put(settingsChanged({}));
+    yield put(settingsFailed('notCleared'));
+  }
 }

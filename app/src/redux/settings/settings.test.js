@@ -1,3 +1,4 @@
+import { createInTurn } from 'hamdigi-core/inTurn.js';
 import { createFakeServices } from '../../../test/fakeServices';
 import { pass, startApp } from '../../../test/startApp';
 import { selectIsSessionOpen, selectNetwork } from '../connection/selectors';
@@ -76,11 +77,44 @@ test('Clear all data stops receiving and wipes the profile, the storage and the 
   ]);
 });
 
+test('a change that is still waiting to be saved does not outlive Clear all data', async () => {
+  const app = await startApp();
+  const { storage, time } = app.services;
+  const inTurn = createInTurn();
+  for (const method of ['set', 'clear']) {
+    const run = storage[method];
+    storage[method] = (...args) => inTurn(() => time.sleep(50).then(() => run(...args)));
+  }
+  await app.dispatch(settingsChanged({ callsign: 'G9ZZA' }));
+  await app.dispatch(settingsChanged({ locator: 'IO91' }));
+  await app.dispatch(clearDataConfirmed());
+  await pass(1000);
+  expect([...storage.data]).toEqual([]);
+  await app.dispatch(settingsChanged({ callsign: 'K0ZZB' }));
+  await pass(1000);
+  expect(storage.data.get('settings')).toContain('K0ZZB');
+});
+
 test.each([
   [['sv-SE', 'en-GB'], 'en'],
   [['ar-EG'], 'en'],
   [['constructor'], 'en'],
   [[], 'en'],
+  [['de-AT', 'en-GB'], 'de'],
+  [['sv-SE', 'nl-BE', 'fr-BE'], 'nl'],
+  [['fr_CA'], 'fr'],
+  [['es-419'], 'es'],
+  [['it-CH'], 'it'],
+  [['pt-BR'], 'pt'],
+  [['pt-PT'], 'pt'],
+  [['pl'], 'pl'],
+  [['ru-KZ'], 'ru'],
+  [['uk-UA', 'ru-UA'], 'uk'],
+  [['TR-tr'], 'tr'],
+  [['ja-JP'], 'ja'],
+  [['ko-Kore-KR'], 'ko'],
+  [['zh'], 'zh-Hans'],
+  [['zh-HK'], 'zh-Hant'],
   [['zh-CN'], 'zh-Hans'],
   [['zh-Hans-HK'], 'zh-Hans'],
   [['zh_TW'], 'zh-Hant'],
