@@ -5,6 +5,13 @@ import { afterTimeout } from './time';
 import { HTTP_TIMEOUT_MS } from './types';
 
 const CLOSE_ABNORMAL = 1006;
+const REDIRECTED = { status: 307, text: '' };
+
+/** The system gives an address back without its default port. @param {string} url */
+const plainUrl = url => url.replace(/^(https:\/\/[^/]*):443\/|^(http:\/\/[^/]*):80\//, '$1$2/');
+
+/** @param {Response} reply @param {string} url */
+const wasRedirected = (reply, url) => plainUrl(reply.url) !== plainUrl(url);
 
 /** The built-in `fetch` and `WebSocket` check certificates and host names. @type {import('./types').RelayTransport} */
 export const relay = {
@@ -13,8 +20,11 @@ export const relay = {
     const abort = new AbortController();
     const cancel = afterTimeout(timeoutMs, () => abort.abort());
     try {
-      const reply = await fetch(url, { ...options, credentials: 'omit', signal: abort.signal });
-      return { status: reply.status, text: await reply.text() };
+      const common = /** @type {const} */ ({ credentials: 'omit', signal: abort.signal });
+      // React Native's fetch follows every redirect, password and all. So a request without one tries the way first.
+      if (options.body && wasRedirected(await fetch(url, { ...common, method: 'HEAD' }), url)) return REDIRECTED;
+      const reply = await fetch(url, { ...options, ...common });
+      return wasRedirected(reply, url) ? REDIRECTED : { status: reply.status, text: await reply.text() };
     } catch (error) {
       throw abort.signal.aborted ? new ServiceError('timeout') : toServiceError(error);
     } finally {
