@@ -1,8 +1,8 @@
 import { encodeMessage } from 'hamdigi-core/messages/index.js';
 import { pass, startApp } from '../../../test/startApp';
-import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
+import { linkOpened, linkReported, sessionEnded, sessionStarted } from '../connection/slice';
 import { decodesHeard } from '../decodes/slice';
-import { dialStated } from '../rig/slice';
+import { dialStated, rigRead } from '../rig/slice';
 import { settingsChanged } from '../settings/slice';
 import { selectReporter, selectReportObstacle } from './selectors';
 
@@ -13,7 +13,7 @@ async function listen({ type = 'relay', source, settings = { pskReportEnabled: t
   const app = await startApp({ settings: { callsign: 'G9ZZA', locator: 'IO91', ...settings } });
   await app.dispatch(sessionStarted(type));
   await app.dispatch(linkOpened({ role: 'full', source: { ...SOURCE, ...source } }));
-  if (dialHz) await app.dispatch(dialStated(dialHz));
+  if (dialHz) await app.dispatch(rigRead({ dialHz }));
   return {
     ...app,
     hear(text, slotStartMs = Date.now()) {
@@ -77,9 +77,30 @@ test('a slot in which the dial moved is not reported', async () => {
   const app = await listen();
   const slotStartMs = Date.now();
   await pass(5000);
-  await app.dispatch(dialStated(7074000));
+  await app.dispatch(rigRead({ dialHz: 7074000 }));
   await app.hear('CQ K0ZZB EN34', slotStartMs);
   expect(app.select(selectReporter).waitingCount).toBe(0);
+});
+
+test.each([
+  ['lan', 1],
+  ['relay', 0],
+])('a dial that the operator only stated gives, over %s, %i reports', async (type, waitingCount) => {
+  const app = await listen({ type, dialHz: null });
+  await app.dispatch(dialStated(14074000));
+  await app.hear('CQ K0ZZB EN34');
+  expect(app.select(selectReporter).waitingCount).toBe(waitingCount);
+});
+
+test('a slot that one station heard is not reported under the call of the next', async () => {
+  const app = await listen({ type: 'lan' });
+  const slotStartMs = Date.now();
+  await pass(14_000);
+  await app.dispatch(linkReported({ source: { ...SOURCE, call: 'DL1ZZA', grid: 'JO62' } }));
+  await app.hear('CQ K0ZZB EN34', slotStartMs);
+  await app.hear('CQ JA0ZZC PM97');
+  await pass(BATCH_MS);
+  expect(app.sent().map(text => text.match(/DL1ZZA|K0ZZB|JA0ZZC/g))).toEqual([['DL1ZZA', 'JA0ZZC']]);
 });
 
 test('a batch is kept while offline and after a failed send', async () => {

@@ -3,7 +3,7 @@ import { batchDelayMs, createReportQueue } from 'hamdigi-core/pskreporter/queue.
 import { reportOf } from 'hamdigi-core/pskreporter/reportable.js';
 import { call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { selectNetworkPause } from '../cluster/selectors';
-import { selectIsSessionOpen } from '../connection/selectors';
+import { selectIsSessionOpen, selectSource } from '../connection/selectors';
 import { networkChanged } from '../connection/slice';
 import { decodesHeard } from '../decodes/slice';
 import { selectSettings } from '../settings/selectors';
@@ -24,12 +24,20 @@ import { reporterChanged, reporterStopped } from './slice';
 
 const SERVICE = { host: 'report.pskreporter.info', port: 4739 };
 
-/** Notes since when the dial has stood still, so that a slot in which it moved is not reported. @param {Dial} dial @returns {Saga} */
+/**
+ * Notes since when the same station has had its dial standing still, so that a slot in which either changed is not
+ * reported.
+ * @param {Dial} dial @returns {Saga}
+ */
 function* followDial(dial) {
   const { utcNow } = yield getContext('live');
+  let lastCall;
   while (true) {
-    const hz = yield select(selectTrustedDialHz);
-    if (hz !== dial.hz) Object.assign(dial, { hz, sinceMs: utcNow() });
+    const state = yield select();
+    const hz = selectTrustedDialHz(state);
+    const stationCall = selectSource(state)?.call;
+    if (hz !== dial.hz || stationCall !== lastCall) Object.assign(dial, { hz, sinceMs: utcNow() });
+    lastCall = stationCall;
     yield take('*');
   }
 }

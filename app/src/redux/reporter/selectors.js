@@ -1,6 +1,6 @@
 import { isCallsign, normalizeCallsign } from 'hamdigi-core/callsign.js';
 import { isLocator, normalizeLocator } from 'hamdigi-core/locator.js';
-import { selectConnection, selectIsNotLive, selectSource } from '../connection/selectors';
+import { selectConnection, selectIsNotLive, selectIsRelay, selectSource } from '../connection/selectors';
 import { selectDialHz, selectIsDialStale, selectRig } from '../rig/selectors';
 import { selectSettings } from '../settings/selectors';
 
@@ -23,9 +23,12 @@ export function selectReceiver(/** @type {RootState} */ state) {
   return isCallsign(call) && isLocator(grid) ? { call, grid } : null;
 }
 
-/** The dial, unless it is unknown, stale or moving. */
-export const selectTrustedDialHz = (/** @type {RootState} */ state) =>
-  selectIsDialStale(state) || selectRig(state).tuning ? null : selectDialHz(state);
+/** The dial, unless it is unknown, stale or moving. Through a relay only the radio's word counts: nobody here can see it. */
+export function selectTrustedDialHz(/** @type {RootState} */ state) {
+  const { tuning, reading } = selectRig(state);
+  if (selectIsDialStale(state) || tuning) return null;
+  return selectIsRelay(state) ? reading.dialHz : selectDialHz(state);
+}
 
 /** Why nothing that is decoded now would be reported. */
 export function selectReportObstacle(/** @type {RootState} */ state) {
