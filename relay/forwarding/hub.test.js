@@ -1,16 +1,27 @@
 import assert from 'node:assert/strict';
 import { EventEmitter } from 'node:events';
 import { test } from 'node:test';
+import { encodePacket } from '../../core/link/packets.js';
+import { sealEnvelope } from '../../core/relay/envelope.js';
 import { addStation } from '../fixtures/relay.js';
 import { IN_MEMORY } from '../store/database.js';
 import { openStore } from '../store/index.js';
 import { createHub } from './hub.js';
 
 const DAY_MS = 86_400_000;
+const NAMES = { radioMode: '', holderCall: '', call: '', grid: '' };
+const STATUS = {
+  type: 'status',
+  nonce: 1,
+  live: true,
+  radio: 'online',
+  dialHz: 0,
+  holder: 'you',
+  resends: false,
+  ...NAMES,
+};
 
-test('a token lasts for as long as it is connected, and expires once it is not', async () => {
-  let nowMs = 0;
-  const now = () => nowMs;
+async function startHub(now) {
   const store = await openStore(IN_MEMORY, now);
   const { stationId, token, tokens } = addStation(store, 'Hilltop', 'K1OWN', { K2FUL: 'full', K3LSN: 'listen' });
   const hub = createHub({ store, now, monotonic: now });
@@ -19,6 +30,12 @@ test('a token lasts for as long as it is connected, and expires once it is not',
     hub.admit(socket, { side, stationId, secret });
     return socket;
   };
+  return { store, stationId, token, tokens, hub, connect };
+}
+
+test('a token lasts for as long as it is connected, and expires once it is not', async () => {
+  let nowMs = 0;
+  const { stationId, token, tokens, hub, connect } = await startHub(() => nowMs);
   const sockets = [connect('companion', token), connect('operator', tokens.K2FUL)];
   for (; nowMs < 100 * DAY_MS; nowMs += DAY_MS / 4) {
     for (const socket of sockets) socket.emit('pong');
@@ -34,4 +51,28 @@ test('a token lasts for as long as it is connected, and expires once it is not',
   nowMs += 91 * DAY_MS;
   connect('companion', token);
   assert.equal(hub.isOnline(stationId), false);
+});
+
+test('a station that reports keying a hundred times a second does not fill the disk with records', async () => {
+  let nowMs = 0;
+  const { store, stationId, token, tokens, hub, connect } = await startHub(() => nowMs);
+  const companion = connect('companion', token);
+  connect('operator', tokens.K2FUL);
+  function report(onAir, forMs) {
+    const packet = encodePacket({ ...STATUS, onAir });
+    companion.emit('message', sealEnvelope({ kind: 'packet', peerId: 1, packet }), true);
+    nowMs += forMs;
+    hub.tick();
+  }
+  for (let press = 0; press < 100; press++) for (const onAir of ['voice', null]) report(onAir, 5);
+  report(null, 2000);
+  report('tune', 500);
+  report(null, 0);
+  assert.deepEqual(
+    store.transmissions.list(stationId, { count: 3 }).map(({ startMs, endMs }) => [startMs, endMs]),
+    [
+      [3000, 3500],
+      [0, 995],
+    ],
+  );
 });

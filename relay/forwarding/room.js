@@ -8,11 +8,13 @@ import { guardSocket, hangUp } from './connection.js';
 /** @import { Connection } from './connection.js' */
 /** @typedef {{secret: string, token: import('../store/tokens.js').Token, stationId: string, role: Role}} Pass */
 /** @typedef {{pass: Pass, connection: Connection}} Member */
-/** @typedef {Member & {sinceMs: number, onAir: Transmission | null, onlyTookOver: boolean}} Operator */
+/** @typedef {Member & {sinceMs: number, onAir: Transmission | null, lastOnAir?: Transmission, onlyTookOver: boolean}} Operator */
 /** @typedef {ReturnType<typeof openRoom>} Room */
 
 const MAX_OPERATORS = 32;
 const MAX_PER_ACCOUNT = 4;
+/** A shorter pause does not end a recorded transmission, which also bounds how fast a station can add records. */
+const MIN_PAUSE_MS = 1000;
 
 /** An operator's queue holds ten seconds of audio. A listener only pings, and a speaker adds lean voice. */
 const LISTENER_LIMITS = { bytesPerSec: 4000, maxQueuedBytes: 64_000 };
@@ -74,8 +76,12 @@ export function openRoom(socket, pass, { now, monotonic, record, onEnd }) {
   function noteOnAir(operator, isOnAir) {
     const { call } = operator.pass.token.account;
     // Just after a take-over, what is on the air is the tail of the last holder's signal.
-    if (isOnAir && !operator.onlyTookOver)
-      operator.onAir ??= { stationId: pass.stationId, call, startMs: now(), endMs: now() };
+    if (isOnAir && !operator.onlyTookOver && !operator.onAir) {
+      const last = operator.lastOnAir;
+      const resumed = last && now() - last.endMs < MIN_PAUSE_MS;
+      operator.onAir = resumed ? last : { stationId: pass.stationId, call, startMs: now(), endMs: now() };
+      operator.lastOnAir = operator.onAir;
+    }
     if (operator.onAir) record(Object.assign(operator.onAir, { endMs: now() }));
     if (!isOnAir) operator.onAir = null;
   }

@@ -55,6 +55,25 @@ test('a password that is changed while it is being checked signs nobody in', asy
   assert.equal(await attempt, null);
 });
 
+test('an account keeps only its latest tokens of each kind, and loses none of another kind or station', async () => {
+  let nowMs = 0;
+  const store = await openStore(IN_MEMORY, () => nowMs++);
+  const { stationId, token } = addStation(store, 'Hilltop', 'K1OWN', {});
+  const accountId = store.accounts.find('K1OWN').id;
+  const issue = grant => Array.from({ length: 100 }, () => store.tokens.issue({ accountId, ...grant }));
+  const secrets = issue({ kind: 'app' });
+  const otherId = store.stations.create('Valley', accountId);
+  issue({ kind: 'companion', stationId: otherId });
+  assert.deepEqual(
+    secrets.filter(secret => store.tokens.find('app', secret)),
+    secrets.slice(-50),
+  );
+  assert.deepEqual(
+    [store.tokens.companionsOf(otherId).length, store.tokens.find('companion', token).stationId],
+    [50, stationId],
+  );
+});
+
 test('transmissions are paged newest first, and forgotten after a year', async () => {
   const day = 86_400_000;
   const store = await openStore(IN_MEMORY, () => 400 * day);

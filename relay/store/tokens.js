@@ -8,6 +8,9 @@ const DAY_MS = 86_400_000;
 /** An app's or companion's token is renewed while it is connected, so its lifetime counts from the last use. */
 export const LIFETIME_MS = { browser: 14 * DAY_MS, app: DAY_MS, companion: 90 * DAY_MS };
 
+/** For each account, kind and station, so that signing in again and again cannot fill the disk. */
+const MAX_TOKENS = 50;
+
 /** Only hashes are stored, so a copy of the database opens nothing. @param {string} secret */
 const hashOf = secret => createHash('sha256').update(secret).digest();
 
@@ -27,6 +30,10 @@ export function createTokens(db, now) {
   );
   const extend = db.prepare('UPDATE tokens SET expires_ms = ? WHERE id = ?');
   const deleteById = db.prepare('DELETE FROM tokens WHERE id = ? AND station_id IS ?');
+  const deleteSurplus = db.prepare(
+    `DELETE FROM tokens WHERE id IN (SELECT id FROM tokens WHERE account_id = ? AND kind = ? AND station_id IS ?
+     ORDER BY expires_ms DESC, id DESC LIMIT -1 OFFSET ${MAX_TOKENS})`,
+  );
   const deleteExpired = db.prepare('DELETE FROM tokens WHERE expires_ms <= ?');
 
   return {
@@ -34,6 +41,7 @@ export function createTokens(db, now) {
     issue({ kind, accountId, stationId, label = '' }) {
       const secret = randomBytes(32).toString('base64url');
       insert.run(hashOf(secret), kind, accountId, stationId ?? null, label, now(), now() + LIFETIME_MS[kind]);
+      deleteSurplus.run(accountId, kind, stationId ?? null);
       return secret;
     },
 
