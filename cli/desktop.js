@@ -1,20 +1,14 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { InvalidArgumentError } from 'commander';
-import envPaths from 'env-paths';
-import { parseAddress, parsePort } from '../core/address.js';
+import { parseAddress } from '../core/address.js';
 import { startHost } from '../desktop/host.js';
+import { FOLDERS } from './folders.js';
+import { argument, portArgument } from './options.js';
 
 /** @typedef {import('../core/address.js').Address} Address */
 
 const WEB_DIR = fileURLToPath(new URL('../desktop/dist', import.meta.url));
 
-/** @template T @param {(text: string) => T | null} parse @param {string} hint */
-const argument = (parse, hint) => (/** @type {string} */ text) => {
-  const value = parse(text);
-  if (value === null) throw new InvalidArgumentError(hint);
-  return value;
-};
 const address = argument(text => parseAddress(text), 'Give HOST:PORT.');
 
 /** @param {import('commander').Command} command */
@@ -22,12 +16,8 @@ export function define(command) {
   command
     .description('Opens the app in a browser on this computer, and lends it sockets, files and the decoding engine.')
     .option('--simulate', 'receive a simulated band, with no radio')
-    .option(
-      '--port <port>',
-      'serve the page on this loopback port (default: any free one)',
-      argument(parsePort, 'Give 1 to 65535.'),
-    )
-    .option('--data <folder>', 'keep settings and the log here', envPaths('hamdigi', { suffix: '' }).data)
+    .option('--port <port>', 'serve the page on this loopback port (default: any free one)', portArgument)
+    .option('--data <folder>', 'keep settings and the log here', FOLDERS.data)
     .option('--no-open', 'print the address without opening a browser')
     .option('--ntp <host:port>', 'use this time server, whatever Settings says', address)
     .option('--cluster <host:port>', 'use this DX cluster, whatever the app says', address)

@@ -1,4 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander';
+import { parseListeningPort } from '../core/address.js';
 import { MAX_OFFSET_HZ, MIN_OFFSET_HZ, MODE_NAMES } from '../core/modes.js';
 
 /** `--mode`, in either case, as a `ModeName`. */
@@ -15,3 +16,12 @@ export function parseOffsetHz(text) {
   if (offsetHz >= MIN_OFFSET_HZ && offsetHz <= MAX_OFFSET_HZ) return offsetHz;
   throw new InvalidArgumentError(`An audio offset is a number from ${MIN_OFFSET_HZ} to ${MAX_OFFSET_HZ}.`);
 }
+
+/** Makes a flag's parser of one that gives null for bad text. @template T @param {(text: string) => T | null} parse @param {string} hint */
+export const argument = (parse, hint) => (/** @type {string} */ text) => {
+  const value = parse(text);
+  if (value === null) throw new InvalidArgumentError(hint);
+  return value;
+};
+
+export const portArgument = argument(parseListeningPort, 'Give 1 to 65535, or 0 for any free port.');

@@ -1,26 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { InvalidArgumentError, Option } from 'commander';
-import envPaths from 'env-paths';
-import { parsePort } from '../core/address.js';
+import { Option } from 'commander';
 import { databaseIn, planNetwork, startRelay } from '../relay/start.js';
 import { IN_MEMORY } from '../relay/store/database.js';
 import { openStore } from '../relay/store/index.js';
 import { hashPassword } from '../relay/store/passwords.js';
+import { FOLDERS } from './folders.js';
+import { portArgument } from './options.js';
 import { UserError } from './userError.js';
 
 /** @typedef {import('../relay/start.js').Network & {data: string, demo?: boolean}} Options */
 
 const DEFAULT_PORT = 8073;
-const DEFAULT_DATA = join(envPaths('hamdigi', { suffix: '' }).data, 'relay');
-
-/** @param {string} text */
-function portArgument(text) {
-  const port = text === '0' ? 0 : parsePort(text);
-  if (port === null) throw new InvalidArgumentError('Give 1 to 65535, or 0 for any free port.');
-  return port;
-}
+const DEFAULT_DATA = join(FOLDERS.data, 'relay');
 
 /** @param {import('commander').Command} command */
 export function define(command) {

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import envPaths from 'env-paths';
 import { withFileErrors } from '../cli/files.js';
+import { FOLDERS } from '../cli/folders.js';
 import { UserError } from '../cli/userError.js';
 import { isRelayOrigin } from '../core/relay/address.js';
 import { readCall, readCatPort, readGrid, readPhone } from './values.js';
@@ -25,7 +25,7 @@ import { readCall, readCatPort, readGrid, readPhone } from './values.js';
 
 const VERSION = 1;
 
-export const DEFAULT_CONFIG_FILE = join(envPaths('hamdigi', { suffix: '' }).config, 'companion.json');
+export const DEFAULT_CONFIG_FILE = join(FOLDERS.config, 'companion.json');
 
 /** The file may have been edited. @param {Settings} settings @returns {Settings} */
 function checked({ phone, relay, input, output, radio, catPort, call, grid }) {

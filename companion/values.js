@@ -1,7 +1,7 @@
 // What the operator types, as a flag or as an answer. Each reader throws a UserError that says what is expected.
 import { isIPv4 } from 'node:net';
 import { UserError } from '../cli/userError.js';
-import { parseAddress, parsePort } from '../core/address.js';
+import { parseAddress, parseListeningPort } from '../core/address.js';
 import { isCallsign, normalizeCallsign } from '../core/callsign.js';
 import { BAUD_RATES, parseCivAddress, radioById } from '../core/cat/radios.js';
 import { DEFAULT_CAT_PORT } from '../core/cat/rig.js';
@@ -21,7 +21,7 @@ export const readPhone = reader('an IP address such as 192.168.1.23 or 192.168.1
   return address !== null && isIPv4(address.host) && address;
 });
 export const readRigctld = reader('an address such as 127.0.0.1:4533', text => parseAddress(text, DEFAULT_CAT_PORT));
-export const readCatPort = reader('a port from 0 to 65535', text => (text === '0' ? 0 : parsePort(text)));
+export const readCatPort = reader('a port from 0 to 65535', parseListeningPort);
 export const readCall = reader('a callsign', text => isCallsign(normalizeCallsign(text)) && normalizeCallsign(text));
 export const readGrid = reader(
   'a locator such as JO62 or JO62QM',

@@ -6,6 +6,9 @@ export function parsePort(text) {
   return port >= 1 && port <= 65535 ? port : null;
 }
 
+/** A server's own port, for which 0 is allowed too. @param {string} text */
+export const parseListeningPort = text => (text === '0' ? 0 : parsePort(text));
+
 /** A host name or an IPv4 address. @param {string} text @returns {string | null} */
 export function parseHost(text) {
   const host = text.trim().toLowerCase();
