@@ -40,7 +40,7 @@ export function DialDisplay({ dialHz, stale, note, rigMode, swr }) {
       </View>
       <View style={styles.line}>
         <Text variant="small" color="muted">
-          {'SWR '}
+          {`${t('rig.swr')} `}
           {swr === null ? t('rig.notAvailable') : <Text variant="monoBold">{`${swr.toFixed(1)}:1`}</Text>}
         </Text>
         {!!note && (
