@@ -1,3 +1,4 @@
+// A sound card that waits for the CPU runs dry, so this file has a folder of its own and runs with no other beside it.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
