@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { createRandom } from '../simulation/random.js';
 import { packLeanAudio } from './pack.js';
 import { createLeanEncoder, unpackLeanAudio } from './index.js';
 
@@ -12,8 +13,8 @@ const clip = value => Math.max(-32768, Math.min(32767, Math.round(value)));
 const record = (count, rateHz, valueAt) => Int16Array.from({ length: count }, (_, i) => clip(valueAt(i / rateHz)));
 
 function gaussian(seed) {
-  const uniform = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
-  return rms => rms * Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
+  const random = createRandom(seed);
+  return rms => rms * random.gaussian();
 }
 
 /** Five seconds in blocks: the rate, and the power of what the coding added. */

@@ -12,6 +12,8 @@ export function createRandom(seed) {
   }
   return {
     between: (/** @type {number} */ low, /** @type {number} */ high) => low + (high - low) * fraction(),
+    /** With a mean of 0 and a variance of 1. */
+    gaussian: () => Math.sqrt(-2 * Math.log(1 - fraction())) * Math.cos(2 * Math.PI * fraction()),
     chance: (/** @type {number} */ probability) => fraction() < probability,
     /** @template T @param {ArrayLike<T>} choices */
     pick: choices => choices[Math.floor(fraction() * choices.length)],

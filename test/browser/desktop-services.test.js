@@ -10,6 +10,7 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { WebSocketServer } from 'ws';
 import { openApp } from '../support/browser.js';
+import { createAuthority } from '../support/relay.js';
 import { press } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -138,11 +139,9 @@ test('a shared file is downloaded, and a picked one is read in pieces', async t 
 });
 
 test('the relay is reached only with a trusted certificate for its name, and a redirect is not followed', async t => {
-  const [keyPath, certPath] = [join(folder, 'key.pem'), join(folder, 'cert.pem')];
-  const subject = ['-subj', '/CN=relay', '-addext', 'subjectAltName=IP:127.0.0.1'];
-  const request = ['req', '-x509', '-newkey', 'rsa:2048', '-nodes', '-keyout', keyPath, '-out', certPath];
-  execFileSync('openssl', [...request, ...subject], { stdio: 'pipe' });
-  const server = createServer({ key: readFileSync(keyPath), cert: readFileSync(certPath) }, (_request, response) =>
+  const authority = createAuthority(t);
+  authority.issue('IP:127.0.0.1');
+  const server = createServer(authority.read(), (_request, response) =>
     response.writeHead(307, { location: '/elsewhere' }).end(),
   );
   new WebSocketServer({ server }).on('connection', socket => socket.close(4000));
@@ -159,7 +158,7 @@ test('the relay is reached only with a trusted certificate for its name, and a r
       return [http, end.error?.code ?? end.code];
     }, `${host}:${server.address().port}`);
   assert.deepEqual(await reach(await openApp(t, { env }), '127.0.0.1'), ['certificate', 'certificate']);
-  const trusting = await openApp(t, { env: { ...env, NODE_EXTRA_CA_CERTS: certPath } });
+  const trusting = await openApp(t, { env: { ...env, ...authority.env } });
   assert.deepEqual(await reach(trusting, '127.0.0.1'), [307, 4000]);
   assert.deepEqual(await reach(trusting, 'localhost'), ['certificate', 'certificate']);
 });

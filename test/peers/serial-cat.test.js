@@ -2,19 +2,14 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { openRadio } from '../../companion/radio/index.js';
 import { TRANSCRIPTS } from '../../core/cat/fixtures/transcripts.js';
+import { scratchFolder } from '../support/cli.js';
 import { waitFor } from '../support/waitFor.js';
 
-async function ptyPath(t) {
-  const folder = await mkdtemp(join(tmpdir(), 'hamdigi-pty-'));
-  t.after(() => rm(folder, { recursive: true, force: true }));
-  return join(folder, 'radio');
-}
+const ptyPath = t => join(scratchFolder(t), 'radio');
 
 /** A radio at the far end of a pseudo-terminal, which expects exactly the commands of `exchanges`. */
 async function plugIn(t, path, exchanges) {
@@ -43,7 +38,7 @@ const NOTHING = { expected: [], unexpected: [] };
 
 for (const { title, radioId, civAddress, steps } of TRANSCRIPTS) {
   test(`${title}: the exact bytes on a serial line, unkeyed after opening and before closing`, async t => {
-    const path = await ptyPath(t);
+    const path = ptyPath(t);
     const [opening, ...rest] = steps;
     const unkeying = opening.slice(radioId === 'ft817' ? -2 : -1);
     const cable = await plugIn(t, path, [...exchangesOf(steps), ...unkeying]);
@@ -58,7 +53,7 @@ for (const { title, radioId, civAddress, steps } of TRANSCRIPTS) {
 }
 
 test('a cable pulled while keyed fails commands at once, and the radio is unkeyed first when it is back', async t => {
-  const path = await ptyPath(t);
+  const path = ptyPath(t);
   const { steps } = TRANSCRIPTS[0];
   const [unkey, read] = steps;
   const key = steps.find(([call]) => call[0] === 'setPtt' && call[1]);
@@ -83,7 +78,7 @@ test('a cable pulled while keyed fails commands at once, and the radio is unkeye
 });
 
 test('a port with no RTS line is refused as a PTT port', async t => {
-  const path = await ptyPath(t);
+  const path = ptyPath(t);
   await plugIn(t, path, []);
   const radio = openRadio({ pttLine: { path, line: 'rts' } });
   t.after(radio.close);

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { availableParallelism, homedir, tmpdir } from 'node:os';
+import { availableParallelism, homedir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { openEngine } from '../../engine/node/index.js';
+import { scratchFolder } from '../support/cli.js';
 import { exerciseEngine } from './turboModule/exercise.js';
 
 const HERE = fileURLToPath(new URL('turboModule', import.meta.url));
@@ -47,8 +48,7 @@ test('autolinking finds the engine as a pure C++ module for Android and as a pod
 
 test('the TurboModule, run in JavaScriptCore, agrees with the Node addon and carries the demo', async t => {
   assert.ok(existsSync(join(FETCHED, 'complete')), 'Run scripts/fetch-jsi-host.sh first.');
-  const folder = mkdtempSync(join(tmpdir(), 'hamdigi-turbo-'));
-  t.after(() => rmSync(folder, { recursive: true, force: true }));
+  const folder = scratchFolder(t);
 
   const [host, script] = [await buildHost(folder), await bundleScript(folder)];
   const { error, exercise, demo } = JSON.parse(await run(host, [script], { timeout: 120_000 }));

@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -93,6 +93,7 @@ export function createAuthority(t) {
   return {
     env: { NODE_EXTRA_CA_CERTS: join(folder, 'ca.pem') },
     args: ['--host', '127.0.0.1', '--cert', join(folder, 'cert.pem'), '--key', join(folder, 'key.pem')],
+    read: () => ({ cert: readFileSync(join(folder, 'cert.pem')), key: readFileSync(join(folder, 'key.pem')) }),
     issue(name) {
       writeFileSync(join(folder, 'names'), `subjectAltName=${name}`);
       openssl(`req ${newKey} -keyout key.pem -out request.pem -subj /CN=relay`);
