@@ -195,4 +195,10 @@ test('a long list draws few rows, also while another screen hides it, and keeps 
   await press(page, 'Save');
   await later.getByText('-01 / +03').waitFor();
   assert.deepEqual(await later.boundingBox(), place);
+
+  await later.hover();
+  await waitFor(async () => {
+    await page.mouse.wheel(0, 3000 * height);
+    return rows.filter({ hasText: 'K2999ZZ' }).count();
+  });
 });

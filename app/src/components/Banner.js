@@ -53,5 +53,5 @@ const useStyles = makeStyles(colors => ({
     borderBottomColor: colors.rule,
   },
   words: { flex: 1, paddingVertical: SPACE.s },
-  action: { maxWidth: '40%', marginVertical: SPACE.xs, paddingHorizontal: SPACE.m },
+  action: { maxWidth: '45%', marginVertical: SPACE.xs, paddingHorizontal: SPACE.s },
 }));

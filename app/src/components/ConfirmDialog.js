@@ -29,7 +29,7 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const halt = useContext(HaltContext);
   if (!visible) return null;
   return (
@@ -39,7 +39,11 @@ export function ConfirmDialog({
       {...MODAL_PROPS}
       blurComponentIOS={<View />}
       headerStyle={styles.noHeader}
-      contentStyle={{ ...styles.dialog, width: Math.min(400, width - 2 * SPACE.l), maxHeight: height - 3 * SPACE.xl }}
+      contentStyle={{
+        ...styles.dialog,
+        width: Math.min(400 * Math.max(1, fontScale), width - 2 * SPACE.l),
+        maxHeight: height - 3 * SPACE.xl,
+      }}
     >
       <ScrollView style={styles.scroll} contentContainerStyle={styles.words} keyboardShouldPersistTaps="handled">
         <Text role="heading" variant="title">

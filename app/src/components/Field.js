@@ -1,7 +1,8 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useContext, useEffect, useImperativeHandle, useState } from 'react';
 import { Keyboard, Platform, TextInput } from 'react-native';
 import { Labelled } from './Labelled';
-import { makeStyles, MAX_TEXT_SCALE, RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
+import { TextScaleLimit } from './Text';
+import { makeStyles, RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
 
 /** @typedef {import('./Labelled').LabelProps & Omit<import('react-native').TextInputProps, 'style'> & { mono?: boolean, dense?: boolean }} FieldProps */
 
@@ -14,6 +15,7 @@ import { makeStyles, MAX_TEXT_SCALE, RADIUS, SPACE, TARGET, TYPE, useTheme } fro
 export function Field({ label, hideLabel, hint, error, style, mono, dense, onFinish, ...input }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const textScaleLimit = useContext(TextScaleLimit);
   useEffect(() => {
     // Android's back button closes the keyboard and leaves the focus in the field.
     if (!onFinish || Platform.OS !== 'android') return undefined;
@@ -30,7 +32,7 @@ export function Field({ label, hideLabel, hint, error, style, mono, dense, onFin
         disableFullscreenUI
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.edge}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={textScaleLimit}
         onBlur={onFinish}
         onSubmitEditing={onFinish}
         style={[

@@ -11,7 +11,8 @@ import { LogFilters } from '../components/log/LogFilters';
 import { QsoList } from '../components/log/QsoList';
 import { Screen } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
-import { makeStyles, SPACE, useIsLandscape } from '../components/theme';
+import { TextScaleLimit } from '../components/Text';
+import { BAR_TEXT_SCALE, makeStyles, SPACE, useIsLandscape } from '../components/theme';
 import { ROUTES } from '../navigation/routes';
 import { selectChunks, selectLogLoaded, selectLogTotals } from '../redux/log/selectors';
 import { selectSettings } from '../redux/settings/selectors';
@@ -70,7 +71,11 @@ export function LogScreen({ navigation }) {
     );
   }
 
-  const filters = count > 0 && <LogFilters filter={typed} bands={bands} modes={modes} onChange={setFilter} />;
+  const filters = count > 0 && (
+    <TextScaleLimit value={BAR_TEXT_SCALE}>
+      <LogFilters filter={typed} bands={bands} modes={modes} onChange={setFilter} />
+    </TextScaleLimit>
+  );
   const actions = <LogActions onAdd={() => navigation.navigate(ROUTES.qso)} />;
   const views = [
     { value: /** @type {const} */ ('list'), label: t('log.list') },

@@ -53,6 +53,6 @@ export function LogFilters({ filter, bands, modes, onChange }) {
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, padding: SPACE.s },
   search: { flexGrow: 100, flexBasis: 110, minWidth: 0 },
-  choices: { flexGrow: 1, flexDirection: 'row', gap: SPACE.s, maxWidth: '100%' },
+  choices: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, maxWidth: '100%' },
   choice: { flexGrow: 1, flexShrink: 1, minWidth: 84 },
 });

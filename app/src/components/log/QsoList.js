@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { dxccById } from 'hamdigi-core/dxcc/lookup.js';
 import moment from 'moment';
-import { memo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Tag } from '../Tag';
@@ -10,14 +10,22 @@ import { makeStyles, SPACE, TARGET } from '../theme';
 
 /** @typedef {import('hamdigi-core/log/record.js').QsoRecord} QsoRecord */
 
+/** FlashList lays out every row that it is given, drawn or not. So it gets more of a long log only near its end. */
+const FIRST_ROWS = 1000;
+const GROWTH = 4;
+
 /** @param {QsoRecord} record */
 const remarkOf = ({ notes, extra }) => notes || extra?.COMMENT;
 
 /** @param {{records: QsoRecord[], onOpen: (id: string) => void, header?: import('react').ReactElement}} props */
 export function QsoList({ records, onOpen, header }) {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const data = useMemo(() => records.slice(0, limit), [records, limit]);
   return (
     <FlashList
-      data={records}
+      data={data}
+      onEndReached={() => limit < records.length && setLimit(limit * GROWTH)}
+      onEndReachedThreshold={5}
       keyExtractor={record => record.id}
       getItemType={record => (remarkOf(record) ? 'remark' : 'plain')}
       renderItem={({ item }) => <QsoRow record={item} onOpen={onOpen} />}
