@@ -32,8 +32,8 @@ import {
 const MAX_SWR = 3;
 /** An automatic tuner needs a few seconds of carrier, at a high SWR, to find its match. */
 const TUNER_GRACE_MS = 5000;
-/** The lockout raises its own, and the question about the timer waits until TX is next wanted. */
-const HAVE_DIALOGS = ['swr', 'timeoutTimer'];
+/** The lockout has a notice of its own, and the question about the timer waits until TX is next wanted. */
+const SHOWN_ELSEWHERE = ['swr', 'timeoutTimer'];
 
 /** What is on the air or is about to be. @param {RootState} state @returns {import('./slice').TxIntent | null} */
 function selectActiveIntent(state) {
@@ -73,7 +73,7 @@ function* enforceRules(action) {
   else {
     const refusal = yield select(selectTxRefusal, intent);
     if (refusal?.code === 'retuning') yield put(txDisarmed({ code: 'retuned' }));
-    else if (refusal) yield put(txDisarmed(HAVE_DIALOGS.includes(refusal.code) ? null : refusal));
+    else if (refusal) yield put(txDisarmed(SHOWN_ELSEWHERE.includes(refusal.code) ? null : refusal));
   }
 }
 
