@@ -149,6 +149,16 @@ test('Windows-1252 keeps its quotes, dashes and letters', () => {
   assert.deepEqual([records[0].extra, records[0].notes], [{ NAME: 'Miloš' }, '“it’s” – 5€']);
 });
 
+test('text in another code page is skipped aloud, so that the file can be imported again as UTF-8', () => {
+  const [cyrillic, gbk, shiftJis] = ['\xc8\xe2\xe0\xed', '\xb1\xb1\xbe\xa9', '\x91\xbe\x98\x59\x8d\x5d'];
+  for (const name of [cyrillic, gbk, shiftJis]) {
+    const { records, skipped } = imported(Buffer.from(line(`<NAME:${name.length}>${name}`), 'latin1'));
+    assert.deepEqual([records, skipped], [[], [{ reason: 'encoding', count: 1, first: [1] }]]);
+  }
+  assert.equal(imported(line('<NAME:4>Иван')).records[0].extra.NAME, 'Иван');
+  assert.equal(imported(Buffer.from(line('<QTH:7>Jääärde'), 'latin1')).records.length, 1);
+});
+
 test('a note survives a change of line ends that left its length behind', () => {
   for (const field of ['<NOTES:15>one\ntwo\nthree', '<NOTES:13>one\r\ntwo\r\nthree']) {
     for (const gap of ['', ' ']) {

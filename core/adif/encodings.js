@@ -1,15 +1,18 @@
 import { bytesToLatin1, utf8TextToLatin1 } from '../utf8.js';
 
-/** Bytes 80 to 9F hex, which are controls in Latin-1. The five that Windows leaves unassigned stand for themselves. */
+/** Bytes 80 to 9F hex, which are controls in Latin-1. Five of them are unassigned. */
 const WINDOWS_1252 = '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
+/** An unassigned byte, or more accents in a row than a Western word has: this is Cyrillic, Greek or East Asian text. */
+const NOT_WESTERN = /[\x81\x8d\x8f\x90\x9d]|[\x80-\xff]{4}/;
 /** By byte-order mark, whether the low byte comes first. */
 const UTF16_MARKS = new Map([
   ['\xff\xfe', true],
   ['\xfe\xff', false],
 ]);
 
-/** @param {string} bytes One character for each. */
-export const windows1252Text = bytes => bytes.replace(/[\x80-\x9f]/g, byte => WINDOWS_1252[byte.charCodeAt(0) - 0x80]);
+/** @param {string} bytes One character for each. @returns {string | null} Null if they are plainly in another code page. */
+export const windows1252Text = bytes =>
+  NOT_WESTERN.test(bytes) ? null : bytes.replace(/[\x80-\x9f]/g, byte => WINDOWS_1252[byte.charCodeAt(0) - 0x80]);
 
 /** @param {string} bytes @param {boolean} lowFirst */
 function utf16Text(bytes, lowFirst) {

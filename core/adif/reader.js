@@ -4,7 +4,7 @@ import { bytesToSee, isBeyondDoubt, MAX_TAG_BYTES, readValue, TAG_PATTERN } from
 
 /**
  * @typedef {Record<string, string>} Fields A record's values by upper-case field name, empty ones left out.
- * @typedef {{fields: Fields, fault: 'tooLong' | 'damaged' | 'unfinished' | null}} AdifRecord
+ * @typedef {{fields: Fields, fault: 'tooLong' | 'damaged' | 'encoding' | 'unfinished' | null}} AdifRecord
  */
 
 /** Names and values of one record together. */
@@ -72,17 +72,17 @@ export function createAdifReader() {
         at = tag.index;
         break;
       }
-      /** @type {string | null} */
       let value = text.slice(start, start + length);
       let span = length;
       if (!isBeyondDoubt(value, text.charAt(start + length))) {
-        ({ value, span } = readValue(text.slice(start, furthest), length));
+        const reading = readValue(text.slice(start, furthest), length);
+        ({ value, span } = reading);
+        record.fault ??= reading.fault ?? null;
       }
       at = start + span;
       if (isExact) exactBytes += name.length + length;
       else recordBytes += name.length + length;
-      if (value === null) record.fault ??= 'damaged';
-      value &&= value.trim();
+      value = value.trim();
       if (value) keep(name, value);
     }
     unread = text.slice(at);

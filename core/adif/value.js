@@ -1,7 +1,7 @@
 import { latin1ToUtf8Text } from '../utf8.js';
 import { windows1252Text } from './encodings.js';
 
-/** @typedef {{value: string | null, span: number}} Reading `span` is in bytes. A null value could not be made out. */
+/** @typedef {{value: string, span: number, fault?: 'damaged' | 'encoding'}} Reading `span` is in bytes. */
 
 export const TAG_PATTERN = String.raw`<(\w[\w .-]{0,99})(?::(\d{1,12})(?::\w{0,20})?)?>`;
 export const MAX_TAG_BYTES = 140;
@@ -29,7 +29,7 @@ function spanOfCharacters(bytes, count, astralCount) {
 /**
  * ADIF allows only ASCII, so programs disagree: QRZ counts UTF-8 bytes, FT8CN UTF-16 units, others code points, and
  * WSJT-X writes Latin-1, which Windows-1252 includes.
- * @param {string} bytes @param {number} length
+ * @param {string} bytes @param {number} length @returns {Reading}
  */
 function readByLength(bytes, length) {
   const stated = bytes.slice(0, length);
@@ -41,7 +41,8 @@ function readByLength(bytes, length) {
       if (value !== null) return { value, span };
     }
   }
-  return { value: windows1252Text(stated), span: length };
+  const value = windows1252Text(stated);
+  return value === null ? { value: stated, span: length, fault: 'encoding' } : { value, span: length };
 }
 
 /** A program that writes in text mode counts a line end as one byte, and stores two. @param {string} bytes @param {number} length */
@@ -60,13 +61,13 @@ function readWithLineEnds(bytes, length) {
  * @returns {Reading}
  */
 export function readValue(bytes, length) {
-  const { value, span } = readWithLineEnds(bytes, length);
+  const { value, span, fault } = readWithLineEnds(bytes, length);
   const tagAt = bytes.lastIndexOf('<', span - 1);
   if (tagAt >= 0 && tagAt + (LEADING_TAG.exec(bytes.slice(tagAt))?.[0].length ?? 0) > span) {
     const before = value.slice(0, value.lastIndexOf('<'));
-    return { value: ANY_TAG.test(before) ? null : before, span: tagAt };
+    return { value: before, span: tagAt, fault: ANY_TAG.test(before) ? 'damaged' : fault };
   }
-  return { value: /\w/.test(bytes.charAt(span)) ? null : value, span };
+  return { value, span, fault: fault ?? (/\w/.test(bytes.charAt(span)) ? 'damaged' : undefined) };
 }
 
 /** Enough for any reading of a value, and for a tag that its end may lie in. @param {number} length */

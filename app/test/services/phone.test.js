@@ -58,7 +58,7 @@ describe('on either phone', () => {
     expect(existsSync(`${device.cacheFolder}/export`)).toBe(false);
   });
 
-  test.each([5, undefined])(
+  test.each([5, 0, undefined])(
     'a picked file whose stated size is %s is read in pieces, then its copy goes',
     async size => {
       expect(await services.files.pick()).toBeNull();

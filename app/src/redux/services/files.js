@@ -41,7 +41,8 @@ async function pickFile() {
   /** Made at the first read, so that a file which is too large is refused at once. @type {Promise<string> | undefined} */
   let copy;
   const localPath = () => (copy ??= copyToCache(uri));
-  const sizeBytes = size ?? (await fs.stat(await localPath())).size;
+  // A cloud provider may give 0 for a size that it does not know.
+  const sizeBytes = size || (await fs.stat(await localPath())).size;
   return {
     name: name ?? '',
     sizeBytes,
