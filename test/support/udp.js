@@ -3,19 +3,14 @@ import { once } from 'node:events';
 import { decodePacket } from '../../core/link/packets.js';
 import { createRandom } from '../../core/simulation/random.js';
 
+export { freeUdpPort } from '../../desktop/freePort.js';
+
 const HOST = '127.0.0.1';
 
 export async function bindUdp({ host = HOST, port = 0 } = {}) {
   const socket = createSocket('udp4').bind(port, host);
   await once(socket, 'listening');
   return socket;
-}
-
-export async function freeUdpPort() {
-  const socket = await bindUdp();
-  const { port } = socket.address();
-  await once(socket.close(), 'close');
-  return port;
 }
 
 /**

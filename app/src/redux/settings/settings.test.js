@@ -77,6 +77,16 @@ test('Clear all data stops receiving and wipes the profile, the storage and the 
   ]);
 });
 
+test('a Clear all data that fails says so, and settings are still saved afterwards', async () => {
+  const app = await startApp({ settings: { callsign: 'G9ZZA' } });
+  const { secrets, storage } = app.services;
+  secrets.writeError = 'failed';
+  await app.dispatch(clearDataConfirmed());
+  await app.dispatch(settingsChanged({ locator: 'IO91' }));
+  expect(app.select(selectSettingsProblem)).toBe('notCleared');
+  expect(JSON.parse(storage.data.get('settings')).values).toMatchObject({ callsign: 'G9ZZA', locator: 'IO91' });
+});
+
 test('a change that is still waiting to be saved does not outlive Clear all data', async () => {
   const app = await startApp();
   const { storage, time } = app.services;
