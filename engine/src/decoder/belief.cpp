@@ -44,8 +44,9 @@ BeliefPropagation::BeliefPropagation(const ModeSpec& mode, const SymbolTable& sy
   for (int n = 0; n < mode.data_symbols(); n++) {
     for (int i = 0; i < bits; i++) {
       float probability[2] = {};
-      for (int value = 0; value < mode.tone_count; value++)
+      for (int value = 0; value < mode.tone_count; value++) {
         probability[value >> (bits - 1 - i) & 1] += symbols[n][value];
+      }
       odds_[n * bits + i] = channel_odds_[n * bits + i] = probability[0] / probability[1];
     }
   }
@@ -111,8 +112,9 @@ SymbolTable BeliefPropagation::posterior() const {
   std::array<float, kCodeBits + 2> odds_of_one;
   odds_of_one.fill(1);
   for (int bit = 0; bit < kCodeBits; bit++) odds_of_one[bit] = channel_odds_[bit] / odds_[bit];
-  for (int bit = 0; bit < kCodeBits; bit += kLanes)
+  for (int bit = 0; bit < kCodeBits; bit += kLanes) {
     store(&odds_of_one[bit], vexp(kCheckTrust * vlog(load(&odds_of_one[bit]))));
+  }
 
   SymbolTable out = symbols_;
   const int bits = mode_.bits_per_symbol;

@@ -137,8 +137,9 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
   for (const int n : heard) {
     for (int tone = 0; tone < mode.tone_count; tone++) power[n][tone] *= 1 / noise;
     const float burst = symbol_level(mode, power[n].data(), inverse_level.data());
-    for (int tone = 0; tone < mode.tone_count; tone += kLanes)
+    for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
       store(&cells.weight[n][tone], load(&inverse_level[tone]) / burst);
+    }
   }
   // A few sync cells may be hit by a neighbour, so none counts for much more than the rest.
   float signal = sync_power(mode, power, cells.weight, 1e9f);

@@ -13,9 +13,8 @@ namespace {
 constexpr float kMaxDriftHzPerS = 0.2f;
 /// No symbol is trusted further than this: interference that the weights missed must not veto the right word.
 constexpr float kSymbolErrorFloor = 0.01f;
+/// Beyond this spread the search's frequency is a chance peak, not the signal's centre.
 constexpr float kFlutterSpreadTones = 0.3f;
-constexpr float kSteadyPrior = -2.0f;
-constexpr float kDriftPrior = -5.0f;
 
 template <std::size_t kCount>
 float log_sum_exp(const std::array<Vec, kCount>& groups) {
@@ -30,6 +29,7 @@ float log_sum_exp(const std::array<Vec, kCount>& groups) {
 Demodulator::Demodulator(const Window& window)
     : window_(window),
       mode_(window.mode()),
+      // Doppler spreads in Hz. The last two steady lanes and the last fast one also drift.
       screening_(mode_, Vec{0, 0.2f, 0.6f, 2.0f}),
       steady_(mode_, Vec{0, 0, 0.02f, 0.02f}),
       slow_(mode_, Vec{0.08f, 0.2f, 0.4f, 0.75f}),
@@ -69,8 +69,7 @@ void Demodulator::track_all_channels() {
   // A narrow model had more frequencies and drifts to choose from, and pays for that in its prior.
   const Channels groups[kGroups] = {
       {&steady_, Vec{steady[0].offset, steady[1].offset, drifting[0].offset, drifting[1].offset},
-       Vec{0, 0, drifting[0].drift, drifting[1].drift},
-       Vec{kSteadyPrior, kSteadyPrior, kDriftPrior, kDriftPrior} - 1.0f},
+       Vec{0, 0, drifting[0].drift, drifting[1].drift}, Vec{-3, -3, -6, -6}},
       {&slow_, sync.offsets(slow_), Vec{}, Vec{-2.5f, -2, -1.5f, -1.5f}},
       {&fast_, fast_offsets, Vec{0, 0, 0, drifting[0].drift}, Vec{-1.5f, -2, -2.5f, -5}},
   };
@@ -102,8 +101,9 @@ void Demodulator::read(Reading reading) {
     return (1 - kSymbolErrorFloor) * probability[n][tone] + kSymbolErrorFloor / mode_.tone_count;
   };
   for (int i = 0; i < mode_.data_symbols(); i++) {
-    for (int value = 0; value < mode_.tone_count; value++)
+    for (int value = 0; value < mode_.tone_count; value++) {
       symbols_[i][value] = floored(mode_.data_position(i), mode_.gray[value]);
+    }
   }
   pilot_fit_ = 0;
   for (int i = 0; i < mode_.data_symbols(); i++) {
@@ -111,8 +111,9 @@ void Demodulator::read(Reading reading) {
     if (pilots_[n] != kUnknownTone) pilot_fit_ += std::log(mode_.tone_count * floored(n, pilots_[n]));
   }
   double odds = 1;
-  for (int i = 0; i < mode_.sync_symbols(); i++)
+  for (int i = 0; i < mode_.sync_symbols(); i++) {
     odds *= mode_.tone_count * floored(mode_.sync_position(i), mode_.sync_tones[i]);
+  }
   sync_log_odds_ = static_cast<float>(std::log(odds));
 }
 

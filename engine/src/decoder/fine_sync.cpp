@@ -93,8 +93,9 @@ std::array<Track, 2> FineSync::drifting_tracks(float max_drift) const {
   const float step = 2 * kDriftStepTurns / (mode_.middle_symbol() * mode_.middle_symbol());
   const int steps = static_cast<int>(std::ceil(max_drift / step));
   std::vector<Track> tracks;
-  for (int i = -steps; i <= steps; i++)
+  for (int i = -steps; i <= steps; i++) {
     tracks.push_back(strongest_lines(i ? periodogram(i * step) : steady_, i * step)[0]);
+  }
 
   std::array<Track, 2> best;
   for (int i = 0; i <= 2 * steps; i++) {

@@ -40,8 +40,9 @@ Position centre_on_sync_power(const Window& window, const Baseband& band, Positi
         const int first = first_sample + mode.sync_position(s) * per_symbol;
         if (first < 0 || first + per_symbol > size) continue;
         ComplexVec cell{};
-        for (int i = 0; i < per_symbol; i++)
+        for (int i = 0; i < per_symbol; i++) {
           cell = cell + splat(band.samples[first + i]) * kernel[mode.sync_tones[s] * per_symbol + i];
+        }
         score += vexp(0.5f * vlog(norm(cell) + 1e-20f));  // Amplitudes, so that a few loud cells do not decide.
       }
       if (max_of(score) <= best_score) continue;

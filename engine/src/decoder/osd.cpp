@@ -21,8 +21,9 @@ std::array<std::vector<int>, 2> split_symbols(const ModeSpec& mode, const Reliab
   std::vector<std::pair<float, int>> by_cost;
   for (int n = 0; n < mode.data_symbols(); n++) {
     const ReliableBasis::Symbol& symbol = basis.symbols[n];
-    if (symbol.count > 0)
+    if (symbol.count > 0) {
       by_cost.emplace_back(*std::min_element(&symbol.cost[1], symbol.cost.data() + (1 << symbol.count)), n);
+    }
   }
   std::sort(by_cost.begin(), by_cost.end());
   std::array<std::vector<int>, 2> halves;
@@ -40,12 +41,14 @@ void ListDecoder::price_chunks(const ModeSpec& mode, const SymbolTable& symbols)
     // Each symbol appends its bits to the index, so the table grows in place from its end.
     for (int i = 0, size = 1; i < per_chunk; i++, size *= mode.tone_count) {
       Vec cost[kMaxTones / kLanes];
-      for (int v = 0; v < mode.tone_count / kLanes; v++)
+      for (int v = 0; v < mode.tone_count / kLanes; v++) {
         cost[v] = -vlog(load(&symbols[chunk * per_chunk + i][v * kLanes]));
+      }
       for (int index = size - 1; index >= 0; index--) {
         const float so_far = table[index];
-        for (int v = 0; v < mode.tone_count / kLanes; v++)
+        for (int v = 0; v < mode.tone_count / kLanes; v++) {
           store(&table[index * mode.tone_count + v * kLanes], so_far + cost[v]);
+        }
       }
     }
   }
@@ -54,8 +57,9 @@ void ListDecoder::price_chunks(const ModeSpec& mode, const SymbolTable& symbols)
 float ListDecoder::cost_of(const Codeword& word) const {
   float cost[3] = {};
 #pragma GCC unroll 29
-  for (int chunk = 0; chunk < kChunks; chunk++)
+  for (int chunk = 0; chunk < kChunks; chunk++) {
     cost[chunk % 3] += chunk_cost_[chunk][word.bits(chunk * kChunkBits, kChunkBits)];
+  }
   return cost[0] + cost[1] + cost[2];
 }
 
@@ -109,8 +113,9 @@ std::vector<Codeword> ListDecoder::decode(const ModeSpec& mode, const SymbolTabl
 
   first_with_key_.assign(std::size_t{1} << key_bits, -1);
   next_with_key_.resize(lists_[1].size());
-  for (std::size_t i = 0; i < lists_[1].size(); i++)
+  for (std::size_t i = 0; i < lists_[1].size(); i++) {
     next_with_key_[i] = std::exchange(first_with_key_[lists_[1][i].key], static_cast<int>(i));
+  }
 
   constexpr float kNone = std::numeric_limits<float>::infinity();
   std::array<std::pair<float, Codeword>, kResults> best;

@@ -78,8 +78,9 @@ void search_band(const Window& window, const Baseband& band, const Pilots& pilot
     for (int n = 0; n < mode.symbol_count; n++) {
       const int sample = first + n * kSamplesPerSymbol;
       // Alternating signs move offset 0 to the middle of the transform.
-      if (pilots[n] != kUnknownTone && sample >= 0 && sample < count)
+      if (pilots[n] != kUnknownTone && sample >= 0 && sample < count) {
         carrier[n] = cells[pilots[n]][sample] * (n % 2 ? -1.0f : 1.0f);
+      }
     }
     fft.forward(carrier, carrier);
     float power[kBins];
@@ -100,8 +101,9 @@ void search_band(const Window& window, const Baseband& band, const Pilots& pilot
 Pilots sync_pilots(const ModeSpec& mode) {
   Pilots pilots;
   pilots.fill(kUnknownTone);
-  for (int i = 0; i < mode.sync_symbols(); i++)
+  for (int i = 0; i < mode.sync_symbols(); i++) {
     pilots[mode.sync_position(i)] = static_cast<std::int8_t>(mode.sync_tones[i]);
+  }
   return pilots;
 }
 
@@ -115,11 +117,14 @@ std::vector<ExpectedReply> expected_replies(const ModeSpec& mode, const Priors& 
         form.place.reach_s >= mode.slot_s && std::abs(form.place.offset_hz - offset_hz) <= form.place.reach_hz;
     if (!fixes_calls || !is_expected) continue;
     const Tones tones = tones_of(mode, encode(mode, form.bits));
-    if (std::any_of(replies.begin(), replies.end(), [&](const auto& reply) { return has_pilots(tones, reply.pilots); }))
+    if (std::any_of(replies.begin(), replies.end(),
+                    [&](const auto& reply) { return has_pilots(tones, reply.pilots); })) {
       continue;
+    }
     Pilots pilots = sync_pilots(mode);
-    for (int i = 0; i < kCallBits / mode.bits_per_symbol; i++)
+    for (int i = 0; i < kCallBits / mode.bits_per_symbol; i++) {
       pilots[mode.data_position(i)] = static_cast<std::int8_t>(tones[mode.data_position(i)]);
+    }
     replies.push_back({pilots, form.place});
   }
   return replies;

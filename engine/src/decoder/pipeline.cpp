@@ -136,8 +136,9 @@ bool Pipeline::changed_near(float low_tone, float high_tone, std::size_t first) 
 
 void Pipeline::refit_neighbours(std::size_t first_new) {
   for (std::size_t i = 0; i < signals_.size() && !should_stop(); i++) {
-    if (changed_near(signals_[i].at.tone0, signals_[i].at.tone0, std::max(first_new, i + 1)))
+    if (changed_near(signals_[i].at.tone0, signals_[i].at.tone0, std::max(first_new, i + 1))) {
       subtractor_.subtract(signals_[i]);
+    }
   }
 }
 
@@ -193,9 +194,10 @@ void Pipeline::take(const Codeword& word) {
     return other.payload == signal.payload && std::abs(other.at.start - signal.at.start) < mode_.middle_symbol();
   });
   subtractor_.subtract(signal);
-  if (!is_repeat)
+  if (!is_repeat) {
     on_decode_(
         {signal.payload, noise_.snr_db(signal.power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
+  }
   signals_.push_back(std::move(signal));
 }
 
@@ -206,8 +208,9 @@ bool Pipeline::is_residue(const Signal& signal) const {
         kResidueReach)
       return false;
     int shared = 0;
-    for (int i = 0; i < mode_.data_symbols(); i++)
+    for (int i = 0; i < mode_.data_symbols(); i++) {
       shared += other.tones[mode_.data_position(i)] == signal.tones[mode_.data_position(i)];
+    }
     return shared > limit;
   });
 }

@@ -155,8 +155,9 @@ void fill_scores(const Window& window, const Strip& strip, ScoreMap& map) {
   std::vector<bool> wanted(frames);
   for (int block = 0; block < mode.sync_blocks; block++) {
     const int first = map.first_symbol + mode.sync_starts[block];
-    for (int m = std::max(first, 0); m < std::min(first + map.symbol_count + kLength - 1, frames); m++)
+    for (int m = std::max(first, 0); m < std::min(first + map.symbol_count + kLength - 1, frames); m++) {
       wanted[m] = true;
+    }
   }
 
   map.rows.assign(map.symbol_count * map.steps_per_symbol, StripRow{});

@@ -96,8 +96,9 @@ void SourceModel::fill_likelihoods(Piece& piece) const {
   for (int n = piece.first_bit / bits; n * bits < piece.first_bit + piece.width; n++) {
     const Overlap overlap(piece.first_bit, piece.width, n, bits);
     const auto probability = marginal(plain_[n], mode_.tone_count, overlap.mask);
-    for (int value = 0; value < 1 << piece.width; value++)
+    for (int value = 0; value < 1 << piece.width; value++) {
       piece.likelihood[value] *= probability[overlap.part_of(value)];
+    }
   }
 }
 
@@ -154,8 +155,9 @@ SymbolTable SourceModel::symbols_given(const Form& form) {
     const unsigned mask = symbol_bits(form.mask, n), bits = symbol_bits(form.bits, n) ^ scrambling_[n];
     float total = 1e-30f;
     for (int value = 0; value < mode_.tone_count; value++) total += symbols[n][value] *= ((value ^ bits) & mask) == 0;
-    for (int value = 0; value < mode_.tone_count; value++)
+    for (int value = 0; value < mode_.tone_count; value++) {
       symbols[n][value] = std::max(symbols[n][value] / total, kImpossible);
+    }
   }
   return symbols;
 }

@@ -1,9 +1,6 @@
 #pragma once
 
-#include <array>
-
-#include "gain_filter.h"
-#include "window.h"
+#include "gain_fit.h"
 
 namespace hamdigi {
 
@@ -20,7 +17,7 @@ struct Signal {
 /// Rebuilds decoded signals as they arrived, fading included, and takes them out of the window.
 class Subtractor {
  public:
-  explicit Subtractor(Window& window);
+  explicit Subtractor(Window& window) : window_(window), fitter_(window.mode()) {}
 
   /// Also refines the signal's position and measures its power. A signal that was subtracted before is put back and
   /// fitted afresh, which pays once its neighbours are gone.
@@ -28,8 +25,7 @@ class Subtractor {
 
  private:
   Window& window_;
-  std::array<Fading, 2> fadings_;
-  Fading echo_fading_;
+  const GainFitter fitter_;
   Baseband band_;
 };
 

@@ -11,7 +11,9 @@ namespace {
 
 constexpr float kLn2 = 0.693147f;
 /// The search tries about this many places (ln of their number) for each one that holds a signal.
-constexpr float kSearchCost = 15.0f;
+constexpr float kSearchCost = 17.0f;
+/// Likewise the wrong places at which a signal that is not yet subtracted can be read.
+constexpr float kMisplacementCost = 10.0f;
 
 constexpr float kAcceptLogOdds = 4.5f;
 /// A disturbed candidate is read in several ways, and each is one more chance of being wrong.
@@ -25,6 +27,7 @@ constexpr float kPredictedLogPrior = -20.0f;
 /// Known tones sharpen a right word's odds by a few nats. A greater gain means that the blind tracker was lost.
 constexpr float kMaxTrackingGain = 5.5f;
 
+/// Above this promise a candidate is first tried without any form.
 constexpr float kClearPromise = 10.0f;
 constexpr float kMinFormLogPosterior = -4.0f;
 constexpr int kRoundsPerGuide = 2;
@@ -32,10 +35,13 @@ constexpr int kLastRounds = 12;
 
 }  // namespace
 
-/// What the chance that there is no signal at all takes off a word's log-odds.
-float WordFinder::noise_penalty(const Demodulator& signal) const {
-  const float against = kSearchCost - signal.evidence() - source_.log_gain();
-  return std::max(against, 0.0f) + std::log1p(std::exp(-std::abs(against)));
+/// What two other explanations of the cells take off a word's log-odds: noise alone, and a signal that lies elsewhere
+/// and matches the Costas arrays here by chance.
+float WordFinder::placement_penalty(const Demodulator& signal) const {
+  const float for_noise = kSearchCost - signal.evidence() - source_.log_gain();
+  const float for_elsewhere = kMisplacementCost - signal.sync_log_odds() - source_.log_gain();
+  const float top = std::max({0.0f, for_noise, for_elsewhere});
+  return top + std::log(std::exp(-top) + std::exp(for_noise - top) + std::exp(for_elsewhere - top));
 }
 
 /// The log-odds that the right word is expected to reach: the code's redundancy less the doubt left in the symbols.
@@ -52,7 +58,7 @@ float WordFinder::promise_of(const SymbolTable& symbols) const {
 
 std::optional<Codeword> WordFinder::find(const Demodulator& signal, float offset_hz, float dt_s) {
   source_.weigh(signal.symbols(), offset_hz, dt_s);
-  const float penalty = noise_penalty(signal);
+  const float penalty = placement_penalty(signal);
   // A clear signal needs no priors, and they would mislead where it differs in a symbol or two from an expected one.
   const float plain_promise = promise_of(signal.symbols()) - penalty;
   if (plain_promise > kClearPromise) {
@@ -73,8 +79,9 @@ std::optional<Codeword> WordFinder::try_form(const Demodulator& signal, const Sy
   BeliefPropagation belief(mode_, symbols);
   std::vector<SymbolTable> guides;
   std::optional<Codeword> settled;
-  for (int run = 0; run < effort_.list_runs && !(settled = belief.run(kRoundsPerGuide)); run++)
+  for (int run = 0; run < effort_.list_runs && !(settled = belief.run(kRoundsPerGuide)); run++) {
     guides.push_back(belief.posterior());
+  }
   if (settled || (settled = belief.run(kLastRounds))) return is_convincing(signal, *settled) ? settled : std::nullopt;
 
   for (const SymbolTable& guide : guides) {
@@ -93,14 +100,15 @@ bool WordFinder::is_convincing(const Demodulator& signal, const Codeword& word) 
   const float required = kAcceptLogOdds + (signal.reading() == Reading::gaussian ? 0 : kRereadMargin) +
                          std::min(kDisturbanceMargin * signal.disturbance(), kMaxDisturbanceMargin) +
                          (log_prior > kPredictedLogPrior ? kPredictedMargin : 0);
-  const float fit_needed = required - log_prior + source_.log_gain() + noise_penalty(signal);
+  const float fit_needed = required - log_prior + source_.log_gain() + placement_penalty(signal);
 
   // The soft symbols give odds that hold under any interference. Tracking with the word's tones known gives sharper
   // ones where the channel model holds.
   double fit = 1;
   const int bits = mode_.bits_per_symbol;
-  for (int n = 0; n < mode_.data_symbols(); n++)
+  for (int n = 0; n < mode_.data_symbols(); n++) {
     fit *= mode_.tone_count * signal.symbols()[n][word.bits(n * bits, bits)];
+  }
   const float shortfall = fit_needed - static_cast<float>(std::log(fit));
   if (shortfall < -1) return true;
   return signal.reading() == Reading::gaussian && shortfall < kMaxTrackingGain &&

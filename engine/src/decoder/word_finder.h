@@ -18,7 +18,7 @@ class WordFinder {
   [[nodiscard]] std::optional<Codeword> find(const Demodulator& signal, float offset_hz, float dt_s);
 
  private:
-  [[nodiscard]] float noise_penalty(const Demodulator& signal) const;
+  [[nodiscard]] float placement_penalty(const Demodulator& signal) const;
   [[nodiscard]] float promise_of(const SymbolTable& symbols) const;
   [[nodiscard]] std::optional<Codeword> try_form(const Demodulator& signal, const SymbolTable& symbols);
   [[nodiscard]] bool is_convincing(const Demodulator& signal, const Codeword& word) const;

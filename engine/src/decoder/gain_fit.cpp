@@ -1,0 +1,140 @@
+#include "gain_fit.h"
+
+#include <algorithm>
+#include <cmath>
+
+namespace hamdigi {
+
+namespace {
+
+/// A typical delay between two ionospheric paths, and the SNR below which the tilt from it is not worth fitting.
+constexpr float kEchoDelayS = 0.0007f;
+constexpr float kMinTiltSnr = 0.05f;
+
+/// A gross error is looked for in these steps, and must fit this much better than none.
+constexpr int kGrossErrorSteps = 14;
+constexpr float kGrossErrorStepSymbols = 1.0f / 32;
+constexpr float kGrossErrorMargin = 1.3f;
+constexpr float kMaxFineErrorSymbols = 0.05f;
+
+}  // namespace
+
+struct GainFitter::Smoothed {
+  PerSymbol gain{};
+  PerSymbol predicted{};  // From the other symbols alone.
+  float error = 1e30f;    // Of that prediction.
+  float power = 0;
+};
+
+GainFitter::GainFitter(const ModeSpec& mode)
+    : mode_(mode),
+      fadings_{Fading(mode, Vec{0.01f, 0.05f, 0.12f, 0.25f}), Fading(mode, Vec{0.5f, 1.0f, 2.0f, 5.0f})},
+      tilt_fading_(mode, Vec{0.05f, 0.2f, 0.5f, 1.2f}) {}
+
+/// Replaces `best` if one of four models predicts each value from the others better. A faster model would always fit
+/// more closely, by swallowing noise and neighbours.
+void GainFitter::smooth(const Fading& fading, const MeasuredGains& values, Smoothed& best) const {
+  const int count = mode_.symbol_count;
+  const float unit = std::sqrt(values.power);
+  Observations seen{};
+  for (int n = 0; n < count; n++) {
+    seen[n] = {splat(values.gain[n] * (values.weight[n] * unit)), splat(values.weight[n] * values.power)};
+  }
+  Gains gains;
+  interpolate_gains(fading, splat(1), seen, count, gains);
+
+  Vec error{};
+  for (int n = 0; n < count; n++) error += values.weight[n] * norm(splat(values.gain[n]) - gains[n].mean * splat(unit));
+  const int lane = best_lane(-error);
+  if (!(error[lane] < best.error)) return;
+
+  best.error = error[lane];
+  float energy = 0, heard = 1e-9f;
+  for (int n = 0; n < count; n++) {
+    const float variance = gains[n].variance[lane] * values.power, snr = variance * values.weight[n];
+    best.predicted[n] = lane_of(gains[n].mean, lane) * unit;
+    best.gain[n] = best.predicted[n] + snr / (1 + snr) * (values.gain[n] - best.predicted[n]);
+    if (values.weight[n] == 0) continue;
+    energy += power_of(best.gain[n]) + variance / (1 + snr);
+    heard++;
+  }
+  best.power = energy / heard;
+}
+
+GainFitter::Smoothed GainFitter::smooth_gain(const MeasuredGains& values) const {
+  Smoothed best;
+  for (const Fading& fading : fadings_) smooth(fading, values, best);
+  return best;
+}
+
+std::optional<Position> GainFitter::gross_error(const Tones& tones, const MeasuredGains& measured) const {
+  // The steps in phase between neighbouring symbols show the error whatever the fading.
+  std::array<Complex, 2 * kMaxTones> by_tone_step{};
+  for (int n = 1; n < mode_.symbol_count; n++) {
+    by_tone_step[kMaxTones + tones[n] - tones[n - 1]] +=
+        times(measured.gain[n], std::conj(measured.gain[n - 1])) * std::min(measured.weight[n], measured.weight[n - 1]);
+  }
+  const auto rotation_if_late = [&](float symbols) {
+    ComplexVec sum{};
+    for (int i = 0; i < 2 * kMaxTones; i += kLanes) {
+      sum = sum + load(&by_tone_step[i]) * phasor(count_from(i - kMaxTones) * symbols);
+    }
+    return sum_of(sum);
+  };
+  std::optional<Position> error;
+  float best_power = kGrossErrorMargin * power_of(rotation_if_late(0));
+  for (int step = -kGrossErrorSteps; step <= kGrossErrorSteps; step++) {
+    const Complex rotation = rotation_if_late(step * kGrossErrorStepSymbols);
+    if (power_of(rotation) <= best_power) continue;
+    best_power = power_of(rotation);
+    error = Position{std::arg(rotation) / kTwoPi, step * kGrossErrorStepSymbols};
+  }
+  return error;
+}
+
+Position GainFitter::fine_error(const Tones& tones, const MeasuredGains& measured) const {
+  const Smoothed smoothed = smooth_gain(measured);
+  float slope = 0, curvature = 0;
+  Complex rotation = 1e-20f;
+  for (int n = 0; n < mode_.symbol_count; n++) {
+    const Complex match = times(measured.gain[n], std::conj(smoothed.predicted[n])) * measured.weight[n];
+    const float lever = tones[n] - mode_.middle_tone();
+    slope += lever * match.imag();
+    curvature += lever * lever * match.real();
+    if (n > 0) rotation += times(smoothed.gain[n], std::conj(smoothed.gain[n - 1])) * measured.weight[n];
+  }
+  const float late = -slope / (kTwoPi * std::max(curvature, 1e-20f));
+  return {std::arg(rotation) / kTwoPi, std::clamp(late, -kMaxFineErrorSymbols, kMaxFineErrorSymbols)};
+}
+
+FittedGains GainFitter::fit(const Tones& tones, const MeasuredGains& measured) const {
+  Smoothed gain = smooth_gain(measured);
+  FittedGains out{gain.gain, std::nullopt, gain.power};
+  MeasuredGains tilts;
+  tilts.power = measured.power * std::pow(kTwoPi * kEchoDelayS * mode_.tone_spacing_hz(), 2.0f);
+  if (tilts.power * *std::max_element(measured.weight.begin(), measured.weight.end()) < kMinTiltSnr) return out;
+
+  // Gain and tilt are fitted in turns, for as long as the tilt makes the gain easier to predict.
+  const auto lever = [&](int n) { return tones[n] - mode_.middle_tone(); };
+  const auto without = [&](const PerSymbol& tilt) {
+    MeasuredGains level = measured;
+    for (int n = 0; n < mode_.symbol_count; n++) level.gain[n] -= tilt[n] * lever(n);
+    return level;
+  };
+  const float error_without_tilt = gain.error;
+  for (int round = 0; round < 2; round++) {
+    for (int n = 0; n < mode_.symbol_count; n++) {
+      tilts.gain[n] = (measured.gain[n] - gain.predicted[n]) / lever(n);
+      tilts.weight[n] = measured.weight[n] * lever(n) * lever(n);
+    }
+    Smoothed tilt;
+    smooth(tilt_fading_, tilts, tilt);
+    if (smooth_gain(without(tilt.predicted)).error >= error_without_tilt) break;
+    gain = smooth_gain(without(tilt.gain));
+    out.gain = gain.gain;
+    out.tilt = tilt.gain;
+  }
+  return out;
+}
+
+}  // namespace hamdigi
