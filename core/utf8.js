@@ -26,7 +26,7 @@ export const percentEncode = text =>
   encodeURIComponent(text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, hit => (hit[1] ? hit : '\ufffd')));
 
 /** The inverse of `latin1ToUtf8Text`. @param {string} text */
-export const utf8TextToLatin1 = text => unescape(percentEncode(text));
+const utf8TextToLatin1 = text => unescape(percentEncode(text));
 
 /** @param {string} text */
 export const encodeUtf8 = text => Uint8Array.from(utf8TextToLatin1(text), character => character.charCodeAt(0));

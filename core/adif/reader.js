@@ -1,10 +1,10 @@
-import { createByteStream } from './encodings.js';
+import { bytesToLatin1 } from '../utf8.js';
 import { EXACT_TEXT_PREFIX } from './text.js';
 import { bytesToSee, isBeyondDoubt, MAX_TAG_BYTES, readValue, TAG_PATTERN } from './value.js';
 
 /**
  * @typedef {Record<string, string>} Fields A record's values by upper-case field name, empty ones left out.
- * @typedef {{fields: Fields, fault: 'tooLong' | 'damaged' | 'encoding' | 'unfinished' | null}} AdifRecord
+ * @typedef {{fields: Fields, fault: 'tooLong' | 'damaged' | 'unfinished' | null}} AdifRecord
  */
 
 /** Names and values of one record together. */
@@ -18,7 +18,6 @@ const IDENTIFYING_FIELDS = new Set(['CALL', 'QSO_DATE', 'TIME_ON']);
 
 /** Reads an .adi file piece by piece. Where the pieces are cut makes no difference to the records. */
 export function createAdifReader() {
-  const toByteText = createByteStream();
   let unread = '';
   /** @type {AdifRecord} */
   let record = { fields: {}, fault: null };
@@ -92,7 +91,7 @@ export function createAdifReader() {
   return {
     /** @param {Uint8Array} bytes @returns {AdifRecord[]} The records that these bytes complete. */
     push(bytes) {
-      unread += toByteText(bytes);
+      unread += bytesToLatin1(bytes);
       return scan(false);
     },
     /** @returns {AdifRecord[]} */

@@ -7,7 +7,7 @@ import { EXACT_TEXT_PREFIX, restoreText } from './text.js';
 
 /**
  * @typedef {import('./reader.js').Fields} Fields
- * @typedef {'tooLong' | 'damaged' | 'encoding' | 'unfinished' | 'noCall' | 'noTime' | 'noMode' | 'heardOnly'} SkipReason
+ * @typedef {'tooLong' | 'damaged' | 'unfinished' | 'noCall' | 'noTime' | 'noMode' | 'heardOnly'} SkipReason
  */
 
 /** Special-event calls and listeners' numbers break the usual pattern, so only the length is checked. */

@@ -1,11 +1,12 @@
 import { latin1ToUtf8Text } from '../utf8.js';
-import { windows1252Text } from './encodings.js';
 
-/** @typedef {{value: string, span: number, fault?: 'damaged' | 'encoding'}} Reading `span` is in bytes. */
+/** @typedef {{value: string, span: number, fault?: 'damaged'}} Reading `span` is in bytes. */
 
 export const TAG_PATTERN = String.raw`<(\w[\w .-]{0,99})(?::(\d{1,12})(?::\w{0,20})?)?>`;
 export const MAX_TAG_BYTES = 140;
 
+/** Bytes 80 to 9F hex, which are controls in Latin-1. Five of them are unassigned. */
+const WINDOWS_1252 = '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
 const ANY_TAG = new RegExp(TAG_PATTERN);
 const LEADING_TAG = new RegExp(`^${TAG_PATTERN}`);
 const NON_ASCII = /[\x80-\xff]/;
@@ -41,8 +42,7 @@ function readByLength(bytes, length) {
       if (value !== null) return { value, span };
     }
   }
-  const value = windows1252Text(stated);
-  return value === null ? { value: stated, span: length, fault: 'encoding' } : { value, span: length };
+  return { value: stated.replace(/[\x80-\x9f]/g, byte => WINDOWS_1252[byte.charCodeAt(0) - 0x80]), span: length };
 }
 
 /** A program that writes in text mode counts a line end as one byte, and stores two. @param {string} bytes @param {number} length */
@@ -61,13 +61,13 @@ function readWithLineEnds(bytes, length) {
  * @returns {Reading}
  */
 export function readValue(bytes, length) {
-  const { value, span, fault } = readWithLineEnds(bytes, length);
+  const { value, span } = readWithLineEnds(bytes, length);
   const tagAt = bytes.lastIndexOf('<', span - 1);
   if (tagAt >= 0 && tagAt + (LEADING_TAG.exec(bytes.slice(tagAt))?.[0].length ?? 0) > span) {
     const before = value.slice(0, value.lastIndexOf('<'));
-    return { value: before, span: tagAt, fault: ANY_TAG.test(before) ? 'damaged' : fault };
+    return { value: before, span: tagAt, fault: ANY_TAG.test(before) ? 'damaged' : undefined };
   }
-  return { value, span, fault: fault ?? (/\w/.test(bytes.charAt(span)) ? 'damaged' : undefined) };
+  return { value, span, fault: /\w/.test(bytes.charAt(span)) ? 'damaged' : undefined };
 }
 
 /** Enough for any reading of a value, and for a tag that its end may lie in. @param {number} length */
