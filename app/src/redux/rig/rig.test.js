@@ -265,3 +265,14 @@ describe('USB-OTG', () => {
     expect(frames).toEqual([]);
   });
 });
+
+test.each([{ connectionType: 'relay' }, { stationId: 'another' }])(
+  'a typed dial is forgotten on changing %j',
+  async change => {
+    const app = await startApp();
+    await app.dispatch(dialStated(7_074_000));
+    expect(app.select(selectDialHz)).toBe(7_074_000);
+    await app.dispatch(settingsChanged(change));
+    expect(app.select(selectDialHz)).toBeNull();
+  },
+);

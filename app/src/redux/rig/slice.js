@@ -1,5 +1,6 @@
 import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { linkOpened, linkReported, sessionEnded, sessionStarted } from '../connection/slice';
+import { settingsChanged } from '../settings/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
@@ -91,6 +92,11 @@ const slice = createSlice({
       })
       .addCase(sessionEnded, state => {
         state.wanted = false;
+      })
+      // A dial that was typed for one station says nothing about another.
+      .addCase(settingsChanged, (state, { payload }) => {
+        if (['connectionType', 'relayUrl', 'stationId'].some(key => key in payload))
+          Object.assign(state, { statedDialHz: null, tuneHint: null });
       })
       .addMatcher(isAnyOf(sessionStarted, sessionEnded), state => {
         state.stationHasRadio = null;
