@@ -47,8 +47,9 @@ void Air::send_tones(const Transmission& transmission, const Tones& tones) {
   std::vector<Complex> gain(length / kHop + 1);
   for (int ray = 0; ray < (transmission.spread_hz > 0 ? 12 : 1); ray++) {
     const float hz = 0.5f * transmission.spread_hz * normal(), phase = uniform(0, kTwoPi);
-    for (std::size_t i = 0; i < gain.size(); i++)
+    for (std::size_t i = 0; i < gain.size(); i++) {
       gain[i] += std::polar(1.0f, phase + kTwoPi * hz * i * kHop / kSampleRateHz);
+    }
   }
   float power = 0;
   for (const Complex value : gain) power += power_of(value) / gain.size();

@@ -27,8 +27,9 @@ static void check_survives(const std::function<void(Air&)>& spoil, float noise_r
 }
 
 static void add_carrier(Air& air, double hz, float amplitude) {
-  for (std::size_t n = 0; n < air.audio.size(); n++)
+  for (std::size_t n = 0; n < air.audio.size(); n++) {
     air.audio[n] += amplitude * std::sin(6.283185307179586 * hz * n / kSampleRateHz);
+  }
 }
 
 TEST(survives_silence) {
@@ -56,8 +57,9 @@ TEST(survives_a_clean_carrier_and_a_dc_offset) {
 
 TEST(survives_impulse_noise) {
   check_survives([](Air& air) {
-    for (std::size_t n = 0; n < air.audio.size(); n += static_cast<std::size_t>(air.uniform(100, 2000)))
+    for (std::size_t n = 0; n < air.audio.size(); n += static_cast<std::size_t>(air.uniform(100, 2000))) {
       air.audio[n] = 3000 * air.normal();
+    }
   });
 }
 
@@ -71,8 +73,9 @@ TEST(survives_samples_that_are_not_numbers) {
 
 TEST(survives_missing_audio) {
   check_survives([](Air& air) {
-    for (int symbol = 0; symbol < 70; symbol += 20)
+    for (int symbol = 0; symbol < 70; symbol += 20) {
       std::fill_n(air.audio.begin() + symbol * air.mode.symbol_samples, 4 * air.mode.symbol_samples, 0.0f);
+    }
     air.audio.resize(kSampleRateHz / 2 + (air.mode.symbol_count - 8) * air.mode.symbol_samples);
   });
 }
@@ -108,8 +111,9 @@ TEST(costas_arrays_around_random_tones_give_no_decode) {
     Air air(name, 22);
     for (int i = 0; i < 16; i++) {
       Tones tones = tones_of(air.mode, Codeword{});
-      for (int n = 0; n < air.mode.data_symbols(); n++)
+      for (int n = 0; n < air.mode.data_symbols(); n++) {
         tones[air.mode.data_position(n)] = static_cast<std::uint8_t>(air.uniform(0, air.mode.tone_count));
+      }
       air.send_tones({air.uniform(300, 2700), air.uniform(0, 0.5f), air.uniform(-24, 0) + penalty_db(name), 0.3f},
                      tones);
     }
@@ -161,9 +165,10 @@ TEST(damaged_priors_are_ignored_or_harmless) {
   air.request.priority_hz = 1100, air.request.priority_only = true, air.request.depth = Depth::fast;
   for (int trial = 0; trial < 3000; trial++) {
     std::vector<std::uint8_t> bytes = valid;
-    for (int i = 0; i <= trial % 3; i++)
+    for (int i = 0; i <= trial % 3; i++) {
       bytes[static_cast<std::size_t>(air.uniform(0, bytes.size() - 0.5f))] =
           static_cast<std::uint8_t>(air.uniform(0, 255.5f));
+    }
     if (trial % 10 == 9) bytes.resize(trial % bytes.size());
     CHECK(!parse_priors(bytes).forms.empty());
     if (trial >= 60) continue;
