@@ -1,13 +1,10 @@
-import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { Button } from './Button';
+import { HaltButton } from './HaltButton';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SPACE } from './theme';
-
-/** Holds the Halt TX handler while armed or on air. A dialog covers the TX bar, so it shows the button itself. */
-export const HaltContext = createContext(/** @type {(() => void) | null} */ (null));
 
 /** Passed on to the modal, though the library's types leave it out. iOS would otherwise turn to portrait. */
 const MODAL_PROPS = { supportedOrientations: ['portrait', 'landscape'] };
@@ -30,7 +27,6 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
-  const halt = useContext(HaltContext);
   if (!visible) return null;
   return (
     <Dialog.Container
@@ -53,7 +49,7 @@ export function ConfirmDialog({
         {children}
       </ScrollView>
       <View style={styles.answers}>
-        {halt && <Button kind="tx" label={t('txBar.halt')} onPress={halt} style={styles.answer} />}
+        <HaltButton style={styles.answer} />
         {onCancel && <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.answer} />}
         <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} style={styles.answer} />
       </View>

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { createContext, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import Picker from 'react-native-picker-select';
+import { Button } from './Button';
+import { HaltButton } from './HaltButton';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 import { Text } from './Text';
@@ -11,13 +13,27 @@ const FILL = /** @type {const} */ ({ position: 'absolute', top: 0, left: 0, widt
 const OVER_BORDER = /** @type {const} */ ({ position: 'absolute', top: -1, right: -1, bottom: -1, left: -1 });
 const styleOfPicker = StyleSheet.create({ overBorder: OVER_BORDER, fill: FILL, unseen: { ...FILL, opacity: 0 } });
 
+const DoneContext = createContext(() => {});
+
+/** The bar over iOS's wheel, which covers the TX bar. */
+function WheelBar() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.wheelBar}>
+      <Button kind="primary" label={t('common.done')} onPress={useContext(DoneContext)} />
+      <HaltButton />
+    </View>
+  );
+}
+
 /**
  * Our face with the platform's own picker lying unseen on top of it.
  * @template {string | number} T
  * @param {import('./Labelled').LabelProps & { value: T | null, options: { value: T, label: string }[], onChange: (value: T) => void, placeholder?: string, disabled?: boolean, mono?: boolean }} props
  */
 export function Select({ value, options, onChange, placeholder = '', disabled, mono, ...labelled }) {
-  const { t } = useTranslation();
+  const picker = useRef(/** @type {any} */ (null));
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const chosen = options.find(option => option.value === value);
@@ -42,33 +58,36 @@ export function Select({ value, options, onChange, placeholder = '', disabled, m
           {chosen?.label ?? placeholder}
         </Text>
         <Icon name="down" size={16} color="muted" />
-        <Picker
-          value={wheel ?? current}
-          items={options}
-          placeholder={chosen ? {} : { label: placeholder, value: '' }}
-          onValueChange={wheel === null ? choose : setWheel}
-          onOpen={Platform.OS === 'ios' ? () => setWheel(current) : undefined}
-          onClose={isDone => {
-            setWheel(null);
-            if (isDone) choose(wheel);
-          }}
-          disabled={disabled}
-          darkTheme={dark}
-          doneText={t('common.done')}
-          pickerProps={{ accessibilityLabel: labelled.label }}
-          touchableWrapperProps={{
-            style: Platform.OS === 'android' ? styleOfPicker.overBorder : styleOfPicker.fill,
-            accessibilityRole: 'button',
-            accessibilityLabel: `${labelled.label}: ${chosen?.label ?? placeholder}`,
-          }}
-          style={{
-            viewContainer: styleOfPicker.overBorder,
-            headlessAndroidContainer: styleOfPicker.fill,
-            inputWeb: { ...styleOfPicker.unseen, color: colors.text, backgroundColor: colors.ground },
-          }}
-        >
-          <View />
-        </Picker>
+        <DoneContext value={() => picker.current.togglePicker(true, undefined, true)}>
+          <Picker
+            ref={picker}
+            value={wheel ?? current}
+            items={options}
+            placeholder={chosen ? {} : { label: placeholder, value: '' }}
+            onValueChange={wheel === null ? choose : setWheel}
+            onOpen={Platform.OS === 'ios' ? () => setWheel(current) : undefined}
+            onClose={isDone => {
+              setWheel(null);
+              if (isDone) choose(wheel);
+            }}
+            disabled={disabled}
+            darkTheme={dark}
+            InputAccessoryView={WheelBar}
+            pickerProps={{ accessibilityLabel: labelled.label }}
+            touchableWrapperProps={{
+              style: Platform.OS === 'android' ? styleOfPicker.overBorder : styleOfPicker.fill,
+              accessibilityRole: 'button',
+              accessibilityLabel: `${labelled.label}: ${chosen?.label ?? placeholder}`,
+            }}
+            style={{
+              viewContainer: styleOfPicker.overBorder,
+              headlessAndroidContainer: styleOfPicker.fill,
+              inputWeb: { ...styleOfPicker.unseen, color: colors.text, backgroundColor: colors.ground },
+            }}
+          >
+            <View />
+          </Picker>
+        </DoneContext>
       </View>
     </Labelled>
   );
@@ -89,5 +108,6 @@ const useStyles = makeStyles(colors => ({
   },
   disabled: { backgroundColor: colors.panel, borderColor: colors.rule },
   invalid: { borderColor: colors.bad },
+  wheelBar: { flexDirection: 'row', justifyContent: 'space-between', padding: SPACE.s, backgroundColor: colors.panel },
   value: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+
+/** Holds the Halt TX handler while armed or on air. */
+export const HaltContext = createContext(/** @type {(() => void) | null} */ (null));
+
+/** Halt TX for whatever covers the TX bar. It is there only while there is something to halt. @param {Pick<import('./Button').PressProps, 'style'>} props */
+export function HaltButton({ style }) {
+  const { t } = useTranslation();
+  const halt = useContext(HaltContext);
+  return halt && <Button kind="tx" label={t('txBar.halt')} onPress={halt} style={style} />;
+}
