@@ -19,7 +19,7 @@ test('acceptance 2: a German phone starts in German, and Settings switches to Ja
   await press(page, 'Einstellungen');
   await page.getByLabel('Sprache', { exact: true }).selectOption({ label: '日本語' });
   await page.getByRole('heading', { name: '設定', exact: true }).waitFor();
-  assert.deepEqual(await tabNames(page), ['運用', '送信', 'ログ', 'クラスター', '接続']);
+  assert.deepEqual(await tabNames(page), ['運用', '送信', 'ログ', 'クラスター', '接続設定']);
   await page.locator('html[lang=ja]').waitFor();
   await openTab(page, '運用');
   await waitForState(page, '停止中');
