@@ -72,7 +72,8 @@ export function Select({ value, options, onChange, placeholder = '', disabled, m
             }}
             disabled={disabled}
             darkTheme={dark}
-            InputAccessoryView={WheelBar}
+            // The library renders a component here, though its types ask for an element.
+            InputAccessoryView={/** @type {never} */ (WheelBar)}
             pickerProps={{ accessibilityLabel: labelled.label }}
             touchableWrapperProps={{
               style: Platform.OS === 'android' ? styleOfPicker.overBorder : styleOfPicker.fill,
