@@ -1,6 +1,7 @@
 // A bad night on a virtual clock: `npm run night -- [--hours 12] [--seed 1] [--trace]`.
 // docs/performance.md says what is real in it.
 import { parseArgs } from 'node:util';
+import { getHeapCodeStatistics } from 'node:v8';
 import { playNight } from './night.js';
 
 /** The log, the call tables and the audit's own notes do grow, by about a kilobyte for each contact. */
@@ -22,7 +23,9 @@ function measureMemory({ mode, connectionType }) {
   globalThis.gc();
   globalThis.gc();
   const { heapUsed, arrayBuffers } = process.memoryUsage();
-  memoryMb.push((heapUsed + arrayBuffers) / 1e6);
+  // The JIT goes on compiling for hours, and a phone has none.
+  const code = getHeapCodeStatistics();
+  memoryMb.push((heapUsed + arrayBuffers - code.code_and_metadata_size - code.bytecode_and_metadata_size) / 1e6);
   const hour = (memoryMb.length / WATCHES_PER_HOUR).toFixed(1);
   console.log(`${hour.padStart(4)} h  ${mode} ${connectionType.padEnd(5)}  ${memoryMb.at(-1).toFixed(2)} MB`);
 }
@@ -36,7 +39,7 @@ const { faults, ...figures } = await playNight({
   trace: text => values.trace && console.log(new Date().toISOString().slice(11, 23), text),
 });
 
-// By the third hour every mode and path has run, and so has been compiled.
+// By the third hour every mode and path has run.
 const growthMb = memoryMb.at(-1) - (memoryMb[3 * WATCHES_PER_HOUR - 1] ?? Infinity);
 if (hours > 3 && growthMb > MAX_GROWTH_MB_PER_HOUR * (hours - 3))
   faults.push(`Memory grew by ${growthMb.toFixed(1)} MB`);

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isLocator } from 'hamdigi-core/locator.js';
 import { dueMessage, messagesOf, stepSequencer } from 'hamdigi-core/sequencer/sequencer.js';
 import { selectIsDemo, selectSource } from '../connection/selectors';
@@ -60,4 +60,6 @@ export const selectHints = createSelector(
     dxCall,
     rxHz,
   }),
+  // The default would keep a result for every call and offset of the night.
+  { memoize: lruMemoize },
 );

@@ -4,7 +4,7 @@ import { rootReducer } from '../rootReducer';
 import { settingsChanged } from '../settings/slice';
 import { offsetsMoved } from '../tuning/slice';
 import { createDialHistory } from './dialHistory';
-import { selectEmptyReason, selectListRows } from './selectors';
+import { selectEmptyReason, selectListRows, selectReceiverSettings } from './selectors';
 import { decodesHeard, filterChosen, slotEnded, slotsMissed } from './slice';
 
 const stateAfter = (...actions) => [settingsChanged({ callsign: 'G9ZZA' }), ...actions].reduce(rootReducer, undefined);
@@ -86,4 +86,10 @@ test('after the clock is set back, what is heard still comes on top of a full li
   const before = Array.from({ length: 60 }, (_, slot) => heard(3_600_000 + 15000 * slot, [BAND[0]]));
   const state = stateAfter(...before, heard(0, [BAND[1]]), heard(30000, [BAND[1]]), heard(15000, [BAND[3]]));
   expect(listed(state).slice(0, 7)).toEqual([30000, BAND[1], 15000, BAND[3], 0, BAND[1], 3_600_000 + 15000 * 59]);
+});
+
+test('the decoder’s hints are not kept for every offset that was ever in use', () => {
+  const hintsAt = rxOffsetHz => selectReceiverSettings(stateAfter(offsetsMoved({ rxOffsetHz }))).hints;
+  const [first, same, , later] = [600, 600, 700, 600].map(hintsAt);
+  expect([same === first, later === first]).toEqual([true, false]);
 });
