@@ -115,6 +115,30 @@ TEST(the_search_puts_a_weak_signal_first_and_the_demodulator_settles_its_place) 
   }
 }
 
+TEST(a_reply_s_calls_find_and_track_a_signal_below_the_search_s_reach) {
+  for (const Mode name : kModes) {
+    Air air(name, 6);
+    const Payload payload = air.send({1503, 0.2f, -26.5f + penalty_db(name)});
+    Form form{1, {1500, 0, 10, 30}, {0xff, 0xff, 0xff, 0xff, 0xff, 0xff, 0xff, 0xc0}, payload, 0};
+    const Priors priors{{}, {Form{}, form, form}, {}, {}};
+    CHECK(expected_replies(air.mode, priors, 1600).empty());
+    const auto replies = expected_replies(air.mode, priors, 1500);
+    CHECK(replies.size() == 1);
+
+    FftPlans plans;
+    const Window window(air.mode, air.audio.data(), air.audio.size(), plans);
+    const Region region{position_of(air.mode, 1490, -1), position_of(air.mode, 1510, 2)};
+    const Position best = search_by_pilots(window, replies[0].pilots, region).at(0);
+    CHECK_NEAR(best.start, position_of(air.mode, 1503, 0.2f).start, 0.15);
+
+    Demodulator demodulator(window);
+    demodulator.screen(best, replies[0].pilots, LoudCells::interference, -99);
+    demodulator.demodulate();
+    demodulator.read(Reading::gaussian);
+    CHECK(demodulator.evidence_of(tones_of(air.mode, encode(air.mode, payload))) > demodulator.evidence() + 20);
+  }
+}
+
 TEST(subtraction_takes_a_fading_signal_down_by_30_db_from_a_misplaced_start) {
   for (const Mode name : kModes) {
     Air air(name, 5, 0.01f);
