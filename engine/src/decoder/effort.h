@@ -25,8 +25,8 @@ struct Effort {
   static constexpr Effort kEfforts[] = {
       // passes grid   sync   count odds evidence retry promise forms runs list
       {3,    {9, 8},   14.5f, 150,  5,   24,      40,   -2,     2,    1,   200},
-      {3,    {12, 8},  13.0f, 300,  2,   18,      22,   -8,     3,    1,   800},
-      {5,    {12, 12}, 12.5f, 400,  0,   14,      18,   -14,    4,    2,   2500},
+      {4,    {12, 8},  13.0f, 300,  2,   18,      22,   -8,     3,    1,   800},
+      {10,   {12, 12}, 12.5f, 400,  0,   14,      18,   -16,    5,    2,   3500},
   };
   // clang-format on
   return kEfforts[static_cast<int>(depth)];

@@ -29,7 +29,7 @@ constexpr float kMaxTrackingGain = 5.5f;
 
 /// Above this promise a candidate is first tried without any form.
 constexpr float kClearPromise = 10.0f;
-constexpr float kMinFormLogPosterior = -4.0f;
+constexpr float kMinFormLogPosterior = -5.5f;
 constexpr int kRoundsPerGuide = 2;
 constexpr int kLastRounds = 12;
 
