@@ -54,6 +54,7 @@ float Demodulator::demodulate() {
   measure_cells(window_, band_, at_, loud_, cells_);
   track_all_channels();
   trackers_[best_].refine();
+  is_smeared_ = trackers_[best_].channels().fading->spread_tones[lane_] > 1;
   return evidence_;
 }
 

@@ -33,6 +33,8 @@ class Demodulator {
   /// The probability of each value of each data symbol.
   [[nodiscard]] const SymbolTable& symbols() const { return symbols_; }
   [[nodiscard]] float disturbance() const { return cells_.disturbance; }
+  /// Whether the signal's spectrum is wider than a tone spacing.
+  [[nodiscard]] bool is_smeared() const { return is_smeared_; }
   [[nodiscard]] Reading reading() const { return reading_; }
   [[nodiscard]] Position position() const;
   /// In tone spacings per symbol.
@@ -51,6 +53,7 @@ class Demodulator {
   Pilots pilots_{};
   LoudCells loud_{};
   Reading reading_{};
+  bool is_smeared_ = false;
   Baseband band_;
   Cells cells_;
   std::array<Tracker, kGroups> trackers_;

@@ -15,6 +15,7 @@ struct MeasuredGains {
   PerSymbol gain{};
   std::array<float, kMaxSymbols> weight{};  // One over its noise; 0 where there is no audio.
   float power = 0;
+  float beside_power = 0;  // Typical of the cell one tone above or below.
 };
 
 struct FittedGains {

@@ -194,9 +194,9 @@ void Pipeline::take(const Codeword& word) {
     return other.payload == signal.payload && std::abs(other.at.start - signal.at.start) < mode_.middle_symbol();
   });
   subtractor_.subtract(signal);
+  const float power = demodulator_.is_smeared() ? signal.spread_power : signal.power;
   if (!is_repeat) {
-    on_decode_(
-        {signal.payload, noise_.snr_db(signal.power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
+    on_decode_({signal.payload, noise_.snr_db(power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
   }
   signals_.push_back(std::move(signal));
 }

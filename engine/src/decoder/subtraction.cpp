@@ -77,6 +77,7 @@ MeasuredGains measure(const Window& window, const Baseband& band, const Signal& 
 
   const int count = static_cast<int>(heard.size());
   const float noise = typical_level(count, [&](int i) { return splat(beside[heard[i]]); })[0];
+  out.beside_power = noise;
   std::vector<float> powers{0};
   for (const int n : heard) powers.push_back(power_of(out.gain[n]));
   const auto usual = powers.begin() + static_cast<int>(kUsualShare * count);
@@ -154,6 +155,7 @@ void Subtractor::subtract(Signal& signal) {
 
   const FittedGains fit = fitter_.fit(signal.tones, measured);
   signal.power = fit.power;
+  signal.spread_power = measured.power + 3 * measured.beside_power;
   rebuild(window_, signal, reference, fit, band_);
   window_.to_spectrum(band_);
   window_.add(band_, -1);

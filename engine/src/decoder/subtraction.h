@@ -12,6 +12,7 @@ struct Signal {
   float drift = 0;  // In tone spacings per symbol.
   float power = 0;  // Of one tone cell, on the scale of `Strip::patches`.
   Baseband removed;
+  float spread_power = 0;  // Of that cell and those on either side, over which flutter spreads a signal.
 };
 
 /// Rebuilds decoded signals as they arrived, fading included, and takes them out of the window.
