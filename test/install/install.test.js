@@ -147,5 +147,5 @@ test(`the companion installs and runs on Node ${process.versions.node} with no c
   );
   await assertCompanionStreams(t, hamdigi);
   assert.match(await hamdigi.run('companion', '--list'), /ic7300/);
-  await assert.rejects(hamdigi.run('decode', 'play.wav'), /C\+\+ compiler/);
+  await assert.rejects(hamdigi.run('decode', 'play.wav'), /needs a C\+\+17 compiler/);
 });
