@@ -17,6 +17,7 @@ import { selectIsNotLive } from '../redux/connection/selectors';
 import { selectDialHz } from '../redux/rig/selectors';
 import { selectSettings } from '../redux/settings/selectors';
 import { selectMode } from '../redux/tuning/selectors';
+import { useDiscardQuestion } from './useDiscardQuestion';
 
 /** @typedef {import('hamdigi-core/log/record.js').Qso & {id?: string}} Contact */
 
@@ -38,14 +39,12 @@ export function QsoScreen({ navigation, route }) {
   const [draft, setDraft] = useState(() => toDraft(before));
   const [saveTried, setSaveTried] = useState(false);
   const [deleting, setDeleting] = useState(false);
-  const [leaving, setLeaving] = useState(
-    /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
-  );
+  const [askToDiscard, discardQuestion] = useDiscardQuestion();
   const [finished, setFinished] = useState(false);
   const { id } = before;
   const { qso, errors } = applyDraft(before, draft, utcNow());
 
-  usePreventRemove(!finished && !shallowEqual(draft, toDraft(before)), ({ data }) => setLeaving(data.action));
+  usePreventRemove(!finished && !shallowEqual(draft, toDraft(before)), ({ data }) => askToDiscard(data.action));
   useEffect(() => {
     if (finished) navigation.goBack();
   }, [finished, navigation]);
@@ -91,14 +90,7 @@ export function QsoScreen({ navigation, route }) {
         onConfirm={() => id && finishWith(qsoDeleted(id))}
         onCancel={() => setDeleting(false)}
       />
-      <DiscardDialog
-        visible={leaving !== null}
-        onDiscard={() => {
-          setLeaving(null);
-          if (leaving) navigation.dispatch(leaving);
-        }}
-        onStay={() => setLeaving(null)}
-      />
+      <DiscardDialog {...discardQuestion} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { LANGUAGES } from '../redux/settings/i18n';
 import { selectDevice, selectSettings } from '../redux/settings/selectors';
 import { clearDataConfirmed, settingsChanged } from '../redux/settings/slice';
 import { parseCallsign, parseLocator } from './profileRules';
+import { useDiscardQuestion } from './useDiscardQuestion';
 
 /** @typedef {import('../components/Field').Draft} Draft */
 
@@ -31,9 +32,7 @@ export function SettingsScreen({ navigation }) {
   const { canLockOrientation } = useSelector(selectDevice);
   const clockProblem = useSelector(selectClockProblem);
   const [askingToClear, setAskingToClear] = useState(false);
-  const [leaving, setLeaving] = useState(
-    /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
-  );
+  const [askToDiscard, discardQuestion] = useDiscardQuestion();
   const callsign = useRef(/** @type {Draft | null} */ (null));
   const locator = useRef(/** @type {Draft | null} */ (null));
   const ntpServer = useRef(/** @type {Draft | null} */ (null));
@@ -45,9 +44,9 @@ export function SettingsScreen({ navigation }) {
         const saved = [callsign, locator, ntpServer].map(field => field.current?.finish());
         if (!saved.includes(false)) return;
         event.preventDefault();
-        setLeaving(event.data.action);
+        askToDiscard(event.data.action);
       }),
-    [navigation],
+    [navigation, askToDiscard],
   );
 
   const save = (/** @type {keyof typeof settings} */ key) => (/** @type {string} */ value) =>
@@ -134,14 +133,7 @@ export function SettingsScreen({ navigation }) {
         onConfirm={clear}
         onCancel={() => setAskingToClear(false)}
       />
-      <DiscardDialog
-        visible={leaving !== null}
-        onDiscard={() => {
-          setLeaving(null);
-          if (leaving) navigation.dispatch(leaving);
-        }}
-        onStay={() => setLeaving(null)}
-      />
+      <DiscardDialog {...discardQuestion} />
     </Screen>
   );
 }
