@@ -13,6 +13,16 @@ constexpr int kLanes = 4;
 using Vec = float __attribute__((vector_size(16)));
 using IntVec = std::int32_t __attribute__((vector_size(16)));
 
+/// Picks four of the eight lanes of `a` and `b`. Before version 12, g++ has only its own spelling of this.
+template <int... kPicks>
+Vec shuffle(Vec a, Vec b) {
+#if defined(__clang__)
+  return __builtin_shufflevector(a, b, kPicks...);
+#else
+  return __builtin_shuffle(a, b, IntVec{kPicks...});
+#endif
+}
+
 inline Vec splat(float x) { return Vec{x, x, x, x}; }
 inline Vec load(const float* from) {
   Vec v;
@@ -32,8 +42,8 @@ inline int best_lane(Vec v) {
   return best;
 }
 inline float max_of(Vec v) {
-  const Vec pairs = vmax(v, __builtin_shufflevector(v, v, 2, 3, 0, 1));
-  return vmax(pairs, __builtin_shufflevector(pairs, pairs, 1, 0, 3, 2))[0];
+  const Vec pairs = vmax(v, shuffle<2, 3, 0, 1>(v, v));
+  return vmax(pairs, shuffle<1, 0, 3, 2>(pairs, pairs))[0];
 }
 
 /// For magnitudes below 2^22: adding 1.5 * 2^23 pushes the fraction out of the mantissa.
@@ -102,11 +112,11 @@ inline Complex sum_of(ComplexVec v) { return {sum_of(v.re), sum_of(v.im)}; }
 
 inline ComplexVec load(const Complex* from) {
   const Vec a = load(reinterpret_cast<const float*>(from)), b = load(reinterpret_cast<const float*>(from + 2));
-  return {__builtin_shufflevector(a, b, 0, 2, 4, 6), __builtin_shufflevector(a, b, 1, 3, 5, 7)};
+  return {shuffle<0, 2, 4, 6>(a, b), shuffle<1, 3, 5, 7>(a, b)};
 }
 inline void store(Complex* to, ComplexVec v) {
-  store(reinterpret_cast<float*>(to), __builtin_shufflevector(v.re, v.im, 0, 4, 1, 5));
-  store(reinterpret_cast<float*>(to + 2), __builtin_shufflevector(v.re, v.im, 2, 6, 3, 7));
+  store(reinterpret_cast<float*>(to), shuffle<0, 4, 1, 5>(v.re, v.im));
+  store(reinterpret_cast<float*>(to + 2), shuffle<2, 6, 3, 7>(v.re, v.im));
 }
 
 /// The lanes' indices, from `first` on.
