@@ -1,4 +1,5 @@
 import { MODES } from '../core/modes.js';
+import { formatSigned } from '../core/signedText.js';
 
 /** @import { Decode } from '../core/decoding/session.js' */
 /** @import { RecordedSlot } from './decode.js' */
@@ -29,10 +30,6 @@ export function createJsonReport() {
   };
 }
 
-const signed = (/** @type {number} */ value, digits = 0) => {
-  const size = Math.abs(value).toFixed(digits);
-  return `${value < 0 && Number(size) > 0 ? '-' : '+'}${size}`;
-};
 const clockOf = (/** @type {number} */ ms) =>
   `${Math.floor(ms / 60000)}:${String(Math.floor(ms / 1000) % 60).padStart(2, '0')}`;
 const counted = (/** @type {number} */ count, /** @type {string} */ noun) =>
@@ -51,7 +48,7 @@ export function createTableReport(mode) {
       const slot = clockOf(index * MODES[mode].slotMs);
       print(
         decodes.map(({ snrDb, dtSec, offsetHz, text }) =>
-          rowOf([slot, signed(snrDb), signed(dtSec, 1), String(offsetHz), text]),
+          rowOf([slot, formatSigned(snrDb), formatSigned(dtSec, 1), String(offsetHz), text]),
         ),
       );
       slotCount++;

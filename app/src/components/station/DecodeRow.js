@@ -1,3 +1,4 @@
+import { formatSigned } from 'hamdigi-core/signedText.js';
 import moment from 'moment';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +16,6 @@ const COLUMNS = [24, 40, 40];
 const MESSAGE_SCALE = 1.7;
 
 const clockTime = (/** @type {number} */ utcMs) => moment.utc(utcMs).format('HH:mm:ss');
-
-/** @param {number} value @param {number} digits */
-function signed(value, digits) {
-  const size = Math.abs(value).toFixed(digits);
-  return `${value < 0 && Number(size) > 0 ? '-' : '+'}${size}`;
-}
 
 /** @param {{ cells: string[] }} props */
 function Figures({ cells }) {
@@ -74,7 +69,7 @@ function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
   const spoken = [forMe && t('station.forMe'), text, `${Math.round(snrDb)} dB`, entity, news];
   // Large text needs the whole width for the message, and the figures go under it.
   const isNarrow = useHasLargeText();
-  const figures = <Figures cells={[signed(snrDb, 0), signed(dtSec, 1), offsetHz.toFixed(0)]} />;
+  const figures = <Figures cells={[formatSigned(snrDb), formatSigned(dtSec, 1), offsetHz.toFixed(0)]} />;
   return (
     <Pressable
       testID="decode"

@@ -1,4 +1,5 @@
 import { formatMhz } from 'hamdigi-core/bands/frequencyText.js';
+import { formatSigned } from 'hamdigi-core/signedText.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { TopBar } from '../../components/station/TopBar';
@@ -30,8 +31,7 @@ export function TopSection({ onDial, onSettings }) {
   const dialStale = useSelector(selectIsDialStale);
   const mode = useSelector(selectMode);
 
-  const offset =
-    offsetMs === null ? t('station.noSync') : `${offsetMs <= -50 ? '-' : '+'}${Math.abs(offsetMs / 1000).toFixed(1)} s`;
+  const offset = offsetMs === null ? t('station.noSync') : `${formatSigned(offsetMs / 1000, 1)} s`;
   return (
     <TopBar
       now={utcNow}
