@@ -1,18 +1,12 @@
 import { spawn } from 'node:child_process';
-import dgram from 'node:dgram';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 import { buildRequest, readReply } from '../../core/sntp/packet.js';
+import { bindUdp } from './udp.js';
 
 const HOST = '127.0.0.1';
-
-async function bindUdp() {
-  const socket = dgram.createSocket('udp4').bind(0, HOST);
-  await once(socket, 'listening');
-  return socket;
-}
 
 const addressOf = port => ({ host: HOST, port, address: `${HOST}:${port}` });
 
