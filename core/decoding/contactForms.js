@@ -21,6 +21,8 @@ import {
 /** The odds that a signal at the receive offset is the partner's. */
 const PARTNER_ODDS = 10;
 const ANY_DT_SEC = 30;
+/** A message to us may key the transmitter, so one that was all but expected needs this much more proof, in log-odds. */
+const CAUTION = 3;
 
 /** Null for what cannot be sent: hints are as the operator typed them. @param {string} text */
 function tryThirds(text) {
@@ -46,8 +48,8 @@ function callers(myCall) {
   const sample = standardThirds(myCall, 'K1A');
   if (!sample) return [];
   return [FROM_ANYONE, FROM_HEARD].flatMap(from => [
-    { weight: 0.01, thirds: [sample.to, from, anyGrid(sample.type)] },
-    { weight: 0.005, thirds: [sample.to, from, anySignal(sample.type)] },
+    { weight: 0.01, caution: CAUTION, thirds: [sample.to, from, anyGrid(sample.type)] },
+    { weight: 0.005, caution: CAUTION, thirds: [sample.to, from, anySignal(sample.type)] },
   ]);
 }
 
@@ -76,7 +78,7 @@ function partnerMessages(myCall, dxCall) {
 /** @param {import('../modes.js').ModeName} mode @param {import('./session.js').Hints} hints @returns {Form[]} */
 export function contactForms(mode, { myCall, dxCall, rxHz }) {
   if (!myCall) return [];
-  const partner = dxCall ? partnerMessages(myCall, dxCall) : [];
+  const partner = dxCall ? partnerMessages(myCall, dxCall).map(form => ({ ...form, caution: CAUTION })) : [];
   const forms = [...callers(myCall), ...partner.map(form => ({ ...form, weight: 0.02 * form.weight }))];
   if (!rxHz || !(rxHz > 0 && rxHz < 1.5 * MAX_OFFSET_HZ)) return forms;
   const place = { offsetHz: rxHz, dtSec: 0, reachHz: 5 + MODES[mode].toneSpacingHz / 4, reachSec: ANY_DT_SEC };

@@ -1,6 +1,6 @@
 // Who was heard in earlier slots, where, and what each is likely to send next.
 import { MODES } from '../modes.js';
-import { CQ, TO_ANYONE, TO_HEARD, anyGrid, anySignal, exactEnding, exactly, typeOf } from './traffic.js';
+import { CALL_BITS, CQ, TO_ANYONE, TO_HEARD, anyGrid, anySignal, exactEnding, exactly, typeOf } from './traffic.js';
 
 /** @typedef {import('./priorsCodec.js').Form} Form */
 /** @typedef {import('./session.js').Slot} Slot */
@@ -12,10 +12,22 @@ const MAX_STATIONS = 200;
 
 /** By slots since a station was heard: the odds that a signal in its place is its own. Few stations change parity. */
 const ODDS_BY_AGE = [0, 0, 40, 0, 15, 0, 8];
-const REACH_SEC = 0.1;
+
+/** What a station's next message has in common with its last: the whole codeword, both calls, or its own call. */
+const KEPT_BITS = [
+  { share: 0.35, firstBit: 0, width: 174 },
+  { share: 0.3, firstBit: 0, width: 2 * CALL_BITS },
+  { share: 0.35, firstBit: CALL_BITS, width: CALL_BITS },
+];
 
 /** How fast the shares of known calls follow the band: the weight of one message. */
 const LEARNING_RATE = 0.01;
+
+/** How far a station strays from turn to turn. @param {Slot['mode']} mode */
+const reachIn = mode => ({ reachHz: Math.max(3, MODES[mode].toneSpacingHz / 5), reachSec: 0.1 });
+
+/** @param {Slot} slot */
+const numberOf = ({ mode, slotStartMs }) => Math.round(slotStartMs / MODES[mode].slotMs);
 
 /** @param {Heard} heard */
 const isStandard = heard => [1, 2].includes(typeOf(heard.thirds[2]));
@@ -37,6 +49,18 @@ function nextMessages(heard, grid) {
     { weight: 0.03, thirds: [TO_ANYONE, from, locator] },
   ];
 }
+
+/**
+ * For signals that were heard but not decoded, of which the engine keeps traces.
+ * @param {Slot} slot @returns {import('./priorsCodec.js').Sequels}
+ */
+export const sequelsAt = slot => ({
+  slot: numberOf(slot),
+  ...reachIn(slot.mode),
+  kinds: ODDS_BY_AGE.flatMap((odds, slotsLater) =>
+    odds ? KEPT_BITS.map(({ share, ...bits }) => ({ slotsLater, ...bits, weight: odds * share })) : [],
+  ),
+});
 
 /** Keeps a map's entries in order of their last use, and its size within bounds. @template K, V @param {Map<K, V>} map @param {K} key @param {V} value @param {number} maxSize */
 function setLatest(map, key, value, maxSize) {
@@ -65,8 +89,7 @@ export function createMemory() {
     /** @param {Heard} heard */
     note(heard) {
       const [to, from, ending] = heard.thirds;
-      const parity = Math.round(heard.slotStartMs / MODES[heard.mode].slotMs) % 2;
-      setLatest(stations, `${parity}/${from}`, heard, MAX_STATIONS);
+      setLatest(stations, `${numberOf(heard) % 2}/${from}`, heard, MAX_STATIONS);
       if (!isStandard(heard)) return;
       if (!heard.isCq) noteCall('to', to, heard.slotStartMs);
       noteCall('from', from, heard.slotStartMs, heard.hasGrid ? ending : undefined);
@@ -85,12 +108,11 @@ export function createMemory() {
 
     /** @param {Slot} slot @returns {Form[]} */
     formsAt({ mode, slotStartMs }) {
-      const reachHz = Math.max(3, MODES[mode].toneSpacingHz / 5);
       return [...stations.values()].flatMap(heard => {
         const odds =
           heard.mode === mode && ODDS_BY_AGE[Math.round((slotStartMs - heard.slotStartMs) / MODES[mode].slotMs)];
         if (!odds) return [];
-        const place = { offsetHz: heard.offsetHz, dtSec: heard.dtSec, reachHz, reachSec: REACH_SEC };
+        const place = { offsetHz: heard.offsetHz, dtSec: heard.dtSec, ...reachIn(mode) };
         const forms = nextMessages(heard, calls.get(heard.thirds[1])?.grid);
         return forms.map(({ weight, thirds }) => ({ weight: weight * odds, thirds, place }));
       });

@@ -1,7 +1,7 @@
 import { createCallTable, unpackMessage } from '../messages/index.js';
 import { MODES } from '../modes.js';
 import { contactForms } from './contactForms.js';
-import { createMemory } from './memory.js';
+import { createMemory, sequelsAt } from './memory.js';
 import { encodePriors, thirdsOf } from './priorsCodec.js';
 import { trafficFields, trafficForms } from './traffic.js';
 
@@ -46,6 +46,7 @@ export function createDecodeSession() {
         fields: trafficFields(memory.callsAt(slot)),
         forms: [...trafficForms(memory.heardShare), ...formsOfContact(slot.mode, hints), ...memory.formsAt(slot)],
         known: knownIn(slot),
+        sequels: sequelsAt(slot),
       }),
 
     /** Null for a repeat, and for bits that are no message. @param {Slot} slot @param {RawDecode} raw @returns {Decode | null} */

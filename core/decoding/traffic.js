@@ -8,7 +8,7 @@ import { createField, thirdsOf } from './priorsCodec.js';
 /** @typedef {import('./priorsCodec.js').Form} Form */
 /** @typedef {import('./priorsCodec.js').Third} Third */
 
-const CALL_BITS = 29;
+export const CALL_BITS = 29;
 const EXCHANGE_BITS = 16;
 const TYPE_MASK = 7;
 const ROGER_BIT = 1 << 18;

@@ -56,17 +56,36 @@ test('a partner who works a call like mine is never read as answering me', async
   assert.equal(await countHeard(t, 'G9ZZB K0ZZB RR73', -10, CONTACT), 10);
 });
 
+const CALLS = ['K0ZZB', 'JA0ZZC', 'DL9ZZD', 'VK2ZZE', 'F9ZZF', 'PY2ZZG', 'ZS6ZZH', 'SP9ZZJ'];
+const turn = (ending, snrDb) =>
+  CALLS.map((call, index) => ({ text: `G9ZZA ${call} ${ending}`, offsetHz: 400 + 300 * index, snrDb }));
+const isAmong = signals => text => signals.some(signal => signal.text === text);
+
 test('stations are heard deeper in their next turn, and not at all once they are silent', async t => {
-  const calls = ['K0ZZB', 'JA0ZZC', 'DL9ZZD', 'VK2ZZE', 'F9ZZF', 'PY2ZZG', 'ZS6ZZH', 'SP9ZZJ'];
-  const turn = (ending, snrDb) =>
-    calls.map((call, index) => ({ text: `G9ZZA ${call} ${ending}`, offsetHz: 400 + 300 * index, snrDb }));
   const [listener, newcomer] = [await openListener(t, 'FT4'), await openListener(t, 'FT4')];
-  assert.equal((await listener(0, turn('-10', -10))).length, calls.length);
+  assert.equal((await listener(0, turn('-10', -10))).length, CALLS.length);
   const weak = turn('RR73', -22);
   const remembered = await listener(2, weak);
-  assert.ok(remembered.length >= 6 && remembered.every(text => weak.some(signal => signal.text === text)));
+  assert.ok(remembered.length >= 6 && remembered.every(isAmong(weak)));
   assert.ok((await newcomer(2, weak)).length <= 2);
   for (const number of [4, 6, 8]) assert.deepEqual(await listener(number, []), []);
+});
+
+test('a message too weak for one turn decodes when it is repeated', async t => {
+  const weak = turn('JO22', -26.3);
+  const [listener, newcomer] = [await openListener(t, 'FT8'), await openListener(t, 'FT8')];
+  assert.ok((await listener(0, weak)).length <= 2);
+  assert.ok((await newcomer(2, weak)).length <= 2);
+  const repeated = await listener(2, weak);
+  assert.ok(repeated.length >= 6 && repeated.every(isAmong(weak)));
+});
+
+test('a message that was nearly decoded is not read into the silence or the message that follows it', async t => {
+  for (const next of [[], turn('R-07', -28), turn('R-07', -26), turn('R-07', -15)]) {
+    const listen = await openListener(t, 'FT8');
+    assert.ok((await listen(0, turn('JO22', -25.9))).length < CALLS.length / 2);
+    assert.ok((await listen(2, next)).every(isAmong(next)));
+  }
 });
 
 test('rare types of message decode, and a second search of the slot reports nothing again', async t => {

@@ -1,5 +1,7 @@
 #include "code.h"
 
+#include <cmath>
+
 #include "tables.h"
 
 namespace hamdigi {
@@ -65,6 +67,13 @@ Payload payload_of(const ModeSpec& mode, const Codeword& word) {
     payload[bit / 8] |= (word.bits(bit, 1) ^ scrambling_bit(mode, bit)) << (7 - bit % 8);
   }
   return payload;
+}
+
+float log_fit(const ModeSpec& mode, const SymbolTable& symbols, const Codeword& word) {
+  double fit = 1;
+  const int bits = mode.bits_per_symbol;
+  for (int n = 0; n < mode.data_symbols(); n++) fit *= mode.tone_count * symbols[n][word.bits(n * bits, bits)];
+  return static_cast<float>(std::log(fit + 1e-300));
 }
 
 Tones tones_of(const ModeSpec& mode, const Codeword& word) {

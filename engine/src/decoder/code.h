@@ -39,6 +39,15 @@ struct Codeword {
 /// For each data symbol, a number per value of its bits (not per tone).
 using SymbolTable = std::array<std::array<float, kMaxTones>, kMaxDataSymbols>;
 
+/// No symbol is trusted further than this: interference that went unnoticed must not veto the right word.
+[[nodiscard]] inline float with_error_floor(const ModeSpec& mode, float probability) {
+  constexpr float kFloor = 0.01f;
+  return (1 - kFloor) * probability + kFloor / static_cast<float>(mode.tone_count);
+}
+
+/// ln of how much likelier the symbols make this word than random bits.
+[[nodiscard]] float log_fit(const ModeSpec& mode, const SymbolTable& symbols, const Codeword& word);
+
 /// The CRC is linear too, so it and the LDPC code make one (174, 77) code. Row i is the word of payload bit i alone.
 [[nodiscard]] const std::array<Codeword, kPayloadBits>& generator_rows();
 

@@ -8,6 +8,7 @@ namespace hamdigi {
 
 struct Decoder::Workspace {
   FftPlans plans;
+  Traces traces;
 };
 
 Decoder::Decoder() : workspace_(std::make_unique<Workspace>()) {}
@@ -19,7 +20,7 @@ bool Decoder::decode(const float* samples, std::size_t count, const DecodeReques
   const auto max_count = static_cast<std::size_t>(kMaxWindowSlots * mode.slot_s * kSampleRateHz);
   Window window(mode, samples, std::min(count, max_count), workspace_->plans);
   // The pipeline's tables would crowd the small stack of a phone's worker thread.
-  return window.is_silent() || std::make_unique<Pipeline>(window, request, on_decode)->run();
+  return window.is_silent() || std::make_unique<Pipeline>(window, request, workspace_->traces, on_decode)->run();
 }
 
 }  // namespace hamdigi

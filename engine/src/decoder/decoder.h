@@ -49,8 +49,8 @@ struct Decode {
 
 using DecodeHandler = std::function<void(const Decode&)>;
 
-/// Turns audio into payloads. It keeps only FFT plans and scratch memory between calls, touches no clock,
-/// and belongs to one thread at a time.
+/// Turns audio into payloads. Between calls it keeps FFT plans and the traces of signals that it could not decode
+/// (traces.h), so give each receiver its own. It touches no clock, and belongs to one thread at a time.
 class Decoder {
  public:
   Decoder();

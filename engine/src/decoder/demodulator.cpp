@@ -11,10 +11,13 @@ namespace hamdigi {
 namespace {
 
 constexpr float kMaxDriftHzPerS = 0.2f;
-/// No symbol is trusted further than this: interference that the weights missed must not veto the right word.
-constexpr float kSymbolErrorFloor = 0.01f;
 /// Beyond this spread the search's frequency is a chance peak, not the signal's centre.
 constexpr float kFlutterSpreadTones = 0.3f;
+/// The timing is corrected a second time, for a signal with this much evidence that is still this far off.
+constexpr float kFineTimingEvidence = 20.0f;
+constexpr float kFineTimingSymbols = 0.005f;
+/// A channel that is less likely than this, against the best, has no say in the tones.
+constexpr float kMinChannelOdds = 0.05f;
 
 template <std::size_t kCount>
 float log_sum_exp(const std::array<Vec, kCount>& groups) {
@@ -41,27 +44,39 @@ float Demodulator::screen(Position at, const Pilots& pilots, LoudCells loud, flo
   measure_cells(window_, band_, at, loud, cells_);
   if (hamdigi::sync_log_odds(mode_, cells_) < min_sync_log_odds) return -std::numeric_limits<float>::infinity();
 
-  ToneTable guess;
-  guess_tones(mode_, cells_, pilots_, guess);
-  const FineSync sync(mode_, window_.plans(), cells_, guess);
+  guess_tones(mode_, cells_, pilots_, guess_);
+  const FineSync sync(mode_, window_.plans(), cells_, guess_);
   trackers_[0].start(mode_, cells_, pilots_, {&screening_, sync.offsets(screening_), Vec{}, Vec{-2, -1, -1, -1}});
   best_ = 0, lane_ = best_lane(trackers_[0].evidence());
-  return trackers_[0].evidence()[lane_];
+  return evidence_ = trackers_[0].evidence()[lane_];
+}
+
+float Demodulator::realign() {
+  const auto error = gross_error(mode_, cells_, guess_);
+  if (!error) return evidence_;
+  const Position first = at_;
+  const float first_evidence = evidence_;
+  return screen(first + *error, pilots_, loud_) >= first_evidence ? evidence_ : screen(first, pilots_, loud_);
 }
 
 float Demodulator::demodulate() {
-  at_ = {position().tone0, at_.start + trackers_[best_].timing_error(lane_)};
+  track_from(at_.start + trackers_[best_].timing_error(lane_));
+  const float late = trackers_[best_].timing_error(lane_);
+  if (evidence_ >= kFineTimingEvidence && std::abs(late) >= kFineTimingSymbols) track_from(at_.start + late);
+  return evidence_;
+}
+
+void Demodulator::track_from(float start) {
+  at_ = {position().tone0, start};
   measure_cells(window_, band_, at_, loud_, cells_);
   track_all_channels();
   trackers_[best_].refine();
   is_smeared_ = trackers_[best_].channels().fading->spread_tones[lane_] > 1;
-  return evidence_;
 }
 
 void Demodulator::track_all_channels() {
-  ToneTable guess;
-  guess_tones(mode_, cells_, pilots_, guess);
-  const FineSync sync(mode_, window_.plans(), cells_, guess);
+  guess_tones(mode_, cells_, pilots_, guess_);
+  const FineSync sync(mode_, window_.plans(), cells_, guess_);
   const auto steady = sync.steady_tracks();
   const auto drifting = sync.drifting_tracks(kMaxDriftHzPerS * mode_.symbol_s() * mode_.symbol_s());
   Vec fast_offsets = sync.offsets(fast_);
@@ -85,22 +100,40 @@ void Demodulator::track_all_channels() {
   evidence_ = log_sum_exp(evidence);
 }
 
+void Demodulator::blend_channels(ToneTable& probability) {
+  probability = {};
+  float total = 0;
+  for (int group = 0; group < kGroups; group++) {
+    const Vec odds = vexp(trackers_[group].evidence() - trackers_[best_].evidence()[lane_]);
+    if (group != best_ && max_of(odds) >= kMinChannelOdds) trackers_[group].refine();
+    for (int lane = 0; lane < kLanes; lane++) {
+      if (odds[lane] < kMinChannelOdds) continue;
+      ToneTable own;
+      trackers_[group].tone_probabilities(lane, Noise::gaussian, own);
+      total += odds[lane];
+      for (int n = 0; n < mode_.symbol_count; n++) {
+        for (int tone = 0; tone < mode_.tone_count; tone++) {
+          probability[n][tone] += odds[lane] / total * (own[n][tone] - probability[n][tone]);
+        }
+      }
+    }
+  }
+}
+
 void Demodulator::read(Reading reading) {
   reading_ = reading;
   ToneTable probability;
   if (reading == Reading::incoherent) {
     if (trackers_[best_].channels().fading->spread_tones[lane_] > kFlutterSpreadTones) {
-      screen(centre_on_sync_power(window_, band_, at_), pilots_, LoudCells::signal,
-             -std::numeric_limits<float>::infinity());
+      screen(centre_on_sync_power(window_, band_, at_), pilots_, LoudCells::signal);
     }
     read_incoherently(mode_, cells_, probability);
+  } else if (reading == Reading::heavy_tailed) {
+    trackers_[best_].tone_probabilities(lane_, Noise::heavy_tailed, probability);
   } else {
-    trackers_[best_].tone_probabilities(lane_, reading == Reading::gaussian ? Noise::gaussian : Noise::heavy_tailed,
-                                        probability);
+    blend_channels(probability);
   }
-  const auto floored = [&](int n, int tone) {
-    return (1 - kSymbolErrorFloor) * probability[n][tone] + kSymbolErrorFloor / mode_.tone_count;
-  };
+  const auto floored = [&](int n, int tone) { return with_error_floor(mode_, probability[n][tone]); };
   for (int i = 0; i < mode_.data_symbols(); i++) {
     for (int value = 0; value < mode_.tone_count; value++) {
       symbols_[i][value] = floored(mode_.data_position(i), mode_.gray[value]);

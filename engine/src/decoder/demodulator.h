@@ -1,6 +1,7 @@
 #pragma once
 
 #include <array>
+#include <limits>
 
 #include "code.h"
 #include "tracker.h"
@@ -17,9 +18,14 @@ class Demodulator {
   explicit Demodulator(const Window& window);
 
   /// A cheap first look. Returns the evidence of a signal, or minus infinity if the Costas arrays fall short.
-  float screen(Position at, const Pilots& pilots, LoudCells loud, float min_sync_log_odds);
+  float screen(Position at, const Pilots& pilots, LoudCells loud,
+               float min_sync_log_odds = -std::numeric_limits<float>::infinity());
+  /// Screens the candidate again where its whole frame says that it lies, and keeps the place with more evidence.
+  float realign();
   /// The full treatment of the candidate last screened. Returns the evidence; the rest then describes its result.
   float demodulate();
+  /// Tracks the channels once more, for a signal that starts at exactly this time.
+  void track_from(float start);
 
   /// Works out `symbols` and `sync_log_odds`. The incoherent reading may move the candidate, so it comes last.
   void read(Reading reading);
@@ -44,6 +50,7 @@ class Demodulator {
   static constexpr int kGroups = 3;
 
   void track_all_channels();
+  void blend_channels(ToneTable& probability);
 
   const Window& window_;
   const ModeSpec& mode_;
@@ -56,6 +63,7 @@ class Demodulator {
   bool is_smeared_ = false;
   Baseband band_;
   Cells cells_;
+  ToneTable guess_;  // The tones, from the cells' powers alone.
   std::array<Tracker, kGroups> trackers_;
   int best_ = 0, lane_ = 0;
   float evidence_ = 0, sync_log_odds_ = 0;

@@ -3,6 +3,8 @@
 #include <algorithm>
 #include <cmath>
 
+#include "phase_steps.h"
+
 namespace hamdigi {
 
 namespace {
@@ -12,6 +14,11 @@ constexpr float kReach = 0.7f;
 /// Drifts are tried in steps that bend the phase at the frame's ends by this many cycles.
 constexpr float kDriftStepTurns = 0.25f;
 constexpr int kSmoothingBins = 32;
+
+/// A gross error is at least this large, and its fit this many times stronger than chance.
+constexpr float kGrossTones = 0.07f;
+constexpr float kGrossSymbols = 0.04f;
+constexpr float kGrossSignificance = 3.0f;
 
 float peak_shift(float before, float peak, float after) {
   return std::clamp(0.5f * (after - before) / std::max(2 * peak - before - after, 1e-9f), -0.5f, 0.5f);
@@ -23,6 +30,28 @@ void keep_strongest(std::array<Track, 2>& best, const Track& track) {
 }
 
 }  // namespace
+
+std::optional<Position> gross_error(const ModeSpec& mode, const Cells& cells, const ToneTable& tone_probability) {
+  PhaseSteps steps;
+  std::array<Complex, kMaxTones> before{}, now{};
+  float power_before = 0, chance_power = 0;
+  for (int n = 0; n < mode.symbol_count; n++, before = now) {
+    Vec power{};
+    for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
+      const ComplexVec y = cells.from(n, tone) * (load(&tone_probability[n][tone]) * load(&cells.weight[n][tone]));
+      store(&now[tone], y);
+      power += norm(y);
+    }
+    for (int from = 0; from < mode.tone_count; from++) {
+      for (int to = 0; to < mode.tone_count; to++) steps.add(to - from, times(now[to], std::conj(before[from])));
+    }
+    chance_power += sum_of(power) * power_before;
+    power_before = sum_of(power);
+  }
+  const auto [error, power] = steps.best_fit();
+  const bool is_gross = std::abs(error.tone0) > kGrossTones || std::abs(error.start) > kGrossSymbols;
+  return is_gross && power > kGrossSignificance * chance_power ? std::optional(error) : std::nullopt;
+}
 
 FineSync::FineSync(const ModeSpec& mode, FftPlans& plans, const Cells& cells, const ToneTable& tone_probability)
     : mode_(mode), fft_(plans.complex(kBins)), reach_bins_(static_cast<int>(kReach * kBins / mode.sync_length)) {

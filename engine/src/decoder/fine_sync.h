@@ -1,6 +1,7 @@
 #pragma once
 
 #include <array>
+#include <optional>
 #include <vector>
 
 #include "cells.h"
@@ -13,6 +14,11 @@ struct Track {
   float offset = 0, drift = 0;
   float power = 0;
 };
+
+/// Fading bends a Costas array's phase, which moves its peak in the search by up to half a tone. If the whole frame
+/// shows that, what to add to the position.
+[[nodiscard]] std::optional<Position> gross_error(const ModeSpec& mode, const Cells& cells,
+                                                  const ToneTable& tone_probability);
 
 /// Finds a candidate's exact frequency from its carrier: the likely tone of each symbol, with the tone steps taken out.
 class FineSync {

@@ -3,6 +3,8 @@
 #include <algorithm>
 #include <cmath>
 
+#include "phase_steps.h"
+
 namespace hamdigi {
 
 namespace {
@@ -11,9 +13,7 @@ namespace {
 constexpr float kEchoDelayS = 0.0007f;
 constexpr float kMinTiltSnr = 0.05f;
 
-/// A gross error is looked for in these steps, and must fit this much better than none.
-constexpr int kGrossErrorSteps = 14;
-constexpr float kGrossErrorStepSymbols = 1.0f / 32;
+/// A gross error must fit this much better than none.
 constexpr float kGrossErrorMargin = 1.3f;
 constexpr float kMaxFineErrorSymbols = 0.05f;
 
@@ -68,28 +68,13 @@ GainFitter::Smoothed GainFitter::smooth_gain(const MeasuredGains& values) const 
 }
 
 std::optional<Position> GainFitter::gross_error(const Tones& tones, const MeasuredGains& measured) const {
-  // The steps in phase between neighbouring symbols show the error whatever the fading.
-  std::array<Complex, 2 * kMaxTones> by_tone_step{};
+  PhaseSteps steps;
   for (int n = 1; n < mode_.symbol_count; n++) {
-    by_tone_step[kMaxTones + tones[n] - tones[n - 1]] +=
-        times(measured.gain[n], std::conj(measured.gain[n - 1])) * std::min(measured.weight[n], measured.weight[n - 1]);
+    const float weight = std::min(measured.weight[n], measured.weight[n - 1]);
+    steps.add(tones[n] - tones[n - 1], times(measured.gain[n], std::conj(measured.gain[n - 1])) * weight);
   }
-  const auto rotation_if_late = [&](float symbols) {
-    ComplexVec sum{};
-    for (int i = 0; i < 2 * kMaxTones; i += kLanes) {
-      sum = sum + load(&by_tone_step[i]) * phasor(count_from(i - kMaxTones) * symbols);
-    }
-    return sum_of(sum);
-  };
-  std::optional<Position> error;
-  float best_power = kGrossErrorMargin * power_of(rotation_if_late(0));
-  for (int step = -kGrossErrorSteps; step <= kGrossErrorSteps; step++) {
-    const Complex rotation = rotation_if_late(step * kGrossErrorStepSymbols);
-    if (power_of(rotation) <= best_power) continue;
-    best_power = power_of(rotation);
-    error = Position{std::arg(rotation) / kTwoPi, step * kGrossErrorStepSymbols};
-  }
-  return error;
+  const PhaseSteps::Fit best = steps.best_fit();
+  return best.power > kGrossErrorMargin * steps.fit_if_late(0).power ? std::optional(best.error) : std::nullopt;
 }
 
 Position GainFitter::fine_error(const Tones& tones, const MeasuredGains& measured) const {

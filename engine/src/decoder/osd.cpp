@@ -14,7 +14,8 @@ namespace {
 /// Costs of patterns are whole numbers, so that a list's length can be counted before it is made.
 constexpr float kStepsPerNat = 8.0f;
 constexpr int kMaxCost = 112;
-constexpr float kExtraKeyBits = 0.0f;
+/// About one is usual, but keys that depend on few pivots are far from even.
+constexpr std::size_t kMaxMatchesPerPattern = 12;
 
 /// Deals the symbols out so that both halves hold about as much doubt.
 std::array<std::vector<int>, 2> split_symbols(const ModeSpec& mode, const ReliableBasis& basis) {
@@ -87,47 +88,71 @@ void ListDecoder::list_patterns(const ReliableBasis& basis, const std::vector<in
 
   std::sort(doubts_.begin(), doubts_.end(), [](const Doubt& a, const Doubt& b) { return a.cost < b.cost; });
   doubts_.push_back({{}, kMaxCost, 0});
-  out.clear();
-  out.push_back({from.word, from.key, 0, 0, 0});
-  for (std::size_t i = 0; i < out.size(); i++) {
+  // A pattern that no further doubt fits into goes to the back, so the loop below never has to look at it.
+  const int size = static_cast<int>(count);
+  out.resize(size);
+  out[0] = {from.word, from.key, 0, 0, 0};
+  int front = 1, back = size - 1;
+  for (int i = 0; i < front; i++) {
     const Pattern parent = out[i];
     for (int d = parent.next_doubt; parent.cost + doubts_[d].cost < limit; d++) {
       const Doubt& doubt = doubts_[d];
       if (parent.symbol_bits & doubt.symbol_bit) continue;
-      out.push_back({parent.word ^ doubt.change.word, parent.key ^ doubt.change.key,
-                     static_cast<std::uint16_t>(parent.cost + doubt.cost), static_cast<std::uint16_t>(d + 1),
-                     parent.symbol_bits | doubt.symbol_bit});
+      const int cost = parent.cost + doubt.cost;
+      const bool is_leaf = cost + doubts_[d + 1].cost >= limit;
+      out[is_leaf ? back : front] = {parent.word ^ doubt.change.word, parent.key ^ doubt.change.key,
+                                     static_cast<std::uint16_t>(cost), static_cast<std::uint16_t>(d + 1),
+                                     parent.symbol_bits | doubt.symbol_bit};
+      back -= is_leaf, front += !is_leaf;
     }
   }
+}
+
+/// Lists the pairs of patterns whose keys cancel. It works in rounds, one link of each key's chain at a time, which
+/// needs no branch that a processor could guess wrong.
+std::size_t ListDecoder::match_keys(int key_bits) {
+  const auto& [left, right] = lists_;
+  first_with_key_.assign(std::size_t{1} << key_bits, -1);
+  next_with_key_.resize(right.size());
+  for (std::size_t i = 0; i < right.size(); i++) {
+    next_with_key_[i] = std::exchange(first_with_key_[right[i].key], static_cast<int>(i));
+  }
+
+  const std::size_t limit = kMaxMatchesPerPattern * left.size();
+  if (matches_.size() < limit) matches_.resize(limit);
+  std::size_t count = 0;
+  const auto offer = [&](Match match) {
+    matches_[count] = match;
+    count += match.right >= 0;
+  };
+  for (std::size_t i = 0; i < left.size(); i++) offer({static_cast<int>(i), first_with_key_[left[i].key]});
+  for (std::size_t i = 0; i < count && count < limit; i++) {
+    offer({matches_[i].left, next_with_key_[matches_[i].right]});
+  }
+  return count;
 }
 
 std::vector<Codeword> ListDecoder::decode(const ModeSpec& mode, const SymbolTable& guide, const SymbolTable& symbols,
                                           int list_size) {
   // With about as many keys as patterns in a list, matching costs about as much as listing.
-  const int key_bits = static_cast<int>(std::lround(std::log2(list_size) + kExtraKeyBits));
+  const int key_bits = static_cast<int>(std::lround(std::log2(list_size)));
   const ReliableBasis basis(mode, guide, key_bits);
   const auto halves = split_symbols(mode, basis);
   list_patterns(basis, halves[0], basis.likeliest, list_size, lists_[0]);
   list_patterns(basis, halves[1], KeyedWord{}, list_size, lists_[1]);
   price_chunks(mode, symbols);
 
-  first_with_key_.assign(std::size_t{1} << key_bits, -1);
-  next_with_key_.resize(lists_[1].size());
-  for (std::size_t i = 0; i < lists_[1].size(); i++) {
-    next_with_key_[i] = std::exchange(first_with_key_[lists_[1][i].key], static_cast<int>(i));
-  }
+  const std::size_t match_count = match_keys(key_bits);
 
   constexpr float kNone = std::numeric_limits<float>::infinity();
   std::array<std::pair<float, Codeword>, kResults> best;
   best.fill({kNone, {}});
-  for (const Pattern& left : lists_[0]) {
-    for (int i = first_with_key_[left.key]; i >= 0; i = next_with_key_[i]) {
-      const Codeword word = left.word ^ lists_[1][i].word;
-      const float cost = cost_of(word);
-      if (cost >= best.back().first) continue;
-      best.back() = {cost, word};
-      for (int k = kResults - 1; k > 0 && best[k].first < best[k - 1].first; k--) std::swap(best[k], best[k - 1]);
-    }
+  for (std::size_t i = 0; i < match_count; i++) {
+    const Codeword word = lists_[0][matches_[i].left].word ^ lists_[1][matches_[i].right].word;
+    const float cost = cost_of(word);
+    if (cost >= best.back().first) continue;
+    best.back() = {cost, word};
+    for (int k = kResults - 1; k > 0 && best[k].first < best[k - 1].first; k--) std::swap(best[k], best[k - 1]);
   }
   std::vector<Codeword> words;
   for (const auto& [cost, word] : best) {

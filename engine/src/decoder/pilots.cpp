@@ -114,7 +114,7 @@ std::vector<ExpectedReply> expected_replies(const ModeSpec& mode, const Priors& 
     const bool fixes_calls =
         (payload_bits(form.mask, 0, kHalf) & payload_bits(form.mask, kHalf, kHalf)) == (1u << kHalf) - 1;
     const bool is_expected =
-        form.place.reach_s >= mode.slot_s && std::abs(form.place.offset_hz - offset_hz) <= form.place.reach_hz;
+        !form.place.has_time(mode) && std::abs(form.place.offset_hz - offset_hz) <= form.place.reach_hz;
     if (!fixes_calls || !is_expected) continue;
     const Tones tones = tones_of(mode, encode(mode, form.bits));
     if (std::any_of(replies.begin(), replies.end(),

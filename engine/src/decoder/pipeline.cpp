@@ -2,7 +2,8 @@
 
 #include <algorithm>
 #include <cmath>
-#include <limits>
+
+#include "frame_search.h"
 
 namespace hamdigi {
 
@@ -13,34 +14,40 @@ constexpr float kMaxOffsetHz = 5500.0f;
 /// A subtraction changes the cells of candidates up to this many tone spacings beyond its own tones.
 constexpr float kNeighbourMargin = 0.5f;
 
-/// How much lower the search and the gates go where the priors expect a station.
+/// How much lower the search goes where a station is expected.
 constexpr float kExpectedSyncBonus = 3.0f;
-constexpr float kExpectedOddsBonus = 4.0f;
-constexpr float kMinSyncLogOdds = 3.0f;
-/// A candidate with this much evidence that still fails is likelier to be disturbed than weak.
-constexpr float kDisturbedEvidence = 60.0f;
+/// The `sync` of a candidate that was not found by its Costas arrays.
+constexpr float kNoSync = 0;
 
 /// A word at a decode's place that shares this much more than chance of its data tones is that signal's residue.
 constexpr float kResidueShare = 0.4f;
 constexpr float kResidueReach = 0.7f;
 
+void keep_best(std::vector<Candidate>& candidates, std::size_t count) {
+  sort_best_first(candidates);
+  candidates.resize(std::min(candidates.size(), count));
+}
+
 }  // namespace
 
-Pipeline::Pipeline(Window& window, const DecodeRequest& request, const DecodeHandler& on_decode)
+Pipeline::Pipeline(Window& window, const DecodeRequest& request, Traces& traces, const DecodeHandler& on_decode)
     : window_(window),
       mode_(window.mode()),
       request_(request),
+      traces_(traces),
       on_decode_(on_decode),
+      axes_(mode_, request.start_s),
       effort_(effort_of(request.depth)),
       priors_(parse_priors(request.priors)),
-      sync_pilots_(sync_pilots(mode_)),
-      demodulator_(window),
-      finder_(mode_, priors_, effort_),
+      decoder_(window, axes_, priors_, effort_, traces),
       subtractor_(window),
       noise_(mode_) {}
 
 bool Pipeline::run() {
   if (!std::isfinite(request_.start_s)) return true;
+  traces_.open_slot(request_.mode, priors_.sequels);
+  expected_places_ = traces_.places();
+  expected_places_.insert(expected_places_.end(), priors_.places.begin(), priors_.places.end());
   subtract_known();
   const std::optional<float> priority_hz = request_.priority_hz;
   if (priority_hz) {
@@ -53,21 +60,26 @@ bool Pipeline::run() {
   // A signal on the very edge of the band may be measured just outside it.
   const float margin_hz = 0.5f * mode_.tone_spacing_hz();
   decode_region(region_of({request_.offset_hz.min - margin_hz, request_.offset_hz.max + margin_hz}));
-  const float priority_tone = position_of(priority_hz.value_or(0), 0).tone0;
+  const float priority_tone = axes_.position_of(priority_hz.value_or(0), 0).tone0;
   if (priority_hz && changed_near(priority_tone, priority_tone, first_elsewhere)) match_replies();
   return !stopped_;
 }
 
 bool Pipeline::should_stop() { return stopped_ = stopped_ || (request_.should_stop && request_.should_stop()); }
 
-Position Pipeline::position_of(float offset_hz, float dt_s) const {
-  return {offset_hz / mode_.tone_spacing_hz(), (dt_s + kFirstSyncS - request_.start_s) / mode_.symbol_s()};
+bool Pipeline::is_within(const Place& place, Position at) const {
+  return place.contains(axes_.offset_hz_of(at), axes_.dt_s_of(at));
+}
+
+bool Pipeline::is_expected(Position at) const {
+  return std::any_of(expected_places_.begin(), expected_places_.end(),
+                     [&](const Place& place) { return is_within(place, at); });
 }
 
 Region Pipeline::region_of(Range offset_hz) const {
   const Range dt_s = request_.dt_s.value_or(Range{mode_.min_dt_s, mode_.max_dt_s});
-  Region region{position_of(std::max(offset_hz.min, 0.0f), dt_s.min),
-                position_of(std::min(offset_hz.max, kMaxOffsetHz), dt_s.max)};
+  Region region{axes_.position_of(std::max(offset_hz.min, 0.0f), dt_s.min),
+                axes_.position_of(std::min(offset_hz.max, kMaxOffsetHz), dt_s.max)};
   // Less than half a frame cannot be decoded.
   region.low.start = std::max(region.low.start, -mode_.middle_symbol());
   region.high.start = std::min(region.high.start, window_.symbols() - mode_.middle_symbol());
@@ -76,7 +88,7 @@ Region Pipeline::region_of(Range offset_hz) const {
 
 void Pipeline::subtract_known() {
   for (const KnownSignal& known : priors_.known) {
-    const Position at = position_of(known.offset_hz, known.dt_s);
+    const Position at = axes_.position_of(known.offset_hz, known.dt_s);
     if (at.start < -0.9f * mode_.symbol_count || at.start > window_.symbols()) continue;
     signals_.push_back({known.payload, tones_of(mode_, encode(mode_, known.payload)), at, 0, 0, {}});
     subtractor_.subtract(signals_.back());
@@ -85,19 +97,24 @@ void Pipeline::subtract_known() {
 
 void Pipeline::decode_region(const Region& region) {
   if (region.is_empty()) return;
-  std::optional<std::size_t> first_change;
+  decode_in_passes(region, search(region, std::nullopt));
+  if (effort_.faded_frames > 0) decode_in_passes(region, look_again(region));
+}
+
+void Pipeline::decode_in_passes(const Region& region, std::vector<Candidate> candidates) {
   for (int pass = 0; pass < effort_.passes; pass++) {
     const std::size_t first_new = signals_.size();
     const bool is_last = pass + 1 == effort_.passes;
-    for (const Candidate& candidate : search(region, first_change)) {
+    for (const Candidate& candidate : candidates) {
       if (should_stop()) return;
       // Beside a signal that has just gone, the next pass's search will know better.
       if (!is_last && changed_near(candidate.at.tone0, candidate.at.tone0, first_new)) continue;
-      if (const auto word = decode_candidate(candidate)) take(*word);
+      const bool is_vouched_for = candidate.sync == kNoSync || is_expected(candidate.at);
+      if (const auto word = decoder_.decode(candidate, is_vouched_for)) take(*word);
     }
     if (is_last || signals_.size() == first_new) return;
     refit_neighbours(first_new);
-    first_change = first_new;
+    candidates = search(region, first_new);
   }
 }
 
@@ -105,30 +122,55 @@ std::vector<Candidate> Pipeline::search(const Region& region, std::optional<std:
   const auto is_wanted = [&](float low, float high) { return !first_change || changed_near(low, high, *first_change); };
   // Four short arrays carry less energy than three long ones, so their search has to reach further into the noise.
   const float min_sync = effort_.min_sync - static_cast<float>(mode_.sync_blocks - 3);
-  const float min_expected_sync = min_sync - (priors_.places.empty() ? 0 : kExpectedSyncBonus);
+  const float min_expected_sync = min_sync - (expected_places_.empty() ? 0 : kExpectedSyncBonus);
 
   std::vector<Candidate> found, kept;
   // Starting below the region gives the noise floor something to measure on that side.
   for (int tone = std::max(0, static_cast<int>(region.low.tone0) - 16); tone <= region.high.tone0;
        tone += kSearchedTones) {
     if (should_stop()) return {};
-    if (!is_wanted(tone, tone + kSearchedTones)) continue;
+    WantedTones wanted;
+    for (int i = 0; i < kSearchedTones; i++) {
+      const float low = tone + i - 0.25f, high = low + 1;
+      wanted[i] = high >= region.low.tone0 && low <= region.high.tone0 && is_wanted(low, high);
+    }
+    if (first_change && wanted.none()) continue;
     whiten_strip(window_, tone, strip_);
     noise_.update(tone, strip_);
-    search_strip(window_, strip_, region, effort_.grid, min_expected_sync, found);
+    search_strip(window_, strip_, region, wanted, effort_.grid, min_expected_sync, found);
   }
   for (Candidate candidate : found) {
     if (!is_wanted(candidate.at.tone0, candidate.at.tone0)) continue;
     if (is_expected(candidate.at)) candidate.sync += kExpectedSyncBonus;
     if (candidate.sync >= min_sync) kept.push_back(candidate);
   }
-  std::sort(kept.begin(), kept.end(), [](const Candidate& a, const Candidate& b) { return a.sync > b.sync; });
-  kept.resize(std::min<std::size_t>(kept.size(), effort_.max_candidates));
+  keep_best(kept, effort_.max_candidates);
   return kept;
 }
 
+std::vector<Candidate> Pipeline::look_again(const Region& region) {
+  std::vector<Candidate> found;
+  for (int tone = static_cast<int>(region.low.tone0); tone <= region.high.tone0; tone += kSearchedTones) {
+    if (should_stop()) return {};
+    search_frames(window_, tone, region, found);
+  }
+  keep_best(found, effort_.faded_frames);
+  for (Candidate& candidate : found) candidate.sync = kNoSync;
+
+  for (const Place& place : expected_places_) {
+    const Position at = axes_.position_of(place.offset_hz, place.dt_s);
+    const auto is_there = [&](const Signal& signal) { return is_within(place, signal.at); };
+    if (place.has_time(mode_) && region.contains(at) && std::none_of(signals_.begin(), signals_.end(), is_there)) {
+      found.push_back({at, kNoSync});
+    }
+  }
+  return found;
+}
+
+float Pipeline::neighbour_reach() const { return mode_.tone_count + kNeighbourMargin; }
+
 bool Pipeline::changed_near(float low_tone, float high_tone, std::size_t first) const {
-  const float reach = mode_.tone_count + kNeighbourMargin;
+  const float reach = neighbour_reach();
   return std::any_of(signals_.begin() + first, signals_.end(), [&](const Signal& signal) {
     return signal.at.tone0 > low_tone - reach && signal.at.tone0 < high_tone + reach;
   });
@@ -151,53 +193,25 @@ void Pipeline::match_replies() {
     };
     if (region.is_empty() || should_stop() || std::any_of(signals_.begin(), signals_.end(), is_reply)) continue;
     for (const Position at : search_by_pilots(window_, reply.pilots, region)) {
-      demodulator_.screen(at, reply.pilots, LoudCells::interference, -std::numeric_limits<float>::infinity());
-      demodulator_.demodulate();
-      demodulator_.read(Reading::gaussian);
-      if (const auto word = find_word()) return take(*word);
+      if (const auto word = decoder_.decode(at, reply.pilots)) return take(*word);
     }
   }
 }
 
-std::optional<Codeword> Pipeline::find_word() {
-  const Position at = demodulator_.position();
-  return finder_.find(demodulator_, offset_hz_of(at), dt_s_of(at));
-}
-
-std::optional<Codeword> Pipeline::decode_candidate(const Candidate& candidate) {
-  const float bonus = is_expected(candidate.at) ? kExpectedOddsBonus : 0;
-  const auto demodulate = [&](LoudCells loud) {
-    const float evidence = demodulator_.screen(candidate.at, sync_pilots_, loud, effort_.min_sync_log_odds - bonus);
-    return evidence >= effort_.min_evidence - 2 * bonus ? demodulator_.demodulate() : 0;
-  };
-  const auto read = [&](Reading reading) -> std::optional<Codeword> {
-    demodulator_.read(reading);
-    if (demodulator_.sync_log_odds() < kMinSyncLogOdds - bonus) return std::nullopt;
-    return find_word();
-  };
-
-  const float evidence = demodulate(LoudCells::interference);
-  if (const auto word = evidence > 0 ? read(Reading::gaussian) : std::nullopt) return word;
-  if (evidence > kDisturbedEvidence) {
-    if (const auto word = read(Reading::heavy_tailed)) return word;
-    if (const auto word = read(Reading::incoherent)) return word;
-  }
-  if (candidate.sync < effort_.retry_sync || demodulate(LoudCells::signal) <= kDisturbedEvidence) return std::nullopt;
-  return read(Reading::heavy_tailed);
-}
-
 void Pipeline::take(const Codeword& word) {
-  Signal signal{payload_of(mode_, word), tones_of(mode_, word), demodulator_.position(), demodulator_.drift(), 0, {}};
+  const Demodulator& heard = decoder_.signal();
+  Signal signal{payload_of(mode_, word), tones_of(mode_, word), heard.position(), heard.drift(), 0, {}};
   if (is_residue(signal)) return;
   // The same message elsewhere in the band, such as a transmitter's hum sideband, is subtracted but not reported.
   const bool is_repeat = std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
     return other.payload == signal.payload && std::abs(other.at.start - signal.at.start) < mode_.middle_symbol();
   });
   subtractor_.subtract(signal);
-  const float power = demodulator_.is_smeared() ? signal.spread_power : signal.power;
-  if (!is_repeat) {
-    on_decode_({signal.payload, noise_.snr_db(power, signal.at.tone0), dt_s_of(signal.at), offset_hz_of(signal.at)});
-  }
+  const float power = heard.is_smeared() ? signal.spread_power : signal.power;
+  const float offset_hz = axes_.offset_hz_of(signal.at), dt_s = axes_.dt_s_of(signal.at);
+  if (!is_repeat) on_decode_({signal.payload, noise_.snr_db(power, signal.at.tone0), dt_s, offset_hz});
+  traces_.forget(offset_hz, dt_s);
+  decoder_.forget_attempts(signal.at.tone0 - neighbour_reach(), signal.at.tone0 + neighbour_reach());
   signals_.push_back(std::move(signal));
 }
 

@@ -10,8 +10,9 @@ namespace hamdigi {
 
 namespace {
 
-constexpr std::uint32_t kVersion = 1;
+constexpr std::uint32_t kVersion = 2;
 constexpr std::uint32_t kMaxFields = 32, kMaxFieldBits = 29, kMaxValues = 1 << 16, kMaxForms = 4096, kMaxKnown = 256;
+constexpr std::uint32_t kMaxSequels = 16, kMaxSlotsLater = 16;
 constexpr float kMaxHz = kSampleRateHz / 2, kMaxS = 100;
 
 /// Reads little-endian words, as every target stores them. After a failure it gives zeros.
@@ -73,6 +74,7 @@ Field read_field(Reader& in) {
 Form read_form(Reader& in, std::size_t field_count) {
   Form form;
   form.weight = in.number(1e-12f, 1e6f);
+  form.caution = in.number(0, 100);
   form.place = {in.number(0, kMaxHz), in.number(-kMaxS, kMaxS), in.number(0, kMaxHz), in.number(0, kMaxS)};
   form.mask = in.payload();
   form.bits = in.payload();
@@ -81,11 +83,23 @@ Form read_form(Reader& in, std::size_t field_count) {
   return form;
 }
 
-}  // namespace
-
-bool Priors::expect_station_at(float offset_hz, float dt_s) const {
-  return std::any_of(places.begin(), places.end(), [&](const Place& place) { return place.contains(offset_hz, dt_s); });
+Sequels read_sequels(Reader& in) {
+  Sequels sequels;
+  sequels.slot = in.integer(UINT32_MAX);
+  sequels.reach_hz = in.number(0, kMaxHz);
+  sequels.reach_s = in.number(0, kMaxS);
+  sequels.kinds.resize(in.integer(kMaxSequels));
+  for (Sequel& kind : sequels.kinds) {
+    kind.slots_later = in.integer(kMaxSlotsLater);
+    kind.first_bit = static_cast<int>(in.integer(kCodeBits));
+    kind.width = static_cast<int>(in.integer(kCodeBits));
+    kind.weight = in.number(1e-12f, 1e6f);
+    in.require(kind.slots_later > 0 && kind.first_bit + kind.width <= kCodeBits);
+  }
+  return sequels;
 }
+
+}  // namespace
 
 Priors parse_priors(const std::vector<std::uint8_t>& bytes) {
   Reader in(bytes);
@@ -97,6 +111,7 @@ Priors parse_priors(const std::vector<std::uint8_t>& bytes) {
   for (Form& form : priors.forms) form = read_form(in, priors.fields.size());
   priors.known.resize(in.integer(kMaxKnown));
   for (KnownSignal& signal : priors.known) signal = {in.payload(), in.number(0, kMaxHz), in.number(-kMaxS, kMaxS)};
+  priors.sequels = read_sequels(in);
 
   if (!in.succeeded()) priors = {};
   if (priors.forms.empty()) priors.forms.emplace_back();

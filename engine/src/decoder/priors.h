@@ -23,6 +23,8 @@ struct Place {
   [[nodiscard]] bool contains(float at_hz, float at_dt_s) const {
     return is_everywhere() || (std::abs(at_hz - offset_hz) <= reach_hz && std::abs(at_dt_s - dt_s) <= reach_s);
   }
+  /// A partner's reply is expected at an offset, but at any time.
+  [[nodiscard]] bool has_time(const ModeSpec& mode) const { return reach_s < mode.slot_s; }
 };
 
 /// A family of payloads: some bits are fixed, some follow fields, and the rest are equally likely either way.
@@ -30,6 +32,8 @@ struct Form {
   /// For a form that applies everywhere, its share of the traffic. For one that is tied to a place, the odds that
   /// a signal there is of this form rather than an unknown station's.
   float weight = 1;
+  /// Log-odds demanded beyond the usual, of a word of this form that the priors all but spell out.
+  float caution = 0;
   Place place;
   Payload mask{}, bits{};
   std::uint32_t fields = 0;  // A bit per index into `Priors::fields`.
@@ -41,14 +45,27 @@ struct KnownSignal {
   float offset_hz, dt_s;
 };
 
+/// One way in which a transmission follows an earlier one from the same place: a run of the codeword's bits stays.
+struct Sequel {
+  std::uint32_t slots_later;
+  int first_bit, width;
+  float weight;  // As for a form that is tied to a place.
+};
+
+/// How this slot may continue signals that earlier slots could not decode.
+struct Sequels {
+  std::uint32_t slot = 0;  // Its number, which may wrap around.
+  float reach_hz = 0, reach_s = 0;
+  std::vector<Sequel> kinds;
+};
+
 /// What is likely to be on the air. core/decoding/priorsCodec.js writes it and documents the bytes.
 struct Priors {
   std::vector<Field> fields;
   std::vector<Form> forms;
   std::vector<KnownSignal> known;
+  Sequels sequels;
   std::vector<Place> places;  // Of the forms that have one, without repeats.
-
-  [[nodiscard]] bool expect_station_at(float offset_hz, float dt_s) const;
 };
 
 /// Bytes that are empty or malformed give priors under which all payloads are equally likely.

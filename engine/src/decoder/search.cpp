@@ -7,7 +7,6 @@ namespace hamdigi {
 
 namespace {
 
-constexpr int kSearchedBins = 2 * kSearchedTones;
 /// A bin is half a tone spacing wide and is searched at up to three offsets on either side of its centre.
 constexpr int kMaxOffsetPairs = 3;
 /// The lowest bits of a score carry the index of the offset that gave it.
@@ -52,12 +51,10 @@ std::vector<StripRow> inverse_noise(const Window& window, const Strip& strip) {
 /// The spectrum of every one-symbol stretch that starts `first_sample` into a symbol.
 void symbol_spectra(const Window& window, const Strip& strip, int first_sample, const std::vector<bool>& wanted,
                     std::vector<SpectrumRow>& rows) {
-  Fft& fft = window.plans().complex(kStripBins);
-  alignas(Vec) Complex padded[kStripBins] = {}, spectrum[kStripBins];
+  SymbolTransform transform(window);
   for (int m = 0; m + 1 < window.symbols(); m++) {
     if (!wanted[m]) continue;
-    std::copy_n(&strip.band.samples[m * kStripTones + first_sample], kStripTones, padded);
-    fft.forward(padded, spectrum);
+    const Complex* spectrum = transform.spectrum_at(strip.band, m * kStripTones + first_sample);
     // A signal in an odd bin turns by half a cycle in each symbol.
     const Vec scale = (m % 2 ? Vec{1, -1, 1, -1} : splat(1)) / static_cast<float>(kStripTones);
     for (int bin = 0; bin < kStripBins; bin += kLanes) {
@@ -82,9 +79,9 @@ class Correlator {
   }
 
   /// `rows` and `inverse` begin at the frame's first symbol.
-  void score(const SpectrumRow* const* rows, const StripRow* const* inverse, int first_bin, int end_bin,
+  void score(const SpectrumRow* const* rows, const StripRow* const* inverse, const std::vector<int>& bins,
              StripRow& out) const {
-    for (int bin = first_bin; bin < end_bin; bin += kLanes) {
+    for (const int bin : bins) {
       Vec sum[2 * kOffsetPairs] = {}, loudest[2 * kOffsetPairs] = {};
       for (int block = 0; block < mode_.sync_blocks; block++) {
         const int first = mode_.sync_starts[block];
@@ -133,7 +130,8 @@ class Correlator {
 
 /// The part of a strip that is scored: starts from `first_symbol` on in steps, and bins.
 struct ScoreMap {
-  int first_symbol, symbol_count, steps_per_symbol, first_bin, end_bin, offset_pairs;
+  int first_symbol, symbol_count, steps_per_symbol, offset_pairs;
+  std::vector<int> bins;  // The first of each vector.
   std::vector<StripRow> rows;
 };
 
@@ -164,8 +162,7 @@ void fill_scores(const Window& window, const Strip& strip, ScoreMap& map) {
   for (int step = 0; step < map.steps_per_symbol; step++) {
     symbol_spectra(window, strip, step * kStripTones / map.steps_per_symbol, wanted, spectra);
     for (int m = 0; m < map.symbol_count; m++) {
-      correlator.score(&rows[m], &inverse_rows[m], map.first_bin, map.end_bin,
-                       map.rows[m * map.steps_per_symbol + step]);
+      correlator.score(&rows[m], &inverse_rows[m], map.bins, map.rows[m * map.steps_per_symbol + step]);
     }
   }
 }
@@ -191,8 +188,12 @@ Candidate interpolate_peak(const ScoreMap& map, int row, int bin, float first_to
 
 }  // namespace
 
-void search_strip(const Window& window, const Strip& strip, const Region& region, SearchGrid grid, float min_sync,
-                  std::vector<Candidate>& out) {
+void sort_best_first(std::vector<Candidate>& candidates) {
+  std::sort(candidates.begin(), candidates.end(), [](const auto& a, const auto& b) { return a.sync > b.sync; });
+}
+
+void search_strip(const Window& window, const Strip& strip, const Region& region, WantedTones wanted, SearchGrid grid,
+                  float min_sync, std::vector<Candidate>& out) {
   const bool long_arrays = window.mode().sync_length == 7;
   const float first_tone = window.zero_tone_of(strip.band);
   ScoreMap map;
@@ -200,8 +201,11 @@ void search_strip(const Window& window, const Strip& strip, const Region& region
   map.symbol_count = static_cast<int>(std::ceil(region.high.start + 0.25f)) - map.first_symbol;
   map.steps_per_symbol = grid.steps_per_symbol;
   map.offset_pairs = long_arrays ? grid.steps_per_tone / 4 : 2;
-  map.first_bin = std::max(0, static_cast<int>(2 * (region.low.tone0 - first_tone)) - 1) / kLanes * kLanes;
-  map.end_bin = std::min(kSearchedBins, static_cast<int>(2 * (region.high.tone0 - first_tone)) + 3);
+  // A peak is known by its neighbours, so those are scored too.
+  const WantedTones scored = wanted | wanted << 1 | wanted >> 1;
+  for (int tone = 0; tone < kSearchedTones; tone += kLanes / 2) {
+    if (scored[tone] || scored[tone + 1]) map.bins.push_back(2 * tone);
+  }
 
   if (!long_arrays) {
     fill_scores<4, 2>(window, strip, map);
@@ -212,10 +216,13 @@ void search_strip(const Window& window, const Strip& strip, const Region& region
   }
 
   for (int row = 1; row + 1 < static_cast<int>(map.rows.size()); row++) {
-    for (int bin = map.first_bin; bin < map.end_bin; bin++) {
-      if (map.rows[row][bin] < 0.9f * min_sync || !is_peak(map, row, bin)) continue;
-      const Candidate candidate = interpolate_peak(map, row, bin, first_tone);
-      if (candidate.sync >= min_sync && region.contains(candidate.at)) out.push_back(candidate);
+    for (const int first : map.bins) {
+      if (max_of(load(&map.rows[row][first])) < 0.9f * min_sync) continue;
+      for (int bin = first; bin < first + kLanes; bin++) {
+        if (!wanted[bin / 2] || !is_peak(map, row, bin)) continue;
+        const Candidate candidate = interpolate_peak(map, row, bin, first_tone);
+        if (candidate.sync >= min_sync && region.contains(candidate.at)) out.push_back(candidate);
+      }
     }
   }
 }

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <cmath>
 #include <complex>
 #include <cstdint>
 #include <cstring>
@@ -64,6 +65,9 @@ inline Vec vlog(Vec x) {
   const Vec t = (mantissa - 1.0f) / (mantissa + 1.0f);
   return __builtin_convertvector(octaves, Vec) * 0.69314718f + t * (2.0f + t * t * 0.6764f);
 }
+
+/// ln(exp(a) + exp(b)).
+inline float log_of_sum(float a, float b) { return (a > b ? a : b) + std::log1p(std::exp(-std::abs(a - b))); }
 
 /// Turns `count` log-likelihoods, a multiple of four, into probabilities that add up to 1.
 inline void normalise_log_probabilities(const float* metric, int count, float* probability) {

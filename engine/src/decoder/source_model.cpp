@@ -60,7 +60,7 @@ void SourceModel::weigh(const SymbolTable& symbols, float offset_hz, float dt_s)
   for (int n = 0; n < payload_symbols_; n++) {
     for (int value = 0; value < mode_.tone_count; value++) plain_[n][value] = symbols[n][value ^ scrambling_[n]];
   }
-  for (FieldState& field : fields_) field.gain = -1;
+  for (FieldState& field : fields_) field.gain = -1, field.factors.reset();
 
   // Parts that share a symbol are treated as independent, which lets every form reuse a field's sum.
   fits_.clear();
@@ -145,11 +145,22 @@ void SourceModel::apply_piece(const Piece& piece, const Field& field, const Fiel
   }
 }
 
+const SymbolTable& SourceModel::field_factors(int index) {
+  FieldState& state = fields_[index];
+  if (state.factors) return *state.factors;
+  for (auto& symbol : state.factors.emplace()) symbol.fill(1);
+  for (const Piece& piece : state.pieces) apply_piece(piece, priors_.fields[index], state, *state.factors);
+  return *state.factors;
+}
+
 SymbolTable SourceModel::symbols_given(const Form& form) {
   SymbolTable symbols = sent_;
   for (std::size_t index = 0; index < fields_.size(); index++) {
     if (!(form.fields >> index & 1) || field_gain(static_cast<int>(index)) <= 0) continue;
-    for (const Piece& piece : fields_[index].pieces) apply_piece(piece, priors_.fields[index], fields_[index], symbols);
+    const SymbolTable& factors = field_factors(static_cast<int>(index));
+    for (int n = 0; n < payload_symbols_; n++) {
+      for (int value = 0; value < kMaxTones; value++) symbols[n][value] *= factors[n][value];
+    }
   }
   for (int n = 0; n < payload_symbols_; n++) {
     const unsigned mask = symbol_bits(form.mask, n), bits = symbol_bits(form.bits, n) ^ scrambling_[n];
@@ -162,27 +173,37 @@ SymbolTable SourceModel::symbols_given(const Form& form) {
   return symbols;
 }
 
+double SourceModel::prior_under(const Form& form, const Payload& payload) const {
+  int free_bits = kPayloadBits;
+  for (std::size_t i = 0; i < payload.size(); i++) {
+    if ((payload[i] ^ form.bits[i]) & form.mask[i]) return 0;
+    free_bits -= __builtin_popcount(form.mask[i]);
+  }
+  double weight = form.weight;
+  for (std::size_t index = 0; index < fields_.size(); index++) {
+    if (!(form.fields >> index & 1)) continue;
+    const Field& field = priors_.fields[index];
+    const std::uint32_t value = payload_bits(payload, field.first_bit, field.width);
+    const auto found = std::lower_bound(field.values.begin(), field.values.end(), value);
+    if (found == field.values.end() || *found != value) return 0;
+    weight *= field.probabilities[found - field.values.begin()];
+    free_bits -= field.width;
+  }
+  return std::ldexp(weight, -free_bits);
+}
+
 float SourceModel::log_prior(const Payload& payload) const {
   double total = 1e-300;
-  for (const Fit& fit : fits_) {
-    const Form& form = *fit.form;
-    int free_bits = kPayloadBits;
-    double weight = form.weight;
-    for (std::size_t i = 0; i < payload.size(); i++) {
-      if ((payload[i] ^ form.bits[i]) & form.mask[i]) weight = 0;
-      free_bits -= __builtin_popcount(form.mask[i]);
-    }
-    for (std::size_t index = 0; index < fields_.size() && weight > 0; index++) {
-      if (!(form.fields >> index & 1)) continue;
-      const Field& field = priors_.fields[index];
-      const std::uint32_t value = payload_bits(payload, field.first_bit, field.width);
-      const auto found = std::lower_bound(field.values.begin(), field.values.end(), value);
-      weight *= found != field.values.end() && *found == value ? field.probabilities[found - field.values.begin()] : 0;
-      free_bits -= field.width;
-    }
-    total += std::ldexp(weight, -free_bits);
-  }
+  for (const Fit& fit : fits_) total += prior_under(*fit.form, payload);
   return static_cast<float>(std::log(total));
+}
+
+float SourceModel::caution(const Payload& payload) const {
+  float caution = 0;
+  for (const Fit& fit : fits_) {
+    if (fit.form->caution > caution && prior_under(*fit.form, payload) > 0) caution = fit.form->caution;
+  }
+  return caution;
 }
 
 }  // namespace hamdigi

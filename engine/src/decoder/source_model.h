@@ -1,5 +1,6 @@
 #pragma once
 
+#include <optional>
 #include <vector>
 
 #include "code.h"
@@ -28,6 +29,8 @@ class SourceModel {
   [[nodiscard]] SymbolTable symbols_given(const Form& form);
   /// ln of a payload's prior weight at the candidate's place.
   [[nodiscard]] float log_prior(const Payload& payload) const;
+  /// The greatest `Form::caution` among the forms that allow it.
+  [[nodiscard]] float caution(const Payload& payload) const;
 
  private:
   /// The part of a field that falls into one chunk of the codeword.
@@ -37,14 +40,17 @@ class SourceModel {
   };
   struct FieldState {
     std::vector<Piece> pieces;
-    std::vector<float> posterior;  // Per value; its sum is `gain`.
-    double gain = -1;              // Negative until it is worked out for this candidate.
+    std::vector<float> posterior;        // Per value; its sum is `gain`.
+    std::optional<SymbolTable> factors;  // What the field does to the symbols' probabilities, once it is worked out.
+    double gain = -1;                    // Negative until it is worked out for this candidate.
   };
 
   [[nodiscard]] unsigned symbol_bits(const Payload& payload, int symbol) const;
   [[nodiscard]] double fixed_bits_gain(const Form& form) const;
+  [[nodiscard]] double prior_under(const Form& form, const Payload& payload) const;
   void fill_likelihoods(Piece& piece) const;
   double field_gain(int index);
+  const SymbolTable& field_factors(int index);
   void apply_piece(const Piece& piece, const Field& field, const FieldState& state, SymbolTable& symbols) const;
 
   const ModeSpec& mode_;

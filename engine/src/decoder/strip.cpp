@@ -66,6 +66,14 @@ StripRow smooth_over_frequency(const StripRow& level) {
 
 }  // namespace
 
+StripRow noise_level(const std::vector<const float*>& rows) { return smooth_over_frequency(measure_level(rows)); }
+
+const Complex* SymbolTransform::spectrum_at(const Baseband& band, int first_sample) {
+  std::copy_n(&band.samples[first_sample], kStripTones, padded_);
+  fft_.forward(padded_, spectrum_);
+  return spectrum_;
+}
+
 void whiten_strip(const Window& window, int first_tone, Strip& strip) {
   window.extract(static_cast<float>(first_tone), kStripGuardTones, kStripTones, strip.band);
   auto& samples = strip.band.samples;
@@ -94,7 +102,7 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
 
   const auto rows = heard_rows(window, strip);
   measure_patches(rows, strip);
-  const StripRow level = smooth_over_frequency(measure_level(rows));
+  const StripRow level = noise_level(rows);
   const float least_level = kLeastLevelShare * sum_of(total_power) / (frames * kStripBins);
   std::fill(samples.begin(), samples.end(), 0);
   for (int m = 0; m < frames; m++) {

@@ -14,6 +14,7 @@ constexpr int kStripBins = 2 * kStripTones;
 constexpr int kStripGuardTones = 2;
 /// How many of a strip's frequencies can be a signal's lowest tone.
 constexpr int kSearchedTones = 60;
+constexpr int kSearchedBins = 2 * kSearchedTones;
 
 using StripRow = std::array<float, kStripBins>;
 
@@ -25,7 +26,23 @@ struct Strip {
   Baseband band;                // Whitened, with its first searched frequency at 0 Hz.
   std::vector<StripRow> power;  // After whitening, a row per symbol. Row m is centred on time m + 1.
   /// Before whitening: for each column of patches, the mean power of a tone cell in those that hold audio.
-  std::array<std::vector<float>, 2 * kSearchedTones / kPatchSize> patches;
+  std::array<std::vector<float>, kSearchedBins / kPatchSize> patches;
+};
+
+/// The noise in each bin of these rows of powers, smoothed over frequency.
+[[nodiscard]] StripRow noise_level(const std::vector<const float*>& rows);
+
+/// Transforms one-symbol stretches of a strip's band.
+class SymbolTransform {
+ public:
+  explicit SymbolTransform(const Window& window) : fft_(window.plans().complex(kStripBins)) {}
+
+  /// `kStripBins` values, which last until the next call.
+  [[nodiscard]] const Complex* spectrum_at(const Baseband& band, int first_sample);
+
+ private:
+  Fft& fft_;
+  alignas(Vec) Complex padded_[kStripBins] = {}, spectrum_[kStripBins];
 };
 
 void whiten_strip(const Window& window, int first_tone, Strip& strip);

@@ -146,7 +146,7 @@ void Subtractor::subtract(Signal& signal) {
   Reference reference = make_reference(window_, band_, signal);
   MeasuredGains measured = measure(window_, band_, signal, reference);
   const auto move_by = [&](Position error) {
-    signal.at = {signal.at.tone0 + error.tone0, signal.at.start + error.start};
+    signal.at = signal.at + error;
     reference = make_reference(window_, band_, signal);
     measured = measure(window_, band_, signal, reference);
   };

@@ -14,6 +14,8 @@ struct Position {
   float start;  // From the window's first sample to the first sync symbol.
 };
 
+inline Position operator+(Position a, Position b) { return {a.tone0 + b.tone0, a.start + b.start}; }
+
 /// A rectangle of time and frequency.
 struct Region {
   Position low, high;

@@ -4,28 +4,32 @@
 
 #include "demodulator.h"
 #include "effort.h"
+#include "expectation.h"
 #include "osd.h"
-#include "source_model.h"
 
 namespace hamdigi {
 
-/// Looks for the codeword in a demodulated candidate, form by form, and accepts one only on the odds that it was sent.
+/// Looks for the codeword in a demodulated candidate, form by form. A signal that yields none leaves a trace.
 class WordFinder {
  public:
-  WordFinder(const ModeSpec& mode, const Priors& priors, const Effort& effort)
-      : mode_(mode), effort_(effort), source_(mode, priors) {}
+  struct Finding {
+    std::optional<Codeword> word;
+    float promise;  // The log-odds that the right word was expected to reach, under the best form.
+  };
 
-  [[nodiscard]] std::optional<Codeword> find(const Demodulator& signal, float offset_hz, float dt_s);
+  WordFinder(const ModeSpec& mode, const Priors& priors, const Effort& effort, Traces& traces)
+      : mode_(mode), effort_(effort), traces_(traces), expected_(mode, priors) {}
+
+  [[nodiscard]] Finding find(const Demodulator& signal, float offset_hz, float dt_s);
 
  private:
-  [[nodiscard]] float placement_penalty(const Demodulator& signal) const;
   [[nodiscard]] float promise_of(const SymbolTable& symbols) const;
-  [[nodiscard]] std::optional<Codeword> try_form(const Demodulator& signal, const SymbolTable& symbols);
-  [[nodiscard]] bool is_convincing(const Demodulator& signal, const Codeword& word) const;
+  [[nodiscard]] std::optional<Codeword> try_form(const Demodulator& signal, const SymbolTable& symbols, float promise);
 
   const ModeSpec& mode_;
   const Effort& effort_;
-  SourceModel source_;
+  Traces& traces_;
+  Expectation expected_;
   ListDecoder lists_;
 };
 

@@ -48,6 +48,20 @@ TEST(fading_signals_decode) {
 TEST(drifting_signals_decode) { CHECK(decoded_of_ten(Mode::ft8, {0, 0, -22.5f, 0, 0.1f}) >= 8); }
 TEST(fluttering_signals_decode) { CHECK(decoded_of_ten(Mode::ft8, {0, 0, -6, 8}) >= 7); }
 
+TEST(a_second_look_finds_signals_whose_costas_arrays_have_faded) {
+  Air air(Mode::ft8, 16), clean(Mode::ft8, 17, 0);
+  for (int i = 0; i < 10; i++) clean.send({300 + 260 * i + air.uniform(0, 20), 0, -19});
+  for (std::size_t n = 0; n < air.audio.size(); n++) {
+    const int symbol = static_cast<int>(n - kFirstSyncS * kSampleRateHz) / air.mode.symbol_samples;
+    air.audio[n] += clean.audio[n] * (symbol % 36 < 7 ? 0.35f : 1.0f);
+  }
+  const auto sent = clean.decode(), heard = air.decode();
+  CHECK(sent.size() == 10 && heard.size() >= 6);
+  for (const Decode& decode : heard) CHECK(find(sent, decode.payload));
+  air.request.depth = Depth::fast;
+  CHECK(air.decode().size() <= 3);
+}
+
 TEST(a_weak_signal_decodes_under_two_stronger_ones) {
   for (const Mode name : kModes) {
     Air air(name, 12);

@@ -149,16 +149,18 @@ TEST(damaged_priors_are_ignored_or_harmless) {
   };
   // clang-format off
   const std::uint32_t words[] = {
-      1,                                                                         // The version.
-      1, 3, 13, 2, 5, 900, word(0.5f), word(0.5f),                               // A field.
-      2, word(1), 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0,                               // A form for any payload,
-         word(9), word(1100), 0, word(5), word(1), 0, 0xff, 0, 0, 0x12, 0, 1,    // and one with a place.
-      1, 0x12345678, 0, 0, word(2000), word(0.2f)};                              // A known signal.
+      2,                                                                          // The version.
+      1, 3, 13, 2, 5, 900, word(0.5f), word(0.5f),                                // A field.
+      2, word(1), 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0,                             // A form for any payload,
+         word(9), 0, word(1100), 0, word(5), word(1), 0, 0xff, 0, 0, 0x12, 0, 1,  // and one with a place.
+      1, 0x12345678, 0, 0, word(2000), word(0.2f),                                // A known signal.
+      7, word(3), word(0.1f), 1, 2, 29, 29, word(10)};                            // The slot, and a sequel.
   // clang-format on
   std::vector<std::uint8_t> valid(sizeof words);
   std::memcpy(valid.data(), words, sizeof words);
   const Priors priors = parse_priors(valid);
   CHECK(priors.fields.size() == 1 && priors.forms.size() == 2 && priors.places.size() == 1 && priors.known.size() == 1);
+  CHECK(priors.sequels.slot == 7 && priors.sequels.kinds.size() == 1);
 
   Air air(Mode::ft2, 25);
   const Payload payload = air.send({1100, 0, -5});

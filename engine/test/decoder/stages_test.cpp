@@ -73,8 +73,9 @@ TEST(the_source_model_picks_the_value_that_was_sent_and_prices_it) {
     Air air(name, 3);
     const Payload payload = air.random_payload();
     const std::uint32_t sent = payload_bits(payload, 29, 29);
-    Priors priors{
-        {{29, 29, {sent ^ 0x1555555u, sent, sent ^ 0xabcdef7u}, {1 / 3.0f, 1 / 3.0f, 1 / 3.0f}}}, {{}, {}}, {}, {}};
+    Priors priors;
+    priors.fields = {{29, 29, {sent ^ 0x1555555u, sent, sent ^ 0xabcdef7u}, {1 / 3.0f, 1 / 3.0f, 1 / 3.0f}}};
+    priors.forms.resize(2);
     std::sort(priors.fields[0].values.begin(), priors.fields[0].values.end());
     priors.forms[1].fields = 1;
 
@@ -99,7 +100,7 @@ TEST(the_search_puts_a_weak_signal_first_and_the_demodulator_settles_its_place) 
     Strip strip;
     whiten_strip(window, static_cast<int>(truth.tone0) - 20, strip);
     std::vector<Candidate> found;
-    search_strip(window, strip, {{truth.tone0 - 20, 0}, {truth.tone0 + 30, 40}}, {12, 12}, 12, found);
+    search_strip(window, strip, {{truth.tone0 - 20, 0}, {truth.tone0 + 30, 40}}, ~WantedTones{}, {12, 12}, 12, found);
     CHECK(!found.empty());
     const Position best =
         std::max_element(found.begin(), found.end(), [](auto a, auto b) { return a.sync < b.sync; })->at;
@@ -107,7 +108,7 @@ TEST(the_search_puts_a_weak_signal_first_and_the_demodulator_settles_its_place) 
     CHECK_NEAR(best.start, truth.start, 0.06);
 
     Demodulator demodulator(window);
-    CHECK(demodulator.screen({truth.tone0 + 9, 3}, sync_pilots(air.mode), LoudCells::interference, -99) < 10);
+    CHECK(demodulator.screen({truth.tone0 + 9, 3}, sync_pilots(air.mode), LoudCells::interference) < 10);
     CHECK(demodulator.screen(best, sync_pilots(air.mode), LoudCells::interference, 0) > 100 &&
           demodulator.demodulate() > 100);
     CHECK_NEAR(demodulator.position().tone0, truth.tone0, 0.003);
@@ -115,12 +116,31 @@ TEST(the_search_puts_a_weak_signal_first_and_the_demodulator_settles_its_place) 
   }
 }
 
+TEST(the_whole_frame_moves_a_misplaced_candidate_home) {
+  for (const Mode name : kModes) {
+    Air air(name, 7);
+    air.send({1500, 0.2f, -18 + penalty_db(name), 0.5f});
+    const Position truth = position_of(air.mode, 1500, 0.2f);
+    FftPlans plans;
+    const Window window(air.mode, air.audio.data(), air.audio.size(), plans);
+    Demodulator demodulator(window);
+    for (const Position error : {Position{0.35f, -0.12f}, Position{-0.3f, 0.15f}}) {
+      const float misplaced = demodulator.screen(truth + error, sync_pilots(air.mode), LoudCells::interference);
+      CHECK(demodulator.realign() > misplaced + 50);
+      demodulator.demodulate();
+      CHECK_NEAR(demodulator.position().tone0, truth.tone0, 0.05);
+      CHECK_NEAR(demodulator.position().start, truth.start, 0.03);
+    }
+  }
+}
+
 TEST(a_reply_s_calls_find_and_track_a_signal_below_the_search_s_reach) {
   for (const Mode name : kModes) {
     Air air(name, 6);
     const Payload payload = air.send({1503, 0.2f, -26.5f + penalty_db(name)});
-    Form form{1, {1500, 0, 10, 30}, {0xff, 0xff, 0xff, 0xff, 0xff, 0xff, 0xff, 0xc0}, payload, 0};
-    const Priors priors{{}, {Form{}, form, form}, {}, {}};
+    Form form{1, 0, {1500, 0, 10, 30}, {0xff, 0xff, 0xff, 0xff, 0xff, 0xff, 0xff, 0xc0}, payload, 0};
+    Priors priors;
+    priors.forms = {Form{}, form, form};
     CHECK(expected_replies(air.mode, priors, 1600).empty());
     const auto replies = expected_replies(air.mode, priors, 1500);
     CHECK(replies.size() == 1);
@@ -132,7 +152,7 @@ TEST(a_reply_s_calls_find_and_track_a_signal_below_the_search_s_reach) {
     CHECK_NEAR(best.start, position_of(air.mode, 1503, 0.2f).start, 0.15);
 
     Demodulator demodulator(window);
-    demodulator.screen(best, replies[0].pilots, LoudCells::interference, -99);
+    demodulator.screen(best, replies[0].pilots, LoudCells::interference);
     demodulator.demodulate();
     demodulator.read(Reading::gaussian);
     CHECK(demodulator.evidence_of(tones_of(air.mode, encode(air.mode, payload))) > demodulator.evidence() + 20);

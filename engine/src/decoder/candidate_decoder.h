@@ -1,0 +1,48 @@
+#pragma once
+
+#include <optional>
+#include <vector>
+
+#include "axes.h"
+#include "word_finder.h"
+
+namespace hamdigi {
+
+/// Takes one candidate through the gates, and reads it in as many ways as it is worth.
+class CandidateDecoder {
+ public:
+  CandidateDecoder(const Window& window, const Axes& axes, const Priors& priors, const Effort& effort, Traces& traces);
+
+  /// The gates are lower for a candidate that `is_vouched_for` by something other than its Costas arrays.
+  [[nodiscard]] std::optional<Codeword> decode(const Candidate& candidate, bool is_vouched_for);
+  /// For a place that a search by these pilots has found. There are no gates.
+  [[nodiscard]] std::optional<Codeword> decode(Position at, const Pilots& pilots);
+
+  /// Describes the signal that was decoded last.
+  [[nodiscard]] const Demodulator& signal() const { return demodulator_; }
+  /// A place is tried only once, until the spectrum changes between these frequencies.
+  void forget_attempts(float low_tone, float high_tone);
+
+ private:
+  struct Attempt {
+    Position at;
+    LoudCells loud;
+  };
+
+  /// The evidence of a signal, or 0 for a candidate that is not worth reading.
+  [[nodiscard]] float demodulate(Position at, LoudCells loud);
+  [[nodiscard]] bool is_new(const Attempt& attempt) const;
+  [[nodiscard]] std::optional<Codeword> read(Reading reading);
+  [[nodiscard]] std::optional<Codeword> read_at_other_times();
+
+  const Axes& axes_;
+  const Effort& effort_;
+  const Pilots sync_pilots_;
+  Demodulator demodulator_;
+  WordFinder finder_;
+  std::vector<Attempt> attempts_;
+  float leniency_ = 0;  // Towards the current candidate, in log-odds.
+  bool is_near_miss_ = false;
+};
+
+}  // namespace hamdigi

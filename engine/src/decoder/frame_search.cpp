@@ -1,0 +1,136 @@
+#include "frame_search.h"
+
+#include <algorithm>
+#include <cmath>
+
+namespace hamdigi {
+
+namespace {
+
+constexpr int kStepsPerSymbol = 4;
+/// The signal that is looked for, in units of a cell's noise, and the most that a cell may count for.
+constexpr float kSoughtPower = 1.5f;
+constexpr float kMaxCellPower = 10.0f;
+constexpr float kMinEvidence = 6.0f;
+constexpr float kMinArrayLogOdds = -1.0f;
+/// The data symbols fit nearly as well a few symbols or tones away, so only the best places near a frequency are kept.
+constexpr float kRivalReachTones = 3.0f;
+constexpr int kMaxRivals = 3;
+
+/// The evidence in a strip's cells, for symbols that begin at one step. Symbols without audio have none.
+class EvidenceMap {
+ public:
+  EvidenceMap(const Window& window, const Baseband& band)
+      : window_(window), band_(band), cell_(window.symbols()), before_(window.symbols() + 1) {}
+
+  void measure(int step) {
+    std::vector<const float*> heard;
+    SymbolTransform transform(window_);
+    for (int m = 0; m < window_.symbols(); m++) {
+      if (!is_heard(m, step)) continue;
+      const Complex* spectrum =
+          transform.spectrum_at(band_, (m * kStepsPerSymbol + step) * kStripTones / kStepsPerSymbol);
+      for (int bin = 0; bin < kStripBins; bin += kLanes) store(&cell_[m][bin], norm(load(spectrum + bin)));
+      heard.push_back(cell_[m].data());
+    }
+    if (step == 0) level_ = noise_level(heard);
+    for (int m = 0; m < window_.symbols(); m++) {
+      before_[m + 1] = before_[m];
+      if (is_heard(m, step)) {
+        weigh_symbol(m);
+      } else {
+        cell_[m] = {};
+      }
+    }
+  }
+
+  /// For four neighbouring bins, the evidence of random tones in `count` symbols from `first` on.
+  [[nodiscard]] Vec of_any_tones(int first, int count, int bin) const {
+    const auto before = [&](int m) { return load(&before_[std::clamp(m, 0, window_.symbols())][bin]); };
+    return before(first + count) - before(first);
+  }
+
+  /// The log-odds that a frame's sync symbols hold the Costas arrays and not random tones.
+  [[nodiscard]] Vec array_log_odds(int start, int bin) const {
+    const ModeSpec& mode = window_.mode();
+    Vec sum{};
+    for (int block = 0; block < mode.sync_blocks; block++) {
+      const int first = start + mode.sync_starts[block];
+      const std::uint8_t* tones = mode.sync_tones + block * mode.sync_length;
+      for (int m = std::max(first, 0); m < std::min(first + mode.sync_length, window_.symbols()); m++) {
+        sum += load(&cell_[m][bin + 2 * tones[m - first]]);
+      }
+      sum -= of_any_tones(first, mode.sync_length, bin);
+    }
+    return sum;
+  }
+
+ private:
+  [[nodiscard]] bool is_heard(int m, int step) const {
+    return m + 1 < window_.symbols() && window_.heard(m + static_cast<float>(step) / kStepsPerSymbol) > 0.9f;
+  }
+
+  /// Turns a row of powers into evidence.
+  void weigh_symbol(int m) {
+    StripRow likelihood;
+    for (int bin = 0; bin < kStripBins; bin += kLanes) {
+      const Vec power = vmin(load(&cell_[m][bin]) / load(&level_[bin]), splat(kMaxCellPower));
+      const Vec evidence = power * (kSoughtPower / (1 + kSoughtPower)) - std::log(1 + kSoughtPower);
+      store(&cell_[m][bin], evidence);
+      store(&likelihood[bin], vexp(evidence));
+    }
+    const int tones = window_.mode().tone_count;
+    for (int bin = 0; bin < kSearchedBins; bin += kLanes) {
+      Vec sum{};
+      for (int tone = 0; tone < tones; tone++) sum += load(&likelihood[bin + 2 * tone]);
+      store(&before_[m + 1][bin], load(&before_[m][bin]) + vlog(sum / static_cast<float>(tones)));
+    }
+  }
+
+  const Window& window_;
+  const Baseband& band_;
+  StripRow level_{};
+  std::vector<StripRow> cell_;    // That a cell holds the signal.
+  std::vector<StripRow> before_;  // That all earlier symbols hold one of the tones from this bin up.
+};
+
+void keep_best_rivals(std::vector<Candidate>& found, std::vector<Candidate>& out) {
+  sort_best_first(found);
+  const std::size_t first = out.size();
+  for (const Candidate& candidate : found) {
+    const auto is_rival = [&](const Candidate& other) {
+      return std::abs(other.at.tone0 - candidate.at.tone0) < kRivalReachTones;
+    };
+    if (std::count_if(out.begin() + first, out.end(), is_rival) < kMaxRivals) out.push_back(candidate);
+  }
+}
+
+}  // namespace
+
+void search_frames(const Window& window, int first_tone, const Region& region, std::vector<Candidate>& out) {
+  Baseband band;
+  window.extract(static_cast<float>(first_tone), kStripGuardTones, kStripTones, band);
+  EvidenceMap map(window, band);
+  std::vector<Candidate> found;
+  for (int step = 0; step < kStepsPerSymbol; step++) {
+    map.measure(step);
+    // A stretch of samples reaches half a sample before its first.
+    const float lead = static_cast<float>(step) / kStepsPerSymbol - 0.5f / kStripTones;
+    for (int start = static_cast<int>(std::floor(region.low.start)); start <= region.high.start; start++) {
+      for (int bin = 0; bin < kSearchedBins; bin += kLanes) {
+        const Vec odds = map.array_log_odds(start, bin);
+        if (max_of(odds) < kMinArrayLogOdds) continue;
+        const Vec evidence = odds + map.of_any_tones(start, window.mode().symbol_count, bin);
+        for (int lane = 0; lane < kLanes; lane++) {
+          const Position at{window.zero_tone_of(band) + 0.5f * (bin + lane), start + lead};
+          if (odds[lane] >= kMinArrayLogOdds && evidence[lane] >= kMinEvidence && region.contains(at)) {
+            found.push_back({at, evidence[lane]});
+          }
+        }
+      }
+    }
+  }
+  keep_best_rivals(found, out);
+}
+
+}  // namespace hamdigi
