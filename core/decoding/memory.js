@@ -13,11 +13,12 @@ const MAX_STATIONS = 200;
 /** By slots since a station was heard: the odds that a signal in its place is its own. Few stations change parity. */
 const ODDS_BY_AGE = [0, 0, 40, 0, 15, 0, 8];
 
-/** What a station's next message has in common with its last: the whole codeword, both calls, or its own call. */
+/** What a station's next message has in common with its last: all, both calls, or its own call. Counted off the air. */
+const SHARE = { all: 0.58, calls: 0.21, sender: 0.21 };
 const KEPT_BITS = [
-  { share: 0.35, firstBit: 0, width: 174 },
-  { share: 0.3, firstBit: 0, width: 2 * CALL_BITS },
-  { share: 0.35, firstBit: CALL_BITS, width: CALL_BITS },
+  { share: SHARE.all, firstBit: 0, width: 174 },
+  { share: SHARE.calls, firstBit: 0, width: 2 * CALL_BITS },
+  { share: SHARE.sender, firstBit: CALL_BITS, width: CALL_BITS },
 ];
 
 /** How fast the shares of known calls follow the band: the weight of one message. */
@@ -35,18 +36,18 @@ const isStandard = heard => [1, 2].includes(typeOf(heard.thirds[2]));
 /** @param {Heard} heard @param {number | undefined} grid The ending that holds its locator. @returns {Form[]} */
 function nextMessages(heard, grid) {
   const [to, from, ending] = [exactly(heard.thirds[0]), exactly(heard.thirds[1]), exactEnding(heard.thirds[2])];
-  const repeat = { weight: 0.35, thirds: [to, from, ending] };
+  const repeat = { weight: SHARE.all, thirds: [to, from, ending] };
   if (!isStandard(heard)) return [repeat];
   const type = typeOf(ending.bits);
   const [locator, signal] = [grid === undefined ? anyGrid(type) : exactEnding(grid), anySignal(type)];
   return [
     repeat,
-    ...(heard.isCq ? [] : [{ weight: 0.3, thirds: [to, from, signal] }]),
-    { weight: 0.1, thirds: [CQ, from, locator] },
-    { weight: 0.1, thirds: [TO_HEARD, from, signal] },
-    { weight: 0.05, thirds: [TO_HEARD, from, locator] },
-    { weight: 0.07, thirds: [TO_ANYONE, from, signal] },
-    { weight: 0.03, thirds: [TO_ANYONE, from, locator] },
+    ...(heard.isCq ? [] : [{ weight: SHARE.calls, thirds: [to, from, signal] }]),
+    { weight: 0.3 * SHARE.sender, thirds: [CQ, from, locator] },
+    { weight: 0.3 * SHARE.sender, thirds: [TO_HEARD, from, signal] },
+    { weight: 0.15 * SHARE.sender, thirds: [TO_HEARD, from, locator] },
+    { weight: 0.17 * SHARE.sender, thirds: [TO_ANYONE, from, signal] },
+    { weight: 0.08 * SHARE.sender, thirds: [TO_ANYONE, from, locator] },
   ];
 }
 
