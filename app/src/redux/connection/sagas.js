@@ -8,7 +8,6 @@ import { selectSettings } from '../settings/selectors';
 import { dataCleared, settingsChanged } from '../settings/slice';
 import { selectIsKeyed } from '../transmit/selectors';
 import { haltPressed } from '../transmit/slice';
-import { modeChosen } from '../tuning/slice';
 import { waitUntil } from '../waitUntil';
 import { ConnectionError } from './connectionError';
 import { runDemoLink } from './demo';
@@ -90,9 +89,6 @@ export default function* connectionSaga() {
   // The desktop version may bring a band of its own, which is heard until the operator enters a port.
   let launchPort = launch.receive?.lanPort;
   yield takeEvery(settingsChanged.match, ({ payload }) => (launchPort = payload.lanPort ? undefined : launchPort));
-  yield takeEvery(modeChosen.match, function* ({ payload: mode }) {
-    yield put(settingsChanged({ mode }));
-  });
   yield fork(followNetwork);
 
   const links = { lan: () => runLanLink(launchPort), relay: runRelayLink, demo: runDemoLink };

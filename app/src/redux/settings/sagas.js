@@ -2,6 +2,7 @@ import { buffers } from 'redux-saga';
 import { actionChannel, call, cancel, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects';
 import { selectIsSessionOpen } from '../connection/selectors';
 import { sessionEnded, stopPressed } from '../connection/slice';
+import { modeChosen } from '../tuning/slice';
 import { chooseLanguage } from './i18n';
 import { selectSettings } from './selectors';
 import {
@@ -93,6 +94,9 @@ function* clearData() {
 /** @returns {Saga} */
 export default function* settingsSaga() {
   yield takeEvery(settingsChanged.match, ({ payload }) => apply(payload));
+  yield takeEvery(modeChosen.match, function* ({ payload: mode }) {
+    yield put(settingsChanged({ mode }));
+  });
   let saving = yield fork(saveChanges);
   while (true) {
     yield take(clearDataConfirmed.match);
