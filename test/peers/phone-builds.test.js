@@ -17,7 +17,9 @@ const HERMESC = join(
 const out = mkdtempSync(join(tmpdir(), 'hamdigi-phone-'));
 after(() => rmSync(out, { recursive: true }));
 
-const run = (command, args) => promisify(execFile)(command, args, { cwd: APP, maxBuffer: 1 << 26 });
+// React Native's codegen never removes its temporary folders.
+const env = { ...process.env, TMPDIR: out };
+const run = (command, args) => promisify(execFile)(command, args, { cwd: APP, env, maxBuffer: 1 << 26 });
 const reactNative = (...args) => run(process.execPath, ['node_modules/react-native/cli.js', ...args]);
 const read = path => readFileSync(join(APP, path), 'utf8');
 
