@@ -36,7 +36,7 @@ struct DecodeRequest {
   /// What is likely to be on the air, as core/decoding/ writes it. Empty or malformed bytes mean that nothing is known.
   /// They list what this slot has yielded already, which a further request subtracts and does not report again.
   std::vector<std::uint8_t> priors;
-  /// Asked every millisecond or so, for a deadline or a cancellation. May be empty.
+  /// Asked every few milliseconds, for a deadline or a cancellation. May be empty.
   std::function<bool()> should_stop;
 };
 
