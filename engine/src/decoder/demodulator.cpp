@@ -125,6 +125,7 @@ void Demodulator::read(Reading reading) {
   ToneTable probability;
   if (reading == Reading::incoherent) {
     if (trackers_[best_].channels().fading->spread_tones[lane_] > kFlutterSpreadTones) {
+      is_smeared_ = true;
       screen(centre_on_sync_power(window_, band_, at_), pilots_, LoudCells::signal);
     }
     read_incoherently(mode_, cells_, probability);

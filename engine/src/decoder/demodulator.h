@@ -39,7 +39,7 @@ class Demodulator {
   /// The probability of each value of each data symbol.
   [[nodiscard]] const SymbolTable& symbols() const { return symbols_; }
   [[nodiscard]] float disturbance() const { return cells_.disturbance; }
-  /// Whether the signal's spectrum is wider than a tone spacing.
+  /// Whether the signal's spectrum spills into the neighbouring tones.
   [[nodiscard]] bool is_smeared() const { return is_smeared_; }
   [[nodiscard]] Reading reading() const { return reading_; }
   [[nodiscard]] Position position() const;

@@ -48,6 +48,16 @@ TEST(fading_signals_decode) {
 TEST(drifting_signals_decode) { CHECK(decoded_of_ten(Mode::ft8, {0, 0, -22.5f, 0, 0.1f}) >= 8); }
 TEST(fluttering_signals_decode) { CHECK(decoded_of_ten(Mode::ft8, {0, 0, -6, 8}) >= 7); }
 
+TEST(the_snr_of_a_fluttering_signal_counts_its_spill) {
+  float error_db = 0, count = 0;
+  for (const unsigned seed : {18, 19, 20}) {
+    Air air(Mode::ft8, seed);
+    for (int i = 0; i < 10; i++) air.send({300 + 260 * i + air.uniform(0, 20), air.uniform(0, 0.5f), -8, 10});
+    for (const Decode& decode : air.decode()) error_db += std::abs(decode.snr_db + 8), count++;
+  }
+  CHECK(count >= 18 && error_db / count < 2);
+}
+
 TEST(a_second_look_finds_signals_whose_costas_arrays_have_faded) {
   Air air(Mode::ft8, 16), clean(Mode::ft8, 17, 0);
   for (int i = 0; i < 10; i++) clean.send({300 + 260 * i + air.uniform(0, 20), 0, -19});
