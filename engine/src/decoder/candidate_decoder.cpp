@@ -39,24 +39,26 @@ std::optional<Codeword> CandidateDecoder::decode(const Candidate& candidate, boo
   leniency_ = is_vouched_for ? kLeniency : 0;
   const float evidence = demodulate(candidate.at, LoudCells::interference);
   if (evidence > 0) {
-    if (const auto word = read(Reading::gaussian)) return word;
-    if (const auto word = is_near_miss_ ? read_at_other_times() : std::nullopt) return word;
+    const WordFinder::Finding first = read(Reading::gaussian);
+    if (first.word) return first.word;
+    const bool is_near_miss = first.promise > kNearMissPromise && demodulator_.disturbance() < kNearMissDisturbance;
+    if (const auto word = is_near_miss ? read_at_other_times() : std::nullopt) return word;
   }
   if (evidence > kDisturbedEvidence) {
-    if (const auto word = read(Reading::heavy_tailed)) return word;
-    if (const auto word = read(Reading::incoherent)) return word;
+    if (const auto word = read(Reading::heavy_tailed).word) return word;
+    if (const auto word = read(Reading::incoherent).word) return word;
   }
   if (candidate.sync < effort_.retry_sync || demodulate(candidate.at, LoudCells::signal) <= kDisturbedEvidence) {
     return std::nullopt;
   }
-  return read(Reading::heavy_tailed);
+  return read(Reading::heavy_tailed).word;
 }
 
 std::optional<Codeword> CandidateDecoder::decode(Position at, const Pilots& pilots) {
   leniency_ = std::numeric_limits<float>::infinity();
   demodulator_.screen(at, pilots, LoudCells::interference);
   demodulator_.demodulate();
-  return read(Reading::gaussian);
+  return read(Reading::gaussian).word;
 }
 
 void CandidateDecoder::forget_attempts(float low_tone, float high_tone) {
@@ -82,14 +84,13 @@ bool CandidateDecoder::is_new(const Attempt& attempt) const {
   });
 }
 
-std::optional<Codeword> CandidateDecoder::read(Reading reading) {
-  is_near_miss_ = false;
+WordFinder::Finding CandidateDecoder::read(Reading reading) {
   demodulator_.read(reading);
-  if (demodulator_.sync_log_odds() < kMinSyncLogOdds - leniency_) return std::nullopt;
+  if (demodulator_.sync_log_odds() < kMinSyncLogOdds - leniency_) {
+    return {std::nullopt, -std::numeric_limits<float>::infinity()};
+  }
   const Position at = demodulator_.position();
-  const auto [word, promise] = finder_.find(demodulator_, axes_.offset_hz_of(at), axes_.dt_s_of(at));
-  is_near_miss_ = promise > kNearMissPromise && demodulator_.disturbance() < kNearMissDisturbance;
-  return word;
+  return finder_.find(demodulator_, axes_.offset_hz_of(at), axes_.dt_s_of(at));
 }
 
 std::optional<Codeword> CandidateDecoder::read_at_other_times() {
@@ -98,7 +99,7 @@ std::optional<Codeword> CandidateDecoder::read_at_other_times() {
   for (int steps = 1; steps <= effort_.timing_steps; steps++) {
     for (const int side : {1, -1}) {
       demodulator_.track_from(start + side * steps * kTimingStepSymbols);
-      if (const auto word = read(Reading::gaussian)) return word;
+      if (const auto word = read(Reading::gaussian).word) return word;
     }
   }
   demodulator_.track_from(start);

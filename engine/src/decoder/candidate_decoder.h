@@ -32,7 +32,7 @@ class CandidateDecoder {
   /// The evidence of a signal, or 0 for a candidate that is not worth reading.
   [[nodiscard]] float demodulate(Position at, LoudCells loud);
   [[nodiscard]] bool is_new(const Attempt& attempt) const;
-  [[nodiscard]] std::optional<Codeword> read(Reading reading);
+  [[nodiscard]] WordFinder::Finding read(Reading reading);
   [[nodiscard]] std::optional<Codeword> read_at_other_times();
 
   const Axes& axes_;
@@ -42,7 +42,6 @@ class CandidateDecoder {
   WordFinder finder_;
   std::vector<Attempt> attempts_;
   float leniency_ = 0;  // Towards the current candidate, in log-odds.
-  bool is_near_miss_ = false;
 };
 
 }  // namespace hamdigi

@@ -21,12 +21,12 @@ void erase_where(std::vector<Trace>& traces, Predicate predicate) {
 }  // namespace
 
 void Traces::open_slot(Mode mode, const Sequels& sequels) {
+  if (mode != mode_) traces_.clear();
   mode_ = mode;
   sequels_ = sequels;
   erase_where(traces_, [&](const Trace& trace) {
-    return trace.mode != mode || std::none_of(sequels_.kinds.begin(), sequels_.kinds.end(), [&](const Sequel& kind) {
-             return sequels_.slot - trace.slot <= kind.slots_later;
-           });
+    return std::none_of(sequels_.kinds.begin(), sequels_.kinds.end(),
+                        [&](const Sequel& kind) { return sequels_.slot - trace.slot <= kind.slots_later; });
   });
 }
 
@@ -57,7 +57,7 @@ const Trace* Traces::continued_at(float offset_hz, float dt_s) const {
 void Traces::keep(float offset_hz, float dt_s, float log_presence, float strength, const SymbolTable& symbols) {
   if (sequels_.kinds.empty()) return;
   const Place place{offset_hz, dt_s, sequels_.reach_hz, sequels_.reach_s};
-  Trace trace{mode_, sequels_.slot, place, log_presence, strength, symbols};
+  Trace trace{sequels_.slot, place, log_presence, strength, symbols};
   for (auto& symbol : trace.symbols) {
     for (float& probability : symbol) probability = with_error_floor(mode_spec(mode_), probability);
   }

@@ -10,7 +10,6 @@ namespace hamdigi {
 /// What is known of a signal that could not be decoded. Its next transmission shares some or all of its bits, and the
 /// two together may be enough.
 struct Trace {
-  Mode mode;
   std::uint32_t slot;
   Place place;
   float log_presence;  // ln of the probability that it was a signal at all.
@@ -21,7 +20,7 @@ struct Trace {
 /// The traces of the last few slots: all that the decoder carries from one request to the next.
 class Traces {
  public:
-  /// Begins a request, and drops the traces that are too old for any of its sequels.
+  /// Begins a request, and drops the traces of another mode and those too old for any of its sequels.
   void open_slot(Mode mode, const Sequels& sequels);
 
   /// The places of the traces that this slot may continue.
