@@ -1,5 +1,5 @@
 // Who was heard in earlier slots, where, and what each is likely to send next.
-import { MODES } from '../modes.js';
+import { MODES, parityOf } from '../modes.js';
 import { CALL_BITS, CQ, TO_ANYONE, TO_HEARD, anyGrid, anySignal, exactEnding, exactly, typeOf } from './traffic.js';
 
 /** @typedef {import('./priorsCodec.js').Form} Form */
@@ -27,9 +27,6 @@ const LEARNING_RATE = 0.01;
 /** How far a station strays from turn to turn. @param {Slot['mode']} mode */
 const reachIn = mode => ({ reachHz: Math.max(3, MODES[mode].toneSpacingHz / 5), reachSec: 0.1 });
 
-/** @param {Slot} slot */
-const numberOf = ({ mode, slotStartMs }) => Math.round(slotStartMs / MODES[mode].slotMs);
-
 /** @param {Heard} heard */
 const isStandard = heard => [1, 2].includes(typeOf(heard.thirds[2]));
 
@@ -55,9 +52,9 @@ function nextMessages(heard, grid) {
  * For signals that were heard but not decoded, of which the engine keeps traces.
  * @param {Slot} slot @returns {import('./priorsCodec.js').Sequels}
  */
-export const sequelsAt = slot => ({
-  slot: numberOf(slot),
-  ...reachIn(slot.mode),
+export const sequelsAt = ({ mode, slotStartMs }) => ({
+  slot: Math.round(slotStartMs / MODES[mode].slotMs),
+  ...reachIn(mode),
   kinds: ODDS_BY_AGE.flatMap((odds, slotsLater) =>
     odds ? KEPT_BITS.map(({ share, ...bits }) => ({ slotsLater, ...bits, weight: odds * share })) : [],
   ),
@@ -90,7 +87,7 @@ export function createMemory() {
     /** @param {Heard} heard */
     note(heard) {
       const [to, from, ending] = heard.thirds;
-      setLatest(stations, `${numberOf(heard) % 2}/${from}`, heard, MAX_STATIONS);
+      setLatest(stations, `${parityOf(heard.mode, heard.slotStartMs)}/${from}`, heard, MAX_STATIONS);
       if (!isStandard(heard)) return;
       if (!heard.isCq) noteCall('to', to, heard.slotStartMs);
       noteCall('from', from, heard.slotStartMs, heard.hasGrid ? ending : undefined);
