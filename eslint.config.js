@@ -69,7 +69,7 @@ export default [
   },
   forbidImports(
     ['core/**'],
-    '^node:|^react|^(\\.\\./)+(app|bin|cli|companion|desktop|engine|relay)/',
+    '^node:|^react|^(\\.\\./)+(app|bin|cli|companion|desktop|engine|relay|system)/',
     'core/ has no I/O, no React and nothing else of ours.',
   ),
   forbidImports(

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 
 /** A command's code is loaded only when it is named, so the companion never touches the engine or SQLite. */
 const COMMANDS = {

@@ -7,14 +7,14 @@ import { openSlotDecoder } from '../core/receiver/slotDecoder.js';
 import { openEngine } from '../engine/node/index.js';
 import { createJsonReport, createTableReport } from './decodeReport.js';
 import { modeOption, parseOffsetHz } from './options.js';
-import { createProgress } from './progress.js';
-import { openRecording } from './recording.js';
-import { UserError } from './userError.js';
+import { createProgress } from '../system/progress.js';
+import { openRecording } from '../system/recording.js';
+import { UserError } from '../system/userError.js';
 
 /** @import { Decode } from '../core/decoding/session.js' */
 /** @import { ModeName } from '../core/modes.js' */
 /** @import { Depth } from '../core/receiver/engine.js' */
-/** @import { Recording } from './recording.js' */
+/** @import { Recording } from '../system/recording.js' */
 
 /**
  * @typedef {{mode: ModeName, depth: Depth, json?: boolean, anyStart?: boolean, channel?: number, myCall?: string,

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseAddress } from '../core/address.js';
 import { startHost } from '../desktop/host.js';
-import { FOLDERS } from './folders.js';
+import { FOLDERS } from '../system/folders.js';
 import { argument, portArgument } from './options.js';
 
 /** @typedef {import('../core/address.js').Address} Address */

@@ -6,9 +6,9 @@ import { payloadToTones } from '../core/protocol/tones.js';
 import { synthesize } from '../core/protocol/waveform.js';
 import { SAMPLES_PER_MS } from '../core/receiver/engine.js';
 import { writeWav } from '../core/wav/write.js';
-import { withFileErrors } from './files.js';
+import { withFileErrors } from '../system/files.js';
 import { modeOption, parseOffsetHz } from './options.js';
-import { UserError } from './userError.js';
+import { UserError } from '../system/userError.js';
 
 /** @import { ModeName } from '../core/modes.js' */
 

@@ -6,9 +6,9 @@ import { databaseIn, planNetwork, startRelay } from '../relay/start.js';
 import { IN_MEMORY } from '../relay/store/database.js';
 import { openStore } from '../relay/store/index.js';
 import { hashPassword } from '../relay/store/passwords.js';
-import { FOLDERS } from './folders.js';
+import { FOLDERS } from '../system/folders.js';
 import { portArgument } from './options.js';
-import { UserError } from './userError.js';
+import { UserError } from '../system/userError.js';
 
 /** @typedef {import('../relay/start.js').Network & {data: string, demo?: boolean}} Options */
 

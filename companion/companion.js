@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { DEFAULT_CAT_PORT } from '../core/cat/rig.js';
 import { createSimulatedRig } from '../core/link/simulatedRig.js';
 import { serveLan } from './lan.js';

@@ -1,8 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { withFileErrors } from '../cli/files.js';
-import { FOLDERS } from '../cli/folders.js';
-import { UserError } from '../cli/userError.js';
+import { withFileErrors } from '../system/files.js';
+import { FOLDERS } from '../system/folders.js';
+import { UserError } from '../system/userError.js';
 import { isRelayOrigin } from '../core/relay/address.js';
 import { readCall, readCatPort, readGrid, readPhone } from './values.js';
 

@@ -1,7 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { createRigctldSession } from '../core/cat/rigctldServer.js';
 
 /** @import { AddressInfo, Socket } from 'node:net' */

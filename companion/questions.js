@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { BAUD_RATES, RADIOS } from '../core/cat/radios.js';
 import { listSerialPorts } from './radio/index.js';
 import { askForRelay } from './relay/questions.js';

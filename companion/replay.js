@@ -1,9 +1,9 @@
-import { openRecording } from '../cli/recording.js';
-import { UserError } from '../cli/userError.js';
+import { openRecording } from '../system/recording.js';
+import { UserError } from '../system/userError.js';
 import { FULL_SCALE } from '../core/link/pcm.js';
 import { MODES } from '../core/modes.js';
 
-/** @import { Recording } from '../cli/recording.js' */
+/** @import { Recording } from '../system/recording.js' */
 /** @import { AudioChunk } from '../core/link/types.js' */
 
 const CHUNK_MS = 40;

@@ -1,4 +1,4 @@
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { loadSettings, saveSettings } from './config.js';
 import { findSoundDevice, listSoundDevices } from './sound/devices.js';
 

@@ -1,5 +1,5 @@
 import { fork } from 'node:child_process';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { backoffMs } from '../core/link/backoff.js';
 import { STOP_SIGNALS } from './signals.js';
 

@@ -1,6 +1,6 @@
 // What the operator types, as a flag or as an answer. Each reader throws a UserError that says what is expected.
 import { isIPv4 } from 'node:net';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { parseAddress, parseListeningPort } from '../core/address.js';
 import { isCallsign, normalizeCallsign } from '../core/callsign.js';
 import { BAUD_RATES, parseCivAddress, radioById } from '../core/cat/radios.js';

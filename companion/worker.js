@@ -1,5 +1,5 @@
 // The working process. The supervisor starts it, sends its settings, and starts it again if it dies.
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { startCompanion } from './companion.js';
 import { STOP_SIGNALS } from './signals.js';
 

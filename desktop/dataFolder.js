@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { lock } from 'proper-lockfile';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { openFileStore } from './fileStore.js';
 
 /** A killed host leaves its lock behind; the next one takes it over once it has gone unrenewed for this long. */

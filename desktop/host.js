@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import sirv from 'sirv';
 import { WebSocketServer } from 'ws';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { openDataFolder } from './dataFolder.js';
 import { findLocalIp, lenders } from './lenders.js';
 import { serveTab } from './session.js';

@@ -9,7 +9,7 @@ import { describe, test } from 'node:test';
 import { decode, encode } from 'cbor-x';
 import fc from 'fast-check';
 import { WebSocket } from 'ws';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { startHost } from './host.js';
 
 async function start(t) {

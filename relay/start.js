@@ -3,7 +3,7 @@ import { isIP, isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
-import { UserError } from '../cli/userError.js';
+import { UserError } from '../system/userError.js';
 import { isLoopback } from '../core/relay/address.js';
 import { createRelay } from './server.js';
 

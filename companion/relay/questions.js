@@ -1,4 +1,4 @@
-import { UserError } from '../../cli/userError.js';
+import { UserError } from '../../system/userError.js';
 import { signInToRelay } from './signIn.js';
 
 /** @import { RelayStation } from '../../core/relay/protocol.js' */

@@ -1,5 +1,5 @@
 import { hostname } from 'node:os';
-import { UserError } from '../../cli/userError.js';
+import { UserError } from '../../system/userError.js';
 import { relayOrigin } from '../../core/relay/address.js';
 import { createRelayApi } from '../../core/relay/api.js';
 import { RelayError } from '../../core/relay/protocol.js';

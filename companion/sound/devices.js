@@ -1,4 +1,4 @@
-import { UserError } from '../../cli/userError.js';
+import { UserError } from '../../system/userError.js';
 
 /** @typedef {{ id: string, name: string }} SoundDevice */
 

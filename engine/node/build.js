@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { basename, dirname, join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { UserError } from '../../cli/userError.js';
-import { createProgress } from '../../cli/progress.js';
+import { UserError } from '../../system/userError.js';
+import { createProgress } from '../../system/progress.js';
 import { compileSettings, findCompiler, linkFlags, runCompiler } from './toolchain.js';
 
 /** @import { Compiler } from './toolchain.js' */

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import { UserError } from '../../cli/userError.js';
+import { UserError } from '../../system/userError.js';
 
 const require = createRequire(import.meta.url);
 const run = promisify(execFile);

@@ -1,6 +1,6 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { UserError } from '../../cli/userError.js';
+import { UserError } from '../../system/userError.js';
 import { MIGRATIONS } from './migrations.js';
 
 /** @typedef {import('better-sqlite3').Database} Database */
