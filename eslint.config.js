@@ -1,4 +1,6 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
+import importX from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -17,6 +19,57 @@ const forbidImports = (files, regex, message) => ({
   files,
   ignores: TESTS,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+});
+
+/** Lowest first. docs/architecture.md draws both. */
+const FOLDER_LAYERS = ['core', 'system', 'engine', 'companion', 'relay desktop', 'cli', 'bin'];
+const DOMAIN_LAYERS = [
+  'services',
+  'settings ptt',
+  'modem relay log',
+  'connection',
+  'operator rig',
+  'place',
+  'decodes',
+  'clock',
+  'transmit',
+  'contact cluster voice',
+  'activity receiver reporter background demo data',
+];
+const REDUX = 'app/src/redux';
+const DOMAINS = readdirSync(new URL(REDUX, import.meta.url)).filter(name => !name.endsWith('.js'));
+
+/**
+ * A folder imports from lower layers only, so there can be no cycle. One that is in no layer imports no other, and
+ * none imports it.
+ */
+function layered(parent, layers, folders = layers.join(' ').split(' ')) {
+  const levelOf = folder => layers.findIndex(layer => layer.split(' ').includes(folder));
+  const mayImport = (folder, other) => other === folder || (levelOf(other) >= 0 && levelOf(other) < levelOf(folder));
+  return folders.flatMap(folder =>
+    folders
+      .filter(other => !mayImport(folder, other))
+      .map(other => ({
+        target: `${parent}/${folder}`,
+        from: `${parent}/${other}`,
+        message: 'See the layers in eslint.config.js.',
+      })),
+  );
+}
+
+/** Another domain's state is read through its selectors. */
+const readsOwnState = domain => ({
+  files: [`${REDUX}/${domain}/**`],
+  ignores: [...TESTS, '**/slice.js'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: `MemberExpression[object.name='state'][property.name!='${domain}']`,
+        message: "Use that domain's selectors.",
+      },
+    ],
+  },
 });
 
 export default [
@@ -67,11 +120,21 @@ export default [
       ],
     },
   },
-  forbidImports(
-    ['core/**'],
-    '^node:|^react|^(\\.\\./)+(app|bin|cli|companion|desktop|engine|relay|system)/',
-    'core/ has no I/O, no React and nothing else of ours.',
-  ),
+  {
+    ignores: TESTS,
+    plugins: { 'import-x': importX },
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [...layered('.', FOLDER_LAYERS), ...layered(REDUX, DOMAIN_LAYERS, DOMAINS)],
+        },
+      ],
+    },
+  },
+  ...DOMAINS.filter(domain => domain !== 'services').map(readsOwnState),
+  forbidImports(['core/**'], '^node:|^react|^(\\.\\./)+app/', 'core/ has no I/O, no React and nothing else of ours.'),
   forbidImports(
     ['app/src/components/**'],
     '/(redux|screens|navigation)/|^react-redux|^@react-navigation',

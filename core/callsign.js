@@ -4,13 +4,21 @@ export const MAX_SENDABLE_CALL_LENGTH = 11;
 const CALLSIGN = /^(?=.*\d)[A-Z0-9/]{3,13}$/;
 
 /**
- * Upper case in ASCII, whatever the keyboard: a Turkish one types İ, and ı already becomes I.
+ * Upper case in ASCII, whatever the keyboard: a Turkish one types İ, ı already becomes I, and a Japanese, Chinese or
+ * Korean one types full-width forms.
  * @param {string} text
  */
-export const toPlainUpperCase = text => text.toUpperCase().replace(/\u0130|I\u0307/g, 'I');
+export const toPlainUpperCase = text =>
+  text
+    .toUpperCase()
+    .replace(/\u0130|I\u0307/g, 'I')
+    .replace(/[\uff01-\uff5e]/g, wide => String.fromCharCode(wide.charCodeAt(0) - 0xfee0));
+
+/** Amateurs write a zero with a stroke, and type it as Ø. @param {string} text */
+export const toOnAirText = text => toPlainUpperCase(text).replace(/[Ø∅]/g, '0').trim();
 
 /** A call as typed or decoded, without outer spaces or the brackets of a hash. @param {string} text */
-export const normalizeCallsign = text => toPlainUpperCase(text.trim()).replace(/^<(.*)>$/, '$1');
+export const normalizeCallsign = text => toOnAirText(text).replace(/^<(.*)>$/, '$1');
 
 /** @param {string} call Normalised. */
 export const isCallsign = call => CALLSIGN.test(call);

@@ -1,4 +1,4 @@
-import { toPlainUpperCase } from './callsign.js';
+import { toOnAirText, toPlainUpperCase } from './callsign.js';
 
 const LOCATOR = /^[A-R]{2}[0-9]{2}([A-X]{2})?$/;
 
@@ -20,4 +20,10 @@ export function locatorToLatLon(locator) {
   const squares = axis =>
     10 * letter(axis) + Number(locator[2 + axis]) + (locator.length === 6 ? (letter(4 + axis) + 0.5) / 24 : 0.5);
   return { lat: squares(1) - 90, lon: 2 * squares(0) - 180 };
+}
+
+/** A typed locator. One of 8 or 10 characters is cut to the 6 that are used. @param {string} text */
+export function parseLocator(text) {
+  const locator = toOnAirText(text).replace(/^(\w{6})\d\d([A-X]{2})?$/, '$1');
+  return isLocator(locator) ? locator : null;
 }

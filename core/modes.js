@@ -21,6 +21,7 @@
 export const BASE_RATE_HZ = 12000;
 export const MIN_OFFSET_HZ = 200;
 export const MAX_OFFSET_HZ = 3000;
+export const DEFAULT_OFFSET_HZ = 1500;
 
 /** DT is zero when the first sync symbol begins this far into the slot. */
 const FIRST_SYNC_MS = 500;

@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { Root } from './navigation/Root';
 import { LiveContext } from './redux/live';
 import { createStore } from './redux/store';
+import { Recovery } from './screens/shell/Recovery';
 
 /** One store for each set of services: Android keeps it running, and receiving, when it destroys the views. */
 const stores = new WeakMap();
@@ -24,7 +25,9 @@ export default function App({ services }) {
         <Provider store={app.store}>
           <LiveContext value={app.live}>
             <I18nextProvider i18n={app.i18n}>
-              <Root />
+              <Recovery>
+                <Root />
+              </Recovery>
             </I18nextProvider>
           </LiveContext>
         </Provider>

@@ -1,3 +1,4 @@
+import { stampOf } from 'hamdigi-core/bands/placeHistory.js';
 import { createRigctldSession } from 'hamdigi-core/cat/rigctldServer.js';
 import { createSimulatedRig } from 'hamdigi-core/link/simulatedRig.js';
 import { createStation } from 'hamdigi-core/link/station.js';
@@ -6,10 +7,14 @@ import { MODES, slotStartOf } from 'hamdigi-core/modes.js';
 import { payloadToTones } from 'hamdigi-core/protocol/tones.js';
 import { bytesToLatin1, encodeUtf8 } from 'hamdigi-core/utf8.js';
 import { receivePressed } from '../src/redux/connection/slice';
-import { decodeTapped, decodesHeard } from '../src/redux/decodes/slice';
+import { selectTxNotice } from '../src/redux/contact/notice';
+import { selectIsArmed } from '../src/redux/contact/selectors';
+import { cqPressed, decodeTapped } from '../src/redux/contact/slice';
+import { decodesHeard } from '../src/redux/decodes/slice';
+import { selectTransmission } from '../src/redux/ptt/selectors';
+import { selectMode } from '../src/redux/modem/selectors';
+import { dialStated } from '../src/redux/rig/slice';
 import { createStore } from '../src/redux/store';
-import { selectTransmission, selectTxEnabled, selectTxNotice } from '../src/redux/transmit/selectors';
-import { cqPressed } from '../src/redux/transmit/slice';
 import { createFakeServices } from './fakeServices';
 
 /** The start of an even slot in every mode. */
@@ -23,7 +28,7 @@ export const wait = ms => jest.advanceTimersByTimeAsync(ms);
 export const until = sinceT0Ms => wait(T0 + sinceT0Ms - Date.now());
 
 const running = [];
-beforeEach(() => jest.useFakeTimers({ now: T0 - 5000 }));
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
   running.splice(0).forEach(stop => stop());
   jest.clearAllTimers();
@@ -84,8 +89,10 @@ export async function goOnAir({
   grid,
   role = 'full',
   wholeAudio = false,
+  statedDialHz = ptt === 'vox' ? 14_074_000 : null,
   services: overrides,
 } = {}) {
+  jest.setSystemTime(T0 - 5000);
   const services = createFakeServices(overrides);
   const radio = createRadio();
   const played = [];
@@ -97,6 +104,7 @@ export async function goOnAir({
     playVoice: ({ samples }) => spoken.push(...samples),
     stop() {},
   };
+  const soundCard = { isPlugged: true };
   const network = { isCut: false };
   const socket = services.udp.listen(STATION, bytes => network.isCut || port.receive('app', bytes));
   let station, port;
@@ -111,39 +119,49 @@ export async function goOnAir({
   const firstPushMs = Date.now() + AUDIO_MS;
   setInterval(() => station.tick(), 25);
   setInterval(() => {
-    station.pushAudio({
-      streamId: 1,
-      firstSample: 12 * (Date.now() - firstPushMs),
-      rateHz: 12000,
-      samples: wholeAudio ? samples : samples.subarray(0, 120),
-      captureMs: Date.now() - AUDIO_MS,
-    });
+    if (soundCard.isPlugged)
+      station.pushAudio({
+        streamId: 1,
+        firstSample: 12 * (Date.now() - firstPushMs),
+        rateHz: 12000,
+        samples: wholeAudio ? samples : samples.subarray(0, 120),
+        captureMs: Date.now() - AUDIO_MS,
+      });
   }, AUDIO_MS);
 
   const cat = serveCat(services.tcp, radio);
   const catSettings = ptt === 'cat' && { catKind: 'network', catHost: CAT.host, timeoutTimerConfirmed: true };
   const values = { firstStartDone: true, callsign: 'G9ZZA', locator: 'IO91', ...catSettings, ...settings };
   services.storage.data.set('settings', JSON.stringify({ version: 1, values }));
-  const { store, stop } = createStore(services);
+  const {
+    store,
+    live: { utcNow },
+    stop,
+  } = createStore(services);
   running.push(stop);
   await wait(0);
+  if (statedDialHz) store.dispatch(dialStated(statedDialHz));
   store.dispatch(receivePressed());
   await until(-3000);
 
-  const mode = () => store.getState().tuning.mode;
+  const mode = () => selectMode(store.getState());
   const callTable = createCallTable();
-  /** A decode of the slot that is running, unless `slotStartMs` says otherwise. */
-  const decode = (text, figures) => ({
+  /** A decode of the slot that is running, unless `slotStartMs` says otherwise, stamped as the receiver would. */
+  const decode = (
+    text,
+    { mode: heardIn = mode(), slotStartMs = slotStartOf(heardIn, Date.now()), ...figures } = {},
+  ) => ({
     ...unpackMessage(encodeMessage(text).payload, callTable),
     id: `${Date.now()} ${text}`,
-    mode: mode(),
-    slotStartMs: slotStartOf(mode(), Date.now()),
-    ...{ snrDb: -10, dtSec: 0.1, offsetHz: 600, dialHz: 14_074_000, entity: null, demo: !live },
+    mode: heardIn,
+    slotStartMs,
+    ...{ snrDb: -10, dtSec: 0.1, offsetHz: 600, entity: null },
+    ...stampOf(store.getState().place, heardIn, slotStartMs - utcNow() + services.time.monotonicMs()),
     ...figures,
   });
 
   return {
-    ...{ services, radio, station, startStation, network, cat, played, spoken, decode },
+    ...{ services, radio, station, startStation, network, soundCard, cat, played, spoken, decode },
     dispatch: store.dispatch,
     state: store.getState,
     select: selector => selector(store.getState()),
@@ -156,7 +174,7 @@ export async function goOnAir({
       expect(played.map(({ tones }) => tones.join(''))).toEqual(
         texts.map(text => payloadToTones(encodeMessage(text).payload, mode()).join('')),
       ),
-    isArmed: () => selectTxEnabled(store.getState()),
+    isArmed: () => selectIsArmed(store.getState()),
     phase: () => selectTransmission(store.getState())?.phase ?? null,
     notice: () => selectTxNotice(store.getState())?.code ?? null,
     attempt: () => store.getState().contact.sequencer.attempt,

@@ -25,14 +25,20 @@ export function parseMhz(text) {
 export const isDialInRange = freqHz => freqHz >= MIN_DIAL_HZ && freqHz <= MAX_DIAL_HZ;
 
 /**
- * A dial frequency typed in megahertz, such as `14.074` or `14,074`.
+ * A dial frequency as people type it or a radio shows it: `14.074`, `14,074 MHz`, `14074`, `14.074.000`, `14 074 000`.
+ * The range is narrow enough for the size of a number to tell its unit.
  * @param {string} text
  * @returns {{dialHz: number, error?: undefined} | {dialHz?: undefined, error: 'notAFrequency' | 'outOfRange'}}
  */
 export function parseDial(text) {
-  const dialHz = parseMhz(text);
-  if (dialHz === null) return { error: 'notAFrequency' };
-  return isDialInRange(dialHz) ? { dialHz } : { error: 'outOfRange' };
+  const number = toAsciiNumber(text).replace(/\s|[km]?hz$/gi, '');
+  const match = /^(\d{1,9})(?:\.(\d{0,6})|\.(\d{3})\.(\d{0,3}))?$/.exec(number);
+  if (!match) return { error: 'notAFrequency' };
+  const [, whole, ...decimals] = match;
+  const dialHz = [6, 3, 0]
+    .map(power => Math.round(Number(`${whole}.${decimals.join('')}e${power}`)))
+    .find(isDialInRange);
+  return dialHz ? { dialHz } : { error: 'outOfRange' };
 }
 
 /** Megahertz with three decimals, or as many as it takes: `14.074`, `7.0475`. @param {number} freqHz */

@@ -1,5 +1,5 @@
 // What the operator's own contact makes likely.
-import { isStandardCall } from '../messages/calls.js';
+import { fitsInFull } from '../messages/calls.js';
 import { MessageError, encodeMessage } from '../messages/index.js';
 import { MAX_OFFSET_HZ, MODES } from '../modes.js';
 import { thirdsOf } from './priorsCodec.js';
@@ -35,7 +35,7 @@ function tryThirds(text) {
 }
 
 /** As a call stands beside a report. @param {string} call */
-const inFull = call => (isStandardCall(call.replace(/\/[PR]$/, '')) ? call : `<${call}>`);
+const inFull = call => (fitsInFull(call) ? call : `<${call}>`);
 
 /** @param {string} to @param {string} from */
 function standardThirds(to, from) {

@@ -140,7 +140,6 @@ export function createLinkClient({ now, monotonic = now, send, emit, lean = fals
   /** @param {TxRequest} request */
   function start(request) {
     const txId = ++txCount;
-    farEnd?.stop('halt');
     if (farEnd?.isReady()) farEnd.start(txId, request);
     else outbox.push({ type: 'txFailed', txId, code: 'linkLost' });
     return txId;
@@ -180,7 +179,10 @@ export function createLinkClient({ now, monotonic = now, send, emit, lean = fals
       flush();
     },
 
-    /** Each of these three halts any earlier transmission, and returns the id that its events carry. */
+    /**
+     * Each of these three ends any earlier transmission, and returns the id that its events carry. PTT stays on between
+     * two digital signals of one slot.
+     */
     transmit: (/** @type {DigitalSignal} */ signal) => start({ ...signal, kind: 'digital' }),
     tune: (/** @type {{ offsetHz: number, gain: number }} */ tone) => start({ ...tone, kind: 'tune' }),
     startVoice: (/** @type {{ gain: number }} */ { gain }) => start({ kind: 'voice', gain }),

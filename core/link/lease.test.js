@@ -39,6 +39,19 @@ test('a late start keys at once and keeps the slot’s timing', async () => {
   near(world.played[0].startMs - world.stationAheadMs, startMs);
 });
 
+test('another message for the same slot changes the audio, and PTT stays on until a halt', async () => {
+  const { world, app } = await connectedWorld({ delayMs: 50, jitterMs: 30 });
+  const signal = signalAt(world.utcMs + 500, 'FT8');
+  const first = app.client.transmit(signal);
+  await world.run(1500);
+  const second = app.client.transmit({ ...signal, offsetHz: 900 });
+  await world.run(3000);
+  assert.deepEqual([world.keying.length, world.played.at(-1).offsetHz], [1, 900]);
+  app.client.halt();
+  await world.run(300);
+  assert.deepEqual([world.isKeyed(), app.story(first), app.story(second)], [false, ['on', 'halted'], ['on', 'halted']]);
+});
+
 test('what cannot be sent as asked is refused, and keys nothing', async () => {
   const { world, app } = await connectedWorld();
   for (const [code, signal] of [

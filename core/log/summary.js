@@ -87,7 +87,8 @@ export function createNewFlags(chunks) {
     if (!call) return NOTHING_NEW;
     const entity = lookupDxcc(call);
     const newEntity = entity !== null && !all.some(({ entities }) => entities.has(entity.id));
-    return FLAGS[Number(newEntity)][Number(!isWorked(call, bandOf(freqHz), mode))];
+    const band = bandOf(freqHz);
+    return FLAGS[Number(newEntity)][Number(band !== null && !isWorked(call, band, mode))];
   };
 }
 

@@ -24,8 +24,8 @@ const RECEIVABLE_CALL = /^(?!Q)(?=...)([A-Z]|[A-Z][A-Z0-9]|[0-9][A-Z])[0-9][A-Z]
  * @property {'token' | 'hash' | 'plain'} form
  */
 
-/** Whether a call fits the 28-bit field as it stands. @param {string} call */
-export const isStandardCall = call => STANDARD_CALL.test(call);
+/** Whether a standard message can spell `call` out, which it also can with /P or /R. @param {string} call */
+export const fitsInFull = call => STANDARD_CALL.test(call.replace(/\/[PR]$/, ''));
 
 /** The call inside `<...>`, if the word is one. @param {string} word */
 export function bracketedCall(word) {

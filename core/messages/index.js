@@ -1,4 +1,4 @@
-import { MAX_SENDABLE_CALL_LENGTH, isCallsign, normalizeCallsign, toPlainUpperCase } from '../callsign.js';
+import { MAX_SENDABLE_CALL_LENGTH, isCallsign, normalizeCallsign, toOnAirText } from '../callsign.js';
 import { PAYLOAD_BITS, bitsToPayload, payloadToBits } from '../protocol/bits.js';
 import { createCallTable } from './callTable.js';
 import { bracketedCall } from './calls.js';
@@ -121,7 +121,7 @@ function explainRefusal(text) {
  * @throws {MessageError} If no type carries it unchanged.
  */
 export function encodeMessage(typed) {
-  const text = toPlainUpperCase(typed).trim().replace(/\s+/g, ' ');
+  const text = toOnAirText(typed).replace(/\s+/g, ' ');
   const callTable = createCallTable();
   for (const word of text.split(' ')) callTable.add(bracketedCall(word) ?? '');
 

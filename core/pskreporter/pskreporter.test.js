@@ -48,7 +48,7 @@ test('the receiver’s padding is never as long as an empty record', () => {
 
 function heard(text, changes = {}) {
   const decode = { ...encodeMessage(text), slotStartMs: 30000, mode: 'FT8', snrDb: -7, offsetHz: 1512, ...changes };
-  return reportOf(decode, { dialHz: 14074000, dialSinceMs: 20000, ownCalls: ['G9ZZA'] });
+  return reportOf({ dialHz: 14074000, ...decode }, ['G9ZZA']);
 }
 
 test('the sender is spotted, at the dial plus its offset, and not the station it called', () => {
@@ -65,11 +65,11 @@ test('the sender is spotted, at the dial plus its offset, and not the station it
   assert.deepEqual([heard('CQ OH0/K0ZZB').call, heard('CQ OH0/K0ZZB').grid], ['OH0/K0ZZB', null]);
 });
 
-test('own signals, sign-offs, free text, unresolved calls and slots with a moving dial are not spotted', () => {
+test('own signals, sign-offs, free text, unresolved calls and an unknown dial are not spotted', () => {
   for (const text of ['CQ G9ZZA IO91', 'CQ EA8/G9ZZA', 'JA0ZZC K0ZZB RR73', 'JA0ZZC K0ZZB -10', 'DE K0ZZB HI'])
     assert.equal(heard(text), null, text);
   assert.equal(heard('JA0ZZC K0ZZB EN34', { call: null }), null);
-  assert.equal(heard('CQ K0ZZB EN34', { slotStartMs: 15000 }), null);
+  assert.equal(heard('CQ K0ZZB EN34', { dialHz: null }), null);
 });
 
 function openQueue() {

@@ -1,13 +1,24 @@
-import { isStandardCall } from '../messages/calls.js';
+import { isLocator } from '../locator.js';
+import { fitsInFull } from '../messages/calls.js';
 import { formatReport, joinWords } from '../messages/fields.js';
 
 /** @typedef {'grid' | 'report' | 'rReport' | 'rr73' | '73' | 'cq'} Step */
 
+/**
+ * Our own side.
+ * @typedef {object} Operator
+ * @property {string} myCall
+ * @property {string | null} [myGrid]
+ * @property {number} [txOffsetHz]
+ * @property {number} [repeats] How often a message is sent again when nothing is heard.
+ * @property {boolean} [hound]
+ */
+
+/** `place` is where the partner was heard; a CQ has none. @typedef {{ step: Step, text: string, offsetHz: number, dxCall: string | null, place: import('./exchange.js').Place | null }} Due */
+/** The operator's own wording, and who we were when it was typed. @typedef {{ text: string, myCall: string, myGrid?: string | null }} Edit */
+
 /** @type {Step[]} Operators know them as Tx1 to Tx6. */
 export const STEPS = ['grid', 'report', 'rReport', 'rr73', '73', 'cq'];
-
-/** @param {string} call */
-const fitsInFull = call => isStandardCall(call.replace(/\/[PR]$/, ''));
 
 /**
  * The six standard messages. A call that does not fit is hashed, never shortened, and each side's call is spelt out
@@ -42,4 +53,15 @@ export function standardMessages({ myCall, myGrid, dxCall, reportDb = 0 }) {
     73: `${closing} 73`,
     cq,
   };
+}
+
+/**
+ * An edited message must not go on signing a call or a locator that is no longer ours.
+ * @param {Edit} edit @param {Operator} operator @returns {string | null} Null where the standard text takes over.
+ */
+export function wordingOf({ text, ...then }, { myCall, myGrid }) {
+  if (then.myCall !== myCall) return null;
+  const square = (myGrid ?? '').slice(0, 4);
+  if ((then.myGrid ?? '').slice(0, 4) === square) return text;
+  return joinWords(text.split(' ').map(word => (word !== myCall && isLocator(word) ? square : word)));
 }

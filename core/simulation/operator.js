@@ -2,7 +2,8 @@ import { isSameStation } from '../callsign.js';
 import { MessageError, encodeMessage } from '../messages/index.js';
 import { createSequencer, dueMessage, stepSequencer } from '../sequencer/sequencer.js';
 
-/** @import { Heard, SequencerEvent } from '../sequencer/sequencer.js' */
+/** @import { Heard } from '../sequencer/exchange.js' */
+/** @import { SequencerEvent } from '../sequencer/sequencer.js' */
 /** @typedef {ReturnType<typeof createOperator>} Operator */
 
 /** Someone at a simulated station, using the same sequencer as the app. @param {{myCall: string, myGrid: string}} station */
@@ -18,9 +19,10 @@ export function createOperator(station) {
   function act(event) {
     sequencer = stepSequencer(sequencer, event, station);
     due = dueMessage(sequencer, station);
-    if (sequencer.completed.length === 0) return;
-    worked.push(...sequencer.completed.map(attempt => attempt.dxCall));
-    act({ type: 'filed' });
+    const [exchange] = sequencer.completed;
+    if (!exchange) return;
+    worked.push(exchange.dxCall);
+    act({ type: 'filed', exchange });
   }
 
   return {

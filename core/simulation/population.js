@@ -5,7 +5,7 @@ import { createOperator } from './operator.js';
 
 /** @import { Message } from '../messages/index.js' */
 /** @import { ModeName, Parity } from '../modes.js' */
-/** @import { Heard } from '../sequencer/sequencer.js' */
+/** @import { Heard } from '../sequencer/exchange.js' */
 /** @import { Operator } from './operator.js' */
 /** @import { Random } from './random.js' */
 

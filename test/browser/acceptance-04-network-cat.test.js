@@ -75,7 +75,7 @@ test("without CAT the operator states the dial, and the table's own entries outl
   await app.restart('SIGTERM');
   await openTab(page, 'Transmit');
   await table.selectOption('FT8 14071000');
-  await page.getByRole('status').filter({ hasText: 'Tune the radio to 14.071 MHz for FT8.' }).waitFor();
+  await page.getByRole('status').filter({ hasText: 'Set the radio to 14.071 MHz for FT8.' }).waitFor();
   await press(page, 'Done');
   await dialShows(page, '14.071');
   await press(page, 'Remove this frequency from the table');

@@ -22,13 +22,13 @@ export function createAudit(myCall) {
     return exchanges.get(call);
   }
 
-  /** A contact is complete once reports have gone both ways and either side has signed off. */
+  /** A contact is complete once reports have gone both ways and either side has signed off, whatever the operator has done since. */
   function note(call, reports, { kind, reportDb }, isWhole) {
     const exchange = exchangeWith(call);
     exchange.lastMs = Date.now();
     if (reportDb !== undefined && !exchange[reports].includes(reportDb)) exchange[reports].push(reportDb);
     const hasReports = exchange.sentDb.length > 0 && exchange.rcvdDb.length > 0;
-    if (kind === 'rr73' && hasReports && isWhole) exchange.isComplete = true;
+    if (['rrr', 'rr73', '73'].includes(kind) && hasReports && isWhole) exchange.isComplete = true;
   }
 
   function judgeRecord({ call, rstSent, rstRcvd, endMs }) {

@@ -17,7 +17,9 @@ export const isVisitor = call => /^K\dQ[A-Z]{2}$/.test(call);
 
 /** Messages on the air, on true time: the simulator's population as background, and visitors on the real sequencer. */
 export function createBand({ random, onVisitorLogged }) {
-  let mode, population, timer;
+  let mode, population, timer, dialHz;
+  /** The dial of each visitor, who is heard and hears nowhere else. */
+  const homes = new Map();
   let signals = [];
   let visitors = [];
   let visitorCount = 0;
@@ -26,17 +28,21 @@ export function createBand({ random, onVisitorLogged }) {
   function addVisitor(parity, callsCq) {
     const operator = createOperator({ myCall: visitorCall(visitorCount++), myGrid: 'FN42' });
     const [offsetHz, snrDb] = [Math.round(random.between(300, 2800)), random.between(-18, 5)];
+    homes.set(operator.call, dialHz());
     visitors.push({ operator, parity, callsCq, offsetHz, snrDb, lateMs: random.between(-50, 150), idleSlots: 0 });
     return operator;
   }
 
   function visitorSends(visitor, slotStartMs) {
     const { operator, callsCq, offsetHz, snrDb, lateMs } = visitor;
-    const hasSomethingToSay = operator.partner() || (callsCq && operator.contactCount() === 0);
+    const hasSomethingToSay =
+      operator.partner() || (callsCq && operator.contactCount() === 0 && homes.get(operator.call) === dialHz());
     visitor.idleSlots = hasSomethingToSay ? 0 : visitor.idleSlots + 1;
     const message = hasSomethingToSay && operator.send(slotStartMs);
     if (operator.contactCount() > 0) onVisitorLogged(operator.call);
-    return message && !random.chance(FADE_CHANCE) ? [{ message, offsetHz, snrDb, lateMs }] : [];
+    return message && homes.get(operator.call) === dialHz() && !random.chance(FADE_CHANCE)
+      ? [{ message, offsetHz, snrDb, lateMs }]
+      : [];
   }
 
   function playSlot() {
@@ -44,7 +50,8 @@ export function createBand({ random, onVisitorLogged }) {
     const slotStartMs = slotStartOf(mode, Date.now());
     const parity = parityOf(mode, slotStartMs);
     visitors = visitors.filter(({ idleSlots }) => idleSlots <= LINGER_SLOTS);
-    if (!visitors.some(({ callsCq }) => callsCq)) addVisitor(parity, true);
+    if (!visitors.some(({ callsCq, operator }) => callsCq && homes.get(operator.call) === dialHz()))
+      addVisitor(parity, true);
     const sendings = [
       ...population.playSlot(slotStartMs),
       ...visitors.filter(visitor => visitor.parity === parity).flatMap(visitor => visitorSends(visitor, slotStartMs)),
@@ -52,14 +59,22 @@ export function createBand({ random, onVisitorLogged }) {
     counts.sent += sendings.length;
     signals = [
       ...signals.filter(({ startMs }) => Date.now() - startMs < KEPT_MS),
-      ...sendings.map(({ lateMs, ...sending }) => ({ ...sending, mode, startMs: slotStartMs + txStartMs + lateMs })),
+      ...sendings.map(({ lateMs, ...sending }) => ({
+        ...sending,
+        mode,
+        dialHz: dialHz(),
+        startMs: slotStartMs + txStartMs + lateMs,
+      })),
     ];
     timer = setTimeout(playSlot, slotStartMs + slotMs - Date.now());
   }
 
   return {
     counts,
-    signals: () => signals,
+    /** Those that began on another dial are gone. */
+    signals: () => signals.filter(signal => signal.dialHz === dialHz()),
+    listenAt: readDialHz => (dialHz = readDialHz),
+    homeOf: (call, otherwise) => homes.get(call) ?? otherwise,
 
     setMode(wanted) {
       mode = wanted;
@@ -70,7 +85,8 @@ export function createBand({ random, onVisitorLogged }) {
     },
 
     /** We have sent enough of `message` for it to be copied. */
-    hearUs({ message, offsetHz, startMs }) {
+    hearUs({ message, offsetHz, startMs, dialHz: sentOnHz }) {
+      if (sentOnHz !== dialHz()) return;
       const { slotMs, txStartMs } = MODES[mode];
       const slotStartMs = slotStartOf(mode, startMs + slotMs / 2);
       if (Math.abs(startMs - slotStartMs - txStartMs) > TOLERATED_SHARE * slotMs || random.chance(FADE_CHANCE)) return;

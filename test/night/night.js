@@ -35,8 +35,9 @@ const WATCHES = ['FT8 lan', 'FT4 relay', 'FT2 lan', 'FT8 relay', 'FT4 lan', 'FT2
 const APP_MODULES = [
   'test/fakeServices.js',
   ...[
-    'store services/time services/serviceError settings/slice tuning/slice relay/slice log/selectors contact/selectors',
-    'connection/slice connection/selectors decodes/slice decodes/selectors transmit/slice transmit/selectors',
+    'store services/time services/serviceError settings/slice modem/slice relay/slice log/selectors contact/selectors',
+    'connection/slice connection/selectors decodes/selectors contact/slice contact/notice ptt/slice ptt/selectors',
+    'modem/selectors rig/slice rig/selectors',
   ].flatMap(line => line.split(' ').map(name => `src/redux/${name}.js`)),
 ];
 
@@ -57,12 +58,13 @@ function buildWorld({ app, relay, random, audit, trace }) {
   const band = createBand({ random, onVisitorLogged: audit.visitorLogged });
   const phone = createPhone({ app, wifi, mobile, relay, onLanPacket: bytes => shack.receiveOnLan(bytes) });
   const shack = createShack({ random, soundCard, relay, uplink, sendOnLan: phone.sendToIt, onKeying });
+  band.listenAt(shack.dialHz);
   const world = { random, relay, wifi, mobile, uplink, soundCard, band, phone, shack, found: 0, wantedMs: 0 };
   /** The texts that the app has shown as its transmission, latest first. */
   let shown = [];
 
   function onKeying(keying) {
-    audit.keyed({ ...keying, wantedMs: world.wantedMs }, store.getState().tuning.mode);
+    audit.keyed({ ...keying, wantedMs: world.wantedMs }, app.selectMode(store.getState()));
     if (!keying.signal) return;
     const { mode, tones, offsetHz, startMs, stoppedMs = Infinity } = keying.signal;
     const message = shown
@@ -74,7 +76,9 @@ function buildWorld({ app, relay, random, audit, trace }) {
     const isWhole = sentMs >= WHOLE_SHARE * signalMs;
     trace(`sent ${message.text}, for ${Math.round(sentMs)} ms`);
     audit.transmitted(message, isWhole);
-    if (isWhole) band.hearUs({ message, offsetHz, startMs });
+    if (keying.dialHz !== band.homeOf(message.parts[0].to, keying.dialHz))
+      audit.fault(`${message.text} went out on ${keying.dialHz}`);
+    if (isWhole) band.hearUs({ message, offsetHz, startMs, dialHz: keying.dialHz });
   }
 
   function onFound(signal) {
@@ -123,7 +127,7 @@ export async function playNight({ seed, watches, watchMs, troubleEveryMs, onWatc
   try {
     const world = buildWorld({ app, relay, random, audit, trace });
     const { store, live, band, phone, shack, wifi } = world;
-    const operator = createNightOperator({ app, store, live, random, trace });
+    const operator = createNightOperator({ app, store, live, random, trace, shack });
     const troubles = Object.entries(listTroubles(world));
     const troubleCounts = Object.fromEntries(troubles.map(([name]) => [name, 0]));
     let [underWay, calmSinceMs, longestRecoveryMs, turn] = [0, Date.now(), 0, 0];

@@ -1,8 +1,8 @@
 import { MODES } from '../../core/modes.js';
 import { isVisitor } from './band.js';
 
-/** Someone who sits up all night: keeps TX going, answers callers, and now and then hunts a CQ or presses Halt. */
-export function createNightOperator({ app, store, live, random, trace }) {
+/** Someone who sits up all night: keeps TX going, answers callers, and now and then hunts a CQ, changes his mind, presses Halt or moves the dial. */
+export function createNightOperator({ app, store, live, random, trace, shack }) {
   const select = selector => selector(store.getState());
 
   function freshCq() {
@@ -10,14 +10,26 @@ export function createNightOperator({ app, store, live, random, trace }) {
     return row && Math.abs(live.utcNow() - row.decode.slotStartMs) < 3 * MODES[row.decode.mode].slotMs && row.decode;
   }
 
+  /** Calling a station that is in the log would be a second contact, not a doubled one. */
+  function newCq() {
+    const cq = freshCq();
+    return cq && select(app.selectNewFlags)({ ...cq, freqHz: cq.dialHz }).newCall && cq;
+  }
+
+  const anotherDialHz = () => random.pick([14_074_000, 14_080_000, 14_084_000, 14_090_000]);
+
   function nextAction() {
     const { attempt, armed, waiting } = select(app.selectSequencer);
     const isWorking = attempt?.step && attempt.state !== 'abandoned';
-    if (armed && random.chance(0.002)) return app.haltPressed();
+    // The end of a contact is where a change of mind can lose it.
+    const haste = attempt?.sentStep === 'rReport' && !attempt.logged ? 20 : 1;
+    if (armed && random.chance(0.004 * haste)) return app.haltPressed();
+    if (random.chance(0.004 * haste) && newCq()) return app.decodeTapped(newCq());
+    if (random.chance(0.004)) return app.dialRequested({ dialHz: anotherDialHz() });
+    if (!armed && random.chance(0.004) && !shack.isKeyed()) shack.turnKnob(anotherDialHz());
+    if (['heardOn', 'heardElsewhere'].includes(select(app.selectTxNotice)?.code)) return app.cqPressed();
     if (!isWorking && waiting.length > 0 && random.chance(0.3)) return app.decodeTapped(random.pick(waiting));
-    const cq = !isWorking && !select(app.selectIsKeyed) && random.chance(0.1) && freshCq();
-    // Calling a station that is in the log would be a second contact, not a doubled one.
-    if (cq && select(app.selectNewFlags)({ ...cq, freqHz: cq.dialHz }).newCall) return app.decodeTapped(cq);
+    if (!isWorking && !select(app.selectIsKeyed) && random.chance(0.1) && newCq()) return app.decodeTapped(newCq());
     return armed ? app.operatorTouched() : app.enablePressed();
   }
 

@@ -16,20 +16,26 @@ const LAN_PEER = 'phone';
  */
 export function createShack({ random, soundCard, relay, uplink, sendOnLan, onKeying }) {
   const simulated = createSimulatedRig();
+  let dialHz = 14_074_000;
   let keying = null;
   let signal = null;
   let running = null;
   let orderedMs = 0;
 
   function notePtt(keyed) {
-    if (keyed) return void (keying ??= { fromMs: Date.now() });
+    if (keyed) return void (keying ??= { fromMs: Date.now(), dialHz });
     if (keying) onKeying({ ...keying, toMs: Date.now(), orderedMs, signal });
     keying = signal = null;
   }
 
+  function setDialHz(wantedHz) {
+    dialHz = wantedHz;
+    return simulated.setDialHz(wantedHz);
+  }
+
   /** One process's way to the radio. A command or its answer can be lost, and nothing leaves a dead process. */
   function openCat(isAlive) {
-    const actions = { ...simulated, setPtt: keyed => simulated.setPtt(keyed).then(() => notePtt(keyed)) };
+    const actions = { ...simulated, setDialHz, setPtt: keyed => simulated.setPtt(keyed).then(() => notePtt(keyed)) };
     const overCable = action => async argument => {
       await new Promise(resolve => setTimeout(() => isAlive() && resolve(), CAT_MS));
       const isLost = random.chance(shack.catLoss);
@@ -57,6 +63,8 @@ export function createShack({ random, soundCard, relay, uplink, sendOnLan, onKey
 
   const shack = {
     catLoss: 0,
+    dialHz: () => dialHz,
+    turnKnob: setDialHz,
     isKeyed: () => keying !== null,
     isRunning: () => running !== null,
     receiveOnLan: bytes => running?.lan.receive(LAN_PEER, bytes),

@@ -1,10 +1,10 @@
-import { Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { BAR_TEXT_SCALE, makeStyles, RADIUS, SPACE, TARGET, useTheme } from './theme';
+import { Touchable } from './Touchable';
 
 /** @typedef {import('./theme').ColorName} ColorName */
-/** @typedef {Omit<import('react-native').PressableProps, 'style' | 'children'> & { label: string, style?: import('react-native').StyleProp<import('react-native').ViewStyle> }} PressProps */
+/** @typedef {Omit<import('react-native').PressableProps, 'style' | 'children'> & { label: string, urgent?: boolean, style?: import('react-native').StyleProp<import('react-native').ViewStyle> }} PressProps */
 
 /** @satisfies {Record<string, { fill: ColorName, border: ColorName, ink: ColorName }>} */
 const KINDS = {
@@ -22,7 +22,7 @@ export function Button({ label, kind = 'plain', icon, compact, disabled, style, 
   const { colors } = useTheme();
   const { fill, border, ink } = disabled ? DISABLED : KINDS[kind];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -44,7 +44,7 @@ export function Button({ label, kind = 'plain', icon, compact, disabled, style, 
       >
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -52,7 +52,7 @@ export function Button({ label, kind = 'plain', icon, compact, disabled, style, 
 export function IconButton({ label, icon, color = 'text', disabled, style, ...rest }) {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -60,7 +60,7 @@ export function IconButton({ label, icon, color = 'text', disabled, style, ...re
       {...rest}
     >
       <Icon name={icon} color={disabled ? 'edge' : color} />
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -12,7 +12,7 @@ import { makeStyles, RADIUS, SPACE, TARGET, TYPE, useTheme } from './theme';
  * `onFinish` is called when the operator submits or leaves the field, and may be called again after that.
  * @param {FieldProps & { onFinish?: () => void, ref?: import('react').Ref<import('react').ComponentRef<typeof TextInput>> }} props
  */
-export function Field({ label, hideLabel, hint, error, style, mono, dense, onFinish, ...input }) {
+export function Field({ label, hideLabel, hint, warning, error, style, mono, dense, onFinish, ...input }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const textScaleLimit = useContext(TextScaleLimit);
@@ -23,7 +23,7 @@ export function Field({ label, hideLabel, hint, error, style, mono, dense, onFin
     return () => listener.remove();
   }, [onFinish]);
   return (
-    <Labelled {...{ label, hideLabel, hint, error, style }}>
+    <Labelled {...{ label, hideLabel, hint, warning, error, style }}>
       <TextInput
         aria-label={label}
         autoCapitalize="none"
@@ -53,9 +53,9 @@ export function Field({ label, hideLabel, hint, error, style, mono, dense, onFin
  * A field for a stored value. What is typed stays a draft until the field is left, and is saved only if it parses.
  * On a phone a button does not take the focus, so one that needs the value calls `ref.current.finish()` first.
  * @template T
- * @param {Omit<FieldProps, 'value' | 'error'> & { value: T, parse: (text: string) => T | null, invalidText?: string, onSave: (value: T) => void, ref?: import('react').Ref<Draft> }} props
+ * @param {Omit<FieldProps, 'value' | 'error'> & { value: T, parse: (text: string) => T | null, invalidText?: string, warnOf?: (text: string) => string | null, onSave: (value: T) => void, ref?: import('react').Ref<Draft> }} props
  */
-export function SettingField({ value, parse, invalidText, onSave, ref, ...rest }) {
+export function SettingField({ value, parse, invalidText, warnOf, onSave, ref, ...rest }) {
   const [draft, setDraft] = useState(/** @type {{ text: string, refused: boolean } | null} */ (null));
   const finish = () => {
     if (!draft) return true;
@@ -68,6 +68,7 @@ export function SettingField({ value, parse, invalidText, onSave, ref, ...rest }
   return (
     <Field
       value={draft?.text ?? String(value ?? '')}
+      warning={warnOf?.(draft?.text ?? String(value ?? ''))}
       error={draft?.refused && invalidText}
       onChangeText={text => setDraft({ text, refused: false })}
       onFinish={finish}

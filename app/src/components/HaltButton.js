@@ -9,5 +9,5 @@ export const HaltContext = createContext(/** @type {(() => void) | null} */ (nul
 export function HaltButton({ style }) {
   const { t } = useTranslation();
   const halt = useContext(HaltContext);
-  return halt && <Button kind="tx" label={t('txBar.halt')} onPress={halt} style={style} />;
+  return halt && <Button urgent kind="tx" label={t('txBar.halt')} onPress={halt} style={style} />;
 }

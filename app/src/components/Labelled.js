@@ -7,12 +7,13 @@ import { SPACE } from './theme';
  * @property {string} label Also the control's accessibility label.
  * @property {boolean} [hideLabel]
  * @property {string} [hint]
- * @property {string | null | false} [error] Replaces the hint.
+ * @property {string | null | false} [warning] Replaces the hint.
+ * @property {string | null | false} [error] Replaces both.
  * @property {import('react-native').StyleProp<import('react-native').ViewStyle>} [style]
  */
 
 /** A control with its label above and its hint or error below. @param {LabelProps & { children: import('react').ReactNode }} props */
-export function Labelled({ label, hideLabel, hint, error, style, children }) {
+export function Labelled({ label, hideLabel, hint, warning, error, style, children }) {
   return (
     <View style={[{ gap: SPACE.xs }, style]}>
       {!hideLabel && (
@@ -21,9 +22,13 @@ export function Labelled({ label, hideLabel, hint, error, style, children }) {
         </Text>
       )}
       {children}
-      {!!(error || hint) && (
-        <Text variant="small" color={error ? 'bad' : 'muted'} role={error ? 'alert' : undefined}>
-          {error || hint}
+      {!!(error || warning || hint) && (
+        <Text
+          variant="small"
+          color={error ? 'bad' : warning ? 'warn' : 'muted'}
+          role={error || warning ? 'alert' : undefined}
+        >
+          {error || warning || hint}
         </Text>
       )}
     </View>

@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Labelled } from './Labelled';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SPACE, TARGET } from './theme';
+import { Touchable } from './Touchable';
 
 /**
  * One choice out of two to four, all in view.
@@ -16,7 +17,7 @@ export function Segmented({ value, options, onChange, disabled, ...labelled }) {
         {options.map((option, index) => {
           const chosen = option.value === value;
           return (
-            <Pressable
+            <Touchable
               key={option.value}
               role="radio"
               aria-label={option.label}
@@ -33,7 +34,7 @@ export function Segmented({ value, options, onChange, disabled, ...labelled }) {
               <Text variant="label" color={chosen ? 'ground' : disabled ? 'muted' : 'text'} style={styles.label}>
                 {option.label}
               </Text>
-            </Pressable>
+            </Touchable>
           );
         })}
       </View>

@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles, SPACE, TARGET } from './theme';
+import { Touchable } from './Touchable';
 
 /**
  * @template {string} Name
@@ -14,7 +15,7 @@ export function TabBar({ tabs, current, vertical, onPress }) {
       {tabs.map(({ name, label, icon }) => {
         const chosen = name === current;
         return (
-          <Pressable
+          <Touchable
             key={name}
             role="tab"
             aria-label={label}
@@ -32,7 +33,7 @@ export function TabBar({ tabs, current, vertical, onPress }) {
             >
               {label}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -1,12 +1,13 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
 import { makeStyles, RADIUS, SPACE, TARGET } from './theme';
+import { Touchable } from './Touchable';
 
 /** A switch whose whole row is the target. @param {{ label: string, hint?: string, value: boolean, onChange: (value: boolean) => void, disabled?: boolean }} props */
 export function Toggle({ label, hint, value, onChange, disabled }) {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -26,7 +27,7 @@ export function Toggle({ label, hint, value, onChange, disabled }) {
       <View style={[styles.track, value && styles.trackOn, disabled && styles.faded]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -37,6 +37,7 @@ export function TxBar({ state, title, detail, now, slotMs, onHalt }) {
       </View>
       <Button
         compact
+        urgent
         kind={state === 'armed' ? 'tx' : hot ? 'txOutline' : 'plain'}
         label={t('txBar.halt')}
         onPress={onHalt}

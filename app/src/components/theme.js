@@ -44,6 +44,10 @@ export const THEMES = {
   },
 };
 
+/** @param {'system' | 'sunlight' | 'night'} choice @param {string | null | undefined} systemScheme */
+export const themeFor = (choice, systemScheme) =>
+  THEMES[choice !== 'system' ? choice : systemScheme === 'dark' ? 'night' : 'sunlight'];
+
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = 4;
 /** The least height and width of anything that can be tapped. */

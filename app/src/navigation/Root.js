@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useColorScheme, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TabBar } from '../components/TabBar';
-import { ThemeContext, THEMES, useIsLandscape } from '../components/theme';
+import { ThemeContext, themeFor, useIsLandscape } from '../components/theme';
 import { usePageLanguage } from '../components/usePageLanguage';
 import { selectSettings, selectSettingsLoaded } from '../redux/settings/selectors';
 import { ClusterScreen } from '../screens/ClusterScreen';
@@ -70,8 +70,7 @@ export function Root() {
   const loaded = useSelector(selectSettingsLoaded);
   const firstStartDone = useSelector((/** @type {RootState} */ state) => selectSettings(state).firstStartDone);
   const themeChoice = useSelector((/** @type {RootState} */ state) => selectSettings(state).theme);
-  const systemTheme = useColorScheme() === 'dark' ? 'night' : 'sunlight';
-  const theme = THEMES[themeChoice === 'system' ? systemTheme : themeChoice];
+  const theme = themeFor(themeChoice, useColorScheme());
   const navigationTheme = useMemo(() => {
     const base = theme.dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: theme.colors.ground, card: theme.colors.ground } };

@@ -1,23 +1,7 @@
+import { createEmitter } from 'hamdigi-core/emitter.js';
 import { createContext, useContext } from 'react';
 
-/**
- * @template T
- * @typedef {{ emit: (value: T) => void, subscribe: (listener: (value: T) => void) => () => void }} Stream
- */
-
-/** @template T @returns {Stream<T>} */
-function createStream() {
-  /** @type {Set<(value: T) => void>} */
-  const listeners = new Set();
-  return {
-    emit: value => listeners.forEach(listener => listener(value)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
-
+/** @template T @typedef {import('hamdigi-core/emitter.js').Emitter<T>} Stream */
 /** @typedef {import('hamdigi-core/receiver/receiver.js').ReceiverEvent} ReceiverEvent */
 
 /**
@@ -37,10 +21,10 @@ export const createLive = utcNow => ({
   link: null,
   rig: null,
   utcNow,
-  rows: createStream(),
-  level: createStream(),
-  audio: createStream(),
-  linkEvents: createStream(),
+  rows: createEmitter(),
+  level: createEmitter(),
+  audio: createEmitter(),
+  linkEvents: createEmitter(),
 });
 
 export const LiveContext = createContext(/** @type {Live | null} */ (null));

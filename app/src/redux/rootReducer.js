@@ -5,12 +5,14 @@ import connection from './connection/slice';
 import contact from './contact/slice';
 import decodes from './decodes/slice';
 import log from './log/slice';
+import modem from './modem/slice';
+import place from './place/slice';
+import ptt from './ptt/slice';
 import relay from './relay/slice';
 import reporter from './reporter/slice';
 import rig from './rig/slice';
 import settings, { dataCleared } from './settings/slice';
 import transmit from './transmit/slice';
-import tuning from './tuning/slice';
 import voice from './voice/slice';
 
 const reduceDomains = combineReducers({
@@ -20,16 +22,22 @@ const reduceDomains = combineReducers({
   contact,
   decodes,
   log,
+  modem,
+  place,
+  ptt,
   relay,
   reporter,
   rig,
   settings,
   transmit,
-  tuning,
   voice,
 });
 
 /** @typedef {ReturnType<typeof reduceDomains>} RootState */
 
-/** Clearing all data starts every domain afresh. @type {typeof reduceDomains} */
-export const rootReducer = (state, action) => reduceDomains(dataCleared.match(action) ? undefined : state, action);
+/** What is not the operator's data. Without its PTT and its CAT, a radio that is still keyed would stay so. @param {RootState} state */
+const deviceStateOf = ({ connection, ptt, rig }) => ({ connection, ptt, rig });
+
+/** Clearing all data starts every other domain afresh. @type {typeof reduceDomains} */
+export const rootReducer = (state, action) =>
+  reduceDomains(state && dataCleared.match(action) ? deviceStateOf(/** @type {RootState} */ (state)) : state, action);

@@ -1,8 +1,10 @@
+import { parseLocator } from 'hamdigi-core/locator.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../components/Button';
+import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Field } from '../components/Field';
 import { Mark } from '../components/Mark';
 import { Form, Row } from '../components/Screen';
@@ -13,7 +15,7 @@ import { demoPressed } from '../redux/connection/slice';
 import { LANGUAGES } from '../redux/settings/i18n';
 import { selectSettings } from '../redux/settings/selectors';
 import { settingsChanged } from '../redux/settings/slice';
-import { parseCallsign, parseLocator } from './profileRules';
+import { doubtOfCallsign, parseCallsign } from './profileRules';
 
 export function FirstStartScreen() {
   const { t } = useTranslation();
@@ -22,15 +24,21 @@ export function FirstStartScreen() {
   const [callText, setCallText] = useState('');
   const [locatorText, setLocatorText] = useState('');
   const [submitted, setSubmitted] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
   const locatorField = useRef(
     /** @type {import('react').ComponentRef<typeof import('react-native').TextInput> | null} */ (null),
   );
   const callsign = parseCallsign(callText);
   const locator = parseLocator(locatorText);
+  const doubt = doubtOfCallsign(callText);
 
   const finish = () =>
     dispatch(settingsChanged({ callsign: callsign ?? '', locator: locator ?? '', firstStartDone: true }));
-  const start = () => (callsign && locator ? finish() : setSubmitted(true));
+  const start = () => {
+    if (!callsign || !locator) setSubmitted(true);
+    else if (doubt === 'common.callIsLocator') setIsAsking(true);
+    else finish();
+  };
   const skip = () => {
     finish();
     dispatch(demoPressed());
@@ -63,6 +71,7 @@ export function FirstStartScreen() {
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => locatorField.current?.focus()}
+          warning={doubt && t(doubt)}
           error={submitted && !callsign && t('common.invalidCallsign')}
         />
         <Field
@@ -82,6 +91,14 @@ export function FirstStartScreen() {
         <Button kind="primary" label={t('firstStart.start')} onPress={start} />
         <Button label={t('firstStart.skip')} onPress={skip} />
       </View>
+      <ConfirmDialog
+        visible={isAsking}
+        title={t('firstStart.isYourCall', { call: callsign })}
+        text={t('common.callIsLocator')}
+        confirmLabel={t('firstStart.start')}
+        onConfirm={finish}
+        onCancel={() => setIsAsking(false)}
+      />
     </Form>
   );
 }

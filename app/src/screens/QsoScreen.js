@@ -16,7 +16,7 @@ import { qsoAdded, qsoDeleted, qsoEdited } from '../redux/log/slice';
 import { selectIsNotLive } from '../redux/connection/selectors';
 import { selectDialHz } from '../redux/rig/selectors';
 import { selectSettings } from '../redux/settings/selectors';
-import { selectMode } from '../redux/tuning/selectors';
+import { selectMode } from '../redux/modem/selectors';
 import { useDiscardQuestion } from './useDiscardQuestion';
 
 /** @typedef {import('hamdigi-core/log/record.js').Qso & {id?: string}} Contact */

@@ -1,4 +1,5 @@
 import { parseAddress } from 'hamdigi-core/address.js';
+import { parseLocator } from 'hamdigi-core/locator.js';
 import { PRODUCT } from 'hamdigi-core/product.js';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { selectClockProblem } from '../redux/clock/selectors';
 import { LANGUAGES } from '../redux/settings/i18n';
 import { selectDevice, selectSettings } from '../redux/settings/selectors';
 import { clearDataConfirmed, settingsChanged } from '../redux/settings/slice';
-import { parseCallsign, parseLocator } from './profileRules';
+import { doubtOfCallsign, parseCallsign } from './profileRules';
 import { useDiscardQuestion } from './useDiscardQuestion';
 
 /** @typedef {import('../components/Field').Draft} Draft */
@@ -74,6 +75,7 @@ export function SettingsScreen({ navigation }) {
             ref={callsign}
             value={settings.callsign}
             parse={parseCallsign}
+            warnOf={text => doubtOfCallsign(text) && t(doubtOfCallsign(text) ?? '')}
             invalidText={t('common.invalidCallsign')}
             onSave={save('callsign')}
             style={{ flex: 3 }}

@@ -50,7 +50,7 @@ export function StationScreen({ navigation }) {
           second={<DecodesSection onSetup={openSetup} />}
           foot={
             <>
-              {isFocused && <TxNotices />}
+              {isFocused && <TxNotices isOnStation />}
               <NoticesSection onSetup={openSetup} />
               <ContactSection />
             </>

@@ -5,13 +5,13 @@ import { Screen } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
 import { useIsWide } from '../components/theme';
 import { selectIsDemo, selectIsListenOnly } from '../redux/connection/selectors';
+import { selectIsVoice } from '../redux/modem/selectors';
+import { voiceChosen } from '../redux/modem/slice';
 import { selectCatPath } from '../redux/rig/selectors';
-import { selectIsVoice } from '../redux/voice/selectors';
-import { voiceChosen } from '../redux/voice/slice';
 import { CatSection } from './transmit/CatSection';
+import { DialNotices } from './transmit/DialNotices';
 import { FrequencySection } from './transmit/FrequencySection';
 import { SequencerSection } from './transmit/SequencerSection';
-import { TuneHint } from './transmit/TuneHint';
 import { VoiceControls } from './transmit/VoiceControls';
 
 export function TransmitScreen() {
@@ -39,7 +39,7 @@ export function TransmitScreen() {
           onChange={value => dispatch(voiceChosen(value === 'voice'))}
         />
       }
-      banner={listenOnly ? <Banner text={t('rig.listenOnly')} detail={t('rig.listenOnlyDetail')} /> : <TuneHint />}
+      banner={listenOnly ? <Banner text={t('rig.listenOnly')} detail={t('rig.listenOnlyDetail')} /> : <DialNotices />}
       footer={isVoice && <VoiceControls />}
       secondColumn={
         !isVoice && (

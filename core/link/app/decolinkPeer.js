@@ -83,14 +83,20 @@ export function createDecolinkPeer({ now, monotonic, send, emit, emitOnChange, c
     start(txId, request) {
       const timed =
         request.kind === 'digital' ? { ...request, startMs: request.startMs - now() + monotonic() } : request;
-      const audio = createStreamedTransmission(timed, {
-        monotonic,
-        onKey: () => emit({ type: 'ptt', txId, on: true }),
-        sendAudio(samples) {
-          const header = { sequence: txSequence++, timeMs: now(), rateHz: BASE_RATE_HZ };
-          send({ type: 'decolinkTxAudio', ...header, data: pcmToBytes(samples) });
+      const backlogMs = current?.audio.backlogMs() ?? -Infinity;
+      finish('halted');
+      const audio = createStreamedTransmission(
+        timed,
+        {
+          monotonic,
+          onKey: () => emit({ type: 'ptt', txId, on: true }),
+          sendAudio(samples) {
+            const header = { sequence: txSequence++, timeMs: now(), rateHz: BASE_RATE_HZ };
+            send({ type: 'decolinkTxAudio', ...header, data: pcmToBytes(samples) });
+          },
         },
-      });
+        backlogMs,
+      );
       current = { txId, audio };
       tickTransmission();
     },

@@ -1,5 +1,6 @@
 import { BASE_RATE_HZ } from '../../modes.js';
 import { createAudioEncoder } from '../audioCoding.js';
+import { isSameSlot } from '../sameSlot.js';
 import { LEASE_MS, RENEW_MS } from '../timing.js';
 
 /** @import { OutgoingPacket, Packet } from '../packets.js' */
@@ -58,9 +59,21 @@ export function createLeasedTransmissions({ monotonic, proof, send, emit, lean }
     if (attempts.delete(txId)) emit(endingEvent(txId, ending));
   }
 
+  /** @param {'halt' | 'drain'} how */
+  function stop(how) {
+    for (const [txId, attempt] of attempts) {
+      if (attempt.stopping === 'halt' || (how === 'drain' && attempt.request.kind !== 'voice')) continue;
+      attempt.stopping = how;
+      speak(txId, attempt);
+    }
+  }
+
   return {
     /** @param {number} txId @param {TxRequest} request With times on the station's clock. */
     start(txId, request) {
+      // The station lets the new signal take over, and a halt that names it ends either.
+      for (const [id, old] of attempts) if (!old.stopping && isSameSlot(old.request, request)) finish(id, 'halted');
+      stop('halt');
       /** @type {Attempt} */
       const attempt = {
         request,
@@ -88,14 +101,7 @@ export function createLeasedTransmissions({ monotonic, proof, send, emit, lean }
       }
     },
 
-    /** @param {'halt' | 'drain'} how */
-    stop(how) {
-      for (const [txId, attempt] of attempts) {
-        if (attempt.stopping === 'halt' || (how === 'drain' && attempt.request.kind !== 'voice')) continue;
-        attempt.stopping = how;
-        speak(txId, attempt);
-      }
-    },
+    stop,
 
     /** @param {Packet<'txState'>} state */
     onState({ txId, keyed, ending }) {

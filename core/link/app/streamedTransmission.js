@@ -23,8 +23,9 @@ function sourceOf(request) {
  * One transmission as paced audio, which is all that Decolink knows. Times are monotonic.
  * @param {TxRequest} request
  * @param {{ monotonic(): number, sendAudio(samples: Int16Array): void, onKey(): void }} io
+ * @param {number} backlogMs Until when Decolink still plays an earlier transmission's audio.
  */
-export function createStreamedTransmission(request, { monotonic, sendAudio, onKey }) {
+export function createStreamedTransmission(request, { monotonic, sendAudio, onKey }, backlogMs) {
   const gain = Math.min(1, Math.max(0, request.gain));
   const isDigital = request.kind === 'digital';
   const startMs = isDigital ? request.startMs : monotonic() + KEY_LEAD_MS;
@@ -54,6 +55,8 @@ export function createStreamedTransmission(request, { monotonic, sendAudio, onKe
   }
 
   return {
+    backlogMs: () => queuedUntilMs ?? backlogMs,
+
     /** @returns {TxEnding | null} */
     tick() {
       const nowMs = monotonic();
@@ -62,7 +65,7 @@ export function createStreamedTransmission(request, { monotonic, sendAudio, onKe
       const isFirst = queuedUntilMs === null;
       if (isFirst) onKey();
       // If the queue has run dry, Decolink has played silence meanwhile, and what we send now sounds now.
-      queuedUntilMs = Math.max(queuedUntilMs ?? -Infinity, nowMs + DEVICE_MS);
+      queuedUntilMs = Math.max(queuedUntilMs ?? backlogMs, nowMs + DEVICE_MS);
       while ((source || isFirst) && queuedUntilMs < Math.min(endMs, nowMs + DEVICE_MS + LEAD_MS)) {
         const samples = packetAt(queuedUntilMs);
         if (!samples.length) break;

@@ -1,4 +1,5 @@
 import { MAX_OFFSET_HZ, MIN_OFFSET_HZ, MODES } from '../../modes.js';
+import { isSameSlot } from '../sameSlot.js';
 import { KEY_LEAD_MS, KEY_TAIL_MS, TIME_LIMIT_MS, VOICE_DRAIN_MS } from '../timing.js';
 import { createPttGuard } from './pttGuard.js';
 
@@ -124,10 +125,24 @@ export function createTransmitter({ rig, output, now, onChange }) {
     findFault: (/** @type {Transmission['request']} */ request) => findFault(request, now()),
 
     /**
-     * Takes the place of any earlier transmission.
+     * Takes the place of any earlier transmission. Another message for the same slot changes only the audio, since
+     * dropping PTT in mid-slot would cycle an amplifier's relays.
      * @param {Pick<Transmission, 'request' | 'leaseMs' | 'onChange'>} order @returns {Transmission}
      */
     start(order) {
+      const { request } = order;
+      if (
+        current &&
+        current.phase !== 'waiting' &&
+        request.kind === 'digital' &&
+        isSameSlot(current.request, request)
+      ) {
+        current.onChange({ ...current, phase: 'over', ending: 'halted' });
+        Object.assign(current, order);
+        output.stop();
+        output.playTones(request);
+        return current;
+      }
       end('halted');
       const schedule = scheduleOf(order.request, now());
       /** @type {Transmission} */

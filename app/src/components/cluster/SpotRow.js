@@ -3,10 +3,11 @@ import { lookupDxcc } from 'hamdigi-core/dxcc/lookup.js';
 import moment from 'moment';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { makeStyles, SPACE, TARGET } from '../theme';
+import { Touchable } from '../Touchable';
 
 /** @typedef {import('hamdigi-core/cluster/spot.js').Spot} Spot */
 
@@ -16,7 +17,7 @@ function Row({ spot, newEntity, newCall, tuned, onPress }) {
   const styles = useStyles();
   const news = (newEntity && t('station.newEntity')) || (newCall && t('station.newCall'));
   return (
-    <Pressable
+    <Touchable
       testID="spot"
       role={onPress && 'button'}
       disabled={!onPress}
@@ -49,7 +50,7 @@ function Row({ spot, newEntity, newCall, tuned, onPress }) {
           style={styles.shrinking}
         >{`${spot.spotter} ${moment.utc(spot.timeMs).format('HH:mm')}`}</Text>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,5 +1,5 @@
 import { formatReport } from 'hamdigi-core/messages/fields.js';
-import { MAX_SENDS } from 'hamdigi-core/sequencer/attempt.js';
+import { DEFAULT_REPEATS } from 'hamdigi-core/sequencer/attempt.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../Button';
@@ -21,7 +21,7 @@ export function ContactPanel({ attempt, entity, onResume, onDismiss }) {
   const isPaused = !isOver && Boolean(onResume);
   const isLive = !isOver && !isPaused;
   const color = isLive ? 'accent' : state === 'done' ? 'good' : 'muted';
-  const count = isLive && step === sentStep && sends > 1 ? ` ${sends}/${MAX_SENDS}` : '';
+  const count = isLive && step === sentStep && sends > 1 ? ` ${sends}/${DEFAULT_REPEATS + 1}` : '';
   const line = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE };
   return (
     <View testID="contact-panel" role="status" style={[styles.panel, isLive && styles.live]}>
@@ -31,7 +31,9 @@ export function ContactPanel({ attempt, entity, onResume, onDismiss }) {
             {dxCall}
           </Text>
           <Text variant="caption" color="muted" style={styles.shrinks} {...line}>
-            {[dxGrid, entity].filter(Boolean).join(' · ')}
+            {state === 'abandoned' && attempt.rival
+              ? t('contact.rival', { call: attempt.rival })
+              : [dxGrid, entity].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <View style={styles.line}>

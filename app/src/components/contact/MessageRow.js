@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../Button';
 import { Field } from '../Field';
 import { Text, TextScaleLimit } from '../Text';
 import { BAR_TEXT_SCALE, makeStyles, RADIUS, SPACE, TARGET } from '../theme';
+import { Touchable } from '../Touchable';
 
 /**
  * @typedef {object} MessageRowProps
@@ -40,7 +41,7 @@ export function MessageRow({ number, text, isNext, isEdited, disabled, explain, 
 
   return (
     <View style={styles.row}>
-      <Pressable
+      <Touchable
         role="radio"
         aria-label={t('contact.sendNext', { name })}
         aria-checked={isNext}
@@ -64,7 +65,7 @@ export function MessageRow({ number, text, isNext, isEdited, disabled, explain, 
             </Text>
           )}
         </TextScaleLimit>
-      </Pressable>
+      </Touchable>
       <Field
         mono
         dense

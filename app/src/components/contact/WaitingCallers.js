@@ -1,8 +1,9 @@
 import { formatReport } from 'hamdigi-core/messages/fields.js';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Text, TextScaleLimit } from '../Text';
 import { makeStyles, SPACE, TARGET } from '../theme';
+import { Touchable } from '../Touchable';
 
 /**
  * The other stations that are calling us. A tap makes one the partner.
@@ -16,7 +17,7 @@ export function WaitingCallers({ callers, onChoose }) {
     <TextScaleLimit value={1.1}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
         {callers.map((caller, index) => (
-          <Pressable
+          <Touchable
             key={caller.call}
             role="button"
             aria-label={t('contact.answer', { call: caller.call })}
@@ -34,7 +35,7 @@ export function WaitingCallers({ callers, onChoose }) {
                 {formatReport(caller.snrDb)}
               </Text>
             </View>
-          </Pressable>
+          </Touchable>
         ))}
       </ScrollView>
     </TextScaleLimit>

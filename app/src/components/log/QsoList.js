@@ -3,10 +3,11 @@ import { dxccById } from 'hamdigi-core/dxcc/lookup.js';
 import moment from 'moment';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { makeStyles, SPACE, TARGET } from '../theme';
+import { Touchable } from '../Touchable';
 
 /** @typedef {import('hamdigi-core/log/record.js').QsoRecord} QsoRecord */
 
@@ -46,7 +47,7 @@ const QsoRow = memo(function QsoRow(
   const { call, grid, band, mode, submode, rstSent, rstRcvd, dxccId } = record;
   const remark = remarkOf(record);
   return (
-    <Pressable
+    <Touchable
       role="button"
       testID="qso-row"
       onPress={() => onOpen(record.id)}
@@ -86,7 +87,7 @@ const QsoRow = memo(function QsoRow(
           {remark}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 });
 

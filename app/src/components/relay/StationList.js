@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Labelled } from '../Labelled';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { makeStyles, SPACE, TARGET } from '../theme';
+import { Touchable } from '../Touchable';
 
 /** @typedef {import('hamdigi-core/relay/protocol.js').RelayStation} RelayStation */
 
@@ -20,7 +21,7 @@ export function StationList({ stations, chosenId, disabled, onChoose }) {
     <Labelled label={t('relay.station')}>
       <View role="radiogroup" aria-label={t('relay.station')} style={styles.list}>
         {stations.map(({ id, name, role, owner, online }) => (
-          <Pressable
+          <Touchable
             key={id}
             role="radio"
             aria-checked={id === chosenId}
@@ -36,7 +37,7 @@ export function StationList({ stations, chosenId, disabled, onChoose }) {
               </Text>
             </View>
             <Tag label={t(online ? 'relay.online' : 'relay.offline')} color={online ? 'good' : 'muted'} />
-          </Pressable>
+          </Touchable>
         ))}
       </View>
     </Labelled>

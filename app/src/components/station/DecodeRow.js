@@ -2,10 +2,11 @@ import { formatSigned } from 'hamdigi-core/signedText.js';
 import moment from 'moment';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Tag } from '../Tag';
 import { Text, TextScaleLimit } from '../Text';
 import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET, useHasLargeText } from '../theme';
+import { Touchable } from '../Touchable';
 
 /** @typedef {{ text: string, snrDb: number, dtSec: number, offsetHz: number, entity: string | null }} ShownDecode */
 
@@ -71,7 +72,7 @@ function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
   const isNarrow = useHasLargeText();
   const figures = <Figures cells={[formatSigned(snrDb), formatSigned(dtSec, 1), offsetHz.toFixed(0)]} />;
   return (
-    <Pressable
+    <Touchable
       testID="decode"
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
@@ -104,7 +105,7 @@ function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
           </View>
         </View>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../Text';
 import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET } from '../theme';
+import { Touchable } from '../Touchable';
 
 const FILTERS = /** @type {const} */ (['all', 'cq', 'me']);
 
@@ -12,7 +13,7 @@ export function FilterTabs({ value, onChange }) {
   return (
     <View role="radiogroup" aria-label={t('station.filter.label')} style={styles.row}>
       {FILTERS.map(filter => (
-        <Pressable
+        <Touchable
           key={filter}
           role="radio"
           aria-label={t(`station.filter.${filter}`)}
@@ -23,7 +24,7 @@ export function FilterTabs({ value, onChange }) {
           <Text variant="label" color={filter === value ? 'accent' : 'muted'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {t(`station.filter.${filter}`)}
           </Text>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

@@ -1,11 +1,12 @@
 import moment from 'moment';
 import { MODE_NAMES } from 'hamdigi-core/modes.js';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../Button';
 import { Select } from '../Select';
 import { Text, TextScaleLimit } from '../Text';
 import { makeStyles, SPACE, TARGET, useTheme } from '../theme';
+import { Touchable } from '../Touchable';
 import { useNow } from '../useNow';
 
 /** @typedef {{ label: string, color: import('../theme').ColorName }} Lamp */
@@ -51,7 +52,7 @@ export function TopBar({ now, clock, connection, dial, dialStale, mode, onMode, 
   return (
     <TextScaleLimit value={TEXT_SCALE}>
       <View style={styles.bar}>
-        <Pressable
+        <Touchable
           role="button"
           aria-label={`${t('station.dial', { dial })}, ${connection.label}`}
           onPress={onDial}
@@ -61,7 +62,7 @@ export function TopBar({ now, clock, connection, dial, dialStale, mode, onMode, 
             {dial}
           </Text>
           <LampLine testID="connection-state" {...connection} />
-        </Pressable>
+        </Touchable>
         <View accessible style={[styles.cell, styles.clock]}>
           <UtcClock now={now} />
           <LampLine testID="clock-badge" {...clock} />

@@ -1,6 +1,6 @@
-import { T0, goOnAir, until, wait } from '../../../test/onAir';
+import { goOnAir, T0, until, wait } from '../../../test/onAir';
 import { demoPressed, stopPressed } from '../connection/slice';
-import { cqPressed } from '../transmit/slice';
+import { cqPressed } from '../contact/slice';
 
 const MINUTE_MS = 60_000;
 const SLOT_MS = 15_000;

@@ -3,13 +3,14 @@ import { formatMhz } from 'hamdigi-core/bands/frequencyText.js';
 import { selectConnection } from '../connection/selectors';
 import { selectDialHz } from '../rig/selectors';
 import { selectSettings } from '../settings/selectors';
-import { selectIsKeyed, selectTxEnabled } from '../transmit/selectors';
-import { selectMode } from '../tuning/selectors';
+import { selectIsArmed } from '../contact/selectors';
+import { selectIsKeyed } from '../ptt/selectors';
+import { selectMode } from '../modem/selectors';
 
 /** @param {import('../store').RootState} state */
 function selectTitleKey(state) {
   if (selectIsKeyed(state)) return 'txBar.onAir';
-  if (selectTxEnabled(state)) return 'txBar.armed';
+  if (selectIsArmed(state)) return 'txBar.armed';
   return `connection.status.${selectConnection(state).conn}`;
 }
 

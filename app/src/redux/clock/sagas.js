@@ -1,9 +1,9 @@
 import { parseAddress } from 'hamdigi-core/address.js';
 import { afterAnswer, afterAsking, hurried, NEVER_ASKED } from 'hamdigi-core/sntp/manners.js';
 import { NTP_PORT } from 'hamdigi-core/sntp/packet.js';
-import { call, getContext, put, race, select, take } from 'redux-saga/effects';
-import { selectNetwork } from '../connection/selectors';
-import { sessionEnded, sessionStarted } from '../connection/slice';
+import { call, getContext, put, select } from 'redux-saga/effects';
+import { selectIsDemo, selectIsSessionOpen, selectNetwork } from '../connection/selectors';
+import { follow } from '../effects';
 import { selectSettings } from '../settings/selectors';
 import { askServer } from './askServer';
 import { selectClockBadge } from './selectors';
@@ -72,8 +72,8 @@ export default function* clockSaga() {
   const { time } = yield getContext('services');
   /** @type {Memory} */
   const memory = { schedules: new Map(), wallAheadMs: time.now() - time.monotonicMs(), syncedWith: null };
-  while (true) {
-    const { payload: type } = yield take(sessionStarted.match);
-    if (type !== 'demo') yield race([call(keepInSync, memory), take(sessionEnded.match)]);
-  }
+  yield* follow(
+    state => selectIsSessionOpen(state) && !selectIsDemo(state),
+    () => keepInSync(memory),
+  );
 }

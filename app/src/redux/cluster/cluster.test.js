@@ -2,7 +2,7 @@ import { pass, startApp } from '../../../test/startApp';
 import { demoPressed, receivePressed, sessionStarted, stopPressed } from '../connection/slice';
 import { rigRead } from '../rig/slice';
 import { clearDataConfirmed } from '../settings/slice';
-import { selectMode, selectRxOffsetHz } from '../tuning/selectors';
+import { selectMode, selectRxOffsetHz } from '../modem/selectors';
 import { selectCluster, selectNetworkPause, selectSpotTuneRefusal } from './selectors';
 import { clusterConnectPressed, clusterDisconnectPressed, spotTapped } from './slice';
 

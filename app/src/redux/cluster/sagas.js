@@ -6,9 +6,9 @@ import { call, cancel, fork, flush, getContext, put, race, select, take, takeEve
 import { selectIsDemo } from '../connection/selectors';
 import { stopPressed } from '../connection/slice';
 import { selectDialTable } from '../rig/selectors';
-import { tuneRequested } from '../rig/slice';
-import { offsetsMoved } from '../tuning/slice';
-import { waitUntil } from '../waitUntil';
+import { dialRequested } from '../rig/slice';
+import { offsetsMoved } from '../modem/slice';
+import { waitUntil } from '../effects';
 import { selectActiveNode, selectSpotTuneRefusal } from './selectors';
 import {
   clusterAttempted,
@@ -108,7 +108,7 @@ function* stayConnected(node) {
 function* tuneToSpot({ payload: spot }) {
   const { dialHz, ourMode, offsetHz } = tuningOf(spot, yield select(selectDialTable));
   if ((yield select(selectSpotTuneRefusal)) || !isDialInRange(dialHz)) return;
-  yield put(tuneRequested({ dialHz, mode: ourMode }));
+  yield put(dialRequested({ dialHz, mode: ourMode }));
   if (offsetHz !== null) yield put(offsetsMoved({ rxOffsetHz: offsetHz }));
 }
 

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { tuningOf } from 'hamdigi-core/cluster/spot.js';
 import { selectIsDemo, selectIsListenOnly, selectNetwork } from '../connection/selectors';
-import { selectCanTune, selectDialTable } from '../rig/selectors';
-import { selectIsKeyed } from '../transmit/selectors';
+import { selectIsKeyed } from '../ptt/selectors';
+import { selectCanMoveDial, selectDialTable } from '../rig/selectors';
 import { spotKey } from './slice';
 
 /** @typedef {import('../store').RootState} RootState */
@@ -22,7 +22,7 @@ export const selectActiveNode = (/** @type {RootState} */ state) =>
 /** Why a tap on a spot does not tune. */
 export function selectSpotTuneRefusal(/** @type {RootState} */ state) {
   if (selectIsListenOnly(state)) return 'listenOnly';
-  if (!selectCanTune(state)) return 'noCat';
+  if (!selectCanMoveDial(state)) return 'noCat';
   return selectIsKeyed(state) ? 'transmitting' : null;
 }
 

@@ -2,7 +2,7 @@ import { encodePacket } from 'hamdigi-core/link/packets.js';
 import { pass, startApp } from '../../../test/startApp';
 import { selectEmptyReason, selectSlots } from '../decodes/selectors';
 import { decodesHeard } from '../decodes/slice';
-import { createAudioJudge } from './audioJudge';
+import { createAudioJudge } from '../receiver/audioJudge';
 import { selectConnection, selectConnectionStatus } from './selectors';
 import { demoPressed, receivePressed, stopPressed } from './slice';
 
@@ -129,4 +129,13 @@ test('silent and clipped audio are told apart, and the silence of a transmission
   hear({ rms: 0.5, clipped: true }, 20, 21);
   hear({ rms: 0.01 }, 21, 30);
   expect(verdicts).toEqual(['silent', 'normal', 'clipped', 'normal']);
+});
+
+test('"Port in use" goes as soon as the port is ours', async () => {
+  const app = await startApp();
+  app.services.udp.busyPorts.add(5555);
+  await app.dispatch(receivePressed());
+  app.services.udp.busyPorts.clear();
+  await pass(1000);
+  expect(app.select(selectConnection).error).toBeNull();
 });

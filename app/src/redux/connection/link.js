@@ -1,8 +1,8 @@
 import { createLinkClient } from 'hamdigi-core/link/client.js';
 import { buffers, channel } from 'redux-saga';
-import { call, getContext, put, select, take, takeEvery } from 'redux-saga/effects';
-import { selectMode } from '../tuning/selectors';
-import { modeChosen } from '../tuning/slice';
+import { call, cancel, fork, getContext, put, take } from 'redux-saga/effects';
+import { follow } from '../effects';
+import { selectMode } from '../modem/selectors';
 import { ConnectionError } from './connectionError';
 import { linkClosed, linkOpened, linkReported } from './slice';
 
@@ -17,52 +17,65 @@ import { linkClosed, linkOpened, linkReported } from './slice';
  */
 
 export const TICK_MS = 50;
+/** The link's events that are kept in the store. */
+const REPORTS = ['holder', 'rig', 'stats'];
 
 /**
- * Runs one link until it fails, which it does by throwing a `ConnectionError`, or is cancelled.
- * @param {{ role: import('./slice').Role, lean?: boolean, open: OpenTransport }} options
+ * Runs one link until it fails, which it does by throwing a `ConnectionError`, or is cancelled. It counts as open once
+ * the station has both answered and sent audio.
+ * @param {{ role: import('./slice').Role, lean?: boolean, open: OpenTransport, whileUnheard?: () => import('redux-saga').SagaIterator }} options
  * @returns {import('redux-saga').SagaIterator}
  */
-export function* runLink({ role, lean, open }) {
+export function* runLink({ role, lean, open, whileUnheard }) {
   /** @type {import('../services/types').Services} */
   const { time } = yield getContext('services');
   /** @type {import('../live').Live} */
   const live = yield getContext('live');
-  const mode = yield select(selectMode);
   /** @type {import('redux-saga').Channel<LinkEvent | { type: 'failed', error: ConnectionError }>} */
   const events = channel(buffers.expanding());
+  let hasAudio = false;
+
+  /** @param {LinkEvent} event */
+  function route(event) {
+    if (event.type !== 'audio' || !hasAudio) events.put(event);
+    if (event.type !== 'audio') return;
+    hasAudio = true;
+    live.audio.emit(event.chunk);
+  }
+
   const client = createLinkClient({
     now: live.utcNow,
     monotonic: time.monotonicMs,
     lean,
     send: (bytes, to) => transport.send(bytes, to),
-    emit: event => (event.type === 'audio' ? live.audio.emit(event.chunk) : events.put(event)),
+    emit: route,
   });
   const transport = open({ onBytes: client.receive, onFailure: error => events.put({ type: 'failed', error }) });
   const stopTicks = time.every(TICK_MS, client.tick);
 
   try {
-    client.setMode(mode);
-    yield takeEvery(modeChosen.match, ({ payload }) => client.setMode(payload));
+    yield fork(() => follow(selectMode, client.setMode));
+    const unheard = whileUnheard && (yield fork(whileUnheard));
+    let [source, isAudible] = [null, false];
     while (true) {
       const event = yield take(events);
       if (event.type === 'failed') throw event.error;
-      if (event.type === 'source' && !live.link) {
+      if (event.type === 'source' && unheard) yield cancel(unheard);
+      source = event.source ?? source;
+      isAudible ||= event.type === 'audio';
+      if (source && isAudible && (event.source || !live.link)) {
         live.link = client;
-        yield put(linkOpened({ role, source: event.source }));
-      } else if (['source', 'holder', 'stats'].includes(event.type)) {
-        yield put(linkReported({ [event.type]: event[event.type] }));
+        yield put(linkOpened({ role, source }));
       }
-      yield call(live.linkEvents.emit, event);
+      if (REPORTS.includes(event.type)) yield put(linkReported({ [event.type]: event[event.type] }));
+      else if (event.type !== 'audio') yield call(live.linkEvents.emit, event);
       if (event.type === 'lost') throw new ConnectionError({ domain: 'connection', code: event.code });
     }
   } finally {
     stopTicks();
     client.close();
     transport.close();
-    if (live.link === client) {
-      live.link = null;
-      yield put(linkClosed());
-    }
+    live.link = null;
+    yield put(linkClosed());
   }
 }

@@ -1,17 +1,17 @@
 import { backoffMs } from 'hamdigi-core/link/backoff.js';
 import { buffers } from 'redux-saga';
-import { actionChannel, all, call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { actionChannel, call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { channelOf } from '../channels';
-import { runReceiver } from '../decodes/sagas';
-import { runRelayLink } from '../relay/link';
 import { selectSettings } from '../settings/selectors';
-import { dataCleared, settingsChanged } from '../settings/slice';
-import { selectIsKeyed } from '../transmit/selectors';
-import { haltPressed } from '../transmit/slice';
-import { waitUntil } from '../waitUntil';
+import { settingsChanged } from '../settings/slice';
+import { selectIsKeyed } from '../ptt/selectors';
+import { haltPressed } from '../ptt/slice';
+import { waitUntil } from '../effects';
 import { ConnectionError } from './connectionError';
 import { runDemoLink } from './demo';
 import { runLanLink } from './lan';
+import { runRelayLink } from './relay';
+import { selectSessionType, selectWayIn } from './selectors';
 import {
   demoPressed,
   linkAttempted,
@@ -20,8 +20,10 @@ import {
   networkChanged,
   receivePressed,
   sessionEnded,
+  sessionFailed,
   sessionStarted,
   stopPressed,
+  takeOverPressed,
 } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
@@ -31,6 +33,7 @@ import {
 const UNKEY_WAIT_MS = 1000;
 /** A link that lasted this long was a success, and the pauses start again from the shortest. */
 const STEADY_MS = 5000;
+const COMMANDS = [receivePressed, demoPressed, stopPressed, sessionFailed].map(({ type }) => type);
 
 /** @param {import('@reduxjs/toolkit').Action} action */
 const cameOnline = action => networkChanged.match(action) && action.payload.online;
@@ -60,10 +63,33 @@ function* keepLinked(runOneLink) {
 function* untilEnded(commands) {
   const { time } = yield getContext('services');
   const command = yield take(commands);
-  if (yield select(selectIsKeyed)) {
-    yield put(haltPressed());
-    yield race([call(waitUntil, state => !selectIsKeyed(state)), call(time.sleep, UNKEY_WAIT_MS)]);
+  yield put(haltPressed());
+  yield race([call(waitUntil, state => !selectIsKeyed(state)), call(time.sleep, UNKEY_WAIT_MS)]);
+  return command;
+}
+
+/**
+ * Gives the command that ended the session, or null if a refusal did.
+ * @param {import('./slice').ConnectionType} type @param {() => Saga} runOneLink @param {import('redux-saga').Channel<{}>} commands
+ * @returns {Saga}
+ */
+function* runSession(type, runOneLink, commands) {
+  /** @type {import('redux-saga').AnyAction | null} */
+  let command = null;
+  /** @type {import('./slice').Problem | null} */
+  let error = null;
+  yield put(sessionStarted(type));
+  try {
+    [command] = yield race([call(untilEnded, commands), call(keepLinked, runOneLink)]);
+    if (sessionFailed.match(command)) error = command.payload;
+  } catch (thrown) {
+    const cause = String(thrown);
+    error =
+      thrown instanceof ConnectionError
+        ? thrown.problem
+        : { domain: 'connection', code: 'unexpected', params: { cause } };
   }
+  yield put(sessionEnded({ error, way: yield select(selectWayIn) }));
   return command;
 }
 
@@ -75,7 +101,7 @@ function* followNetwork() {
   try {
     while (true) {
       yield put(networkChanged(network.current()));
-      yield race([take(changes), take(dataCleared.match)]);
+      yield take(changes);
     }
   } finally {
     changes.close();
@@ -89,32 +115,21 @@ export default function* connectionSaga() {
   // The desktop version may bring a band of its own, which is heard until the operator enters a port.
   let launchPort = launch.receive?.lanPort;
   yield takeEvery(settingsChanged.match, ({ payload }) => (launchPort = payload.lanPort ? undefined : launchPort));
+  const live = yield getContext('live');
+  yield takeEvery(takeOverPressed.match, () => live.link?.takeOver());
   yield fork(followNetwork);
 
   const links = { lan: () => runLanLink(launchPort), relay: runRelayLink, demo: runDemoLink };
-  const commands = yield actionChannel(
-    [receivePressed.match, demoPressed.match, stopPressed.match],
-    buffers.sliding(1),
-  );
+  const commands = yield actionChannel(COMMANDS, buffers.sliding(1));
   /** @type {import('./slice').ConnectionType | null} */
-  let type = launchPort ? 'lan' : null;
-  while (true) {
-    let command = null;
-    if (type) {
-      let error = null;
-      yield put(sessionStarted(type));
-      try {
-        [command] = yield race([call(untilEnded, commands), all([call(runReceiver), call(keepLinked, links[type])])]);
-      } catch (thrown) {
-        error =
-          thrown instanceof ConnectionError
-            ? thrown.problem
-            : { domain: 'connection', code: 'unexpected', params: { cause: String(thrown) } };
-      }
-      yield put(sessionEnded({ error }));
+  let type = (yield select(selectSessionType)) ?? (launchPort ? 'lan' : null);
+  try {
+    while (true) {
+      const command = (type && (yield call(runSession, type, links[type], commands))) ?? (yield take(commands));
+      const { connectionType } = yield select(selectSettings);
+      type = receivePressed.match(command) ? connectionType : demoPressed.match(command) ? 'demo' : null;
     }
-    command ??= yield take(commands);
-    const { connectionType } = yield select(selectSettings);
-    type = stopPressed.match(command) ? null : demoPressed.match(command) ? 'demo' : connectionType;
+  } finally {
+    commands.close();
   }
 }

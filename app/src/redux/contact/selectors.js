@@ -1,65 +1,58 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { isLocator } from 'hamdigi-core/locator.js';
+import { isSameStation } from 'hamdigi-core/callsign.js';
+import { MODES } from 'hamdigi-core/modes.js';
 import { dueMessage, messagesOf, stepSequencer } from 'hamdigi-core/sequencer/sequencer.js';
-import { selectIsDemo, selectSource } from '../connection/selectors';
-import { selectSettings } from '../settings/selectors';
-import { selectRxOffsetHz, selectTxOffsetHz } from '../tuning/selectors';
+import { nextTurnMs } from 'hamdigi-core/sequencer/turns.js';
+import { selectMode, selectTxOffsetHz } from '../modem/selectors';
+import { selectMyCall, selectMyGrid } from '../operator/selectors';
+import { selectSentSlotMs } from '../ptt/selectors';
+import { selectTravelMs } from '../transmit/selectors';
 
 /** @typedef {import('../store').RootState} RootState */
-/** @typedef {import('hamdigi-core/sequencer/sequencer.js').Due} Due */
-
-/** For a newcomer who has skipped to the demo. The prefix G9 is not issued to amateurs. */
-const DEMO_STATION = { call: 'G9ZZA', grid: 'IO91' };
+/** @typedef {import('hamdigi-core/sequencer/messages.js').Due} Due */
 
 export const selectSequencer = (/** @type {RootState} */ state) => state.contact.sequencer;
-export const selectPlace = (/** @type {RootState} */ state) => state.contact.place;
+/** Armed: the sequencer will send by itself. */
+export const selectIsArmed = (/** @type {RootState} */ state) => selectSequencer(state).armed;
+export const selectLateCall = (/** @type {RootState} */ state) => state.contact.lateCall;
 
-/** The call that we sign, or empty. */
-export const selectMyCall = (/** @type {RootState} */ state) =>
-  selectSettings(state).callsign || (selectIsDemo(state) ? DEMO_STATION.call : '');
-
-/** The antenna's locator, which through a relay is not the operator's own. */
-function selectMyGrid(/** @type {RootState} */ state) {
-  const antenna = selectSource(state)?.grid ?? '';
-  if (isLocator(antenna)) return antenna;
-  return selectSettings(state).locator || (selectIsDemo(state) ? DEMO_STATION.grid : null);
-}
-
-/** @type {(state: RootState) => import('hamdigi-core/sequencer/sequencer.js').Station} */
-export const selectStation = createSelector(
+/** Our own side of a contact. @type {(state: RootState) => import('hamdigi-core/sequencer/messages.js').Operator} */
+export const selectOperator = createSelector(
   [selectMyCall, selectMyGrid, selectTxOffsetHz],
   (myCall, myGrid, txOffsetHz) => ({ myCall, myGrid, txOffsetHz }),
+  { memoize: lruMemoize },
 );
 
 /** The sequencer keeps each decode as it was given. */
-export const selectWaitingCallers = (/** @type {RootState} */ state) =>
-  /** @type {import('../decodes/slice').HeardDecode[]} */ (selectSequencer(state).waiting);
+export const selectWaitingCallers = createSelector(
+  [state => selectSequencer(state).waiting, state => selectSequencer(state).attempt],
+  (waiting, attempt) =>
+    /** @type {import('../decodes/slice').HeardDecode[]} */ (waiting).filter(
+      ({ call }) => attempt?.state !== 'calling' || !isSameStation(call, attempt.dxCall),
+    ),
+);
 
 /** What goes out in our next slot; null while disarmed or only listening. @type {(state: RootState) => Due | null} */
-export const selectDue = createSelector([selectSequencer, selectStation], dueMessage);
+export const selectDue = createSelector([selectSequencer, selectOperator], dueMessage);
+
+/** What would go out next after `event`. @param {RootState} state @param {import('./slice').SequencerEvent} event */
+export const selectDueAfter = (state, event) =>
+  dueMessage(stepSequencer(selectSequencer(state), event, selectOperator(state)), selectOperator(state));
 
 /** What goes out next, or would after Enable TX. @type {(state: RootState) => Due | null} */
-export const selectNextMessage = createSelector([selectSequencer, selectStation], (sequencer, station) =>
-  dueMessage(stepSequencer(sequencer, { type: 'enable' }, station), station),
+export const selectNextMessage = createSelector([selectSequencer, selectOperator], (sequencer, operator) =>
+  dueMessage(stepSequencer(sequencer, { type: 'enable' }, operator), operator),
 );
 
 /** @type {(state: RootState) => ReturnType<typeof messagesOf>} */
-export const selectMessages = createSelector([selectSequencer, selectStation], messagesOf);
+export const selectMessages = createSelector([selectSequencer, selectOperator], messagesOf);
 
-/** A station that we have given up would only tempt the decoder into false decodes. */
-function selectPartnerCall(/** @type {RootState} */ state) {
-  const { attempt } = selectSequencer(state);
-  return attempt && attempt.state !== 'abandoned' ? attempt.dxCall : null;
+/** The start of the first slot that a message handed over now could still use. @param {RootState} state @param {number} utcMs */
+export const selectReachableSlotMs = (state, utcMs) =>
+  nextTurnMs(selectMode(state), selectSequencer(state).parity, utcMs + selectTravelMs(state));
+
+/** The start of the slot in which we send next. @param {RootState} state @param {number} utcMs */
+export function selectNextSlotMs(state, utcMs) {
+  const slotMs = selectReachableSlotMs(state, utcMs);
+  return slotMs === selectSentSlotMs(state) ? slotMs + 2 * MODES[selectMode(state)].slotMs : slotMs;
 }
-
-/** What the decoder should expect. @type {(state: RootState) => { myCall: string | null, dxCall: string | null, rxHz: number }} */
-export const selectHints = createSelector(
-  [selectMyCall, selectPartnerCall, selectRxOffsetHz],
-  (myCall, dxCall, rxHz) => ({
-    myCall: myCall || null,
-    dxCall,
-    rxHz,
-  }),
-  // The default would keep a result for every call and offset of the night.
-  { memoize: lruMemoize },
-);

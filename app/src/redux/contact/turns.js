@@ -2,26 +2,25 @@ import { KEY_LEAD_MS } from 'hamdigi-core/link/timing.js';
 import { encodeMessage } from 'hamdigi-core/messages/index.js';
 import { MODES } from 'hamdigi-core/modes.js';
 import { call, getContext, put, race, select, take } from 'redux-saga/effects';
-import { selectMode } from '../tuning/selectors';
-import {
-  selectNextSlotMs,
-  selectReachableSlotMs,
-  selectTransmission,
-  selectTravelMs,
-  selectTxEnabled,
-} from '../transmit/selectors';
-import { SLEPT_MS } from '../transmit/sleep';
-import { txDisarmed, txReleased, txRequested } from '../transmit/slice';
+import { selectMode } from '../modem/selectors';
+import { selectIsKeyed, selectTransmission } from '../ptt/selectors';
+import { txReleased } from '../ptt/slice';
+import { readDialNow } from '../rig/polling';
+import { createGuard, GUARD_MS } from '../transmit/guard';
+import { selectTravelMs } from '../transmit/selectors';
+import { txRequested } from '../transmit/slice';
 import { feed } from './feed';
-import { selectDue } from './selectors';
-import { sequencerFed } from './slice';
+import { selectDue, selectNextSlotMs, selectReachableSlotMs } from './selectors';
 
 /** @typedef {import('redux-saga').SagaIterator} SagaIterator */
 /** @typedef {import('../store').RootState} RootState */
 
-const TICK_MS = 50;
 /** Covers one tick, jitter, and one lost request. */
 const HANDOVER_MARGIN_MS = 200;
+
+/** How long it is until the radio must key for our next slot. Negative once that has begun. @param {RootState} state @param {number} utcMs */
+const selectSpareMs = (state, utcMs) =>
+  selectNextSlotMs(state, utcMs) + MODES[selectMode(state)].txStartMs - KEY_LEAD_MS - selectTravelMs(state) - utcMs;
 
 /**
  * What to do about the transmitter now. A message is handed over as late as is safe, to give the decoder time, but
@@ -32,10 +31,8 @@ function selectTurnAction(state, utcMs) {
   const due = selectDue(state);
   const current = selectTransmission(state);
   if (!current) {
-    const slotStartMs = selectNextSlotMs(state, utcMs);
-    const leadMs = KEY_LEAD_MS + HANDOVER_MARGIN_MS + selectTravelMs(state);
-    const isTime = utcMs >= slotStartMs + MODES[selectMode(state)].txStartMs - leadMs;
-    return due && isTime ? txRequested({ kind: 'digital', slotStartMs, ...due }) : null;
+    const isTime = selectSpareMs(state, utcMs) <= HANDOVER_MARGIN_MS;
+    return due && isTime ? txRequested({ kind: 'digital', slotStartMs: selectNextSlotMs(state, utcMs), ...due }) : null;
   }
   if (current.kind !== 'digital' || current.phase === 'unkeying') return null;
 
@@ -47,25 +44,34 @@ function selectTurnAction(state, utcMs) {
   return current.phase === 'keying' ? txReleased() : null;
 }
 
-/** Sends in each of our slots for as long as TX is armed. @returns {SagaIterator} */
+/** Sends in each of our slots, until it is cancelled. @returns {SagaIterator} */
 export function* takeTurns() {
   /** @type {import('../services/types').Services} */
   const { time } = yield getContext('services');
   const { utcNow } = yield getContext('live');
+  const stopsTx = yield call(createGuard);
   let lastMs = utcNow();
-  while (yield select(selectTxEnabled)) {
+  let readyForMs = 0;
+  // On waking from sleep this may run before anything else, so the guard is asked here and not beside.
+  while (!(yield call(stopsTx, { kind: 'digital', ...(yield select(selectDue)) }))) {
     const nowMs = utcNow();
-    // On waking this timer may fire before any other, and a late start would key at once.
-    if (nowMs - lastMs > SLEPT_MS) return yield put(txDisarmed({ code: 'suspended' }));
-
-    const slotStartMs = yield select(selectReachableSlotMs, lastMs);
-    const hasPassed = slotStartMs !== (yield select(selectReachableSlotMs, nowMs));
+    const state = yield select();
+    const passedMs = selectReachableSlotMs(state, lastMs);
+    const [slotStartMs, spareMs] = [selectNextSlotMs(state, nowMs), selectSpareMs(state, nowMs)];
+    const isFree = !selectIsKeyed(state);
     lastMs = nowMs;
-    if (hasPassed && !(yield select(selectTransmission))) yield call(feed, { type: 'idled', slotStartMs });
-
-    const action = yield select(selectTurnAction, nowMs);
-    if (action) yield put(action);
-    yield race([call(time.sleep, TICK_MS), take(sequencerFed.match)]);
+    if (isFree && passedMs !== selectReachableSlotMs(state, nowMs)) {
+      yield call(feed, { type: 'idled', slotStartMs: passedMs });
+    } else if (isFree && spareMs <= HANDOVER_MARGIN_MS && readyForMs !== slotStartMs) {
+      readyForMs = slotStartMs;
+      yield call(feed, { type: 'turn', slotStartMs });
+      // A late start keys at once, and the knob may have been turned since the last reading.
+      if (spareMs <= 0) yield call(readDialNow);
+    } else {
+      const action = selectTurnAction(state, nowMs);
+      if (action) yield put(action);
+      yield race([call(time.sleep, GUARD_MS), take('*')]);
+    }
   }
 }
 
@@ -73,6 +79,6 @@ export function* takeTurns() {
 export function* countAsSent() {
   const current = yield select(selectTransmission);
   if (current?.kind !== 'digital' || current.phase !== 'onAir') return;
-  const { step, text, dxCall, slotStartMs } = current;
-  yield call(feed, { type: 'sent', due: { step, text, dxCall }, message: encodeMessage(text), slotStartMs });
+  const { text, slotStartMs } = current;
+  yield call(feed, { type: 'sent', due: current, message: encodeMessage(text), slotStartMs });
 }

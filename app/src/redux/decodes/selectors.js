@@ -1,8 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isSameStation } from 'hamdigi-core/callsign.js';
-import { selectHints } from '../contact/selectors';
-import { selectSettings } from '../settings/selectors';
-import { selectMode } from '../tuning/selectors';
+import { selectConnection } from '../connection/selectors';
+import { selectMyCall } from '../operator/selectors';
 
 /** @typedef {import('../store').RootState} RootState */
 /** @typedef {import('./slice').HeardDecode} HeardDecode */
@@ -18,12 +17,6 @@ const selectIsBandQuiet = (/** @type {RootState} */ state) => state.decodes.empt
 /** The depth in use, while the device is too slow for the chosen one. */
 export const selectCutDepth = (/** @type {RootState} */ { decodes: { lastEnd } }) =>
   lastEnd?.depthCut ? lastEnd.depth : null;
-
-/** @type {(state: RootState) => import('hamdigi-core/receiver/receiver.js').ReceiverSettings} */
-export const selectReceiverSettings = createSelector(
-  [selectMode, state => selectSettings(state).depth, selectHints],
-  (mode, depth, hints) => ({ mode, depth, hints }),
-);
 
 /** Messages for me lead their slot, so that they stay in view on a busy band. Memoised for each slot. */
 const rowsOfSlot = createSelector(
@@ -50,14 +43,13 @@ const rowsOfSlot = createSelector(
 );
 
 /** @type {(state: RootState) => (DecodeListRow | SlotListRow)[]} */
-export const selectListRows = createSelector(
-  [selectSlots, selectFilter, state => selectHints(state).myCall ?? ''],
-  (slots, filter, myCall) => slots.flatMap(slot => rowsOfSlot(slot, filter, myCall)),
+export const selectListRows = createSelector([selectSlots, selectFilter, selectMyCall], (slots, filter, myCall) =>
+  slots.flatMap(slot => rowsOfSlot(slot, filter, myCall)),
 );
 
 /** Why the list has no rows. Each reason has its own remedy. */
 export function selectEmptyReason(/** @type {RootState} */ state) {
-  const { type, conn, audio } = state.connection;
+  const { type, conn, audio } = selectConnection(state);
   if (selectSlots(state).length > 0) return 'filtered';
   if (!type) return 'idle';
   if (conn !== 'receiving') return type === 'lan' ? 'noAudio' : 'connecting';

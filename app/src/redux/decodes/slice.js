@@ -1,6 +1,7 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { HELD_MS } from 'hamdigi-core/receiver/timeline.js';
 import { sessionStarted } from '../connection/slice';
+import { placeChanged } from '../place/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
 /** @typedef {import('hamdigi-core/receiver/receiver.js').ReceiverEvent} ReceiverEvent */
@@ -8,17 +9,13 @@ import { sessionStarted } from '../connection/slice';
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
 
 /**
- * `dialHz` is the dial that it was heard on, if known. `demo` is true for the demo and a simulated or replayed band.
- * @typedef {import('hamdigi-core/decoding/session.js').Decode & { dialHz: number | null, entity: string | null, demo: boolean }} HeardDecode
+ * @typedef {import('hamdigi-core/decoding/session.js').Decode & import('hamdigi-core/bands/placeHistory.js').Stamp & { entity: string | null }} HeardDecode
  * @typedef {{ mode: ModeName, startMs: number, decodes: HeardDecode[], gapEndMs?: number }} Slot A run of slots that were missed has `gapEndMs`.
  * @typedef {'all' | 'cq' | 'me'} Filter
  */
 
 /** A quarter of an hour of FT8. Older decodes are of no use for calling, and the list stays light. */
 const MAX_SLOTS = 60;
-
-/** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<HeardDecode>} */
-export const decodeTapped = createAction('decodes/decodeTapped');
 
 const initialState = {
   /** Newest first. */
@@ -71,13 +68,27 @@ const slice = createSlice({
       state.filter = payload;
     },
   },
-  // A made-up station must never be tapped on a real radio, so demo decodes do not outlive their session.
   extraReducers: builder =>
-    builder.addCase(sessionStarted, (state, { payload: type }) => ({
-      ...initialState,
-      filter: state.filter,
-      slots: type === 'demo' ? [] : state.slots.filter(slot => !slot.decodes.some(decode => decode.demo)),
-    })),
+    builder
+      .addCase(placeChanged, (state, { payload: { listening, revealed } }) => {
+        if (revealed === null) return;
+        const { dialHz } = listening;
+        const reveal = (/** @type {HeardDecode} */ decode) =>
+          decode.stayId === revealed && !decode.moved && !decode.dialHz
+            ? { ...decode, dialHz, likelyDialHz: dialHz }
+            : decode;
+        state.slots = (original(state.slots) ?? []).map(slot =>
+          slot.decodes.some(({ stayId }) => stayId === revealed)
+            ? { ...slot, decodes: slot.decodes.map(reveal) }
+            : slot,
+        );
+      })
+      // A made-up station must never be tapped on a real radio, so demo decodes do not outlive their session.
+      .addCase(sessionStarted, (state, { payload: type }) => ({
+        ...initialState,
+        filter: state.filter,
+        slots: type === 'demo' ? [] : state.slots.filter(slot => !slot.decodes.some(decode => decode.demo)),
+      })),
 });
 
 export const { decodesHeard, slotEnded, slotsMissed, filterChosen } = slice.actions;

@@ -3,8 +3,16 @@ import { createStation } from 'hamdigi-core/link/station.js';
 import { CLOSE_CODES } from 'hamdigi-core/relay/protocol.js';
 import { createFakeServices } from '../../../test/fakeServices';
 import { pass, startApp } from '../../../test/startApp';
-import { selectConnection, selectIsListenOnly } from '../connection/selectors';
+import {
+  selectConnection,
+  selectConnectionError,
+  selectConnectionStatus,
+  selectIsListenOnly,
+} from '../connection/selectors';
 import { receivePressed, stopPressed } from '../connection/slice';
+import { selectTxNotice } from '../contact/notice';
+import { tunePressed } from '../transmit/slice';
+import { selectIsKeyed } from '../ptt/selectors';
 import { selectSettings } from '../settings/selectors';
 import { clearDataConfirmed, settingsChanged } from '../settings/slice';
 import { selectHasSavedPassword, selectRelay } from './selectors';
@@ -33,14 +41,18 @@ function serveRelay({ relay: transport }, stations) {
   const station = createStation({
     now: Date.now,
     rig: createSimulatedRig(),
-    output: { stop() {} },
+    output: { stop() {}, isReady: () => true, playCarrier() {} },
     info: { live: true },
   });
   transport.onSocket = peer => {
     relay.peers.push(peer);
     const port = station.attach({ lean: true, send: (_, bytes) => peer.send(bytes) });
     peer.onMessage = bytes => port.receive(1, bytes);
-    if (!relay.isMute) setTimeout(() => port.join({ id: 1, role: 'full', call: 'K1ABC' }), 1);
+    if (relay.isMute) return;
+    setTimeout(() => port.join({ id: 1, role: 'full', call: 'K1ABC' }), 1);
+    const samples = new Int16Array(6000);
+    const firstSample = samples.length * relay.peers.length;
+    setTimeout(() => station.pushAudio({ streamId: 1, firstSample, rateHz: 12000, samples, captureMs: Date.now() }), 2);
   };
   return relay;
 }
@@ -187,4 +199,30 @@ test("Register opens the relay's own page", async () => {
   const { dispatch, services } = await start();
   await dispatch(registerPressed());
   expect(services.links.opened).toEqual(['https://relay.example.org/register']);
+});
+
+test.each([
+  ['refused', { password: 'wrong' }, [passwordTyped(PASSWORD), signInPressed()]],
+  ['noStation', { stations: [HILLTOP, VALLEY] }, [settingsChanged({ stationId: VALLEY.id })]],
+  ['badAddress', { settings: { relayUrl: '' } }, [settingsChanged({ relayUrl: SETTINGS.relayUrl })]],
+  ['badAddress', { settings: { relayUrl: '' } }, [settingsChanged({ connectionType: 'lan' })]],
+])('the refusal "%s" goes when its cause is mended', async (code, options, mends) => {
+  const { receive, dispatch, select } = await start(options);
+  await receive();
+  expect([select(selectConnectionError).code, select(selectConnectionStatus)]).toEqual([code, 'error']);
+  for (const mend of mends) await dispatch(mend);
+  expect([select(selectConnectionError), select(selectConnectionStatus)]).toEqual([null, 'idle']);
+});
+
+test('a role that is lowered during TX is not called a lost link', async () => {
+  const { receive, relay, dispatch, select } = await start({ settings: { callsign: 'K1ABC' } });
+  await receive();
+  await dispatch(tunePressed());
+  expect(select(selectIsKeyed)).toBe(true);
+  relay.stations = [{ ...HILLTOP, role: 'listen' }];
+  relay.peers[0].close(CLOSE_CODES.roleChanged);
+  await pass();
+  expect([select(selectConnectionError).code, select(selectTxNotice)]).toEqual(['roleChanged', null]);
+  await pass(1500);
+  expect([select(selectIsListenOnly), select(selectTxNotice)]).toEqual([true, null]);
 });

@@ -1,6 +1,5 @@
 import { RelayError } from 'hamdigi-core/relay/protocol.js';
 import { call, getContext, put, race, select, take, takeEvery, takeLatest } from 'redux-saga/effects';
-import { sessionStarted } from '../connection/slice';
 import { clearDataConfirmed, settingsChanged } from '../settings/slice';
 import { fetchStations, readSavedPassword, SECRET_KEY } from './account';
 import { selectAccount } from './selectors';
@@ -13,7 +12,7 @@ import {
   signedOut,
   signInPressed,
   signOutPressed,
-  takeOverPressed,
+  signInTakenOver,
 } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
@@ -22,7 +21,7 @@ import {
 /** After any of these, the answer to a sign-in would belong to another account. @param {import('@reduxjs/toolkit').Action} action */
 const outdatesSignIn = action =>
   (settingsChanged.match(action) && changesAccount(action.payload)) ||
-  [passwordTyped, signOutPressed, sessionStarted, clearDataConfirmed].some(({ type }) => type === action.type);
+  [passwordTyped, signOutPressed, signInTakenOver, clearDataConfirmed].some(({ type }) => type === action.type);
 
 /** @returns {Saga} */
 function* signIn() {
@@ -58,12 +57,9 @@ function* openRegistration({ links }) {
 export default function* relaySaga() {
   /** @type {Services} */
   const services = yield getContext('services');
-  /** @type {import('../live').Live} */
-  const live = yield getContext('live');
   yield takeLatest(signInPressed.match, signIn);
   yield takeEvery(signOutPressed.match, signOut, services);
   yield takeEvery(registerPressed.match, openRegistration, services);
-  yield takeEvery(takeOverPressed.match, () => live.link?.takeOver());
 
   const saved = yield call(readSavedPassword, services.secrets);
   if (saved) yield put(savedAccountRead({ origin: saved.origin, user: saved.user }));

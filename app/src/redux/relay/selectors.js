@@ -1,4 +1,5 @@
 import { relayOrigin } from 'hamdigi-core/relay/address.js';
+import { selectSettings } from '../settings/selectors';
 
 /** @typedef {import('../store').RootState} RootState */
 
@@ -6,7 +7,7 @@ export const selectRelay = (/** @type {RootState} */ state) => state.relay;
 
 /** @param {RootState} state @returns {import('./slice').Account} @throws {Error} A RelayError, for a bad address. */
 export function selectAccount(state) {
-  const { relayUrl, relayUser } = state.settings.values;
+  const { relayUrl, relayUser } = selectSettings(state);
   return { origin: relayOrigin(relayUrl), user: relayUser.trim().toLowerCase() };
 }
 
@@ -22,8 +23,4 @@ export function selectHasSavedPassword(state) {
 
 /** @param {RootState} state */
 export const selectChosenStation = state =>
-  state.relay.stations?.find(({ id }) => id === state.settings.values.stationId) ?? null;
-
-/** The chosen station, while the relay is the connection in use. @param {RootState} state */
-export const selectRelayStation = state =>
-  (state.connection.type ?? state.settings.values.connectionType) === 'relay' ? selectChosenStation(state) : null;
+  state.relay.stations?.find(({ id }) => id === selectSettings(state).stationId) ?? null;

@@ -1,5 +1,4 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { sessionStarted } from '../connection/slice';
 import { settingsChanged } from '../settings/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
@@ -9,7 +8,6 @@ import { settingsChanged } from '../settings/slice';
 export const signInPressed = createAction('relay/signInPressed');
 export const signOutPressed = createAction('relay/signOutPressed');
 export const registerPressed = createAction('relay/registerPressed');
-export const takeOverPressed = createAction('relay/takeOverPressed');
 
 const SIGNED_OUT = {
   /** Kept so that a reconnect need not send the password. */
@@ -26,6 +24,8 @@ const slice = createSlice({
     ...SIGNED_OUT,
     /** Here until the relay accepts it, because Receive signs in too. It then moves to the keychain. */
     typedPassword: '',
+    /** Counts the passwords typed and the sign-ins, each of which outdates an earlier refusal. */
+    edition: 0,
     /** Whose password the keychain holds. */
     savedAccount: /** @type {Account | null} */ (null),
   },
@@ -34,6 +34,7 @@ const slice = createSlice({
       ...state,
       ...SIGNED_OUT,
       typedPassword: payload,
+      edition: state.edition + 1,
     }),
     savedAccountRead(state, /** @type {Action<Account>} */ { payload }) {
       state.savedAccount = payload;
@@ -43,7 +44,7 @@ const slice = createSlice({
       state.typedPassword = '';
     },
     signedIn(state, /** @type {Action<{ token: string, stations: RelayStation[] }>} */ { payload }) {
-      Object.assign(state, payload, { isSigningIn: false });
+      Object.assign(state, payload, { isSigningIn: false, edition: state.edition + 1 });
     },
     /** The token no longer opens anything. */
     accessEnded(state) {
@@ -54,12 +55,13 @@ const slice = createSlice({
       state.isSigningIn = false;
       state.error = payload;
     },
-    signedOut: () => ({ ...SIGNED_OUT, typedPassword: '', savedAccount: null }),
+    /** Receive signs in by itself, and its failures are the connection's to show. */
+    signInTakenOver: state => ({ ...state, isSigningIn: false, error: null }),
+    signedOut: state => ({ ...state, ...SIGNED_OUT, typedPassword: '', savedAccount: null }),
   },
   extraReducers: builder =>
     builder
       .addCase(signInPressed, state => ({ ...state, isSigningIn: true, error: null }))
-      .addCase(sessionStarted, state => ({ ...state, isSigningIn: false, error: null }))
       .addCase(settingsChanged, (state, { payload }) =>
         changesAccount(payload) ? { ...state, ...SIGNED_OUT } : state,
       ),
@@ -68,6 +70,14 @@ const slice = createSlice({
 /** @param {Partial<import('../settings/slice').Settings>} change */
 export const changesAccount = change => 'relayUrl' in change || 'relayUser' in change;
 
-export const { passwordTyped, savedAccountRead, passwordSaved, signedIn, accessEnded, relayFailed, signedOut } =
-  slice.actions;
+export const {
+  passwordTyped,
+  savedAccountRead,
+  passwordSaved,
+  signedIn,
+  accessEnded,
+  relayFailed,
+  signInTakenOver,
+  signedOut,
+} = slice.actions;
 export default slice.reducer;

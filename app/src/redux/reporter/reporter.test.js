@@ -1,6 +1,7 @@
+import { stampOf } from 'hamdigi-core/bands/placeHistory.js';
 import { encodeMessage } from 'hamdigi-core/messages/index.js';
 import { pass, startApp } from '../../../test/startApp';
-import { linkOpened, linkReported, sessionEnded, sessionStarted } from '../connection/slice';
+import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
 import { decodesHeard } from '../decodes/slice';
 import { dialStated, rigRead } from '../rig/slice';
 import { settingsChanged } from '../settings/slice';
@@ -26,7 +27,7 @@ async function listen({ type = 'relay', source, settings = { pskReportEnabled: t
         snrDb: -7,
         dtSec: 0,
         offsetHz: 1512,
-        demo: false,
+        ...stampOf(app.store.getState().place, 'FT8', slotStartMs - Date.now() + app.services.time.monotonicMs()),
       };
       return app.dispatch(decodesHeard({ decodes: [decode] }));
     },
@@ -96,7 +97,7 @@ test('a slot that one station heard is not reported under the call of the next',
   const app = await listen({ type: 'lan' });
   const slotStartMs = Date.now();
   await pass(14_000);
-  await app.dispatch(linkReported({ source: { ...SOURCE, call: 'DL1ZZA', grid: 'JO62' } }));
+  await app.dispatch(linkOpened({ role: 'full', source: { ...SOURCE, call: 'DL1ZZA', grid: 'JO62' } }));
   await app.hear('CQ K0ZZB EN34', slotStartMs);
   await app.hear('CQ JA0ZZC PM97');
   await pass(BATCH_MS);

@@ -1,54 +1,31 @@
 import { PRODUCT } from 'hamdigi-core/product.js';
 import { batchDelayMs, createReportQueue } from 'hamdigi-core/pskreporter/queue.js';
 import { reportOf } from 'hamdigi-core/pskreporter/reportable.js';
-import { call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { call, getContext, put, race, select, takeEvery } from 'redux-saga/effects';
 import { selectNetworkPause } from '../cluster/selectors';
-import { selectIsSessionOpen, selectSource } from '../connection/selectors';
+import { selectIsSessionOpen, selectRadioName } from '../connection/selectors';
 import { networkChanged } from '../connection/slice';
 import { decodesHeard } from '../decodes/slice';
 import { selectSettings } from '../settings/selectors';
-import { waitUntil } from '../waitUntil';
-import {
-  selectReceiver,
-  selectReporter,
-  selectReportingOn,
-  selectReportObstacle,
-  selectTrustedDialHz,
-} from './selectors';
+import { waitUntil } from '../effects';
+import { selectReceiver, selectReporter, selectReportingOn } from './selectors';
 import { reporterChanged, reporterStopped } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../services/types').Services} Services */
 /** @typedef {ReturnType<typeof createReportQueue>} Queue */
-/** @typedef {{hz: number | null, sinceMs: number}} Dial */
 
 const SERVICE = { host: 'report.pskreporter.info', port: 4739 };
 
-/**
- * Notes since when the same station has had its dial standing still, so that a slot in which either changed is not
- * reported.
- * @param {Dial} dial @returns {Saga}
- */
-function* followDial(dial) {
-  const { utcNow } = yield getContext('live');
-  let lastCall;
-  while (true) {
-    const state = yield select();
-    const hz = selectTrustedDialHz(state);
-    const stationCall = selectSource(state)?.call;
-    if (hz !== dial.hz || stationCall !== lastCall) Object.assign(dial, { hz, sinceMs: utcNow() });
-    lastCall = stationCall;
-    yield take('*');
-  }
-}
-
-/** @param {Queue} queue @param {Dial} dial @param {ReturnType<typeof decodesHeard>} action @returns {Saga} */
-function* collect(queue, { hz: dialHz, sinceMs: dialSinceMs }, { payload }) {
-  if (dialHz === null || (yield select(selectReportObstacle))) return;
+/** @param {Queue} queue @param {ReturnType<typeof decodesHeard>} action @returns {Saga} */
+function* collect(queue, { payload }) {
   const receiver = yield select(selectReceiver);
+  if (!receiver) return;
   const ownCalls = [receiver.call, (yield select(selectSettings)).callsign];
+  const radio = yield select(selectRadioName);
   for (const decode of payload.decodes) {
-    const report = decode.demo ? null : reportOf(decode, { dialHz, dialSinceMs, ownCalls });
+    // What one station heard is not reported under the call of the next.
+    const report = decode.reportable && !decode.demo && decode.radio === radio && reportOf(decode, ownCalls);
     if (report) queue.add(receiver, report);
   }
   yield put(reporterChanged({ waitingCount: queue.size() }));
@@ -88,11 +65,8 @@ function* sendBatches(queue) {
 
 /** @param {Queue} queue @returns {Saga} */
 function* report(queue) {
-  /** @type {Dial} */
-  const dial = { hz: null, sinceMs: Infinity };
   queue.restart();
-  yield fork(followDial, dial);
-  yield takeEvery(decodesHeard.match, collect, queue, dial);
+  yield takeEvery(decodesHeard.match, collect, queue);
   yield takeEvery(networkChanged.match, queue.restart);
   yield call(sendBatches, queue);
 }

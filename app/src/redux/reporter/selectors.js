@@ -1,7 +1,7 @@
 import { isCallsign, normalizeCallsign } from 'hamdigi-core/callsign.js';
 import { isLocator, normalizeLocator } from 'hamdigi-core/locator.js';
-import { selectConnection, selectIsNotLive, selectIsRelay, selectSource } from '../connection/selectors';
-import { selectDialHz, selectIsDialStale, selectRig } from '../rig/selectors';
+import { selectConnection, selectIsNotLive, selectSource } from '../connection/selectors';
+import { selectIsDialReportable } from '../place/selectors';
 import { selectSettings } from '../settings/selectors';
 
 /** @typedef {import('../store').RootState} RootState */
@@ -23,17 +23,10 @@ export function selectReceiver(/** @type {RootState} */ state) {
   return isCallsign(call) && isLocator(grid) ? { call, grid } : null;
 }
 
-/** The dial, unless it is unknown, stale or moving. Through a relay only the radio's word counts: nobody here can see it. */
-export function selectTrustedDialHz(/** @type {RootState} */ state) {
-  const { tuning, reading } = selectRig(state);
-  if (selectIsDialStale(state) || tuning) return null;
-  return selectIsRelay(state) ? reading.dialHz : selectDialHz(state);
-}
-
 /** Why nothing that is decoded now would be reported. */
 export function selectReportObstacle(/** @type {RootState} */ state) {
   if (selectIsNotLive(state)) return 'notLive';
   if (!selectSource(state)) return 'notReceiving';
   if (!selectReceiver(state)) return 'noStation';
-  return selectTrustedDialHz(state) === null ? 'noDial' : null;
+  return selectIsDialReportable(state) ? null : 'noDial';
 }

@@ -5,7 +5,7 @@ import { createSerialRig } from 'hamdigi-core/cat/serialRig.js';
 import { backoffMs } from 'hamdigi-core/link/backoff.js';
 import { call, getContext, put, race, select } from 'redux-saga/effects';
 import { selectSettings } from '../settings/selectors';
-import { selectIsStuck } from '../transmit/selectors';
+import { selectIsStuck } from '../ptt/selectors';
 import { poll } from './polling';
 import { selectRig } from './selectors';
 import { catLost } from './slice';

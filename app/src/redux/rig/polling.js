@@ -1,9 +1,8 @@
-import { isCatError } from 'hamdigi-core/cat/rig.js';
+import { CatError, isCatError } from 'hamdigi-core/cat/rig.js';
 import { call, getContext, put, race, select } from 'redux-saga/effects';
-import { selectIsKeyed, selectTransmission } from '../transmit/selectors';
-import { waitUntil } from '../waitUntil';
-import { selectRig } from './selectors';
-import { rigMoved, rigRead, swrRead } from './slice';
+import { selectIsKeyed, selectTransmission } from '../ptt/selectors';
+import { waitUntil } from '../effects';
+import { rigRead, swrRead } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('hamdigi-core/cat/rig.js').Rig} Rig */
@@ -28,40 +27,41 @@ export const readRig = async rig => ({
   split: await rig.readSplit(),
 });
 
-/** @param {Reading} reading @returns {Saga} */
-export function* report(reading) {
-  /** @type {Reading} */
-  const before = (yield select(selectRig)).reading;
-  const moved = /** @type {const} */ (['dialHz', 'rigMode']).some(
-    key => before[key] !== null && reading[key] !== null && before[key] !== reading[key],
-  );
-  yield put(rigRead(reading));
-  if (moved) yield put(rigMoved());
-}
-
 /** A radio may refuse to be read while it transmits; only silence means that it is lost. @param {Rig} rig @returns {Saga} */
-function* readKeyedDial(rig) {
+function* readDialAlone(rig) {
   try {
     const dialHz = yield call(readDialHz, rig);
-    yield call(report, { ...(yield select(selectRig)).reading, dialHz });
+    yield put(rigRead({ dialHz }));
   } catch (error) {
     if (!isCatError(error, 'refused')) throw error;
+  }
+}
+
+/** Out of turn. If the radio fails, the polling finds that too, and says so. @returns {Saga} */
+export function* readDialNow() {
+  const { rig } = yield getContext('live');
+  try {
+    if (rig) yield call(readDialAlone, rig);
+  } catch (error) {
+    if (!(error instanceof CatError)) throw error;
   }
 }
 
 /** @param {Rig} rig @returns {Saga} */
 function* pollWhileKeyed(rig) {
   const { time } = yield getContext('services');
+  // A signal is handed over before it keys, which leaves time to find that the knob has been turned.
+  yield call(readDialAlone, rig);
   yield call(time.sleep, SWR_POLL_MS);
   while (yield select(selectIsKeyed)) {
     const swr = yield call(rig.readSwr);
     // A meter falls back as the carrier ends, and the reading before that is the one worth keeping.
     if ((yield select(selectTransmission))?.phase === 'onAir') yield put(swrRead(swr));
-    yield call(readKeyedDial, rig);
+    yield call(readDialAlone, rig);
     yield call(time.sleep, swr === null ? POLL_MS : SWR_POLL_MS);
   }
   // Mode and split went unread meanwhile, and the next transmission may be close.
-  yield call(report, yield call(readRig, rig));
+  yield put(rigRead(yield call(readRig, rig)));
 }
 
 /** Keeps `live.rig` set and the store current, until the radio fails with a `CatError`. @param {Rig} rig @returns {Saga} */
@@ -72,10 +72,10 @@ export function* poll(rig) {
   try {
     const first = yield call(readRig, rig);
     live.rig = rig;
-    yield call(report, first);
+    yield put(rigRead(first));
     while (true) {
       const { keyed } = yield race({ keyed: call(waitUntil, selectIsKeyed), due: call(time.sleep, POLL_MS) });
-      yield keyed ? call(pollWhileKeyed, rig) : call(report, yield call(readRig, rig));
+      yield keyed ? call(pollWhileKeyed, rig) : put(rigRead(yield call(readRig, rig)));
     }
   } finally {
     if (live.rig === rig) live.rig = null;

@@ -1,22 +1,24 @@
 import { CatError } from 'hamdigi-core/cat/rig.js';
-import { pass, startApp } from '../../../test/startApp';
 import { goOnAir, until } from '../../../test/onAir';
-import { demoPressed, linkOpened, sessionStarted, stopPressed } from '../connection/slice';
+import { pass, startApp } from '../../../test/startApp';
+import { demoPressed, linkOpened, linkReported, sessionStarted, stopPressed } from '../connection/slice';
+import { cqPressed } from '../contact/slice';
+import { selectMode } from '../modem/selectors';
+import { modeChosen } from '../modem/slice';
+import { haltPressed } from '../ptt/slice';
 import { settingsChanged } from '../settings/slice';
-import { selectTxRefusal } from '../transmit/selectors';
-import { cqPressed, haltPressed, tunePressed } from '../transmit/slice';
-import { selectMode } from '../tuning/selectors';
-import { modeChosen } from '../tuning/slice';
+import { selectTxRefusal } from '../transmit/refusal';
+import { tunePressed } from '../transmit/slice';
 import {
-  selectCanTune,
+  selectCanMoveDial,
+  selectDialHint,
   selectDialHz,
   selectIsDialStale,
+  selectMoveProblem,
   selectRig,
   selectSwr,
-  selectTuneHint,
-  selectTuneProblem,
 } from './selectors';
-import { catConnectPressed, dialStated, rigModeRequested, tuneHinted, tuneRequested } from './slice';
+import { catConnectPressed, dialRequested, dialStated, rigModeRequested, wishDropped } from './slice';
 
 const CAT = { catKind: 'network', catHost: '192.0.2.20' };
 
@@ -33,14 +35,14 @@ describe('network CAT', () => {
     const { radio, select, dispatch } = await goOnAir({ ptt: 'cat' });
     await Promise.all([radio.setDialHz(7_075_000), radio.setMode('USB'), pass(1000)]);
     expect(select(selectDialHz)).toBe(7_075_000);
-    dispatch(tuneRequested({ dialHz: 14_074_000 }));
+    dispatch(dialRequested({ dialHz: 14_074_000 }));
     await pass();
     expect([await panelOf(radio), select(selectDialHz)]).toEqual([[14_074_000, 'USB'], 14_074_000]);
   });
 
   test('a table entry sets the dial, then USB-data, and chooses its mode', async () => {
     const { cat, select, dispatch } = await goOnAir({ ptt: 'cat' });
-    dispatch(tuneRequested({ dialHz: 3_568_000, mode: 'FT4' }));
+    dispatch(dialRequested({ dialHz: 3_568_000, mode: 'FT4' }));
     await pass();
     expect(cat.lines.filter(line => /^[FM]/.test(line))).toEqual(['F 3568000', 'M PKTUSB -1']);
     expect(select(selectMode)).toBe('FT4');
@@ -53,7 +55,11 @@ describe('network CAT', () => {
     await pass(1999);
     expect(select(selectIsDialStale)).toBe(false);
     await pass(1001);
-    expect([select(selectIsDialStale), select(selectDialHz), select(selectCanTune)]).toEqual([true, 14_074_000, false]);
+    expect([select(selectIsDialStale), select(selectDialHz), select(selectCanMoveDial)]).toEqual([
+      true,
+      14_074_000,
+      false,
+    ]);
 
     Object.assign(cat, { isCut: false }).lines.length = 0;
     await pass(1000);
@@ -89,9 +95,9 @@ describe('network CAT', () => {
   test('a radio that says "done" and stays where it was is reported', async () => {
     const { radio, select, dispatch } = await goOnAir({ ptt: 'cat' });
     radio.setDialHz = async () => {};
-    dispatch(tuneRequested({ dialHz: 144_174_000 }));
+    dispatch(dialRequested({ dialHz: 144_174_000 }));
     await pass(1000);
-    expect([select(selectTuneProblem), select(selectDialHz)]).toEqual(['refused', 14_074_000]);
+    expect([select(selectMoveProblem), select(selectDialHz)]).toEqual(['refused', 14_074_000]);
   });
 
   test.each([
@@ -101,9 +107,13 @@ describe('network CAT', () => {
     const { radio, services, select, dispatch } = await goOnAir({ ptt: 'cat' });
     dispatch(press());
     await pass(1000);
-    dispatch(tuneRequested({ dialHz: 21_074_000 }));
+    dispatch(dialRequested({ dialHz: 21_074_000 }));
     await pass(1000);
-    expect([services.tcp.peers.size, await radio.readDialHz(), select(selectCanTune)]).toEqual([0, 14_074_000, false]);
+    expect([services.tcp.peers.size, await radio.readDialHz(), select(selectCanMoveDial)]).toEqual([
+      0,
+      14_074_000,
+      false,
+    ]);
   });
 
   test.each(['listen', 'full'])(
@@ -153,8 +163,8 @@ describe("CAT through the companion's radio", () => {
     expect(select(selectSwr)).toBeNull();
     dispatch(tunePressed());
     await pass(1000);
-    dispatch(tuneRequested({ dialHz: 7_074_000, mode: 'FT8' }));
-    expect([phase(), select(selectTuneProblem), select(selectSwr)]).toEqual(['onAir', 'transmitting', 1.4]);
+    dispatch(dialRequested({ dialHz: 7_074_000, mode: 'FT8' }));
+    expect([phase(), select(selectMoveProblem), select(selectSwr)]).toEqual(['onAir', 'transmitting', 1.4]);
     dispatch(haltPressed());
     await pass(2000);
     expect(await radio.readDialHz()).toBe(14_074_000);
@@ -177,14 +187,14 @@ describe("CAT through the companion's radio", () => {
     expect([select(selectIsDialStale), select(selectDialHz)]).toEqual([true, 14_074_000]);
     network.isCut = false;
     await pass(10_000);
-    expect([select(selectIsDialStale), select(selectCanTune)]).toEqual([false, true]);
+    expect([select(selectIsDialStale), select(selectCanMoveDial)]).toEqual([false, true]);
   });
 
   test('a radio on a bare PTT line may transmit, and its dial is stated by hand', async () => {
     const { radio, select, dispatch } = await goOnAir();
     Object.assign(radio, { readDialHz: () => Promise.reject(new CatError('unsupported')), readMode: async () => null });
     await pass(1500);
-    dispatch(tuneRequested({ dialHz: 7_074_000 }));
+    dispatch(dialRequested({ dialHz: 7_074_000 }));
     await pass(2000);
     expect([select(selectDialHz), select(selectTxRefusal)]).toEqual([7_074_000, null]);
   });
@@ -193,26 +203,26 @@ describe("CAT through the companion's radio", () => {
     const app = await startApp();
     await app.dispatch(sessionStarted('relay'));
     await app.dispatch(linkOpened({ role: 'listen', source: { kind: 'companion', live: true, hasRadio: true } }));
-    app.live.linkEvents.emit({ type: 'rig', rig: { online: true, dialHz: 7_074_000, mode: 'PKTUSB', onAir: false } });
-    expect([app.select(selectDialHz), app.select(selectCanTune), app.live.rig]).toEqual([7_074_000, false, null]);
+    await app.dispatch(linkReported({ rig: { online: true, dialHz: 7_074_000, mode: 'PKTUSB', onAir: false } }));
+    expect([app.select(selectDialHz), app.select(selectCanMoveDial), app.live.rig]).toEqual([7_074_000, false, null]);
   });
 });
 
 describe('without CAT', () => {
   test('switching mode says where to tune, and the dial is unknown until the operator has done so', async () => {
     const app = await startApp();
-    await app.dispatch(tuneRequested({ dialHz: 7_074_000 }));
+    await app.dispatch(dialRequested({ dialHz: 7_074_000 }));
     await app.dispatch(modeChosen('FT4'));
-    expect([app.select(selectTuneHint), app.select(selectDialHz)]).toEqual([{ dialHz: 7_047_500, mode: 'FT4' }, null]);
+    expect([app.select(selectDialHint), app.select(selectDialHz)]).toEqual([7_047_500, null]);
     await app.dispatch(dialStated(7_047_500));
-    expect([app.select(selectTuneHint), app.select(selectDialHz)]).toEqual([null, 7_047_500]);
+    expect([app.select(selectDialHint), app.select(selectDialHz)]).toEqual([null, 7_047_500]);
   });
 
   test('declining the hint keeps the dial that was stated', async () => {
     const app = await startApp();
-    await app.dispatch(tuneRequested({ dialHz: 7_074_000 }));
+    await app.dispatch(dialRequested({ dialHz: 7_074_000 }));
     await app.dispatch(modeChosen('FT2'));
-    await app.dispatch(tuneHinted(null));
+    await app.dispatch(wishDropped());
     expect(app.select(selectDialHz)).toBe(7_074_000);
   });
 });

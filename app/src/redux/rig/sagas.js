@@ -1,7 +1,9 @@
 import { call, cancel, fork, getContext, put, race, select, take, takeLatest } from 'redux-saga/effects';
-import { waitUntil } from '../waitUntil';
+import { follow, waitUntil } from '../effects';
+import { selectIsStuck } from '../ptt/selectors';
 import { runDirectCat } from './directCat';
-import { watchRetuning } from './retuning';
+import { runMoves } from './moving';
+import { freeStuckRadio } from './ownPtt';
 import { selectCatPath } from './selectors';
 import { catConnectPressed, catEnded, catStarted, usbListed, usbListRequested } from './slice';
 import { runStationCat, watchStationRig } from './stationCat';
@@ -26,7 +28,8 @@ function* listUsbDevices() {
 
 /** Runs whichever CAT the state calls for. Connect starts it afresh, with the settings as they then are. @returns {Saga} */
 export default function* rigSaga() {
-  yield fork(watchRetuning);
+  yield fork(runMoves);
+  yield fork(() => follow(selectIsStuck, freeStuckRadio));
   yield takeLatest(usbListRequested.match, listUsbDevices);
   while (true) {
     const path = yield call(waitUntil, selectCatPath);

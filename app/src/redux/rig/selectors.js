@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { voiceSidebandOf } from 'hamdigi-core/bands/bands.js';
 import { dialTable, entryForMode } from 'hamdigi-core/bands/dialTable.js';
-import { selectHolder, selectIsDemo, selectIsListenOnly, selectIsRelay } from '../connection/selectors';
+import { selectIsDemo, selectIsListenOnly, selectIsRelay, selectIsRigHeld } from '../connection/selectors';
 import { selectSettings } from '../settings/selectors';
-import { selectMode } from '../tuning/selectors';
-import { selectIsVoice } from '../voice/selectors';
+import { selectIsVoice, selectMode } from '../modem/selectors';
+import { selectIsKeyed, selectIsStuck } from '../ptt/selectors';
 
 /** @typedef {import('../store').RootState} RootState */
 
-/** The band that the demo pretends to be on, and the one suggested while no dial is known. */
+/** The band that the demo pretends to be on. */
 export const USUAL_DIAL_HZ = 14_074_000;
 
 export const selectRig = (/** @type {RootState} */ state) => state.rig;
@@ -30,10 +30,10 @@ export function selectCatPath(/** @type {RootState} */ state) {
   const { wanted, stationHasRadio, path } = state.rig;
   const { catKind } = selectSettings(state);
   const isDemo = selectIsDemo(state);
-  // Only the CAT that keyed a radio can unkey it, so that outlasts Stop and Demo, and at first even Disconnect.
-  if (selectIsOwnCat(state) && state.transmit.current) return path;
+  // Only the CAT that keyed a radio can unkey it, so that outlasts Stop, Demo, Disconnect and Clear all data.
+  if (selectIsOwnCat(state) && selectIsKeyed(state)) return path;
   if (stationHasRadio && !isDemo) return selectIsListenOnly(state) ? 'watch' : 'link';
-  if (state.transmit.stuck && path === catKind) return path;
+  if (selectIsOwnCat(state) && selectIsStuck(state)) return catKind === 'none' ? path : catKind;
   // What we hear through a relay is another radio than the one at hand.
   if (isDemo || selectIsRelay(state) || selectIsListenOnly(state)) return null;
   return wanted && catKind !== 'none' ? catKind : null;
@@ -45,11 +45,11 @@ const selectDemoDialHz = createSelector(
   (table, mode) => entryForMode(table, mode, USUAL_DIAL_HZ)?.dialHz ?? null,
 );
 
-/** Null while unknown. That includes the time between a hint to retune by hand and the operator's word that it is done. */
+/** Null while unknown. That includes the time between a hint to move it by hand and the operator's word that it is done. */
 export function selectDialHz(/** @type {RootState} */ state) {
   if (selectIsDemo(state)) return selectDemoDialHz(state);
-  const { reading, tuneHint, statedDialHz } = state.rig;
-  return reading.dialHz ?? (tuneHint ? null : statedDialHz);
+  const { reading, statedDialHz } = state.rig;
+  return reading.dialHz ?? (selectDialHint(state) ? null : statedDialHz);
 }
 
 /** The dial shown is the last one read before CAT was lost. */
@@ -62,16 +62,66 @@ export const selectIsDialManual = (/** @type {RootState} */ state) =>
   !selectIsListenOnly(state) &&
   (state.rig.cat === 'off' || (state.rig.cat === 'connected' && state.rig.reading.dialHz === null));
 
-export const selectTuneHint = (/** @type {RootState} */ state) =>
-  selectIsDialManual(state) ? state.rig.tuneHint : null;
-export const selectTuneProblem = (/** @type {RootState} */ state) => state.rig.tuneProblem;
+/** Null where the wish leaves the dial alone, or where no band is known to place a mode on. @param {RootState} state */
+function selectWishedDialHz(state) {
+  const { wish, reading, statedDialHz } = state.rig;
+  if (!wish?.mode || wish.isExact) return wish?.dialHz ?? null;
+  const nearHz = wish.dialHz ?? reading.dialHz ?? statedDialHz;
+  if (nearHz === null || selectIsVoice(state)) return null;
+  return entryForMode(selectDialTable(state), wish.mode, nearHz)?.dialHz ?? null;
+}
+
+/** What CAT is to set, to grant the wish. @param {RootState} state */
+export function selectTarget(state) {
+  const { wish } = state.rig;
+  const dialHz = selectWishedDialHz(state);
+  // A typed dial leaves the radio's digital mode as it is.
+  const setsMode = wish?.mode || !wish?.dialHz || selectIsVoice(state);
+  return { dialHz, rigMode: setsMode ? selectRightRigMode(state, dialHz ?? selectDialHz(state)) : null };
+}
+
+/** The dial that the operator is to set by hand. */
+export function selectDialHint(/** @type {RootState} */ state) {
+  const dialHz = state.rig.wish && selectIsDialManual(state) ? selectWishedDialHz(state) : null;
+  return dialHz === state.rig.statedDialHz ? null : dialHz;
+}
+
+/** Nobody has said where a radio without CAT is. */
+export const selectNeedsBand = (/** @type {RootState} */ state) =>
+  selectIsDialManual(state) && selectDialHz(state) === null && selectDialHint(state) === null;
+
+/** From the operator's wish until the radio is there. A wish that waits for CAT has moved nothing yet. */
+export const selectIsDialMoving = (/** @type {RootState} */ state) =>
+  state.rig.wish !== null && (selectCanMoveDial(state) || selectDialHint(state) !== null);
+
+/** Why the radio did not move, for as long as that is so. */
+export function selectMoveProblem(/** @type {RootState} */ state) {
+  const problem = state.rig.moveProblem;
+  const hasGone =
+    (problem === 'transmitting' && !selectIsKeyed(state)) || (problem === 'held' && !selectIsRigHeld(state));
+  return hasGone ? null : problem;
+}
+
+/** The chosen mode's own dial, while the radio stands on one that is customary for other modes only. */
+export function selectBetterDialHz(/** @type {RootState} */ state) {
+  const [table, mode, dialHz] = [selectDialTable(state), selectMode(state), selectDialHz(state)];
+  if (
+    dialHz === null ||
+    selectIsVoice(state) ||
+    selectIsDialMoving(state) ||
+    !table.some(entry => entry.dialHz === dialHz)
+  )
+    return null;
+  const betterHz = entryForMode(table, mode, dialHz)?.dialHz ?? dialHz;
+  return betterHz === dialHz ? null : betterHz;
+}
 
 /** Whether commands may go to the radio. A transmission delays or refuses them besides. */
-export const selectCanTune = (/** @type {RootState} */ state) =>
+export const selectCanMoveDial = (/** @type {RootState} */ state) =>
   state.rig.cat === 'connected' &&
   state.rig.reading.dialHz !== null &&
   !selectIsListenOnly(state) &&
-  selectHolder(state)?.isMe !== false;
+  !selectIsRigHeld(state);
 
 /**
  * Voice takes a data mode too: it reaches the radio as computer audio, which plain sideband would pass over for the
@@ -88,11 +138,11 @@ function selectIsWrongMode(/** @type {RootState} */ state) {
   return rigMode !== null && !(selectIsVoice(state) ? /^(PKT)?[UL]SB$/ : /^(PKT)?USB$/).test(rigMode);
 }
 
-/** What about the radio forbids transmitting. @returns {'catLost' | 'retuning' | 'wrongMode' | 'split' | null} */
+/** What about the radio forbids transmitting. @returns {'catLost' | 'moving' | 'wrongMode' | 'split' | null} */
 export function selectRigObstacle(/** @type {RootState} */ state) {
-  const { cat, tuning, reading } = state.rig;
+  const { cat, reading } = state.rig;
   if (cat === 'lost' || cat === 'connecting') return 'catLost';
-  if (tuning) return 'retuning';
+  if (selectIsDialMoving(state) && selectCanMoveDial(state)) return 'moving';
   if (selectIsWrongMode(state)) return 'wrongMode';
   return reading.split ? 'split' : null;
 }

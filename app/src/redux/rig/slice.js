@@ -1,26 +1,31 @@
 import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { linkOpened, linkReported, sessionEnded, sessionStarted } from '../connection/slice';
-import { settingsChanged } from '../settings/slice';
+import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
+import { voiceChosen } from '../modem/slice';
+import { dataCleared, settingsChanged } from '../settings/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
 /** @typedef {{ dialHz: number | null, rigMode: string | null, split: boolean | null }} Reading Null where the radio cannot tell. */
 /** @typedef {'link' | 'watch' | 'network' | 'usb'} CatPath 'watch' is a listener's view of the dial, with no commands. */
-/** @typedef {{ dialHz: number, mode: ModeName }} TuneHint */
 
 /**
- * With a `mode` it is a table entry: that mode is chosen, and the radio is also set to USB-data.
+ * Where the operator wants the radio, until CAT or their own hand has taken it there. With a `mode` it is set to
+ * USB-data, and unless the dial `isExact` it goes to that mode's place on the band. With neither a mode nor a dial,
+ * only the radio's own mode is made right.
+ * @typedef {{ dialHz: number | null, mode: ModeName | null, isExact: boolean }} Wish
+ */
+
+/**
+ * With a `mode`, as from the table, that mode is chosen too.
  * @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<{ dialHz: number, mode?: ModeName }>}
  */
-export const tuneRequested = createAction('rig/tuneRequested');
-/** Asks for the radio's mode to be made right for digital or for voice, whichever is in use. */
-export const rigModeRequested = createAction('rig/rigModeRequested');
-/** The dial or the radio's mode has changed or is about to, by whoever's hand. It disarms TX. */
-export const rigMoved = createAction('rig/rigMoved');
+export const dialRequested = createAction('rig/dialRequested');
 export const usbListRequested = createAction('rig/usbListRequested');
 
 /** @type {Reading} */
 const UNREAD = { dialHz: null, rigMode: null, split: null };
+/** @type {Wish} */
+const RIGHT_MODE = { dialHz: null, mode: null, isExact: false };
 
 const initialState = {
   /** Set by Connect and by a link, and cleared by Stop: the radio is left alone until the operator wants it. */
@@ -34,11 +39,11 @@ const initialState = {
   reading: UNREAD,
   /** Of the present or the last transmission. */
   swr: /** @type {number | null} */ (null),
-  tuning: false,
-  tuneProblem: /** @type {string | null} */ (null),
+  wish: /** @type {Wish | null} */ (null),
+  /** Why the radio did not move; shown as `rig.error.<code>`. */
+  moveProblem: /** @type {string | null} */ (null),
   /** What the operator says the dial is, where no radio tells us. */
   statedDialHz: /** @type {number | null} */ (null),
-  tuneHint: /** @type {TuneHint | null} */ (null),
   usb: { supported: false, devices: /** @type {import('../services/types').UsbDevice[]} */ ([]) },
 };
 
@@ -50,12 +55,13 @@ const slice = createSlice({
       state.wanted = true;
     },
     catStarted(state, /** @type {Action<CatPath>} */ { payload: path }) {
-      Object.assign(state, { path, cat: 'connecting', problem: null, tuneProblem: null, reading: UNREAD, swr: null });
+      Object.assign(state, { path, cat: 'connecting', problem: null, moveProblem: null, reading: UNREAD, swr: null });
     },
-    rigRead(state, /** @type {Action<Reading>} */ { payload }) {
+    rigRead(state, /** @type {Action<Partial<Reading>>} */ { payload }) {
       Object.assign(state, { cat: 'connected', problem: null });
+      if (payload.dialHz && payload.dialHz !== state.reading.dialHz) state.moveProblem = null;
       Object.assign(state.reading, payload);
-      if (payload.dialHz !== null) Object.assign(state, { statedDialHz: null, tuneHint: null });
+      if (payload.dialHz) state.statedDialHz = null;
     },
     swrRead(state, /** @type {Action<number | null>} */ { payload }) {
       state.swr = payload;
@@ -64,19 +70,26 @@ const slice = createSlice({
       Object.assign(state, { cat: 'lost', problem: payload, swr: null });
     },
     catEnded(state) {
-      Object.assign(state, { path: null, cat: 'off', problem: null, tuneProblem: null, reading: UNREAD, swr: null });
+      Object.assign(state, { path: null, cat: 'off', problem: null, moveProblem: null, reading: UNREAD, swr: null });
     },
-    tuneStarted(state) {
-      Object.assign(state, { tuning: true, tuneProblem: null });
+    moveWished(state, /** @type {Action<Wish>} */ { payload }) {
+      Object.assign(state, { wish: payload, moveProblem: null });
     },
-    tuneEnded(state, /** @type {Action<{ problem: string | null }>} */ { payload }) {
-      Object.assign(state, { tuning: false, tuneProblem: payload.problem });
+    /** Asks for the radio's mode to be made right for digital or for voice, whichever is in use. */
+    rigModeRequested(state) {
+      state.wish ??= { ...RIGHT_MODE };
     },
-    tuneHinted(state, /** @type {Action<TuneHint | null>} */ { payload }) {
-      state.tuneHint = payload;
+    wishDropped(state) {
+      state.wish = null;
+    },
+    moveEnded(state, /** @type {Action<string | null>} */ { payload }) {
+      Object.assign(state, { wish: null, moveProblem: payload });
+    },
+    moveFailed(state, /** @type {Action<string | null>} */ { payload }) {
+      state.moveProblem = payload;
     },
     dialStated(state, /** @type {Action<number>} */ { payload }) {
-      Object.assign(state, { statedDialHz: payload, tuneHint: null });
+      Object.assign(state, { statedDialHz: payload, wish: null, moveProblem: null });
     },
     usbListed(state, /** @type {Action<typeof initialState.usb>} */ { payload }) {
       state.usb = payload;
@@ -87,16 +100,20 @@ const slice = createSlice({
       .addCase(linkOpened, (state, { payload }) => {
         Object.assign(state, { wanted: true, stationHasRadio: payload.source.hasRadio });
       })
-      .addCase(linkReported, (state, { payload }) => {
-        state.stationHasRadio = payload.source?.hasRadio ?? state.stationHasRadio;
-      })
       .addCase(sessionEnded, state => {
         state.wanted = false;
       })
-      // A dial that was typed for one station says nothing about another.
       .addCase(settingsChanged, (state, { payload }) => {
-        if (['connectionType', 'relayUrl', 'stationId'].some(key => key in payload))
-          Object.assign(state, { statedDialHz: null, tuneHint: null });
+        // A dial that was typed for one station says nothing about another.
+        if (['connectionType', 'relayUrl', 'stationId'].some(key => key in payload)) state.statedDialHz = null;
+        if (payload.mode && payload.mode !== state.wish?.mode)
+          state.wish = { dialHz: state.wish?.dialHz ?? null, mode: payload.mode, isExact: false };
+      })
+      .addCase(voiceChosen, (state, { payload: isVoice }) => {
+        if (isVoice || !state.wish) state.wish = { ...RIGHT_MODE };
+      })
+      .addCase(dataCleared, state => {
+        Object.assign(state, { statedDialHz: null, wish: null, moveProblem: null });
       })
       .addMatcher(isAnyOf(sessionStarted, sessionEnded), state => {
         state.stationHasRadio = null;
@@ -110,9 +127,11 @@ export const {
   swrRead,
   catLost,
   catEnded,
-  tuneStarted,
-  tuneEnded,
-  tuneHinted,
+  moveWished,
+  rigModeRequested,
+  wishDropped,
+  moveEnded,
+  moveFailed,
   dialStated,
   usbListed,
 } = slice.actions;

@@ -1,12 +1,10 @@
 import { createLinkRig } from 'hamdigi-core/cat/rigctldClient.js';
-import { call, getContext, put, race, take, takeEvery } from 'redux-saga/effects';
-import { channelOf } from '../channels';
-import { selectSource } from '../connection/selectors';
-import { linkClosed } from '../connection/slice';
-import { waitUntil } from '../waitUntil';
+import { call, getContext, put, race } from 'redux-saga/effects';
+import { selectIsReceiving, selectStationRig } from '../connection/selectors';
+import { follow, waitUntil } from '../effects';
 import { problemOfCatError } from './directCat';
-import { poll, report } from './polling';
-import { catLost } from './slice';
+import { poll } from './polling';
+import { catLost, rigRead } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../live').Live} Live */
@@ -35,29 +33,22 @@ export function* runStationCat() {
   /** @type {Live} */
   const live = yield getContext('live');
   while (true) {
-    yield call(waitUntil, selectSource);
-    yield race([take(linkClosed.match), ...(live.link ? [call(pollOverLink, live.link)] : [])]);
+    yield call(waitUntil, selectIsReceiving);
+    yield race([
+      call(waitUntil, state => !selectIsReceiving(state)),
+      ...(live.link ? [call(pollOverLink, live.link)] : []),
+    ]);
     yield put(catLost('linkDown'));
   }
 }
 
 /** A listener sends no commands, and sees what the station announces. @returns {Saga} */
 export function* watchStationRig() {
-  /** @type {Live} */
-  const live = yield getContext('live');
-  const events = channelOf(live.linkEvents.subscribe);
-  try {
-    yield takeEvery(linkClosed.match, function* () {
-      yield put(catLost('linkDown'));
-    });
-    while (true) {
-      /** @type {import('hamdigi-core/link/types.js').LinkEvent} */
-      const event = yield take(events);
-      if (event.type !== 'rig') continue;
-      const { online, dialHz, mode } = event.rig;
-      yield online ? call(report, { dialHz, rigMode: mode || null, split: null }) : put(catLost('noAnswer'));
-    }
-  } finally {
-    events.close();
-  }
+  yield* follow(
+    state => (selectIsReceiving(state) ? selectStationRig(state) : 'linkDown'),
+    function* (rig) {
+      if (typeof rig === 'string' || !rig.online) yield put(catLost(rig === 'linkDown' ? rig : 'noAnswer'));
+      else yield put(rigRead({ dialHz: rig.dialHz, rigMode: rig.mode || null, split: null }));
+    },
+  );
 }

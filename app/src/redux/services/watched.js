@@ -1,3 +1,4 @@
+import { createEmitter } from 'hamdigi-core/emitter.js';
 import { shallowEqual } from 'react-redux';
 
 /**
@@ -7,18 +8,15 @@ import { shallowEqual } from 'react-redux';
  */
 export function createWatched(initial) {
   let value = initial;
-  /** @type {Set<(value: T) => void>} */
-  const listeners = new Set();
+  /** @type {import('hamdigi-core/emitter.js').Emitter<T>} */
+  const { emit, subscribe } = createEmitter();
   return {
     current: () => value,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
     set(next) {
       if (shallowEqual(value, next)) return;
       value = next;
-      for (const listener of [...listeners]) listener(next);
+      emit(next);
     },
   };
 }

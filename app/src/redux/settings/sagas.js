@@ -1,40 +1,22 @@
-import { buffers } from 'redux-saga';
-import { actionChannel, call, cancel, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects';
-import { selectIsSessionOpen } from '../connection/selectors';
-import { sessionEnded, stopPressed } from '../connection/slice';
-import { modeChosen } from '../tuning/slice';
+import { call, fork, getContext, put, race } from 'redux-saga/effects';
+import { follow, waitUntil } from '../effects';
 import { chooseLanguage } from './i18n';
-import { selectSettings } from './selectors';
-import {
-  clearDataConfirmed,
-  dataCleared,
-  deviceExamined,
-  settingsChanged,
-  settingsFailed,
-  settingsLoaded,
-  settingsSaved,
-} from './slice';
+import { selectSettings, selectSettingsToSave } from './selectors';
+import { deviceExamined, settingsFailed, settingsLoaded, settingsSaved } from './slice';
 import { readSettings, writeSettings } from './stored';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../services/types').Services} Services */
-/** @typedef {Partial<import('./slice').Settings>} SomeSettings */
 
-/** Carries settings out to the parts of the device that they govern. @param {SomeSettings} settings @returns {Saga} */
-function* apply({ language, orientation }) {
-  const services = yield getContext('services');
-  const i18n = yield getContext('i18n');
-  if (language) i18n.changeLanguage(language);
-  if (orientation) services.orientation.lock(orientation);
-}
+const READ_RETRY_MS = 1000;
+const WRITE_RETRY_MS = 5000;
 
-/** @param {SomeSettings} stored @returns {Saga} */
-function* begin(stored) {
-  const services = yield getContext('services');
-  const values = { ...(yield select(selectSettings)), language: chooseLanguage(services.languages()), ...stored };
-  yield put(deviceExamined({ canLockOrientation: services.orientation.supported }));
-  yield call(apply, values);
-  yield put(settingsLoaded(values));
+/** @param {Partial<import('./slice').Settings>} stored @returns {Saga} */
+export function* beginWith(stored) {
+  /** @type {Services} */
+  const { languages, orientation } = yield getContext('services');
+  yield put(deviceExamined({ canLockOrientation: orientation.supported }));
+  yield put(settingsLoaded({ language: chooseLanguage(languages()), ...stored }));
 }
 
 /** @returns {Saga} */
@@ -45,68 +27,38 @@ export function* loadSettings() {
   while (true) {
     try {
       const { values, unreadable } = yield call(readSettings, storage, time.now());
-      yield put(unreadable ? settingsFailed('unreadable') : settingsSaved());
-      return yield call(begin, values);
+      yield put(settingsFailed(unreadable ? 'unreadable' : null));
+      return yield call(beginWith, values);
     } catch {
       yield put(settingsFailed('notSaved'));
-      yield call(time.sleep, 1000);
+      yield call(time.sleep, READ_RETRY_MS);
     }
   }
 }
 
 /** @returns {Saga} */
-function* saveChanges() {
-  const { storage } = yield getContext('services');
-  const changes = yield actionChannel(settingsChanged.match, buffers.sliding(1));
-  try {
-    while (true) {
-      yield take(changes);
-      try {
-        yield call(writeSettings, storage, yield select(selectSettings));
-        yield put(settingsSaved());
-      } catch {
-        yield put(settingsFailed('notSaved'));
-      }
-    }
-  } finally {
-    changes.close();
-  }
-}
-
-/** @returns {import('redux-saga').SagaIterator<boolean>} */
-function* clearData() {
+function* keepSaved() {
   /** @type {Services} */
-  const { storage, secrets, files } = yield getContext('services');
-  yield put(stopPressed());
-  if (yield select(selectIsSessionOpen)) yield take(sessionEnded.match);
-  try {
-    yield call(secrets.clear);
-    yield call(files.clear);
-    yield call(storage.clear);
-  } catch {
-    return false;
+  const { storage, time } = yield getContext('services');
+  while (true) {
+    const values = yield call(waitUntil, selectSettingsToSave);
+    try {
+      yield call(writeSettings, storage, values);
+      yield put(settingsSaved(values));
+    } catch {
+      yield put(settingsFailed('notSaved'));
+      yield race([call(time.sleep, WRITE_RETRY_MS), call(waitUntil, state => selectSettings(state) !== values)]);
+    }
   }
-  yield put(dataCleared());
-  yield call(begin, {});
-  return true;
 }
 
 /** @returns {Saga} */
 export default function* settingsSaga() {
-  yield takeEvery(settingsChanged.match, ({ payload }) => apply(payload));
-  yield takeEvery(modeChosen.match, function* ({ payload: mode }) {
-    yield put(settingsChanged({ mode }));
-  });
-  let saving = yield fork(saveChanges);
-  while (true) {
-    yield take(clearDataConfirmed.match);
-    // A save that queued behind the clearing would bring the profile back.
-    yield cancel(saving);
-    const cleared = yield call(clearData);
-    saving = yield fork(saveChanges);
-    if (cleared) continue;
-    // The settings stay in force, so what was not saved, or was half cleared, is written again.
-    yield put(settingsChanged({}));
-    yield put(settingsFailed('notCleared'));
-  }
+  /** @type {Services} */
+  const { orientation } = yield getContext('services');
+  /** @type {import('i18next').i18n} */
+  const i18n = yield getContext('i18n');
+  yield fork(keepSaved);
+  yield fork(() => follow(state => selectSettings(state).language, i18n.changeLanguage));
+  yield* follow(state => selectSettings(state).orientation, orientation.lock);
 }

@@ -3,8 +3,9 @@ import { createFakeServices } from '../../../test/fakeServices';
 import { pass, startApp } from '../../../test/startApp';
 import { selectIsSessionOpen, selectNetwork } from '../connection/selectors';
 import { receivePressed } from '../connection/slice';
-import { selectMode } from '../tuning/selectors';
-import { modeChosen } from '../tuning/slice';
+import { selectMode } from '../modem/selectors';
+import { modeChosen } from '../modem/slice';
+import { selectHasUnsaved } from '../data/selectors';
 import { chooseLanguage } from './i18n';
 import { selectSettings, selectSettingsLoaded, selectSettingsProblem } from './selectors';
 import { clearDataConfirmed, settingsChanged } from './slice';
@@ -131,4 +132,27 @@ test.each([
   [['zh-Hant'], 'zh-Hant'],
 ])('the device languages %j give %s', (tags, language) => {
   expect(chooseLanguage(tags)).toBe(language);
+});
+
+test('settings that a full disk refused are saved once there is room, with no further change', async () => {
+  const app = await startApp();
+  app.services.storage.writeError = 'storageFull';
+  await app.dispatch(settingsChanged({ callsign: 'G9ZZA' }));
+  expect([app.select(selectSettingsProblem), app.select(selectHasUnsaved)]).toEqual(['notSaved', true]);
+  app.services.storage.writeError = null;
+  await pass(5000);
+  expect([app.select(selectSettingsProblem), app.select(selectHasUnsaved)]).toEqual([null, false]);
+  expect(app.services.storage.data.get('settings')).toContain('G9ZZA');
+});
+
+test('a stored value that this release cannot use costs only that value, and the original is kept', async () => {
+  const services = createFakeServices();
+  const values = { callsign: 'G9ZZA', mode: 'FT1', theme: 'sepia', lanPort: null, userBands: [{ mode: 'FT1' }] };
+  const text = JSON.stringify({ version: 1, values });
+  services.storage.data.set('settings', text);
+  const app = await startApp({ services });
+  await app.dispatch(receivePressed());
+  expect(app.select(selectSettings)).toMatchObject({ callsign: 'G9ZZA', mode: 'FT8', lanPort: 5555, userBands: [] });
+  expect([app.select(selectSettingsProblem), app.select(selectIsSessionOpen)]).toEqual(['unreadable', true]);
+  expect([...services.storage.data.values()]).toContain(text);
 });

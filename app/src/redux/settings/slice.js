@@ -1,8 +1,8 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
 
-const DEFAULTS = {
+export const DEFAULTS = {
   firstStartDone: false,
   callsign: '',
   locator: '',
@@ -42,8 +42,8 @@ const DEFAULTS = {
 /** @typedef {'unreadable' | 'notSaved' | 'notCleared'} SettingsProblem */
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
 
-/** The operator confirmed "Clear all data". `dataCleared` follows once nothing is receiving or keyed. */
-export const clearDataConfirmed = createAction('settings/clearDataConfirmed');
+/** The operator's word about the time-out timer holds for one radio. @param {Settings} settings */
+const radioOf = ({ catKind, catHost, catPort, usbDeviceId }) => [catKind, catHost, catPort, usbDeviceId].join();
 
 const slice = createSlice({
   name: 'settings',
@@ -51,6 +51,8 @@ const slice = createSlice({
     loaded: false,
     device: { canLockOrientation: false },
     values: DEFAULTS,
+    isSaved: true,
+    isClearing: false,
     problem: /** @type {SettingsProblem | null} */ (null),
   },
   reducers: {
@@ -62,13 +64,24 @@ const slice = createSlice({
       state.device = payload;
     },
     settingsChanged(state, /** @type {Action<Partial<Settings>>} */ { payload }) {
-      Object.assign(state.values, payload);
+      const isSameRadio = radioOf(state.values) === radioOf({ ...state.values, ...payload });
+      Object.assign(state.values, isSameRadio ? {} : { timeoutTimerConfirmed: false }, payload);
+      state.isSaved = false;
     },
-    settingsSaved(state) {
+    settingsSaved(state, /** @type {Action<Settings>} */ { payload }) {
+      state.isSaved = original(state.values) === payload;
       if (state.problem === 'notSaved') state.problem = null;
     },
-    settingsFailed(state, /** @type {Action<SettingsProblem>} */ { payload }) {
-      state.problem = payload;
+    settingsFailed(state, /** @type {Action<SettingsProblem | null>} */ { payload }) {
+      if (state.problem !== 'notCleared') state.problem = payload;
+    },
+    /** The operator confirmed "Clear all data". `dataCleared` follows once receiving has stopped. */
+    clearDataConfirmed(state) {
+      state.isClearing = true;
+    },
+    /** The settings stay in force, so what was half cleared is written again. */
+    clearingFailed(state) {
+      Object.assign(state, { isClearing: false, isSaved: false, problem: 'notCleared' });
     },
     settingsProblemDismissed(state) {
       state.problem = null;
@@ -86,6 +99,8 @@ export const {
   settingsSaved,
   settingsFailed,
   settingsProblemDismissed,
+  clearDataConfirmed,
+  clearingFailed,
   dataCleared,
 } = slice.actions;
 export default slice.reducer;

@@ -1,8 +1,10 @@
 import { createFakeServices } from '../../../test/fakeServices';
 import { goOnAir, isOff, onAir, until, wait } from '../../../test/onAir';
 import { demoPressed, stopPressed } from '../connection/slice';
+import { cqPressed, enablePressed } from '../contact/slice';
+import { haltPressed } from '../ptt/slice';
 import { clearDataConfirmed, settingsChanged } from '../settings/slice';
-import { cqPressed, enablePressed, haltPressed, tunePressed, txNoticeCleared } from './slice';
+import { tunePressed, txNoticeCleared } from './slice';
 
 test('without a lease, a radio that cannot be reached is reported, and unkeyed first when it can be', async () => {
   const app = await onAir({ ptt: 'cat' });
@@ -107,3 +109,18 @@ test('when a companion comes back without its radio, the app keys by the CAT tha
   await until(4000);
   expect([app.state().rig.path, app.radio.keyed]).toEqual(['network', true]);
 });
+
+test.each([0, 8000])(
+  'Clear all data, %i ms after CAT was cut in TX, ends neither the warning nor the retries',
+  async ms => {
+    const app = await onAir({ ptt: 'cat' });
+    app.cat.isCut = true;
+    await wait(ms);
+    app.dispatch(clearDataConfirmed());
+    await wait(30_000);
+    expect([app.state().settings.values.callsign, app.radio.keyed, app.notice()]).toEqual(['', true, 'unkeyFailed']);
+    app.cat.isCut = false;
+    await wait(5000);
+    expect([isOff(app), app.notice(), app.services.tcp.peers.size]).toEqual([true, null, 0]);
+  },
+);

@@ -1,19 +1,11 @@
 import { createRandom } from 'hamdigi-core/simulation/random.js';
 import { goOnAir, wait } from '../../../test/onAir';
 import { demoPressed, receivePressed, stopPressed } from '../connection/slice';
-import { parityChosen, stepPicked } from '../contact/slice';
-import { catConnectPressed, tuneRequested } from '../rig/slice';
-import { voiceChosen } from '../voice/slice';
-import {
-  cqPressed,
-  enablePressed,
-  haltPressed,
-  tunePressed,
-  txDisarmed,
-  txNoticeCleared,
-  txReleased,
-  txRequested,
-} from './slice';
+import { cqPressed, enablePressed, parityChosen, stepPicked } from '../contact/slice';
+import { voiceChosen } from '../modem/slice';
+import { haltPressed, txReleased, txStopped } from '../ptt/slice';
+import { catConnectPressed, dialRequested } from '../rig/slice';
+import { tunePressed, txNoticeCleared, txRequested } from './slice';
 
 const CALLS = ['G9ZZA K0ZZB EN34', 'G9ZZA K0ZZB -05', 'G9ZZA K0ZZB R-05', 'G9ZZA K0ZZB RR73', 'G9ZZA JA0ZZC PM95'];
 
@@ -26,15 +18,15 @@ function happenings(app, random) {
   };
   return [
     ...[cqPressed, cqPressed, enablePressed, enablePressed, tunePressed, txReleased].map(press),
-    press(() => txDisarmed(null)),
+    press(() => txStopped(null)),
     press(() => stepPicked(random.pick(['grid', 'rr73', 'cq']))),
     press(() => parityChosen(random.pick(['even', 'odd']))),
-    press(() => tuneRequested({ dialHz: random.pick([14_084_000, 7_052_000]) })),
+    press(() => dialRequested({ dialHz: random.pick([14_084_000, 7_052_000]) })),
     press(() => voiceChosen(random.chance(0.3))),
     press(() => txRequested({ kind: 'voice' })),
     () => [stopPressed(), receivePressed()].forEach(app.dispatch),
-    () => app.tap('CQ K0ZZB EN34', { dialHz: null }),
-    ...CALLS.map(text => () => app.hear(text, { dialHz: null })),
+    () => app.tap('CQ K0ZZB EN34'),
+    ...CALLS.map(text => () => app.hear(text)),
     () => [demoPressed(), receivePressed()].forEach(app.dispatch),
     press(txNoticeCleared),
     press(catConnectPressed),

@@ -1,25 +1,30 @@
 import { isInsideAmateurBand, voiceEdgesHz } from 'hamdigi-core/bands/bands.js';
+import { formatMhz } from 'hamdigi-core/bands/frequencyText.js';
 import { MessageError, encodeMessage } from 'hamdigi-core/messages/index.js';
 import { MODES } from 'hamdigi-core/modes.js';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { selectClockBlocksTx, selectClockOffsetMs } from '../clock/selectors';
 import {
+  selectHasHadLink,
   selectHolder,
   selectIsDemo,
   selectIsListenOnly,
   selectIsNotLive,
   selectIsReceiving,
+  selectIsSessionOpen,
   selectSource,
 } from '../connection/selectors';
-import { selectStation } from '../contact/selectors';
+import { selectMyCall } from '../operator/selectors';
+import { isSamePlace, selectPlace } from '../place/selectors';
+import { selectIsStuck } from '../ptt/selectors';
 import { selectCatPath, selectDialHz, selectRigMode, selectRigObstacle } from '../rig/selectors';
 import { selectSettings } from '../settings/selectors';
-import { selectMode, selectTxOffsetHz } from '../tuning/selectors';
-import { selectIsVoice } from '../voice/selectors';
+import { selectIsVoice, selectMode, selectTxOffsetHz } from '../modem/selectors';
+import { selectLockoutSwr } from './selectors';
 
 /** @typedef {import('../store').RootState} RootState */
 /** @typedef {import('./slice').TxIntent} TxIntent */
-/** @typedef {import('./slice').TxProblem} TxProblem */
+/** @typedef {import('../ptt/slice').TxProblem} TxProblem */
 
 /** Why `text` cannot be sent. @type {(text: string) => TxProblem | null} */
 export const findMessageProblem = lruMemoize(
@@ -45,13 +50,19 @@ export function selectPttPath(state) {
   return selectCatPath(state) && !selectIsNotLive(state) ? 'cat' : 'vox';
 }
 
-/** False only where the dial is known. @param {RootState} state @param {TxIntent['kind']} kind */
-function isInBand(state, kind) {
-  const dialHz = selectDialHz(state);
-  if (dialHz === null) return true;
+/** @param {RootState} state @param {number} dialHz @param {TxIntent} intent */
+function isInBand(state, dialHz, { kind, offsetHz = selectTxOffsetHz(state) }) {
   if (kind === 'voice') return isInsideAmateurBand(...voiceEdgesHz(dialHz, selectRigMode(state)));
-  const lowHz = dialHz + selectTxOffsetHz(state);
+  const lowHz = dialHz + offsetHz;
   return isInsideAmateurBand(lowHz, lowHz + (kind === 'tune' ? 0 : MODES[selectMode(state)].widthHz));
+}
+
+/** Names the dial to go back to, if there is one. @param {NonNullable<TxIntent['place']>} place @param {ReturnType<typeof selectPlace>} here @returns {TxProblem} */
+function heardElsewhere(place, here) {
+  const { mode } = place;
+  const dialHz = place.dialHz ?? place.likelyDialHz;
+  const isWayBack = dialHz && !place.demo === !here.demo && !isSamePlace({ ...place, dialHz }, here);
+  return isWayBack ? { code: 'heardOn', params: { dialHz, mhz: formatMhz(dialHz), mode } } : { code: 'heardElsewhere' };
 }
 
 /**
@@ -60,24 +71,29 @@ function isInBand(state, kind) {
  * @param {RootState} state @param {TxIntent} [intent]
  * @returns {TxProblem | null} The most basic reason why not. A new object each time: compare by value.
  */
-export function selectTxRefusal(state, { kind, text } = { kind: 'digital' }) {
+export function selectTxRefusal(state, intent = { kind: 'digital' }) {
+  const { kind, text, place } = intent;
   if (selectIsListenOnly(state)) return { code: 'listenOnly' };
-  if (!selectStation(state).myCall) return { code: 'noCallsign' };
+  if (!selectMyCall(state)) return { code: 'noCallsign' };
   // The demo's band keeps our own time, whatever that is.
   if (selectClockBlocksTx(state) && !selectIsDemo(state)) {
     return { code: 'clock', params: { seconds: Math.round(Math.abs(selectClockOffsetMs(state)) / 100) / 10 } };
   }
-  if (!selectIsReceiving(state)) return { code: 'notReceiving' };
+  if (!selectIsSessionOpen(state)) return { code: 'notReceiving' };
+  if (!selectIsReceiving(state)) return { code: selectHasHadLink(state) ? 'linkLost' : 'noStation' };
   if (selectIsVoice(state) !== (kind === 'voice')) return { code: kind === 'voice' ? 'digitalChosen' : 'voiceChosen' };
 
   const holder = selectHolder(state);
   if (holder && !holder.isMe)
     return holder.call ? { code: 'heldBy', params: { call: holder.call } } : { code: 'rigHeld' };
-  if (state.transmit.stuck && selectPttPath(state) === 'cat') return { code: 'unkeyFailed' };
-  if (state.transmit.lockoutSwr !== null) return { code: 'swr' };
+  if (selectIsStuck(state) && selectPttPath(state) === 'cat') return { code: 'unkeyFailed' };
+  if (selectLockoutSwr(state) !== null) return { code: 'swr' };
   const obstacle = selectRigObstacle(state);
   if (obstacle) return { code: obstacle };
-  if (!isInBand(state, kind)) return { code: 'outOfBand' };
+  const dialHz = selectDialHz(state);
+  if (dialHz === null) return { code: 'noDial' };
+  if (place && !isSamePlace(place, selectPlace(state))) return heardElsewhere(place, selectPlace(state));
+  if (!isInBand(state, dialHz, intent)) return { code: 'outOfBand' };
 
   const messageProblem = text === undefined ? null : findMessageProblem(text);
   if (messageProblem) return messageProblem;

@@ -1,13 +1,12 @@
 import en from '../../../assets/locales/en.json';
 import { goOnAir, until, wait } from '../../../test/onAir';
 import { linkOpened, stopPressed } from '../connection/slice';
-import { messageEdited } from '../contact/slice';
+import { cqPressed, enablePressed, messageEdited } from '../contact/slice';
+import { offsetsMoved, voiceChosen } from '../modem/slice';
 import { selectSettings } from '../settings/selectors';
 import { settingsChanged } from '../settings/slice';
-import { offsetsMoved } from '../tuning/slice';
-import { voiceChosen } from '../voice/slice';
 import { selectTxRefusal } from './refusal';
-import { cqPressed, enablePressed, tunePressed, txRequested } from './slice';
+import { tunePressed, txRequested } from './slice';
 
 const withClockOff = (state, offsetMs) => ({ ...state, clock: { ...state.clock, offsetMs } });
 

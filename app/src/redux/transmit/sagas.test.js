@@ -1,11 +1,14 @@
 import { createFakeServices } from '../../../test/fakeServices';
 import { goOnAir, isOff, onAir, until, wait } from '../../../test/onAir';
 import { stopPressed } from '../connection/slice';
+import { cqPressed, enablePressed, operatorTouched } from '../contact/slice';
+import { voiceChosen } from '../modem/slice';
+import { selectTransmission } from '../ptt/selectors';
+import { haltPressed } from '../ptt/slice';
 import { selectSwr } from '../rig/selectors';
 import { settingsChanged } from '../settings/slice';
-import { voiceChosen } from '../voice/slice';
-import { selectLockoutSwr, selectTransmission } from './selectors';
-import { cqPressed, enablePressed, haltPressed, operatorTouched, swrAcknowledged, tunePressed } from './slice';
+import { selectLockoutSwr } from './selectors';
+import { swrAcknowledged, tunePressed } from './slice';
 
 describe.each(['lease', 'cat'])('with PTT by %s', ptt => {
   test('Halt drops PTT at once, ends the attempt, and nothing follows', async () => {
@@ -97,7 +100,7 @@ describe.each(['lease', 'cat'])('with PTT by %s', ptt => {
     const app = await onAir({ ptt });
     await app.radio.setDialHz(14_075_000);
     await wait(1500);
-    expect([isOff(app), app.notice()]).toEqual([true, 'retuned']);
+    expect([isOff(app), app.notice()]).toEqual([true, 'moved']);
   });
 
   test('SWR 4:1 stops TX and locks it out until acknowledged', async () => {

@@ -1,125 +1,76 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { sessionStarted } from '../connection/slice';
+import { haltPressed, txBegan, txStopped } from '../ptt/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
-/** @typedef {import('hamdigi-core/sequencer/sequencer.js').Due} Due */
-/** @typedef {{ code: string, params?: Record<string, string | number> }} TxProblem Shown as `transmit.error.<code>`. */
-
-/** What the operator wants to send. Without `text`, the message is left out of the question. @typedef {{ kind: 'digital' | 'tune' | 'voice', text?: string }} TxIntent */
-/** @typedef {({ kind: 'digital', slotStartMs: number } & Due) | { kind: 'tune' } | { kind: 'voice' }} TxRequest */
+/** @typedef {import('../ptt/slice').TxProblem} TxProblem */
 
 /**
- * - `keying`: asked for, and not confirmed yet.
- * - `onAir`: the radio has confirmed it. With `vox`, no radio can, and all we know is that audio is going out.
- * - `unkeying`: told to stop, and not confirmed yet.
- * `startMs` and `endMs` are UTC; Tune and voice end at `endMs` at the latest.
- * @typedef {TxRequest & { phase: 'keying' | 'onAir' | 'unkeying', vox: boolean, startMs: number, endMs: number }} Transmission
+ * What the operator wants to send. What is left out is left out of the question: `text` is the message, `offsetHz`
+ * where it goes if not at the TX offset, and `place` where the station that it is for was heard.
+ * @typedef {object} TxIntent
+ * @property {'digital' | 'tune' | 'voice'} kind
+ * @property {import('hamdigi-core/sequencer/messages.js').Step} [step]
+ * @property {boolean} [wasRunning] It was armed or on the air when it was refused.
+ * @property {string} [text]
+ * @property {number} [offsetHz]
+ * @property {(import('hamdigi-core/sequencer/exchange.js').Place & { likelyDialHz?: number | null }) | null} [place]
  */
 
-export const enablePressed = createAction('transmit/enablePressed');
-export const cqPressed = createAction('transmit/cqPressed');
-/** Starts the tone, or ends it. */
+/** Starts the carrier, or ends it. */
 export const tunePressed = createAction('transmit/tunePressed');
-/** A touch anywhere in the app, which shows the watchdog that someone is there. */
-export const operatorTouched = createAction('transmit/operatorTouched');
 
 /**
  * The only way to key the radio. It is answered by `txRefused`, or by `txBegan` and in the end `txEnded`.
- * @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<TxRequest>}
+ * @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<import('../ptt/slice').TxRequest>}
  */
 export const txRequested = createAction('transmit/txRequested');
 
-const initialState = {
-  current: /** @type {Transmission | null} */ (null),
-  /** The app's own CAT keyed the radio and has failed to unkey it. It outlasts the warning, which can be dismissed. */
-  stuck: false,
-  /** The slot of the latest digital transmission that went on the air, unless the operator has halted since. */
-  sentSlotMs: 0,
-  /** What the operator last asked for in vain. The reason is derived, so it goes when its cause does. */
+const NO_NOTICE = {
+  /** What was last wanted in vain. The reason is derived, so it goes when its cause does. */
   refused: /** @type {TxIntent | null} */ (null),
-  /** Why TX stopped by itself. */
+  /** The event that stopped TX. */
   problem: /** @type {TxProblem | null} */ (null),
-  /** The reading that stopped TX, until the operator has acknowledged it. */
-  lockoutSwr: /** @type {number | null} */ (null),
 };
-
-/** @param {typeof initialState} state */
-function stopCurrent({ current }) {
-  if (current) current.phase = 'unkeying';
-}
-
-/** A radio that may still be keyed outranks all other news. @param {typeof initialState} state @param {TxProblem | null} problem */
-function report(state, problem) {
-  if (state.problem?.code !== 'unkeyFailed') state.problem = problem;
-}
 
 const slice = createSlice({
   name: 'transmit',
-  initialState,
+  initialState: {
+    ...NO_NOTICE,
+    /** The reading that stopped TX, until the operator has acknowledged it. */
+    lockoutSwr: /** @type {number | null} */ (null),
+  },
   reducers: {
-    /** Drops PTT, disarms and ends the attempt. */
-    haltPressed(state) {
-      stopCurrent(state);
-      Object.assign(state, { refused: null, sentSlotMs: 0 });
-    },
-    /** Drops PTT and disarms, but keeps the contact. */
-    txDisarmed(state, /** @type {Action<TxProblem | null>} */ { payload }) {
-      stopCurrent(state);
-      if (payload) report(state, payload);
-    },
-    /** Ends the present transmission and nothing else. The last words of a voice transmission still play. */
-    txReleased: stopCurrent,
     txRefused(state, /** @type {Action<TxIntent>} */ { payload }) {
       state.refused = payload;
-      report(state, null);
+      // A radio that may still be keyed outranks all other news.
+      if (state.problem?.code !== 'unkeyFailed') state.problem = null;
     },
-    txBegan(state, /** @type {Action<Transmission>} */ { payload }) {
-      Object.assign(state, { current: payload, refused: null, problem: null });
-    },
-    txKeyed(state) {
-      if (state.current?.phase !== 'keying') return;
-      state.current.phase = 'onAir';
-      if (state.current.kind === 'digital') state.sentSlotMs = state.current.slotStartMs;
-    },
-    txEnded(state) {
-      state.current = null;
-    },
-    unkeyMissed(state) {
-      Object.assign(state, { stuck: true, problem: { code: 'unkeyFailed' } });
-    },
-    unkeyConfirmed(state) {
-      Object.assign(state, { stuck: false, refused: null });
-      if (state.problem?.code === 'unkeyFailed') state.problem = null;
+    refusalLapsed(state) {
+      if (state.refused?.wasRunning) state.problem ??= { code: 'interrupted' };
+      state.refused = null;
     },
     swrTripped(state, /** @type {Action<number>} */ { payload }) {
       state.lockoutSwr = payload;
     },
     swrAcknowledged(state) {
-      state.lockoutSwr = null;
+      Object.assign(state, { lockoutSwr: null, refused: null });
     },
-    txNoticeCleared(state) {
-      Object.assign(state, { refused: null, problem: null });
-    },
+    txNoticeCleared: state => ({ ...state, ...NO_NOTICE }),
   },
   extraReducers: builder =>
-    builder.addCase(sessionStarted, state => {
-      state.refused = null;
-      report(state, null);
-    }),
+    builder
+      .addCase(txStopped, (state, { payload }) => {
+        if (payload && state.problem?.code !== 'unkeyFailed') state.problem = payload;
+      })
+      .addCase(txBegan, state => ({ ...state, ...NO_NOTICE }))
+      .addCase(sessionStarted, state => {
+        if (state.problem?.code !== 'unkeyFailed') state.problem = null;
+      })
+      .addMatcher(isAnyOf(haltPressed, sessionStarted), state => {
+        state.refused = null;
+      }),
 });
 
-export const {
-  haltPressed,
-  txDisarmed,
-  txReleased,
-  txRefused,
-  txBegan,
-  txKeyed,
-  txEnded,
-  unkeyMissed,
-  unkeyConfirmed,
-  swrTripped,
-  swrAcknowledged,
-  txNoticeCleared,
-} = slice.actions;
+export const { txRefused, refusalLapsed, swrTripped, swrAcknowledged, txNoticeCleared } = slice.actions;
 export default slice.reducer;

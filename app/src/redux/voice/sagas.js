@@ -2,10 +2,11 @@ import { BASE_RATE_HZ } from 'hamdigi-core/modes.js';
 import { call, fork, getContext, put, race, select, take, takeEvery, takeLeading } from 'redux-saga/effects';
 import { channelOf } from '../channels';
 import { selectIsReceiving } from '../connection/selectors';
-import { selectIsKeyed, selectTransmission } from '../transmit/selectors';
-import { haltPressed, txReleased, txRequested } from '../transmit/slice';
-import { waitUntil } from '../waitUntil';
-import { selectIsVoice } from './selectors';
+import { waitUntil } from '../effects';
+import { selectIsVoice } from '../modem/selectors';
+import { selectIsKeyed, selectTransmission } from '../ptt/selectors';
+import { haltPressed, txReleased } from '../ptt/slice';
+import { txRequested } from '../transmit/slice';
 import { microphoneFailed, microphoneSettingsPressed, permissionLearned, talkPressed, talkReleased } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */

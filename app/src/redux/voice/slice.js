@@ -10,16 +10,11 @@ export const microphoneSettingsPressed = createAction('voice/microphoneSettingsP
 const slice = createSlice({
   name: 'voice',
   initialState: {
-    chosen: false,
     microphone: /** @type {import('../services/types').Permission} */ ('undetermined'),
     canOpenSettings: false,
     microphoneFailed: false,
   },
   reducers: {
-    /** True for voice, false for digital. */
-    voiceChosen(state, /** @type {Action<boolean>} */ { payload }) {
-      state.chosen = payload;
-    },
     permissionLearned(
       state,
       /** @type {Action<{ microphone: import('../services/types').Permission, canOpenSettings: boolean }>} */ {
@@ -34,5 +29,5 @@ const slice = createSlice({
   },
 });
 
-export const { voiceChosen, permissionLearned, microphoneFailed } = slice.actions;
+export const { permissionLearned, microphoneFailed } = slice.actions;
 export default slice.reducer;

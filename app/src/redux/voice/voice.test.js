@@ -1,14 +1,16 @@
 import { goOnAir, wait } from '../../../test/onAir';
-import { tuneRequested } from '../rig/slice';
-import { cqPressed, haltPressed } from '../transmit/slice';
+import { cqPressed } from '../contact/slice';
+import { voiceChosen } from '../modem/slice';
+import { haltPressed } from '../ptt/slice';
+import { dialRequested } from '../rig/slice';
 import { selectVoice } from './selectors';
-import { microphoneSettingsPressed, talkPressed, talkReleased, voiceChosen } from './slice';
+import { microphoneSettingsPressed, talkPressed, talkReleased } from './slice';
 
 async function startInVoice(microphoneState = { status: 'granted' }, dialHz = 14_250_000) {
   const app = await goOnAir();
   const microphone = Object.assign(app.services.microphone, microphoneState);
   app.dispatch(voiceChosen(true));
-  app.dispatch(tuneRequested({ dialHz }));
+  app.dispatch(dialRequested({ dialHz }));
   await wait(500);
   async function hold() {
     app.dispatch(talkPressed());
@@ -106,7 +108,7 @@ test('holding again straight after an over keys again', async () => {
 test('voice stops the sequencer and sets the sideband, and digital sets USB-data again', async () => {
   const app = await goOnAir();
   const { radio } = app;
-  app.dispatch(tuneRequested({ dialHz: 7_074_000 }));
+  app.dispatch(dialRequested({ dialHz: 7_074_000 }));
   await wait(500);
   app.dispatch(cqPressed());
   expect(app.isArmed()).toBe(true);

@@ -15,7 +15,7 @@ import {
 } from '../../redux/cluster/selectors';
 import { spotTapped } from '../../redux/cluster/slice';
 import { selectNewFlags } from '../../redux/log/selectors';
-import { selectDialHz, selectRig } from '../../redux/rig/selectors';
+import { selectDialHz, selectMoveProblem } from '../../redux/rig/selectors';
 
 /** @typedef {import('hamdigi-core/cluster/spot.js').Spot} Spot */
 
@@ -28,7 +28,7 @@ export function Spots() {
   const newFlagsOf = useSelector(selectNewFlags);
   const refusal = useSelector(selectSpotTuneRefusal);
   const dialHz = useSelector(selectDialHz);
-  const { tuneProblem } = useSelector(selectRig);
+  const moveProblem = useSelector(selectMoveProblem);
   const [tapped, setTapped] = useState(/** @type {Spot | null} */ (null));
   const tune = useCallback(
     (/** @type {Spot} */ spot) => {
@@ -42,8 +42,8 @@ export function Spots() {
   return (
     <>
       <ListHeading text={rows.length > 0 ? `${state}\n${t(`cluster.tune.${refusal ?? 'hint'}`)}` : state} />
-      {tapped && tuneProblem && (
-        <Banner tone="bad" text={t(`rig.error.${tuneProblem}`)} onDismiss={() => setTapped(null)} />
+      {tapped && moveProblem && (
+        <Banner tone="bad" text={t(`rig.error.${moveProblem}`)} onDismiss={() => setTapped(null)} />
       )}
       <DecodeList
         rows={rows}

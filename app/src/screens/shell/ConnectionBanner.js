@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { useNow } from '../../components/useNow';
-import { selectConnectionError, selectRetryAtMs } from '../../redux/connection/selectors';
+import { selectConnectionError, selectNetwork, selectRetryAtMs } from '../../redux/connection/selectors';
 import { useLive } from '../../redux/live';
 
 /** @typedef {{ action?: { label: string, onPress: () => void } }} Props */
@@ -12,8 +12,9 @@ export function ConnectionBanner({ action }) {
   const { t } = useTranslation();
   const error = useSelector(selectConnectionError);
   const retryAtMs = useSelector(selectRetryAtMs);
+  const { localIp } = useSelector(selectNetwork);
   if (!error) return null;
-  const text = t(`${error.domain}.error.${error.code}`, error.params ?? {});
+  const text = t(`${error.domain}.error.${error.code}`, { ip: localIp ?? '…', ...error.params });
   return retryAtMs ? <Retrying {...{ text, retryAtMs, action }} /> : <Banner tone="bad" text={text} action={action} />;
 }
 

@@ -4,10 +4,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Frame } from '../../components/Frame';
 import { HaltContext } from '../../components/HaltButton';
+import { useLeaveWarning } from '../../components/useLeaveWarning';
+import { selectHasUnsaved } from '../../redux/data/selectors';
+import { selectIsArmed } from '../../redux/contact/selectors';
+import { operatorTouched } from '../../redux/contact/slice';
+import { selectIsKeyed } from '../../redux/ptt/selectors';
+import { haltPressed } from '../../redux/ptt/slice';
 import { selectSettingsProblem } from '../../redux/settings/selectors';
 import { settingsProblemDismissed } from '../../redux/settings/slice';
-import { selectIsKeyed, selectTxEnabled } from '../../redux/transmit/selectors';
-import { haltPressed, operatorTouched } from '../../redux/transmit/slice';
 import { LogNotices } from '../log/LogNotices';
 import { TimeoutTimerDialog, TxNotices } from '../transmit/TxNotices';
 import { TxSection } from './TxSection';
@@ -22,8 +26,9 @@ export function Shell({ tabBar, isOnStation, children }) {
   const dispatch = useDispatch();
   const problem = useSelector(selectSettingsProblem);
   const canHalt = useSelector(
-    (/** @type {import('../../redux/store').RootState} */ state) => selectTxEnabled(state) || selectIsKeyed(state),
+    (/** @type {import('../../redux/store').RootState} */ state) => selectIsArmed(state) || selectIsKeyed(state),
   );
+  useLeaveWarning(useSelector(selectHasUnsaved));
   const halt = useCallback(() => void dispatch(haltPressed()), [dispatch]);
   return (
     <HaltContext value={canHalt ? halt : null}>

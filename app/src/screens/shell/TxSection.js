@@ -9,10 +9,10 @@ import {
   selectIsReceiving,
   selectIsSessionOpen,
 } from '../../redux/connection/selectors';
-import { selectDue } from '../../redux/contact/selectors';
+import { selectDue, selectIsArmed, selectNextSlotMs } from '../../redux/contact/selectors';
 import { useLive } from '../../redux/live';
-import { selectNextSlotMs, selectTransmission, selectTxEnabled } from '../../redux/transmit/selectors';
-import { selectMode } from '../../redux/tuning/selectors';
+import { selectMode } from '../../redux/modem/selectors';
+import { selectTransmission } from '../../redux/ptt/selectors';
 
 /** @typedef {import('../../redux/store').RootState} RootState */
 
@@ -22,7 +22,7 @@ export function TxSection({ onHalt }) {
   const { slotMs, txStartMs } = MODES[useSelector(selectMode)];
   const bar = { now: useLive().utcNow, slotMs, onHalt };
   const transmission = useSelector(selectTransmission);
-  const isArmed = useSelector(selectTxEnabled);
+  const isArmed = useSelector(selectIsArmed);
   const nowMs = useNow(bar.now, isArmed ? 1000 : 60_000);
   const nextSlotMs = useSelector((/** @type {RootState} */ state) => (isArmed ? selectNextSlotMs(state, nowMs) : 0));
   const due = useSelector(selectDue);

@@ -5,8 +5,9 @@ import { Button } from '../../components/Button';
 import { makeStyles, SPACE } from '../../components/theme';
 import { selectIsListenOnly, selectIsSessionOpen } from '../../redux/connection/selectors';
 import { demoPressed, receivePressed, stopPressed } from '../../redux/connection/slice';
-import { selectTxEnabled } from '../../redux/transmit/selectors';
-import { cqPressed, enablePressed, txDisarmed } from '../../redux/transmit/slice';
+import { selectIsArmed } from '../../redux/contact/selectors';
+import { cqPressed, enablePressed } from '../../redux/contact/slice';
+import { txStopped } from '../../redux/ptt/slice';
 
 /** From Receive to Stop the buttons keep their places, and Demo is not offered. @param {{ vertical: boolean }} props */
 export function ActionsSection({ vertical }) {
@@ -14,7 +15,7 @@ export function ActionsSection({ vertical }) {
   const dispatch = useDispatch();
   const styles = useStyles();
   const isOpen = useSelector(selectIsSessionOpen);
-  const isArmed = useSelector(selectTxEnabled);
+  const isArmed = useSelector(selectIsArmed);
   const isListenOnly = useSelector(selectIsListenOnly);
   const style = vertical ? styles.stacked : isOpen ? styles.third : styles.button;
   return (
@@ -34,7 +35,7 @@ export function ActionsSection({ vertical }) {
         kind={isArmed ? 'txOutline' : 'plain'}
         label={t(isArmed ? 'station.disableTx' : 'station.enableTx')}
         disabled={isListenOnly}
-        onPress={() => dispatch(isArmed ? txDisarmed(null) : enablePressed())}
+        onPress={() => dispatch(isArmed ? txStopped(null) : enablePressed())}
       />
     </View>
   );

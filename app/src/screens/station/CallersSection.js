@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { WaitingCallers } from '../../components/contact/WaitingCallers';
 import { selectIsListenOnly } from '../../redux/connection/selectors';
 import { selectWaitingCallers } from '../../redux/contact/selectors';
-import { decodeTapped } from '../../redux/decodes/slice';
+import { decodeTapped } from '../../redux/contact/slice';
 
 /** Who else is calling. They share the filter's row, and so cost no decodes. */
 export function CallersSection() {

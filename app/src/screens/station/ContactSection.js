@@ -4,10 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { ContactPanel } from '../../components/contact/ContactPanel';
 import { selectIsListenOnly } from '../../redux/connection/selectors';
-import { selectNextMessage, selectSequencer } from '../../redux/contact/selectors';
-import { contactDismissed } from '../../redux/contact/slice';
-import { selectTxEnabled } from '../../redux/transmit/selectors';
-import { enablePressed } from '../../redux/transmit/slice';
+import { selectIsArmed, selectNextMessage, selectSequencer } from '../../redux/contact/selectors';
+import { contactDismissed, enablePressed } from '../../redux/contact/slice';
 
 /** The contact in hand, pinned under the decodes. A listener is told why the buttons next to it are off. */
 export function ContactSection() {
@@ -15,7 +13,7 @@ export function ContactSection() {
   const dispatch = useDispatch();
   const { attempt } = useSelector(selectSequencer);
   const hasMoreToSend = Boolean(useSelector(selectNextMessage)?.dxCall);
-  const isArmed = useSelector(selectTxEnabled);
+  const isArmed = useSelector(selectIsArmed);
   if (useSelector(selectIsListenOnly)) return <Banner text={t('transmit.error.listenOnly')} />;
   if (!attempt) return null;
   const isOver = attempt.state === 'done' || attempt.state === 'abandoned';

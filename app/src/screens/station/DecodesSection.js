@@ -5,11 +5,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { DecodeList } from '../../components/station/DecodeList';
 import { DecodeRow, SlotHeading } from '../../components/station/DecodeRow';
 import { selectConnection, selectIsListenOnly, selectIsReceiving } from '../../redux/connection/selectors';
+import { decodeTapped } from '../../redux/contact/slice';
 import { selectEmptyReason, selectFilter, selectListRows } from '../../redux/decodes/selectors';
-import { decodeTapped } from '../../redux/decodes/slice';
 import { selectNewFlags } from '../../redux/log/selectors';
+import { selectMode } from '../../redux/modem/selectors';
 import { selectSettings } from '../../redux/settings/selectors';
-import { selectMode } from '../../redux/tuning/selectors';
 
 /** @param {{ onSetup: () => void }} props */
 export function DecodesSection({ onSetup }) {
@@ -37,7 +37,7 @@ export function DecodesSection({ onSetup }) {
     const { decode, isCq, forMe } = row;
     const { call, dialHz } = decode;
     const flags = call ? newFlagsOf({ call, freqHz: dialHz, mode: decode.mode }) : { newEntity: false, newCall: false };
-    const canCall = isReceiving && !isListenOnly && !!call && decode.mode === mode;
+    const canCall = isReceiving && !isListenOnly && !!call;
     return <DecodeRow {...{ decode, isCq, forMe }} {...flags} onPress={canCall ? tap : undefined} />;
   }
 

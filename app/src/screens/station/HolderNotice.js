@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
-import { selectHolder } from '../../redux/connection/selectors';
-import { selectRelayStation } from '../../redux/relay/selectors';
-import { takeOverPressed } from '../../redux/relay/slice';
+import { selectHolder, selectRelayStation } from '../../redux/connection/selectors';
+import { takeOverPressed } from '../../redux/connection/slice';
 
 /** Says who else holds the rig. The station's owner can take it from them. */
 export function HolderNotice() {

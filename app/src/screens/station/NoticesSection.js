@@ -5,8 +5,10 @@ import { selectClockHintSec } from '../../redux/clock/selectors';
 import { selectAudioVerdict, selectConnectionError } from '../../redux/connection/selectors';
 import { selectCutDepth, selectEmptyReason } from '../../redux/decodes/selectors';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
-import { TuneHint } from '../transmit/TuneHint';
+import { DialNotices } from '../transmit/DialNotices';
 import { HolderNotice } from './HolderNotice';
+import { ReadinessNotices } from './ReadinessNotices';
+import { selectLateCall } from '../../redux/contact/selectors';
 
 /** The one thing that most needs the operator's attention; the screen has no room for more. @param {{ onSetup: () => void }} props */
 export function NoticesSection({ onSetup }) {
@@ -16,6 +18,7 @@ export function NoticesSection({ onSetup }) {
   const listSaysSilent = useSelector(selectEmptyReason) === 'silent';
   const clockHintSec = useSelector(selectClockHintSec);
   const cutDepth = useSelector(selectCutDepth);
+  const lateCall = useSelector(selectLateCall);
   if (error) return <ConnectionBanner action={{ label: t('tabs.setup'), onPress: onSetup }} />;
   const warning =
     (audio !== 'normal' && !listSaysSilent && t(`connection.audio.${audio}`)) ||
@@ -25,7 +28,9 @@ export function NoticesSection({ onSetup }) {
     <>
       {!!warning && <Banner tone="warn" text={warning} />}
       <HolderNotice />
-      <TuneHint />
+      <DialNotices />
+      <ReadinessNotices />
+      {lateCall && <Banner tone="good" text={t('contact.lateLogged', { call: lateCall })} />}
     </>
   );
 }

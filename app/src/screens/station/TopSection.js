@@ -7,8 +7,8 @@ import { selectClockBadge } from '../../redux/clock/selectors';
 import { selectConnectionStatus } from '../../redux/connection/selectors';
 import { useLive } from '../../redux/live';
 import { selectDialHz, selectIsDialStale } from '../../redux/rig/selectors';
-import { selectMode } from '../../redux/tuning/selectors';
-import { modeChosen } from '../../redux/tuning/slice';
+import { selectMode } from '../../redux/modem/selectors';
+import { modeChosen } from '../../redux/modem/slice';
 
 const STATUS_COLORS = /** @type {const} */ ({
   idle: 'muted',

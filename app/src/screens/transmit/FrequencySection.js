@@ -8,8 +8,10 @@ import { DialDisplay, nameOfRigMode } from '../../components/rig/DialDisplay';
 import { FrequencyEntry } from '../../components/rig/FrequencyEntry';
 import { SPACE } from '../../components/theme';
 import { selectHolder } from '../../redux/connection/selectors';
+import { selectIsVoice, selectMode } from '../../redux/modem/selectors';
+import { selectIsKeyed } from '../../redux/ptt/selectors';
 import {
-  selectCanTune,
+  selectCanMoveDial,
   selectDialHz,
   selectDialTable,
   selectIsDialManual,
@@ -20,12 +22,9 @@ import {
   selectSwr,
   USUAL_DIAL_HZ,
 } from '../../redux/rig/selectors';
-import { rigModeRequested, tuneRequested } from '../../redux/rig/slice';
+import { dialRequested, rigModeRequested } from '../../redux/rig/slice';
 import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
-import { selectIsKeyed } from '../../redux/transmit/selectors';
-import { selectMode } from '../../redux/tuning/selectors';
-import { selectIsVoice } from '../../redux/voice/selectors';
 
 /** The dial, what is amiss with the radio, and the two ways to tune it. */
 export function FrequencySection() {
@@ -34,7 +33,7 @@ export function FrequencySection() {
   const dialHz = useSelector(selectDialHz);
   const stale = useSelector(selectIsDialStale);
   const byHand = useSelector(selectIsDialManual);
-  const canTune = useSelector(selectCanTune);
+  const canMoveDial = useSelector(selectCanMoveDial);
   const isKeyed = useSelector(selectIsKeyed);
   const isVoice = useSelector(selectIsVoice);
   const isHeld = useSelector(selectHolder)?.isMe === false;
@@ -46,13 +45,13 @@ export function FrequencySection() {
   const table = useSelector(selectDialTable);
   const { userBands } = useSelector(selectSettings);
 
-  const disabled = !canTune && !byHand;
+  const disabled = !canMoveDial && !byHand;
   const note = (stale && t('rig.lastKnown')) || (byHand && dialHz !== null ? t('rig.stated') : null);
   const hint = (isHeld && t('rig.error.held')) || (byHand ? t('rig.stateDial') : undefined);
   return (
     <View style={{ gap: SPACE.m }}>
       <DialDisplay {...{ dialHz, stale, note, rigMode, swr }} />
-      {canTune && obstacle === 'wrongMode' && (
+      {canMoveDial && obstacle === 'wrongMode' && (
         <Banner
           tone="warn"
           text={t('rig.wrongMode', { mode: nameOfRigMode(rigMode ?? '') })}
@@ -63,7 +62,7 @@ export function FrequencySection() {
           }
         />
       )}
-      {canTune && obstacle === 'split' && <Banner tone="warn" text={t('rig.split')} />}
+      {canMoveDial && obstacle === 'split' && <Banner tone="warn" text={t('rig.split')} />}
       {isVoice && dialHz !== null && entryForSpot(table, dialHz) && (
         <Banner tone="warn" text={t('voice.digitalFrequency')} />
       )}
@@ -72,7 +71,7 @@ export function FrequencySection() {
           table={table}
           current={dialHz === null ? null : { mode, dialHz }}
           disabled={disabled}
-          onPick={entry => dispatch(tuneRequested(entry))}
+          onPick={entry => dispatch(dialRequested(entry))}
           onAdd={entry => dispatch(settingsChanged({ userBands: [...userBands, entry] }))}
           onRemove={entry =>
             dispatch(settingsChanged({ userBands: userBands.filter(own => !isSameEntry(own, entry)) }))
@@ -83,7 +82,7 @@ export function FrequencySection() {
         exampleHz={dialHz ?? USUAL_DIAL_HZ}
         hint={hint}
         disabled={disabled}
-        onSet={hz => dispatch(tuneRequested({ dialHz: hz }))}
+        onSet={hz => dispatch(dialRequested({ dialHz: hz }))}
       />
     </View>
   );

@@ -12,12 +12,13 @@ import { Segmented } from '../../components/Segmented';
 import { SPACE } from '../../components/theme';
 import { Toggle } from '../../components/Toggle';
 import { selectIsListenOnly } from '../../redux/connection/selectors';
-import { selectMessages, selectMyCall, selectNextMessage, selectSequencer } from '../../redux/contact/selectors';
+import { selectMessages, selectNextMessage, selectSequencer } from '../../redux/contact/selectors';
 import { messageEdited, parityChosen, stepPicked } from '../../redux/contact/slice';
+import { selectMyCall } from '../../redux/operator/selectors';
+import { selectTransmission } from '../../redux/ptt/selectors';
 import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
 import { findMessageProblem } from '../../redux/transmit/refusal';
-import { selectTransmission } from '../../redux/transmit/selectors';
 import { tunePressed } from '../../redux/transmit/slice';
 
 const PARITIES = /** @type {const} */ (['even', 'odd']);

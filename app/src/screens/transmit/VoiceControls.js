@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { TalkButton } from '../../components/rig/TalkButton';
 import { SPACE } from '../../components/theme';
 import { selectIsListenOnly } from '../../redux/connection/selectors';
-import { selectTransmission } from '../../redux/transmit/selectors';
+import { selectTransmission } from '../../redux/ptt/selectors';
 import { selectVoice } from '../../redux/voice/selectors';
 import { microphoneSettingsPressed, talkPressed, talkReleased } from '../../redux/voice/slice';
 

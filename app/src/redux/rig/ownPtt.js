@@ -1,11 +1,9 @@
 // PTT by the app's own CAT. There is no lease on this path, so nothing else will ever unkey the radio.
 import { CAT_TIMEOUT_MS } from 'hamdigi-core/cat/rig.js';
 import { call, getContext, put, race, select, take } from 'redux-saga/effects';
-import { selectIsOwnCat } from '../rig/selectors';
-import { rigRead } from '../rig/slice';
-import { waitUntil } from '../waitUntil';
-import { selectIsStuck } from './selectors';
-import { txDisarmed, txKeyed, unkeyConfirmed, unkeyMissed } from './slice';
+import { txStopped, txKeyed, unkeyConfirmed, unkeyMissed } from '../ptt/slice';
+import { selectIsOwnCat } from './selectors';
+import { rigRead } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} SagaIterator */
 /** @typedef {import('hamdigi-core/cat/rig.js').Rig} Rig */
@@ -33,7 +31,7 @@ const tryUnkey = rig =>
 /** @returns {SagaIterator} */
 export function* keyByOwnCat() {
   const rig = yield call(ownRig);
-  yield put(rig && (yield call(tryKey, rig)) ? txKeyed() : txDisarmed({ code: 'keyFailed' }));
+  yield put(rig && (yield call(tryKey, rig)) ? txKeyed() : txStopped({ code: 'keyFailed' }));
 }
 
 /** Goes on across any loss of CAT. @returns {SagaIterator} */
@@ -57,9 +55,6 @@ export function* unkeyByOwnCat() {
 
 /** @returns {SagaIterator} */
 export function* freeStuckRadio() {
-  while (true) {
-    yield call(waitUntil, selectIsStuck);
-    yield call(unkeyUntilConfirmed);
-    yield put(unkeyConfirmed());
-  }
+  yield call(unkeyUntilConfirmed);
+  yield put(unkeyConfirmed());
 }

@@ -1,10 +1,11 @@
 import { socketRequest } from 'hamdigi-core/relay/api.js';
 import { closeReasonOf, RelayError } from 'hamdigi-core/relay/protocol.js';
-import { call, getContext, select } from 'redux-saga/effects';
-import { ConnectionError } from '../connection/connectionError';
-import { runLink } from '../connection/link';
-import { fetchStations } from './account';
-import { selectAccount, selectChosenStation, selectRelay } from './selectors';
+import { call, getContext, put, select } from 'redux-saga/effects';
+import { ConnectionError } from './connectionError';
+import { runLink } from './link';
+import { fetchStations } from '../relay/account';
+import { selectAccount, selectChosenStation, selectRelay } from '../relay/selectors';
+import { signInTakenOver } from '../relay/slice';
 
 /** @typedef {import('../services/types').Services} Services */
 
@@ -25,6 +26,7 @@ const failure = (/** @type {string} */ code) =>
  * @returns {import('redux-saga').SagaIterator}
  */
 export function* runRelayLink() {
+  yield put(signInTakenOver());
   try {
     yield call(fetchStations);
   } catch (error) {
@@ -40,7 +42,7 @@ export function* runRelayLink() {
 
 /**
  * @param {Services} services @param {{ url: string, headers: Record<string, string> }} request
- * @returns {import('../connection/link').OpenTransport}
+ * @returns {import('./link').OpenTransport}
  */
 function socketOpener({ relay, time }, request) {
   return ({ onBytes, onFailure }) => {
