@@ -34,7 +34,8 @@ const DOMAIN_LAYERS = [
   'clock',
   'transmit',
   'contact cluster voice',
-  'activity receiver reporter background demo data',
+  'activity',
+  'receiver reporter background demo data',
 ];
 const REDUX = 'app/src/redux';
 const DOMAINS = readdirSync(new URL(REDUX, import.meta.url)).filter(name => !name.endsWith('.js'));

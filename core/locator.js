@@ -27,3 +27,21 @@ export function parseLocator(text) {
   const locator = toOnAirText(text).replace(/^(\w{6})\d\d([A-X]{2})?$/, '$1');
   return isLocator(locator) ? locator : null;
 }
+
+const EARTH_RADIUS_KM = 6371;
+const RADIANS = Math.PI / 180;
+
+/**
+ * The short path: its length, and its bearing at the start in whole degrees from north.
+ * @param {{ lat: number, lon: number }} from @param {{ lat: number, lon: number }} to
+ */
+export function pathBetween(from, to) {
+  const [a, b, east] = [from.lat * RADIANS, to.lat * RADIANS, (to.lon - from.lon) * RADIANS];
+  const x = Math.cos(a) * Math.sin(b) - Math.sin(a) * Math.cos(b) * Math.cos(east);
+  const y = Math.cos(b) * Math.sin(east);
+  const z = Math.sin(a) * Math.sin(b) + Math.cos(a) * Math.cos(b) * Math.cos(east);
+  return {
+    km: Math.round(EARTH_RADIUS_KM * Math.atan2(Math.hypot(x, y), z)),
+    bearingDeg: (Math.round(Math.atan2(y, x) / RADIANS) + 360) % 360,
+  };
+}

@@ -6,6 +6,7 @@ import { createCallTable, encodeMessage, unpackMessage } from 'hamdigi-core/mess
 import { MODES, slotStartOf } from 'hamdigi-core/modes.js';
 import { payloadToTones } from 'hamdigi-core/protocol/tones.js';
 import { bytesToLatin1, encodeUtf8 } from 'hamdigi-core/utf8.js';
+import { appraise } from '../src/redux/activity/appraise';
 import { receivePressed } from '../src/redux/connection/slice';
 import { selectTxNotice } from '../src/redux/contact/notice';
 import { selectIsArmed } from '../src/redux/contact/selectors';
@@ -147,18 +148,16 @@ export async function goOnAir({
   const mode = () => selectMode(store.getState());
   const callTable = createCallTable();
   /** A decode of the slot that is running, unless `slotStartMs` says otherwise, stamped as the receiver would. */
-  const decode = (
-    text,
-    { mode: heardIn = mode(), slotStartMs = slotStartOf(heardIn, Date.now()), ...figures } = {},
-  ) => ({
-    ...unpackMessage(encodeMessage(text).payload, callTable),
-    id: `${Date.now()} ${text}`,
-    mode: heardIn,
-    slotStartMs,
-    ...{ snrDb: -10, dtSec: 0.1, offsetHz: 600, entity: null },
-    ...stampOf(store.getState().place, heardIn, slotStartMs - utcNow() + services.time.monotonicMs()),
-    ...figures,
-  });
+  const decode = (text, { mode: heardIn = mode(), slotStartMs = slotStartOf(heardIn, Date.now()), ...figures } = {}) =>
+    appraise(store.getState(), {
+      ...unpackMessage(encodeMessage(text).payload, callTable),
+      id: `${Date.now()} ${text}`,
+      mode: heardIn,
+      slotStartMs,
+      ...{ snrDb: -10, dtSec: 0.1, offsetHz: 600 },
+      ...stampOf(store.getState().place, heardIn, slotStartMs - utcNow() + services.time.monotonicMs()),
+      ...figures,
+    });
 
   return {
     ...{ services, radio, station, startStation, network, soundCard, cat, played, spoken, decode },

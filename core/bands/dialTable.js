@@ -3,11 +3,12 @@ import { bandOf } from './bands.js';
 
 /** @import { ModeName } from "../modes.js" */
 /** @typedef {{mode: ModeName, dialHz: number}} UserEntry As stored in the settings. */
-/** @typedef {UserEntry & {band: string | null, userAdded: boolean, isMain: boolean}} BandEntry */
+/** @typedef {UserEntry & {band: string | null, userAdded: boolean, isMain: boolean, isDxpedition?: boolean}} BandEntry */
 
 /**
  * Customary dial frequencies in kHz, a band to a row, the main one of each mode first. They are those that WSJT-X
- * lists for FT8 and FT4, and Decodium and MSHV for FT2. They are habits, not permissions.
+ * lists for FT8 and FT4, and Decodium and MSHV for FT2. On HF the second FT8 dial is for DXpeditions.
+ * They are habits, not permissions.
  * @type {Partial<Record<ModeName, number[]>>[]}
  */
 const CUSTOMARY_KHZ = [
@@ -40,6 +41,7 @@ const CUSTOMARY = CUSTOMARY_KHZ.flatMap(row =>
       dialHz: khz * 1000,
       userAdded: false,
       isMain: index === 0,
+      isDxpedition: mode === 'FT8' && index > 0 && khz < 30_000,
     })),
   ),
 );

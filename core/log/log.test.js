@@ -6,7 +6,7 @@ import { decodeChunk, encodeChunk } from './chunks.js';
 import { contact, logOf } from './fixtures/contacts.js';
 import { qsoFromCompleted } from './record.js';
 import { groupBySquare, NO_FILTER, recordsInSquares, searchLog } from './search.js';
-import { createNewFlags, totalsOf } from './summary.js';
+import { createStandings, totalsOf } from './summary.js';
 
 const SEED = { seed: 73 };
 const STORED_V1 = readFileSync(new URL('fixtures/chunk-v1.json', import.meta.url), 'utf8').trim();
@@ -61,17 +61,20 @@ test('a report of zero is logged as +00, and no locator as none', () => {
   assert.deepEqual(bare, { ...bare, rstSent: null, rstRcvd: '-07', grid: null, band: null });
 });
 
-test('an entity is new until it is in the log, and a call until it is there on this band and mode', () => {
-  const flagsOf = createNewFlags(logOf(contact(), contact({ call: 'JA0ZZC', dxccId: 339, demo: true })));
-  const flags = (call, freqHz, mode) => Object.values(flagsOf({ call, freqHz, mode }));
-  assert.deepEqual(flags('DL1ZZA', 14074000, 'FT8'), [false, false]);
-  assert.deepEqual(flags('DL1ZZA', 14074000, null), [false, false]);
-  assert.deepEqual(flags('DL1ZZA', 14080000, 'FT4'), [false, true]);
-  assert.deepEqual(flags('DL1ZZA', 7074000, 'FT8'), [false, true]);
-  assert.deepEqual(flags('DL2ZZZ', 14074000, 'FT8'), [false, true]);
-  assert.deepEqual(flags('JA0ZZC', 14074000, 'FT8'), [true, true]);
-  assert.deepEqual(flags('K0ZZB/MM', 14074000, 'FT8'), [false, true]);
-  assert.deepEqual(flags(null, 14074000, 'FT8'), [false, false]);
+test('an entity, its band and a square are wanted until they are in the log, and a call is worked by band and mode', () => {
+  const standingOf = createStandings(
+    logOf(contact({ grid: 'JO62QM' }), contact({ call: 'JA0ZZC', dxccId: 339, demo: true })),
+  );
+  const standing = (call, freqHz, mode, grid) => Object.values(standingOf({ call, freqHz, mode, grid }));
+  assert.deepEqual(standing('DL1ZZA', 14074000, 'FT8', 'JO62'), [null, true]);
+  assert.deepEqual(standing('DL1ZZA', 14074000, null), [null, true]);
+  assert.deepEqual(standing('DL1ZZA', 14080000, 'FT4'), [null, false]);
+  assert.deepEqual(standing('DL1ZZA', 7074000, 'FT8'), ['dxccOnBand', false]);
+  assert.deepEqual(standing('DL1ZZA', null, 'FT8'), [null, false]);
+  assert.deepEqual(standing('DL2ZZZ', 14074000, 'FT8', 'JN58'), ['square', false]);
+  assert.deepEqual(standing('JA0ZZC', 14074000, 'FT8'), ['dxcc', false]);
+  assert.deepEqual(standing('K0ZZB/MM', 14074000, 'FT8'), [null, false]);
+  assert.deepEqual(standing(null, 14074000, 'FT8'), [null, false]);
 });
 
 const LOG = logOf(

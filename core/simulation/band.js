@@ -2,6 +2,7 @@ import { BASE_RATE_HZ, MODES, slotStartOf } from '../modes.js';
 import { payloadToTones } from '../protocol/tones.js';
 import { SAMPLES_PER_MS } from '../receiver/engine.js';
 import { createEar } from './ear.js';
+import { createFox, FOX_CALL } from './fox.js';
 import { createPopulation } from './population.js';
 import { createRandom } from './random.js';
 
@@ -25,6 +26,7 @@ import { createRandom } from './random.js';
  * @property {ModeName} [mode]
  * @property {boolean} [busy] Sixty signals a slot in place of about a dozen.
  * @property {boolean} [deaf] Nobody hears us.
+ * @property {typeof gatherPeople} [gather] Who is on the band, in place of the usual crowd.
  */
 
 const CHUNK_MS = 40;
@@ -37,6 +39,18 @@ const ZERO_DB_AMPLITUDE = NOISE_RMS * Math.sqrt((2 * 2500) / (BASE_RATE_HZ / 2))
 const WARM_UP_SLOTS = 8;
 /** Further from the clock than this, after a sleep or a clock step, the band starts afresh. */
 const [MAX_BEHIND_MS, MAX_AHEAD_MS] = [30_000, 1000];
+
+/** The population, and in FT8 a Fox. @param {Parameters<typeof createPopulation>[0]} options @returns {ReturnType<typeof createPopulation>} */
+function gatherPeople(options) {
+  const population = createPopulation(options);
+  if (options.mode !== 'FT8') return population;
+  const fox = createFox(options.random);
+  return {
+    calls: () => [...population.calls(), FOX_CALL],
+    playSlot: slotStartMs => [...fox.playSlot(slotStartMs), ...population.playSlot(slotStartMs)],
+    hearUser: (...heard) => [fox, population].forEach(listener => listener.hearUser(...heard)),
+  };
+}
 
 /**
  * A band full of made-up stations, as audio. It begins with the slot in progress, from that slot's start, so that a
@@ -51,6 +65,7 @@ export function createSimulatedBand({
   seed = 1,
   busy = false,
   deaf = false,
+  gather = gatherPeople,
   ...options
 }) {
   const random = createRandom(seed);
@@ -84,7 +99,7 @@ export function createSimulatedBand({
 
   /** @param {number} slotStartMs */
   function populate(slotStartMs) {
-    const people = createPopulation({ mode, random, busy });
+    const people = gather({ mode, random, busy });
     for (let back = WARM_UP_SLOTS; back > 0; back--) people.playSlot(slotStartMs - back * MODES[mode].slotMs);
     return people;
   }

@@ -49,7 +49,7 @@ for (const mode of MODE_NAMES) {
     for (const share of [0.01, 0.6, 0.97]) {
       const air = await tuneIn(t, { mode, startMs: START_MS + Math.round(share * MODES[mode].slotMs) });
       await air.run(MODES[mode].slotMs);
-      assert.ok(air.decodes.length >= 6 && air.decodes.every(decode => /ZZ/.test(decode.call)), `at ${share}`);
+      assert.ok(air.decodes.length >= 6 && air.decodes.every(decode => /ZZ/.test(decode.text)), `at ${share}`);
     }
   });
 

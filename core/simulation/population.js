@@ -1,6 +1,7 @@
 import { isSameStation } from '../callsign.js';
 import { MODES, parityOf } from '../modes.js';
 import { inventStation } from './callbook.js';
+import { FOX_TOP_HZ } from './fox.js';
 import { createOperator } from './operator.js';
 
 /** @import { Message } from '../messages/index.js' */
@@ -67,11 +68,12 @@ export function createPopulation({ mode, random, busy }) {
   }
 
   for (const parity of /** @type {Parity[]} */ (['even', 'odd'])) {
-    const laneHz = (HIGH_HZ - LOW_HZ) / count;
+    const lowHz = mode === 'FT8' && parity === 'even' ? FOX_TOP_HZ : LOW_HZ;
+    const laneHz = (HIGH_HZ - lowHz) / count;
     const spacing = Math.ceil(count / PATIENT_STATIONS);
     const firstPatient = Math.floor(random.between(0, count - spacing * (PATIENT_STATIONS - 1)));
     for (let lane = 0; lane < count; lane++) {
-      const offsetHz = LOW_HZ + laneHz * lane + random.between(0, busy ? laneHz : laneHz - 1.2 * widthHz);
+      const offsetHz = lowHz + laneHz * lane + random.between(0, busy ? laneHz : laneHz - 1.2 * widthHz);
       residents.push(newResident(parity, offsetHz, lane % spacing === firstPatient));
     }
   }

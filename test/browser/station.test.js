@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { LANDSCAPE, openApp } from '../support/browser.js';
+import { LANDSCAPE, openApp, PORTRAIT } from '../support/browser.js';
 import { startCompanion } from '../support/companion.js';
 import { openTab, press } from '../support/station.js';
 import { freeUdpPort } from '../support/udp.js';
@@ -15,12 +15,22 @@ test('the first start checks callsign and locator, and takes them as they are re
   await page.getByText('with at least one digit').waitFor();
   await page.getByText('Use 4 or 6 characters').waitFor();
 
-  await page.getByLabel('Callsign').fill(' ık0zzi ');
-  await page.getByLabel('Locator').fill('jn61fv');
+  await page.getByLabel('Callsign').fill(' ıkØzzi ');
+  await page.getByLabel('Locator').fill('ｊｎ６１ｆｖ27');
   await press(page, 'Start');
   await press(page, 'Settings');
   assert.equal(await page.getByLabel('Callsign').inputValue(), 'IK0ZZI');
   assert.equal(await page.getByLabel('Locator').inputValue(), 'JN61FV');
+});
+
+test('the first start questions a locator typed as a callsign, and says at once when a call is too long', async t => {
+  const { page } = await openApp(t, { settings: null });
+  await page.getByLabel('Callsign').fill('VP2E/G9ZZA/P');
+  await page.getByText('Too long to send').waitFor();
+  await page.getByLabel('Callsign').fill('jo62qm');
+  await page.getByLabel('Locator').fill('JO62');
+  await press(page, 'Start');
+  await page.getByText('Is JO62QM your callsign?').waitFor();
 });
 
 test('Clear all data asks first, and then leads to the first start', async t => {
@@ -59,7 +69,7 @@ test('Back saves the field that has the focus, and asks before it drops text tha
 });
 
 test('a refusal moves no button, and is in view however large the waterfall is', async t => {
-  const { page } = await openApp(t, { settings: { split: 0.8 } });
+  const { page } = await openApp(t, { settings: { split: 0.9 } });
   const enable = page.getByRole('button', { name: 'Enable TX' });
   const before = await enable.boundingBox();
   await enable.click();
@@ -112,8 +122,7 @@ test('on a busy band rows hold still under a finger, and rotation loses neither 
   await page.mouse.up();
   await waitFor(async () => String(await listed()) !== String(held));
 
-  await press(page, 'Stop');
-  const newest = await page.getByTestId('decode-text').allTextContents();
+  await press(page, 'CQ');
   await openTab(page, 'Transmit');
   const message = page.getByRole('textbox', { name: /Tx ?6/i });
   await message.fill('CQ DX K1ABC FN42');
@@ -123,5 +132,9 @@ test('on a busy band rows hold still under a finger, and rotation loses neither 
   const halt = await page.getByRole('button', { name: 'Halt TX' }).boundingBox();
   assert.ok(halt.y + halt.height <= LANDSCAPE.height);
   await openTab(page, 'Station');
+  await press(page, 'Stop');
+  const newest = await page.getByTestId('decode-text').allTextContents();
+  await page.setViewportSize(PORTRAIT);
+  await page.waitForTimeout(300);
   assert.ok((await page.getByTestId('decode-text').allTextContents()).some(text => newest.includes(text)));
 });

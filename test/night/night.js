@@ -37,7 +37,7 @@ const APP_MODULES = [
   ...[
     'store services/time services/serviceError settings/slice modem/slice relay/slice log/selectors contact/selectors',
     'connection/slice connection/selectors decodes/selectors contact/slice contact/notice ptt/slice ptt/selectors',
-    'modem/selectors rig/slice rig/selectors',
+    'activity/selectors modem/selectors rig/slice rig/selectors',
   ].flatMap(line => line.split(' ').map(name => `src/redux/${name}.js`)),
 ];
 

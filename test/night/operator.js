@@ -6,7 +6,9 @@ export function createNightOperator({ app, store, live, random, trace, shack }) 
   const select = selector => selector(store.getState());
 
   function freshCq() {
-    const row = select(app.selectListRows).find(({ isCq, decode }) => isCq && isVisitor(decode.call));
+    const row = select(app.selectListRows).find(
+      ({ decode }) => decode?.parts[0].kind === 'cq' && isVisitor(decode.call),
+    );
     return row && Math.abs(live.utcNow() - row.decode.slotStartMs) < 3 * MODES[row.decode.mode].slotMs && row.decode;
   }
 

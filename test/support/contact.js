@@ -96,11 +96,18 @@ export const waitForPanel = (page, text) =>
 
 /** Taps the first CQ in the list, and gives the call that the contact panel then shows. */
 export async function tapCq(page) {
-  await page
-    .getByRole('button', { name: /^CQ \w+ \w\w\d\d,/ })
-    .first()
-    .click({ timeout: 60_000 });
+  await tapRow(page, /^CQ \w+ \w\w\d\d,/);
   return (await page.getByTestId('contact-panel').innerText()).split(/\s/)[0];
+}
+
+/** Calls the first station whose row has this name. A row that has just moved takes no tap, so it may take several. */
+export async function tapRow(page, name) {
+  const tap = async () => {
+    await page.getByTestId('decode').and(page.getByRole('button', { name })).first().click({ timeout: 60_000 });
+    await page.waitForTimeout(100);
+    return page.getByTestId('contact-panel').isVisible();
+  };
+  await waitFor(tap, { timeoutMs: 90_000, what: 'a tap to be taken' });
 }
 
 /** From now on, collects each text that the element with this test id shows. */

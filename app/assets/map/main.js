@@ -1,4 +1,5 @@
 import { host } from '../host';
+import { drawBand } from './band.js';
 import { watchGestures } from './gestures.js';
 import { createMarkers } from './markers.js';
 import { STYLE } from './style.js';
@@ -21,6 +22,7 @@ const add = (parent, tag, properties) => parent.appendChild(Object.assign(docume
 
 add(document.head, 'style', { textContent: STYLE });
 const canvas = add(document.body, 'canvas');
+const bandCanvas = add(document.body, 'canvas');
 const layer = add(document.body, 'div', { className: 'markers' });
 const home = add(layer, 'div', { className: 'home' });
 const zoom = add(document.body, 'div', { className: 'zoom' });
@@ -36,6 +38,8 @@ document.body.style.visibility = 'hidden';
 
 /** @type {MapState | null} */
 let state = null;
+/** It changes every slot, and so comes in a message and on a canvas of its own. @type {import('./band.js').Band} */
+let band = { heard: [], partner: null };
 let view = { x: 0.5, y: 0.5, worldPx: 1, widthPx: 1, heightPx: 1 };
 /** Until the operator moves the map, it follows the contacts. */
 let handled = false;
@@ -49,8 +53,11 @@ function draw() {
   // The list of a tapped marker takes its room from the map, and the marker must stay in view.
   const y = tappedY !== null && innerHeight < view.heightPx ? tappedY : view.y;
   view = { ...view, y, widthPx: innerWidth, heightPx: innerHeight };
-  view = handled ? constrain(view) : fitted(view, [...state.squares, ...(state.home ? [state.home] : [])].map(project));
+  view = handled
+    ? constrain(view)
+    : fitted(view, [...state.squares, ...[state.home, band.partner].filter(one => one !== null)].map(project));
   drawWorld(canvas, view, state.colors);
+  drawBand(bandCanvas, view, band, state.home, state.colors);
   markers.place(view);
   home.style.display = state.home ? '' : 'none';
   if (state.home) {
@@ -80,7 +87,12 @@ watchGestures(layer, move);
 layer.addEventListener('click', event => event.target === layer && host.post({ squares: [] }));
 addEventListener('resize', redraw);
 
-host.onMessage((/** @type {MapState} */ next) => {
+host.onMessage((/** @type {MapState | { band: typeof band }} */ next) => {
+  if ('band' in next) {
+    const isNewPartner = JSON.stringify(band.partner) !== JSON.stringify(next.band.partner);
+    band = next.band;
+    return isNewPartner ? redraw() : state && drawBand(bandCanvas, view, band, state.home, state.colors);
+  }
   state = next;
   zoom.style.display = next.selection.length > 0 ? 'none' : '';
   for (const [name, color] of Object.entries(next.colors)) document.body.style.setProperty(`--${name}`, color);

@@ -1,14 +1,16 @@
 import { host } from '../host';
 
 /**
- * @typedef {{ palette: string[], trace: string, rule: string, minHz: number, maxHz: number, floor: number, stepsPerDb: number }} Look
+ * @typedef {{ palette: string[], trace: string, rule: string, minHz: number, maxHz: number, floor: number, stepsPerDb: number, leastRows: number }} Look
  * @typedef {{ bins: Uint8Array, minHz: number, maxHz: number, slot: number }} Row
  */
 
 const HISTORY_ROWS = 1200;
-/** The palette spans this range around the noise floor. */
-const PALETTE_DB = [-1, 24];
-const SPECTRUM_DB = [-4, 40];
+/** The palette spans all that a row can hold above the noise floor, so that no signal saturates. */
+const PALETTE_DB = [0, 50];
+/** It is bent to give the weak signals most of it. */
+const PALETTE_POWER = 0.65;
+const SPECTRUM_DB = [-4, 50];
 const SPECTRUM_SMOOTHING = 0.3;
 
 /** @param {CanvasRenderingContext2DSettings} [settings] */
@@ -17,7 +19,7 @@ const createPen = settings =>
 const [spectrum, fall] = [createPen(), createPen()];
 document.documentElement.style.height = '100%';
 document.body.style.cssText =
-  'margin:0;height:100%;overflow:hidden;display:grid;grid-template:min(26%,72px) minmax(0,1fr)/100%';
+  'margin:0;height:100%;overflow:hidden;display:grid;grid-template:min(24%,72px) minmax(0,1fr)/100%';
 for (const { canvas } of [spectrum, fall]) {
   canvas.style.cssText = 'width:100%;height:100%';
   document.body.append(canvas);
@@ -44,7 +46,7 @@ function makePixels(look) {
   pen.fillStyle = gradient;
   pen.fillRect(0, 0, 256, 1);
   const ramp = new Uint32Array(pen.getImageData(0, 0, 256, 1).data.buffer);
-  return pixelOf.map((_, byte) => ramp[Math.round(255 * shareOf(look, byte, PALETTE_DB))]);
+  return pixelOf.map((_, byte) => ramp[Math.round(255 * shareOf(look, byte, PALETTE_DB) ** PALETTE_POWER)]);
 }
 
 /** A column shows its strongest bin, so that a narrow signal never falls between two. @param {Look} look @param {Row} row */
@@ -94,7 +96,8 @@ function repaint() {
   spectrum.canvas.width = spectrum.canvas.clientWidth * devicePixelRatio;
   spectrum.canvas.height = spectrum.canvas.clientHeight * devicePixelRatio;
   fall.canvas.width = Math.min(1024, spectrum.canvas.width);
-  fall.canvas.height = Math.max(1, fall.canvas.clientHeight);
+  // A low waterfall squeezes its rows, and does not drop them.
+  fall.canvas.height = Math.max(look.leastRows, fall.canvas.clientHeight);
   fall.fillStyle = look.palette[0];
   fall.fillRect(0, 0, fall.canvas.width, fall.canvas.height);
   smoothed = new Float32Array(fall.canvas.width);

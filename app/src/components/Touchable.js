@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { Pressable } from 'react-native';
+import { TapGuard } from './useTapGuard';
 
 const DOUBLE_TAP_MS = 500;
 const SAME_SPOT = 16;
@@ -29,10 +30,15 @@ function isStrayTap(owner, label, event) {
  * @param {import('react-native').PressableProps & { urgent?: boolean }} props
  */
 export function Touchable({ onPress, urgent, ...rest }) {
-  const [self] = useState({});
+  const [self] = useState({ touchMs: 0 });
+  const mayTap = useContext(TapGuard);
   /** @param {import('react-native').GestureResponderEvent} event */
   const press = event => {
-    if (!isStrayTap(self, rest['aria-label'], event) || urgent) onPress?.(event);
+    const isAimed = mayTap(self.touchMs || performance.now());
+    self.touchMs = 0;
+    if ((!isStrayTap(self, rest['aria-label'], event) && isAimed) || urgent) onPress?.(event);
   };
-  return <Pressable {...rest} onPress={onPress && press} />;
+  // `onPressIn` waits to see whether the finger scrolls, and this must be the moment that it came down.
+  const noteTouch = () => void (self.touchMs = performance.now());
+  return <Pressable {...rest} onTouchStart={noteTouch} onPointerDown={noteTouch} onPress={onPress && press} />;
 }

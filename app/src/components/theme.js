@@ -8,7 +8,9 @@ const SUNLIGHT = {
   edge: '#77756d',
   text: '#121210',
   muted: '#4a4943',
+  dim: '#57564f',
   accent: '#00456b',
+  want: '#5b1f9c',
   good: '#0a5423',
   warn: '#664000',
   bad: '#961400',
@@ -32,7 +34,9 @@ export const THEMES = {
       edge: '#7d6c55',
       text: '#e3cfb0',
       muted: '#a8957a',
+      dim: '#94826a',
       accent: '#e0ad5c',
+      want: '#c9a3f0',
       good: '#93bd72',
       warn: '#f09a2e',
       bad: '#ff7a5c',
@@ -52,6 +56,8 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = 4;
 /** The least height and width of anything that can be tapped. */
 export const TARGET = Platform.OS === 'android' ? 48 : 44;
+/** Halt TX has the same size and place on every screen. */
+export const HALT_WIDTH = 96;
 /** Forms and prose stop growing here on tablets and desktops. */
 export const MAX_FORM_WIDTH = 640;
 /** How far lists and forms follow the system's text size. */

@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import activity from './activity/slice';
 import clock from './clock/slice';
 import cluster from './cluster/slice';
 import connection from './connection/slice';
@@ -16,6 +17,7 @@ import transmit from './transmit/slice';
 import voice from './voice/slice';
 
 const reduceDomains = combineReducers({
+  activity,
   clock,
   cluster,
   connection,

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { EmptyState } from '../components/EmptyState';
-import { ContactMap } from '../components/log/ContactMap';
 import { ListHeading } from '../components/ListHeading';
 import { LogFilters } from '../components/log/LogFilters';
 import { QsoList } from '../components/log/QsoList';
@@ -15,8 +14,8 @@ import { TextScaleLimit } from '../components/Text';
 import { BAR_TEXT_SCALE, makeStyles, SPACE, useIsLandscape } from '../components/theme';
 import { ROUTES } from '../navigation/routes';
 import { selectChunks, selectLogLoaded, selectLogTotals } from '../redux/log/selectors';
-import { selectSettings } from '../redux/settings/selectors';
 import { LogActions, TransferState } from './log/LogActions';
+import { MapSection } from './log/MapSection';
 
 /** The tab stays mounted, and must not sort a long log behind the Station screen while a contact is being made. */
 function useChunksWhileFocused() {
@@ -34,7 +33,6 @@ export function LogScreen({ navigation }) {
   const loaded = useSelector(selectLogLoaded);
   const chunks = useChunksWhileFocused();
   const { count, entityCount, bands, modes } = useSelector(selectLogTotals);
-  const { locator } = useSelector(selectSettings);
   const [view, setView] = useState(/** @type {'list' | 'map'} */ ('list'));
   const [typed, setFilter] = useState(NO_FILTER);
   // The field follows each key at once, and the list when there is time.
@@ -54,7 +52,7 @@ export function LogScreen({ navigation }) {
 
   function content() {
     if (!loaded) return <EmptyState text={t('log.loading')} />;
-    if (view === 'map') return <ContactMap records={records} locator={locator} heading={heading} onOpen={open} />;
+    if (view === 'map') return <MapSection records={records} heading={heading} onOpen={open} />;
     if (count === 0) return <EmptyState icon="log" text={t('log.empty')} />;
     if (records.length === 0) {
       return (

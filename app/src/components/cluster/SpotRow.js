@@ -15,7 +15,7 @@ import { Touchable } from '../Touchable';
 function Row({ spot, newEntity, newCall, tuned, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const news = (newEntity && t('station.newEntity')) || (newCall && t('station.newCall'));
+  const news = (newEntity && t('station.want.dxcc')) || (newCall && t('station.newCall'));
   return (
     <Touchable
       testID="spot"

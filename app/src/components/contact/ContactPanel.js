@@ -1,5 +1,4 @@
 import { formatReport } from 'hamdigi-core/messages/fields.js';
-import { DEFAULT_REPEATS } from 'hamdigi-core/sequencer/attempt.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../Button';
@@ -11,9 +10,9 @@ const reportOrDash = reportDb => (reportDb === null ? '–' : formatReport(repor
 
 /**
  * The contact in hand: who, how far it has come, and the reports so far.
- * @param {{ attempt: import('hamdigi-core/sequencer/attempt.js').Attempt, entity: string | null, onResume?: () => void, onDismiss?: () => void }} props
+ * @param {{ attempt: import('hamdigi-core/sequencer/attempt.js').Attempt, repeats: number, entity: string | null, onResume?: () => void, onDismiss?: () => void }} props
  */
-export function ContactPanel({ attempt, entity, onResume, onDismiss }) {
+export function ContactPanel({ attempt, repeats, entity, onResume, onDismiss }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dxCall, dxGrid, state, step, sentStep, sends, sentDb, rcvdDb } = attempt;
@@ -21,7 +20,7 @@ export function ContactPanel({ attempt, entity, onResume, onDismiss }) {
   const isPaused = !isOver && Boolean(onResume);
   const isLive = !isOver && !isPaused;
   const color = isLive ? 'accent' : state === 'done' ? 'good' : 'muted';
-  const count = isLive && step === sentStep && sends > 1 ? ` ${sends}/${DEFAULT_REPEATS + 1}` : '';
+  const count = isLive && step === sentStep && sends > 1 ? ` ${sends}/${repeats + 1}` : '';
   const line = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE };
   return (
     <View testID="contact-panel" role="status" style={[styles.panel, isLive && styles.live]}>

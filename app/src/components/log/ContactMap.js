@@ -17,9 +17,9 @@ const NAMED_SQUARES = 3;
 
 /**
  * The contacts by locator, with a list of those under the marker that was tapped.
- * @param {{records: QsoRecord[], locator: string, heading: string, onOpen: (id: string) => void}} props
+ * @param {{records: QsoRecord[], locator: string, band: import('../../../assets/map/band').Band, heading: string, onOpen: (id: string) => void}} props
  */
-export function ContactMap({ records, locator, heading, onOpen }) {
+export function ContactMap({ records, locator, band, heading, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, dark } = useTheme();
@@ -45,9 +45,15 @@ export function ContactMap({ records, locator, heading, onOpen }) {
     page.current?.post(state);
   }, [loads, colors, dark, t, locator, squares, selection, isListing]);
 
+  useEffect(() => page.current?.post({ band }), [loads, band]);
+
+  const notes = [
+    unplacedCount > 0 && t('log.map.unplaced', { n: unplacedCount }),
+    band.heard.length > 0 && `● ${t('log.map.heard')}`,
+  ];
   return (
     <View style={styles.fill}>
-      <ListHeading text={unplacedCount > 0 ? `${heading} · ${t('log.map.unplaced', { n: unplacedCount })}` : heading} />
+      <ListHeading text={[heading, ...notes].filter(Boolean).join(' · ')} />
       <View style={styles.fill}>
         <PageHost
           ref={page}

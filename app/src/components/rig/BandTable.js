@@ -30,7 +30,15 @@ export function BandTable({ table, current, disabled, onPick, onAdd, onRemove })
     () =>
       table.map(entry => ({
         value: keyOf(entry),
-        label: [entry.band, entry.mode, formatMhz(entry.dialHz), entry.userAdded && '★'].filter(Boolean).join(' · '),
+        label: [
+          entry.band,
+          entry.mode,
+          formatMhz(entry.dialHz),
+          entry.userAdded && '★',
+          entry.isDxpedition && 'Fox/Hound',
+        ]
+          .filter(Boolean)
+          .join(' · '),
       })),
     [table],
   );

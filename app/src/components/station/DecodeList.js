@@ -1,13 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { SPACE } from '../theme';
+import { TapGuard, useTapGuard } from '../useTapGuard';
 
 /** After a touch the list holds still this long, so that a second tap lands on the row that was aimed at. */
 const SETTLE_MS = 700;
 const SCROLLED_BACK_PT = 8;
+/** More than any screen shows. A list that is scrolled further holds still. */
+const WATCHED_ROWS = 40;
 const NO_ANCHOR = { disabled: true };
 /**
  * For browsers. Rows are recycled, so one that kept the focus after a click would soon stand for another station: Space
@@ -18,8 +21,21 @@ const CLICKS_TAKE_NO_FOCUS = {
   onMouseDown: (/** @type {{ preventDefault: () => void }} */ event) => event.preventDefault(),
 };
 
+/** The rows and the headings above a row give its place. @param {{ key: string, kind: string }[]} rows */
+function placesOf(rows) {
+  const above = { row: 0, slot: 0 };
+  return new Map(
+    rows.slice(0, WATCHED_ROWS).map(({ key, kind }) => {
+      const place = `${above.row} ${above.slot}`;
+      above[kind === 'slot' ? 'slot' : 'row']++;
+      return [key, place];
+    }),
+  );
+}
+
 /**
- * Newest at the top. A tap can start a transmission, so new rows wait while the list is touched or scrolled back.
+ * Newest at the top. A tap can start a transmission, so new rows wait while the list is touched or scrolled back,
+ * and a row that has just moved takes no tap.
  * @template {{ key: string, kind: string }} Row
  * @param {{ rows: Row[], renderRow: (row: Row) => import('react').ReactElement, empty: import('react').ReactElement, newRowsLabel?: string }} props
  */
@@ -30,6 +46,7 @@ export function DecodeList({ rows, renderRow, empty, newRowsLabel }) {
   const [scrolledBack, setScrolledBack] = useState(false);
   const [shown, setShown] = useState(rows);
   if (shown !== rows && ((!touch && !scrolledBack) || shown.length === 0)) setShown(rows);
+  const isSteady = useTapGuard(useMemo(() => placesOf(shown), [shown]));
 
   useEffect(() => {
     if (touch !== 'settling') return undefined;
@@ -61,7 +78,11 @@ export function DecodeList({ rows, renderRow, empty, newRowsLabel }) {
         <FlashList
           ref={list}
           data={shown}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={({ item }) => (
+            <Guarded rowKey={item.key} isSteady={isSteady}>
+              {renderRow(item)}
+            </Guarded>
+          )}
           keyExtractor={row => row.key}
           getItemType={row => row.kind}
           maintainVisibleContentPosition={NO_ANCHOR}
@@ -80,6 +101,12 @@ export function DecodeList({ rows, renderRow, empty, newRowsLabel }) {
       )}
     </View>
   );
+}
+
+/** @param {{ rowKey: string, isSteady: ReturnType<typeof useTapGuard>, children: import('react').ReactNode }} props */
+function Guarded({ rowKey, isSteady, children }) {
+  const mayTap = useCallback((/** @type {number} */ touchMs) => isSteady(rowKey, touchMs), [isSteady, rowKey]);
+  return <TapGuard value={mayTap}>{children}</TapGuard>;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,5 @@
+import { isCq, isFree } from 'hamdigi-core/activity/rank.js';
+import { describePath } from 'hamdigi-core/activity/whereabouts.js';
 import { formatSigned } from 'hamdigi-core/signedText.js';
 import moment from 'moment';
 import { memo } from 'react';
@@ -8,115 +10,182 @@ import { Text, TextScaleLimit } from '../Text';
 import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET, useHasLargeText } from '../theme';
 import { Touchable } from '../Touchable';
 
-/** @typedef {{ text: string, snrDb: number, dtSec: number, offsetHz: number, entity: string | null }} ShownDecode */
+/**
+ * @typedef {import('hamdigi-core/decoding/session.js').Decode & {
+ *   entity: string | null, knownGrid: string | null, rank: import('hamdigi-core/activity/rank.js').Rank }} ShownDecode
+ */
 
-/** Widths in points of the SNR, DT and Hz columns, before the system's text scale. */
-const COLUMNS = [24, 40, 40];
+/** Widths in points of the columns, before the system's text scale. */
+const WIDTHS = { snr: 24, dt: 36, hz: 38, time: 62 };
 
 /** At this size a standard message still fits one line of a small phone. */
 const MESSAGE_SCALE = 1.7;
 
-const clockTime = (/** @type {number} */ utcMs) => moment.utc(utcMs).format('HH:mm:ss');
+export const clockTime = (/** @type {number} */ utcMs) => moment.utc(utcMs).format('HH:mm:ss');
 
-/** @param {{ cells: string[] }} props */
-function Figures({ cells }) {
+/** @param {{ column: keyof typeof WIDTHS, children: string }} props */
+function Figure({ column, children }) {
   const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
-  return cells.map((cell, column) => (
-    <Text
-      key={column}
-      variant="figure"
-      color="muted"
-      maxFontSizeMultiplier={BAR_TEXT_SCALE}
-      style={{ width: COLUMNS[column] * scale, textAlign: 'right' }}
-    >
-      {cell}
+  return (
+    <Text variant="figure" color="muted" style={{ width: WIDTHS[column] * scale, textAlign: 'right' }}>
+      {children}
     </Text>
-  ));
+  );
 }
 
-/** @param {{ startMs: number, mode: string, count: number, gapEndMs?: number }} props */
-export function SlotHeading({ startMs, mode, count, gapEndMs }) {
+/** @param {{ startMs: number, mode: string, count: number, gapEndMs?: number, isNarrow: boolean }} props */
+export function SlotHeading({ startMs, mode, count, gapEndMs, isNarrow }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (gapEndMs) {
-    return (
-      <Text variant="caption" color="warn" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.heading}>
-        {t('station.gap', { from: clockTime(startMs), to: clockTime(gapEndMs) })}
-      </Text>
-    );
-  }
   return (
-    <View testID="slot-heading" style={styles.heading}>
-      <Figures cells={['dB', 'DT', 'Hz']} />
-      <Text variant="figure" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.time}>
-        {clockTime(startMs)}
+    <TextScaleLimit value={BAR_TEXT_SCALE}>
+      {gapEndMs ? (
+        <Text variant="caption" color="warn" style={styles.heading}>
+          {t('station.gap', { from: clockTime(startMs), to: clockTime(gapEndMs) })}
+        </Text>
+      ) : (
+        <View testID="slot-heading" style={styles.heading}>
+          <Figure column="snr">dB</Figure>
+          <Text variant="figure" numberOfLines={1} style={styles.words}>
+            {clockTime(startMs)} · {mode} · {count}
+          </Text>
+          {!isNarrow && <Figure column="dt">DT</Figure>}
+          <Figure column="hz">Hz</Figure>
+        </View>
+      )}
+    </TextScaleLimit>
+  );
+}
+
+/** A wanted station's call, and whether it can be called without breaking in. @param {{ decode: ShownDecode }} props */
+function StationLine({ decode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [{ kind }] = decode.parts;
+  const free = isFree(decode);
+  return (
+    <View style={[styles.line, styles.grows]}>
+      <Text testID="decode-text" variant="monoBold" color={free ? 'good' : 'text'}>
+        {decode.call}
       </Text>
-      <Text variant="figure" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-        {mode} · {count}
+      <Text variant="caption" color={free ? 'good' : 'muted'} numberOfLines={1} style={styles.shrinks}>
+        {free ? `${t('station.free')} · ${kind.toUpperCase()}` : t('station.busy')}
       </Text>
     </View>
   );
 }
 
 /**
+ * A `decode` stands under its slot's heading. A `line` of the conversation and a wanted `station` show their own time.
  * @template {ShownDecode} D
- * @param {{ decode: D, isCq: boolean, forMe: boolean, newEntity: boolean, newCall: boolean, onPress?: (decode: D) => void }} props
+ * @param {object} props
+ * @param {'decode' | 'line' | 'station'} props.kind
+ * @param {D} props.decode
+ * @param {import('hamdigi-core/log/summary.js').Standing} props.standing
+ * @param {string | null} props.myGrid
+ * @param {boolean} props.isNarrow DT gives way, and so does the distance where there is a tag.
+ * @param {(decode: D) => void} [props.onPress]
+ * @param {(decode: D) => void} props.onLongPress
  */
-function Row({ decode, isCq, forMe, newEntity, newCall, onPress }) {
+function Row({ kind, decode, standing: { want, isWorked }, myGrid, isNarrow, onPress, onLongPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { text, snrDb, dtSec, offsetHz, entity } = decode;
-  const news = (newEntity && t('station.newEntity')) || (newCall && t('station.newCall'));
-  const spoken = [forMe && t('station.forMe'), text, `${Math.round(snrDb)} dB`, entity, news];
-  // Large text needs the whole width for the message, and the figures go under it.
-  const isNarrow = useHasLargeText();
-  const figures = <Figures cells={[formatSigned(snrDb), formatSigned(dtSec, 1), offsetHz.toFixed(0)]} />;
+  const { call, knownGrid, text, snrDb, dtSec, offsetHz, entity, rank } = decode;
+  const forMe = rank === 'toMe';
+  const isDim = isWorked && !forMe && rank !== 'partner';
+  const why = want ? t(`station.want.${want}`) : isWorked ? t('station.worked') : null;
+  const path = describePath(myGrid, { call, grid: knownGrid });
+  const status = kind === 'station' && t(isFree(decode) ? 'station.free' : 'station.busy');
+  const spoken = [forMe && t('station.forMe'), text, `${snrDb} dB`, entity, why, status, path];
+  const hasLargeText = useHasLargeText();
+  const tagCount = Number(forMe) + Number(want !== null);
   return (
     <Touchable
       testID="decode"
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
-      disabled={!onPress}
-      onPress={() => onPress?.(decode)}
-      style={({ pressed }) => [styles.row, forMe && styles.forMe, pressed && styles.pressed]}
+      disabled={!call}
+      onPress={onPress && (() => onPress(decode))}
+      onLongPress={() => onLongPress(decode)}
+      style={({ pressed }) => [styles.row, (forMe || rank === 'partner') && styles.ours, pressed && styles.pressed]}
     >
-      {!isNarrow && figures}
-      <View style={[styles.words, !isNarrow && styles.indented]}>
-        <Text
-          testID="decode-text"
-          maxFontSizeMultiplier={MESSAGE_SCALE}
-          variant={isCq || forMe ? 'monoBold' : 'mono'}
-          color={isCq ? 'good' : 'text'}
-        >
-          {text}
-        </Text>
-        <View style={styles.line}>
-          {isNarrow && figures}
-          <View style={[styles.facts, isNarrow && [styles.indented, styles.wrapping]]}>
-            <TextScaleLimit value={BAR_TEXT_SCALE}>
-              {forMe && <Tag solid label={t('station.forMe')} />}
-              {!!entity && (
-                <Text variant="caption" color={newEntity ? 'accent' : 'muted'} numberOfLines={1} style={styles.entity}>
-                  {entity}
-                </Text>
-              )}
-              {news && <Tag label={news} color={newEntity ? 'accent' : 'muted'} />}
-            </TextScaleLimit>
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        <Figure column="snr">{formatSigned(snrDb)}</Figure>
+        <View style={styles.words}>
+          <View style={[styles.line, hasLargeText && styles.wraps]}>
+            {kind === 'station' ? (
+              <StationLine decode={decode} />
+            ) : (
+              <Text
+                testID="decode-text"
+                maxFontSizeMultiplier={MESSAGE_SCALE}
+                variant={!isDim && (isCq(decode) || forMe) ? 'monoBold' : 'mono'}
+                color={isDim ? 'dim' : isCq(decode) ? 'good' : 'text'}
+                style={styles.grows}
+              >
+                {text}
+              </Text>
+            )}
+            {kind === 'decode' ? (
+              <View style={styles.figures}>
+                {!isNarrow && <Figure column="dt">{formatSigned(dtSec, 1)}</Figure>}
+                <Figure column="hz">{String(offsetHz)}</Figure>
+              </View>
+            ) : (
+              <Figure column="time">{clockTime(decode.slotStartMs)}</Figure>
+            )}
+          </View>
+          <View style={[styles.line, hasLargeText && styles.wraps]}>
+            {forMe && <Tag solid label={t('station.forMe')} />}
+            {want && <Tag solid={want === 'dxcc'} color={want === 'square' ? 'muted' : 'want'} label={why ?? ''} />}
+            {!(isNarrow && tagCount > 1) && (
+              <Text variant="caption" color={isDim ? 'dim' : 'muted'} numberOfLines={1} style={styles.grows}>
+                {[isDim && !want && why, entity].filter(Boolean).join(' · ')}
+              </Text>
+            )}
+            {tagCount < (isNarrow ? 1 : 2) && (
+              <Text variant="caption" color={isDim ? 'dim' : 'muted'} style={styles.path}>
+                {path}
+              </Text>
+            )}
           </View>
         </View>
-      </View>
+      </TextScaleLimit>
     </Touchable>
   );
 }
 
 export const DecodeRow = /** @type {typeof Row} */ (memo(Row));
 
+/** One of our own messages. @param {{ text: string, slotStartMs: number }} props */
+export function SentRow({ text, slotStartMs }) {
+  const styles = useStyles();
+  return (
+    <View testID="sent" accessible style={styles.row}>
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        <Text variant="figure" color="tx" style={styles.sent}>
+          TX
+        </Text>
+        <Text variant="mono" color="tx" maxFontSizeMultiplier={MESSAGE_SCALE} style={styles.words}>
+          {text}
+        </Text>
+        <Figure column="time">{clockTime(slotStartMs)}</Figure>
+      </TextScaleLimit>
+    </View>
+  );
+}
+
+/** Keeps the place of a station that has gone, so that those below it stay where they are. */
+export function VacantRow() {
+  return <View style={useStyles().row} />;
+}
+
 const useStyles = makeStyles(colors => ({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACE.s,
-    paddingVertical: 2,
+    paddingVertical: 1,
     backgroundColor: colors.panel,
   },
   row: {
@@ -128,13 +197,14 @@ const useStyles = makeStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  forMe: { backgroundColor: colors.highlight },
+  ours: { backgroundColor: colors.highlight },
   pressed: { backgroundColor: colors.pressed },
-  time: { flex: 1, marginLeft: SPACE.m },
-  words: { flex: 1 },
-  indented: { marginLeft: SPACE.m },
-  line: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap' },
-  facts: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACE.xs + 2 },
-  entity: { flexShrink: 1 },
+  words: { flex: 1, marginLeft: SPACE.s },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.xs + 2 },
+  wraps: { flexWrap: 'wrap' },
+  figures: { flexDirection: 'row' },
+  grows: { flexGrow: 1, flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
+  path: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  sent: { minWidth: WIDTHS.snr, textAlign: 'right' },
 }));

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../Text';
-import { BAR_TEXT_SCALE, makeStyles, SPACE, TARGET } from '../theme';
+import { makeStyles, SPACE, TARGET } from '../theme';
 import { Touchable } from '../Touchable';
 
-const FILTERS = /** @type {const} */ (['all', 'cq', 'me']);
+const FILTERS = /** @type {const} */ (['all', 'cq', 'wanted', 'me']);
 
 /** @param {{ value: (typeof FILTERS)[number], onChange: (value: (typeof FILTERS)[number]) => void }} props */
 export function FilterTabs({ value, onChange }) {
@@ -21,7 +21,12 @@ export function FilterTabs({ value, onChange }) {
           onPress={() => onChange(filter)}
           style={({ pressed }) => [styles.tab, filter === value && styles.chosen, pressed && styles.pressed]}
         >
-          <Text variant="label" color={filter === value ? 'accent' : 'muted'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text
+            variant="label"
+            color={filter === value ? 'accent' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+          >
             {t(`station.filter.${filter}`)}
           </Text>
         </Touchable>
@@ -31,13 +36,14 @@ export function FilterTabs({ value, onChange }) {
 }
 
 const useStyles = makeStyles(colors => ({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexShrink: 1 },
   tab: {
-    minWidth: TARGET + SPACE.xs,
+    flexShrink: 1,
+    minWidth: TARGET,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.s,
+    paddingHorizontal: SPACE.xs + 2,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',

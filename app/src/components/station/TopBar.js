@@ -36,6 +36,7 @@ function UtcClock({ now }) {
 
 /**
  * @param {object} props
+ * @param {boolean} props.isRuled False inside another bar.
  * @param {() => number} props.now
  * @param {Lamp} props.clock
  * @param {Lamp} props.connection
@@ -46,12 +47,12 @@ function UtcClock({ now }) {
  * @param {() => void} props.onDial
  * @param {() => void} props.onSettings
  */
-export function TopBar({ now, clock, connection, dial, dialStale, mode, onMode, onDial, onSettings }) {
+export function TopBar({ isRuled, now, clock, connection, dial, dialStale, mode, onMode, onDial, onSettings }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <TextScaleLimit value={TEXT_SCALE}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, isRuled && styles.ruled]}>
         <Touchable
           role="button"
           aria-label={`${t('station.dial', { dial })}, ${connection.label}`}
@@ -76,13 +77,12 @@ export function TopBar({ now, clock, connection, dial, dialStale, mode, onMode, 
 
 const useStyles = makeStyles(colors => ({
   bar: {
-    minHeight: TARGET + SPACE.s,
+    minHeight: TARGET + SPACE.xs,
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.panel,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.rule,
   },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.rule },
   cell: { minHeight: TARGET, justifyContent: 'center', paddingLeft: SPACE.s },
   dial: { flexGrow: 1, flexShrink: 1 },
   clock: { flexShrink: 1, paddingRight: SPACE.s },

@@ -12,11 +12,18 @@ import { makeStyles, useTheme } from '../theme';
 const MIN_HZ = 100;
 const MAX_HZ = 3200;
 const SCALE_HEIGHT = 20;
+/** Four digits and a gap. */
+const LABEL_WIDTH = 36;
+/** Both parities, and a little more. */
+const SLOTS_SHOWN = 2.2;
+const ROWS_PER_SEC = 7.5;
 const TICKS_HZ = Array.from({ length: 30 }, (_, index) => 200 + 100 * index);
 
 /** @param {number} hz @returns {`${number}%`} */
 const spanOf = hz => `${(100 * hz) / (MAX_HZ - MIN_HZ)}%`;
 const placeOf = (/** @type {number} */ hz) => spanOf(hz - MIN_HZ);
+/** @param {number} hz @param {number} width */
+const isLabelInside = (hz, width) => ((MAX_HZ - hz) * width) / (MAX_HZ - MIN_HZ) >= LABEL_WIDTH / 2 - 4;
 
 /**
  * Spectrum and waterfall under a frequency scale. Rows go straight to the canvas page and cause no render.
@@ -35,6 +42,8 @@ export function Waterfall({ subscribe, slotMs, widthHz, rxOffsetHz, txOffsetHz, 
   const page = useRef(/** @type {import('../pageDocument').PageHandle | null} */ (null));
   const [width, setWidth] = useState(1);
 
+  const labelStepHz = [500, 1000].find(hz => (hz * width) / (MAX_HZ - MIN_HZ) >= LABEL_WIDTH) ?? 2000;
+
   const sendLook = useCallback(
     () =>
       page.current?.post({
@@ -46,9 +55,10 @@ export function Waterfall({ subscribe, slotMs, widthHz, rxOffsetHz, txOffsetHz, 
           maxHz: MAX_HZ,
           floor: ROW_FLOOR,
           stepsPerDb: ROW_STEPS_PER_DB,
+          leastRows: Math.ceil((SLOTS_SHOWN * slotMs * ROWS_PER_SEC) / 1000),
         },
       }),
-    [colors, waterfall],
+    [colors, waterfall, slotMs],
   );
   useEffect(sendLook, [sendLook]);
   useEffect(
@@ -90,7 +100,7 @@ export function Waterfall({ subscribe, slotMs, widthHz, rxOffsetHz, txOffsetHz, 
           {TICKS_HZ.map(hz => (
             <View key={hz} style={[styles.tick, hz % 500 === 0 && styles.majorTick, { left: placeOf(hz) }]} />
           ))}
-          {TICKS_HZ.filter(hz => (width > 280 ? hz % 500 === 0 : hz % 1000 === 500)).map(hz => (
+          {TICKS_HZ.filter(hz => hz % labelStepHz === 0 && isLabelInside(hz, width)).map(hz => (
             <Text
               key={hz}
               variant="figure"

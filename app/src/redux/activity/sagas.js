@@ -1,24 +1,48 @@
-import { isSameStation } from 'hamdigi-core/callsign.js';
-import { getContext, select, takeEvery } from 'redux-saga/effects';
+import { fork, getContext, put, select, takeEvery } from 'redux-saga/effects';
 import { decodesHeard } from '../decodes/slice';
-import { selectMyCall } from '../operator/selectors';
+import { follow } from '../effects';
+import { selectIsLogEmpty } from '../log/selectors';
+import { selectTransmission } from '../ptt/selectors';
+import { messageSent } from './slice';
 
-/** A station that keeps calling, or is working us, makes the phone vibrate once. */
-const ALERT_AGAIN_MS = 2 * 60_000;
+/** @typedef {import('redux-saga').SagaIterator} Saga */
 
-/** @returns {import('redux-saga').SagaIterator} */
-export default function* activitySaga() {
+/** A station that keeps calling us, or a country that stays on the band, makes the phone vibrate once. */
+const ALERT_AGAIN_MS = { toMe: 2 * 60_000, dxcc: 60 * 60_000 };
+
+/** @returns {Saga} */
+function* alert() {
   /** @type {import('../services/types').Services} */
   const { haptics } = yield getContext('services');
-  /** @type {import('../decodes/slice').HeardDecode[]} */
-  let calls = [];
-  yield takeEvery(decodesHeard.match, function* ({ payload }) {
-    /** @type {string} */
-    const myCall = yield select(selectMyCall);
-    for (const decode of payload.decodes.filter(({ parts }) => parts.some(({ to }) => isSameStation(to, myCall)))) {
-      calls = calls.filter(({ slotStartMs }) => decode.slotStartMs - slotStartMs < ALERT_AGAIN_MS);
-      if (!calls.some(({ call: caller }) => caller === decode.call)) haptics.alert();
-      calls.push(decode);
-    }
-  });
+  /** @type {Map<string | null, number>} By call or by country. */
+  const quietUntilMs = new Map();
+  yield takeEvery(
+    decodesHeard.match,
+    /** @returns {Saga} */ function* ({ payload }) {
+      // With nothing in the log every country is new, which is no news.
+      const hasLog = !(yield select(selectIsLogEmpty));
+      let isNews = false;
+      for (const { rank, call, entity, slotStartMs } of payload.decodes) {
+        if (rank !== 'toMe' && !(rank === 'dxcc' && hasLog)) continue;
+        const subject = rank === 'toMe' ? call : entity;
+        quietUntilMs.forEach((ms, other) => ms <= slotStartMs && quietUntilMs.delete(other));
+        isNews ||= !quietUntilMs.has(subject);
+        quietUntilMs.set(subject, slotStartMs + ALERT_AGAIN_MS[rank]);
+      }
+      if (isNews) haptics.alert();
+    },
+  );
+}
+
+/** @param {import('../ptt/slice').Transmission} transmission @returns {Saga} */
+function* noteSent(transmission) {
+  if (transmission.kind !== 'digital' || transmission.phase !== 'onAir') return;
+  const { text, slotStartMs, offsetHz } = transmission;
+  yield put(messageSent({ text, slotStartMs, offsetHz }));
+}
+
+/** @returns {Saga} */
+export default function* activitySaga() {
+  yield fork(alert);
+  yield* follow(selectTransmission, noteSent);
 }

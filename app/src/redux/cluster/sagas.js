@@ -7,7 +7,7 @@ import { selectIsDemo } from '../connection/selectors';
 import { stopPressed } from '../connection/slice';
 import { selectDialTable } from '../rig/selectors';
 import { dialRequested } from '../rig/slice';
-import { offsetsMoved } from '../modem/slice';
+import { rxOffsetMoved } from '../modem/slice';
 import { waitUntil } from '../effects';
 import { selectActiveNode, selectSpotTuneRefusal } from './selectors';
 import {
@@ -109,7 +109,7 @@ function* tuneToSpot({ payload: spot }) {
   const { dialHz, ourMode, offsetHz } = tuningOf(spot, yield select(selectDialTable));
   if ((yield select(selectSpotTuneRefusal)) || !isDialInRange(dialHz)) return;
   yield put(dialRequested({ dialHz, mode: ourMode }));
-  if (offsetHz !== null) yield put(offsetsMoved({ rxOffsetHz: offsetHz }));
+  if (offsetHz !== null) yield put(rxOffsetMoved(offsetHz));
 }
 
 /** Stop leaves no socket open. Stopping the demo only ends the pause that the demo caused. @returns {Saga} */

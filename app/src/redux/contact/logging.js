@@ -1,11 +1,13 @@
 import { isSameStation } from 'hamdigi-core/callsign.js';
+import { lookupDxcc } from 'hamdigi-core/dxcc/lookup.js';
 import { MODES } from 'hamdigi-core/modes.js';
 import { call, put, select } from 'redux-saga/effects';
 import { waitUntil } from '../effects';
+import { selectStandingOf } from '../log/selectors';
 import { qsoCompleted } from '../log/slice';
 import { feed } from './feed';
 import { selectSequencer } from './selectors';
-import { lateContactNoted } from './slice';
+import { contactAnnounced } from './slice';
 
 /** A contact is logged as it was made, wherever the dial has gone since. @param {import('hamdigi-core/sequencer/exchange.js').Exchange} exchange */
 const recordOf = ({ dxCall, dxGrid, place, sentAs, sentDb, rcvdDb, startMs, heardMs, sentMs }) => ({
@@ -30,8 +32,13 @@ export function* logCompleted() {
     /** @type {ReturnType<typeof selectSequencer>} */
     const { completed, attempt } = yield select(selectSequencer);
     const [exchange] = completed;
-    yield put(qsoCompleted(recordOf(exchange)));
+    const record = recordOf(exchange);
+    const isNewEntity = !record.demo && (yield select(selectStandingOf))(record).want === 'dxcc';
+    yield put(qsoCompleted(record));
     yield call(feed, { type: 'filed', exchange });
-    if (!isSameStation(exchange.dxCall, attempt?.dxCall)) yield put(lateContactNoted(exchange.dxCall));
+    if (!isNewEntity && isSameStation(record.call, attempt?.dxCall)) continue;
+    yield put(
+      contactAnnounced({ call: record.call, newEntity: (isNewEntity && lookupDxcc(record.call)?.name) || null }),
+    );
   }
 }

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../../test/fakeServices';
 import { goOnAir, T0, until, wait } from '../../../test/onAir';
 import { receivePressed, stopPressed } from '../connection/slice';
 import { selectSlots } from '../decodes/selectors';
-import { modeChosen, offsetsMoved } from '../modem/slice';
+import { modeChosen, txOffsetSet } from '../modem/slice';
 import { haltPressed } from '../ptt/slice';
 import { selectReceiverSettings } from '../receiver/selectors';
 import { dialRequested, dialStated } from '../rig/slice';
@@ -31,7 +31,7 @@ test.each(['lease', 'cat', 'vox'])('a tapped CQ becomes one log record, with PTT
   expect(app.log()).toMatchObject([
     { call: 'K0ZZB', grid: 'EN34', mode: 'FT8', rstSent: '-12', rstRcvd: '-05', startMs: T0, endMs: T0 + 60000 },
   ]);
-  expect(app.log()[0].freqHz).toBe(14_074_600);
+  expect(app.log()[0].freqHz).toBe(14_075_500);
   expect([app.isArmed(), app.radio.keyed, app.radio.keyings]).toEqual([false, false, ptt === 'vox' ? 0 : 3]);
 });
 
@@ -111,7 +111,7 @@ test('a caller found late never cuts off my RR73', async () => {
 
 test('halting and resuming keeps even slots; a tap moves RX and parity, and TX unless its offset is held', async () => {
   const app = await goOnAir({ settings: { holdTxOffset: true } });
-  app.dispatch(offsetsMoved({ txOffsetHz: 1850 }));
+  app.dispatch(txOffsetSet(1850));
   app.dispatch(parityChosen('even'));
   app.dispatch(cqPressed());
   await until(4000);
@@ -132,7 +132,7 @@ test('halting and resuming keeps even slots; a tap moves RX and parity, and TX u
 
   app.dispatch(settingsChanged({ holdTxOffset: false }));
   app.tap('CQ JA0ZZC PM95', { offsetHz: 3400 });
-  expect(app.state().modem).toMatchObject({ rxOffsetHz: 3000, txOffsetHz: 3000 });
+  expect([app.state().modem.rxOffsetHz, app.state().settings.values.txOffsetHz]).toEqual([3000, 3000]);
 });
 
 test('after a 10 s loss of the link the reports are kept, nothing is sent, and one tap resumes', async () => {

@@ -6,6 +6,7 @@ import { nextTurnMs } from 'hamdigi-core/sequencer/turns.js';
 import { selectMode, selectTxOffsetHz } from '../modem/selectors';
 import { selectMyCall, selectMyGrid } from '../operator/selectors';
 import { selectSentSlotMs } from '../ptt/selectors';
+import { selectSettings } from '../settings/selectors';
 import { selectTravelMs } from '../transmit/selectors';
 
 /** @typedef {import('../store').RootState} RootState */
@@ -14,12 +15,14 @@ import { selectTravelMs } from '../transmit/selectors';
 export const selectSequencer = (/** @type {RootState} */ state) => state.contact.sequencer;
 /** Armed: the sequencer will send by itself. */
 export const selectIsArmed = (/** @type {RootState} */ state) => selectSequencer(state).armed;
-export const selectLateCall = (/** @type {RootState} */ state) => state.contact.lateCall;
+export const selectContactNews = (/** @type {RootState} */ state) => state.contact.news;
+/** Only FT8 has Foxes. */
+export const selectIsHound = (/** @type {RootState} */ state) => state.contact.isHound && selectMode(state) === 'FT8';
 
 /** Our own side of a contact. @type {(state: RootState) => import('hamdigi-core/sequencer/messages.js').Operator} */
 export const selectOperator = createSelector(
-  [selectMyCall, selectMyGrid, selectTxOffsetHz],
-  (myCall, myGrid, txOffsetHz) => ({ myCall, myGrid, txOffsetHz }),
+  [selectMyCall, selectMyGrid, selectTxOffsetHz, state => selectSettings(state).repeats, selectIsHound],
+  (myCall, myGrid, txOffsetHz, repeats, hound) => ({ myCall, myGrid, txOffsetHz, repeats, hound }),
   { memoize: lruMemoize },
 );
 
@@ -28,7 +31,7 @@ export const selectWaitingCallers = createSelector(
   [state => selectSequencer(state).waiting, state => selectSequencer(state).attempt],
   (waiting, attempt) =>
     /** @type {import('../decodes/slice').HeardDecode[]} */ (waiting).filter(
-      ({ call }) => attempt?.state !== 'calling' || !isSameStation(call, attempt.dxCall),
+      ({ call }) => !attempt?.step || attempt.state === 'abandoned' || !isSameStation(call, attempt.dxCall),
     ),
 );
 

@@ -7,6 +7,7 @@ import { haltPressed, txStopped } from '../ptt/slice';
 /** @typedef {import('hamdigi-core/sequencer/sequencer.js').SequencerEvent} SequencerEvent */
 /** @typedef {import('hamdigi-core/sequencer/messages.js').Step} Step */
 /** @template P @typedef {import('@reduxjs/toolkit').ActionCreatorWithPayload<P>} Creator */
+/** A contact that was logged while another was in hand, or that is the first with its country. @typedef {{ call: string, newEntity: string | null }} News */
 
 export const enablePressed = createAction('contact/enablePressed');
 export const cqPressed = createAction('contact/cqPressed');
@@ -21,14 +22,20 @@ export const stepPicked = createAction('contact/stepPicked');
 /** @type {Creator<import('hamdigi-core/modes.js').Parity>} */
 export const parityChosen = createAction('contact/parityChosen');
 export const contactDismissed = createAction('contact/contactDismissed');
-/** The call of a contact that was logged while another was in hand, or null to take the word of it away. @type {Creator<string | null>} */
-export const lateContactNoted = createAction('contact/lateContactNoted');
+/** Calls a station that need not have been heard. @type {Creator<string>} */
+export const dxCallEntered = createAction('contact/dxCallEntered');
+/** @type {Creator<boolean>} */
+export const houndSwitched = createAction('contact/houndSwitched');
+export const clearOffsetRequested = createAction('contact/clearOffsetRequested');
+/** Null takes the word of it away. @type {Creator<News | null>} */
+export const contactAnnounced = createAction('contact/contactAnnounced');
 /** For the sagas, which have asked `selectTxRefusal`. @type {Creator<{ events: SequencerEvent[], operator: import('hamdigi-core/sequencer/messages.js').Operator }>} */
 export const sequencerFed = createAction('contact/sequencerFed');
 
 const initialState = {
   sequencer: createSequencer(),
-  lateCall: /** @type {string | null} */ (null),
+  isHound: false,
+  news: /** @type {News | null} */ (null),
 };
 
 /** For the events that name no call. */
@@ -50,7 +57,8 @@ function eventsOf(action) {
  * @param {typeof initialState} state @param {import('@reduxjs/toolkit').Action} action @returns {typeof initialState}
  */
 export default function contactReducer(state = initialState, action) {
-  if (lateContactNoted.match(action)) return { ...state, lateCall: action.payload };
+  if (contactAnnounced.match(action)) return { ...state, news: action.payload };
+  if (houndSwitched.match(action)) return { ...state, isHound: action.payload };
 
   const { events, operator } = sequencerFed.match(action)
     ? action.payload

@@ -44,8 +44,8 @@ function selectTurnAction(state, utcMs) {
   return current.phase === 'keying' ? txReleased() : null;
 }
 
-/** Sends in each of our slots, until it is cancelled. @returns {SagaIterator} */
-export function* takeTurns() {
+/** Sends in each of our slots, until it is cancelled. @param {() => SagaIterator} beforeTurn @returns {SagaIterator} */
+export function* takeTurns(beforeTurn) {
   /** @type {import('../services/types').Services} */
   const { time } = yield getContext('services');
   const { utcNow } = yield getContext('live');
@@ -65,6 +65,7 @@ export function* takeTurns() {
     } else if (isFree && spareMs <= HANDOVER_MARGIN_MS && readyForMs !== slotStartMs) {
       readyForMs = slotStartMs;
       yield call(feed, { type: 'turn', slotStartMs });
+      yield call(beforeTurn);
       // A late start keys at once, and the knob may have been turned since the last reading.
       if (spareMs <= 0) yield call(readDialNow);
     } else {

@@ -9,9 +9,10 @@ import { placeChanged } from '../place/slice';
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
 
 /**
- * @typedef {import('hamdigi-core/decoding/session.js').Decode & import('hamdigi-core/bands/placeHistory.js').Stamp & { entity: string | null }} HeardDecode
+ * `knownGrid` may be from an earlier message of the same station.
+ * @typedef {{ knownGrid: string | null, entity: string | null, rank: import('hamdigi-core/activity/rank.js').Rank, priority: number, isWanted: boolean }} Appraisal
+ * @typedef {import('hamdigi-core/decoding/session.js').Decode & import('hamdigi-core/bands/placeHistory.js').Stamp & Appraisal} HeardDecode
  * @typedef {{ mode: ModeName, startMs: number, decodes: HeardDecode[], gapEndMs?: number }} Slot A run of slots that were missed has `gapEndMs`.
- * @typedef {'all' | 'cq' | 'me'} Filter
  */
 
 /** A quarter of an hour of FT8. Older decodes are of no use for calling, and the list stays light. */
@@ -20,7 +21,6 @@ const MAX_SLOTS = 60;
 const initialState = {
   /** Newest first. */
   slots: /** @type {Slot[]} */ ([]),
-  filter: /** @type {Filter} */ ('all'),
   lastEnd: /** @type {SlotEnd | null} */ (null),
   /** Whole slots in a row that had audio and no decode. */
   emptySlots: 0,
@@ -64,9 +64,6 @@ const slice = createSlice({
         gapEndMs: payload.toMs,
       });
     },
-    filterChosen(state, /** @type {Action<Filter>} */ { payload }) {
-      state.filter = payload;
-    },
   },
   extraReducers: builder =>
     builder
@@ -86,10 +83,9 @@ const slice = createSlice({
       // A made-up station must never be tapped on a real radio, so demo decodes do not outlive their session.
       .addCase(sessionStarted, (state, { payload: type }) => ({
         ...initialState,
-        filter: state.filter,
         slots: type === 'demo' ? [] : state.slots.filter(slot => !slot.decodes.some(decode => decode.demo)),
       })),
 });
 
-export const { decodesHeard, slotEnded, slotsMissed, filterChosen } = slice.actions;
+export const { decodesHeard, slotEnded, slotsMissed } = slice.actions;
 export default slice.reducer;

@@ -1,7 +1,7 @@
-import { lookupDxcc } from 'hamdigi-core/dxcc/lookup.js';
 import { createReceiver } from 'hamdigi-core/receiver/receiver.js';
 import { buffers, channel } from 'redux-saga';
-import { call, fork, getContext, put, take } from 'redux-saga/effects';
+import { call, fork, getContext, put, select, take } from 'redux-saga/effects';
+import { appraise } from '../activity/appraise';
 import { engineError } from '../connection/connectionError';
 import { TICK_MS } from '../connection/link';
 import { selectLinkId, selectSessionType } from '../connection/selectors';
@@ -18,12 +18,8 @@ import { selectReceiverSettings } from './selectors';
 /** @param {import('hamdigi-core/decoding/session.js').Decode[]} decodes @returns {Saga} */
 function* publish(decodes) {
   const stamp = yield call(getStamper);
-  const described = decodes.map(decode => ({
-    ...decode,
-    ...stamp(decode),
-    entity: (decode.call && lookupDxcc(decode.call)?.name) || null,
-  }));
-  yield put(decodesHeard({ decodes: described }));
+  const state = yield select();
+  yield put(decodesHeard({ decodes: decodes.map(decode => appraise(state, { ...decode, ...stamp(decode) })) }));
 }
 
 /**

@@ -1,4 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { DEFAULT_OFFSET_HZ } from 'hamdigi-core/modes.js';
+import { DEFAULT_REPEATS } from 'hamdigi-core/sequencer/attempt.js';
 
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
 
@@ -11,14 +13,18 @@ export const DEFAULTS = {
   orientation: /** @type {'auto' | 'portrait' | 'landscape'} */ ('auto'),
   ntpServer: 'time.cloudflare.com',
   depth: /** @type {'fast' | 'normal' | 'deep'} */ ('deep'),
-  /** The waterfall's share of the Station screen. */
-  split: 0.36,
+  /** The waterfall's share of the Station screen: above the decodes, and beside them. */
+  split: 0.21,
+  splitBeside: 0.42,
   mode: /** @type {ModeName} */ ('FT8'),
   connectionType: /** @type {'lan' | 'relay'} */ ('lan'),
   lanPort: 5555,
   /** Peak amplitude of transmit audio, 0 to 1. Low, so that an unadjusted radio is not overdriven. */
   txGain: 0.1,
-  holdTxOffset: false,
+  txOffsetHz: DEFAULT_OFFSET_HZ,
+  isTxOffsetOwn: false,
+  holdTxOffset: true,
+  repeats: DEFAULT_REPEATS,
   timeoutTimerConfirmed: false,
   relayUrl: '',
   relayUser: '',

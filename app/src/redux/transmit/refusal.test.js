@@ -2,7 +2,7 @@ import en from '../../../assets/locales/en.json';
 import { goOnAir, until, wait } from '../../../test/onAir';
 import { linkOpened, stopPressed } from '../connection/slice';
 import { cqPressed, enablePressed, messageEdited } from '../contact/slice';
-import { offsetsMoved, voiceChosen } from '../modem/slice';
+import { txOffsetSet, voiceChosen } from '../modem/slice';
 import { selectSettings } from '../settings/selectors';
 import { settingsChanged } from '../settings/slice';
 import { selectTxRefusal } from './refusal';
@@ -39,6 +39,7 @@ test.each(Object.keys(REASONS))('%s refuses Enable TX, CQ, a tap, Tune and a dir
     text: 'CQ G9ZZA IO91',
     step: 'cq',
     dxCall: null,
+    offsetHz: 1500,
     slotStartMs: Date.now() - 1000,
   });
   const presses = [enablePressed(), cqPressed(), tunePressed(), request].map(action => () => app.dispatch(action));
@@ -69,10 +70,10 @@ test('the top of the signal counts for the band edge, and moving there while arm
   const app = await goOnAir();
   await app.radio.setDialHz(14_348_000);
   await wait(1500);
-  app.dispatch(offsetsMoved({ txOffsetHz: 1950 }));
+  app.dispatch(txOffsetSet(1950));
   app.dispatch(cqPressed());
   expect(app.isArmed()).toBe(true);
-  app.dispatch(offsetsMoved({ txOffsetHz: 1951 }));
+  app.dispatch(txOffsetSet(1951));
   expect([app.isArmed(), app.notice()]).toEqual([false, 'outOfBand']);
 });
 

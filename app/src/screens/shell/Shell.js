@@ -18,7 +18,7 @@ import { TxSection } from './TxSection';
 
 /**
  * What surrounds every screen. With no `tabBar`, as on the first start, there is no TX bar either. Station places the
- * TX notices itself, where they move no row and no button.
+ * TX state, its notices and Halt TX itself, where they move no row and no button.
  * @param {{ tabBar: import('react').ReactNode, isOnStation: boolean, children: import('react').ReactNode }} props
  */
 export function Shell({ tabBar, isOnStation, children }) {
@@ -34,7 +34,7 @@ export function Shell({ tabBar, isOnStation, children }) {
     <HaltContext value={canHalt ? halt : null}>
       <Frame
         tabBar={tabBar}
-        txBar={tabBar && <TxSection onHalt={halt} />}
+        txBar={tabBar && !isOnStation && <TxSection />}
         canHalt={canHalt}
         onTouch={() => dispatch(operatorTouched())}
       >

@@ -1,7 +1,7 @@
 import { MODES } from 'hamdigi-core/modes.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { TxBar } from '../../components/TxBar';
+import { TxBar, TxLine } from '../../components/TxBar';
 import { useNow } from '../../components/useNow';
 import {
   selectIsListenOnly,
@@ -16,11 +16,12 @@ import { selectTransmission } from '../../redux/ptt/selectors';
 
 /** @typedef {import('../../redux/store').RootState} RootState */
 
-/** One component for every state, so that Halt TX is never replaced under a finger. @param {{ onHalt: () => void }} props */
-export function TxSection({ onHalt }) {
+/** One component for every state, so that Halt TX is never replaced under a finger. @param {{ isLine?: boolean }} props */
+export function TxSection({ isLine }) {
   const { t } = useTranslation();
   const { slotMs, txStartMs } = MODES[useSelector(selectMode)];
-  const bar = { now: useLive().utcNow, slotMs, onHalt };
+  const bar = { now: useLive().utcNow, slotMs };
+  const Bar = isLine ? TxLine : TxBar;
   const transmission = useSelector(selectTransmission);
   const isArmed = useSelector(selectIsArmed);
   const nowMs = useNow(bar.now, isArmed ? 1000 : 60_000);
@@ -35,23 +36,18 @@ export function TxSection({ onHalt }) {
     const { phase, vox } = transmission;
     const detail = transmission.kind === 'digital' ? transmission.text : t(`txBar.${transmission.kind}`);
     const title = t(`txBar.${phase === 'onAir' && vox ? 'unconfirmed' : phase}`);
-    return <TxBar {...bar} state={phase === 'keying' ? 'armed' : 'onAir'} title={title} detail={detail} />;
+    return <Bar {...bar} state={phase === 'keying' ? 'armed' : 'onAir'} title={title} detail={detail} />;
   }
   if (isArmed) {
     const seconds = Math.max(0, Math.round((nextSlotMs + txStartMs - nowMs) / 1000));
     return (
-      <TxBar
-        {...bar}
-        state="armed"
-        title={due ? t('txBar.armedIn', { seconds }) : t('txBar.armed')}
-        detail={due?.text}
-      />
+      <Bar {...bar} state="armed" title={due ? t('txBar.armedIn', { seconds }) : t('txBar.armed')} detail={due?.text} />
     );
   }
   if (!isReceiving)
-    return <TxBar {...bar} state="off" title={t(isOpen ? 'connection.status.connecting' : 'txBar.off')} />;
+    return <Bar {...bar} state="off" title={t(isOpen ? 'connection.status.connecting' : 'txBar.off')} />;
   return (
-    <TxBar
+    <Bar
       {...bar}
       state="receiving"
       title={t(isNotLive ? 'txBar.notLive' : isListenOnly ? 'txBar.listenOnly' : 'txBar.receiving')}

@@ -1,57 +1,73 @@
+import { MODES } from 'hamdigi-core/modes.js';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { makeStyles, SPACE } from '../../components/theme';
-import { selectIsListenOnly, selectIsSessionOpen } from '../../redux/connection/selectors';
+import { HaltButton, HaltContext } from '../../components/HaltButton';
+import { SlotProgress } from '../../components/SlotProgress';
+import { ActionBar, HoldSwitch } from '../../components/station/ActionBar';
+import { HALT_WIDTH } from '../../components/theme';
+import { selectIsListenOnly, selectIsReceiving, selectIsSessionOpen } from '../../redux/connection/selectors';
 import { demoPressed, receivePressed, stopPressed } from '../../redux/connection/slice';
 import { selectIsArmed } from '../../redux/contact/selectors';
 import { cqPressed, enablePressed } from '../../redux/contact/slice';
+import { useLive } from '../../redux/live';
 import { txStopped } from '../../redux/ptt/slice';
+import { selectSettings } from '../../redux/settings/selectors';
+import { settingsChanged } from '../../redux/settings/slice';
 
-/** From Receive to Stop the buttons keep their places, and Demo is not offered. @param {{ vertical: boolean }} props */
-export function ActionsSection({ vertical }) {
+/** From Receive to Stop the buttons keep their places, and Demo is not offered. @param {{ status?: import('react').ReactNode }} props */
+export function ActionsSection({ status }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const styles = useStyles();
+  const { utcNow } = useLive();
   const isOpen = useSelector(selectIsSessionOpen);
+  const isReceiving = useSelector(selectIsReceiving);
   const isArmed = useSelector(selectIsArmed);
   const isListenOnly = useSelector(selectIsListenOnly);
-  const style = vertical ? styles.stacked : isOpen ? styles.third : styles.button;
+  const { holdTxOffset, mode } = useSelector(selectSettings);
+  const canHalt = useContext(HaltContext) !== null;
+  const place = (/** @type {number} */ flex) => (isOpen ? { flex } : styles.free);
   return (
-    <View style={[styles.bar, vertical ? styles.column : styles.row]}>
+    <ActionBar
+      status={status}
+      progress={
+        isReceiving && <SlotProgress now={utcNow} slotMs={MODES[mode].slotMs} color={canHalt ? 'tx' : 'accent'} />
+      }
+    >
       <Button
         compact
-        style={style}
+        style={place(1)}
         kind={isOpen ? 'plain' : 'primary'}
         label={t(isOpen ? 'station.stop' : 'station.receive')}
         onPress={() => dispatch(isOpen ? stopPressed() : receivePressed())}
       />
-      {!isOpen && <Button compact style={style} label={t('station.demo')} onPress={() => dispatch(demoPressed())} />}
-      <Button compact style={style} label="CQ" disabled={isListenOnly} onPress={() => dispatch(cqPressed())} />
+      {!isOpen && (
+        <Button compact style={styles.free} label={t('station.demo')} onPress={() => dispatch(demoPressed())} />
+      )}
+      <Button compact style={place(0.7)} label="CQ" disabled={isListenOnly} onPress={() => dispatch(cqPressed())} />
       <Button
         compact
-        style={style}
+        style={place(1.3)}
         kind={isArmed ? 'txOutline' : 'plain'}
         label={t(isArmed ? 'station.disableTx' : 'station.enableTx')}
         disabled={isListenOnly}
         onPress={() => dispatch(isArmed ? txStopped(null) : enablePressed())}
       />
-    </View>
+      <HaltButton compact style={styles.halt} />
+      {isOpen && !canHalt && (
+        <HoldSwitch
+          value={holdTxOffset}
+          disabled={isListenOnly}
+          onChange={value => dispatch(settingsChanged({ holdTxOffset: value }))}
+        />
+      )}
+    </ActionBar>
   );
 }
 
-const useStyles = makeStyles(colors => ({
-  bar: {
-    gap: SPACE.xs + 2,
-    paddingHorizontal: SPACE.s,
-    paddingVertical: SPACE.xs + 2,
-    backgroundColor: colors.panel,
-    borderColor: colors.rule,
-  },
-  row: { flexDirection: 'row', borderTopWidth: 1 },
-  column: { width: 104 + 2 * SPACE.s + 1, justifyContent: 'flex-end', borderLeftWidth: 1 },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
-  third: { flex: 1 },
-  stacked: { flex: 1, maxHeight: 96 },
-}));
+const styles = StyleSheet.create({
+  free: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
+  halt: { width: HALT_WIDTH },
+});

@@ -3,42 +3,52 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { DecodeList } from '../../components/station/DecodeList';
-import { DecodeRow, SlotHeading } from '../../components/station/DecodeRow';
-import { selectConnection, selectIsListenOnly, selectIsReceiving } from '../../redux/connection/selectors';
+import { DecodeRow, SentRow, SlotHeading, VacantRow } from '../../components/station/DecodeRow';
+import { selectFilter, selectListRows } from '../../redux/activity/selectors';
+import { selectConnection, selectIsListenOnly, selectSessionType } from '../../redux/connection/selectors';
 import { decodeTapped } from '../../redux/contact/slice';
-import { selectEmptyReason, selectFilter, selectListRows } from '../../redux/decodes/selectors';
-import { selectNewFlags } from '../../redux/log/selectors';
+import { selectEmptyReason } from '../../redux/decodes/selectors';
+import { selectStandingOf } from '../../redux/log/selectors';
 import { selectMode } from '../../redux/modem/selectors';
+import { selectMyGrid } from '../../redux/operator/selectors';
 import { selectSettings } from '../../redux/settings/selectors';
 
-/** @param {{ onSetup: () => void }} props */
-export function DecodesSection({ onSetup }) {
+/** @typedef {import('../../redux/decodes/slice').HeardDecode} HeardDecode */
+
+/** @param {{ isNarrow: boolean, onInspect: (decode: HeardDecode) => void, onSetup: () => void }} props */
+export function DecodesSection({ isNarrow, onInspect, onSetup }) {
   const dispatch = useDispatch();
   const rows = useSelector(selectListRows);
   const filter = useSelector(selectFilter);
-  const newFlagsOf = useSelector(selectNewFlags);
+  const standingOf = useSelector(selectStandingOf);
+  const myGrid = useSelector(selectMyGrid);
   const mode = useSelector(selectMode);
-  const session = useSelector(
-    (/** @type {import('../../redux/store').RootState} */ state) => selectConnection(state).type,
-  );
-  const isReceiving = useSelector(selectIsReceiving);
+  const session = useSelector(selectSessionType);
   const isListenOnly = useSelector(selectIsListenOnly);
-  const tap = useCallback(
-    (/** @type {import('../../redux/decodes/slice').HeardDecode} */ decode) => dispatch(decodeTapped(decode)),
-    [dispatch],
-  );
+  const tap = useCallback((/** @type {HeardDecode} */ decode) => dispatch(decodeTapped(decode)), [dispatch]);
 
   /** @param {(typeof rows)[number]} row */
   function renderRow(row) {
+    if (row.kind === 'vacant') return <VacantRow />;
+    if (row.kind === 'sent') return <SentRow {...row.sent} />;
     if (row.kind === 'slot') {
       const { decodes, ...slot } = row.slot;
-      return <SlotHeading {...slot} count={decodes.length} />;
+      return <SlotHeading {...slot} count={decodes.length} isNarrow={isNarrow} />;
     }
-    const { decode, isCq, forMe } = row;
-    const { call, dialHz } = decode;
-    const flags = call ? newFlagsOf({ call, freqHz: dialHz, mode: decode.mode }) : { newEntity: false, newCall: false };
-    const canCall = isReceiving && !isListenOnly && !!call;
-    return <DecodeRow {...{ decode, isCq, forMe }} {...flags} onPress={canCall ? tap : undefined} />;
+    const { kind, decode } = row;
+    const standing = standingOf({
+      call: decode.call,
+      grid: decode.knownGrid,
+      freqHz: decode.dialHz,
+      mode: decode.mode,
+    });
+    return (
+      <DecodeRow
+        {...{ kind, decode, standing, myGrid, isNarrow }}
+        onPress={isListenOnly ? undefined : tap}
+        onLongPress={onInspect}
+      />
+    );
   }
 
   // A new filter, mode or session is the operator's own doing, so it starts a new list rather than waiting behind a held one.
@@ -55,7 +65,9 @@ export function DecodesSection({ onSetup }) {
 /** @param {{ onSetup: () => void }} props */
 function NoDecodes({ onSetup }) {
   const { t } = useTranslation();
-  const reason = useSelector(selectEmptyReason);
+  const filter = useSelector(selectFilter);
+  const why = useSelector(selectEmptyReason);
+  const reason = why === 'filtered' && (filter === 'wanted' || filter === 'me') ? filter : why;
   const { localIp } = useSelector(selectConnection).network;
   const { lanPort } = useSelector(selectSettings);
   return (

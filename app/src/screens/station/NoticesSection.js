@@ -6,9 +6,9 @@ import { selectAudioVerdict, selectConnectionError } from '../../redux/connectio
 import { selectCutDepth, selectEmptyReason } from '../../redux/decodes/selectors';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { DialNotices } from '../transmit/DialNotices';
+import { ContactNews } from './ContactNews';
 import { HolderNotice } from './HolderNotice';
 import { ReadinessNotices } from './ReadinessNotices';
-import { selectLateCall } from '../../redux/contact/selectors';
 
 /** The one thing that most needs the operator's attention; the screen has no room for more. @param {{ onSetup: () => void }} props */
 export function NoticesSection({ onSetup }) {
@@ -18,7 +18,6 @@ export function NoticesSection({ onSetup }) {
   const listSaysSilent = useSelector(selectEmptyReason) === 'silent';
   const clockHintSec = useSelector(selectClockHintSec);
   const cutDepth = useSelector(selectCutDepth);
-  const lateCall = useSelector(selectLateCall);
   if (error) return <ConnectionBanner action={{ label: t('tabs.setup'), onPress: onSetup }} />;
   const warning =
     (audio !== 'normal' && !listSaysSilent && t(`connection.audio.${audio}`)) ||
@@ -30,7 +29,7 @@ export function NoticesSection({ onSetup }) {
       <HolderNotice />
       <DialNotices />
       <ReadinessNotices />
-      {lateCall && <Banner tone="good" text={t('contact.lateLogged', { call: lateCall })} />}
+      <ContactNews />
     </>
   );
 }

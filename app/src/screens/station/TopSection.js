@@ -20,8 +20,8 @@ const STATUS_COLORS = /** @type {const} */ ({
   error: 'bad',
 });
 
-/** @param {{ onDial: () => void, onSettings: () => void }} props */
-export function TopSection({ onDial, onSettings }) {
+/** @param {{ isRuled: boolean, onDial: () => void, onSettings: () => void }} props */
+export function TopSection({ isRuled, onDial, onSettings }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { utcNow } = useLive();
@@ -34,6 +34,7 @@ export function TopSection({ onDial, onSettings }) {
   const offset = offsetMs === null ? t('station.noSync') : `${formatSigned(offsetMs / 1000, 1)} s`;
   return (
     <TopBar
+      isRuled={isRuled}
       now={utcNow}
       clock={{ label: stale ? t('station.stale', { offset }) : offset, color: grade === 'unknown' ? 'muted' : grade }}
       connection={

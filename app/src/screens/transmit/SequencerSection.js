@@ -9,8 +9,8 @@ import { MessageRow } from '../../components/contact/MessageRow';
 import { Labelled } from '../../components/Labelled';
 import { Section } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
+import { Stepper } from '../../components/Stepper';
 import { SPACE } from '../../components/theme';
-import { Toggle } from '../../components/Toggle';
 import { selectIsListenOnly } from '../../redux/connection/selectors';
 import { selectMessages, selectNextMessage, selectSequencer } from '../../redux/contact/selectors';
 import { messageEdited, parityChosen, stepPicked } from '../../redux/contact/slice';
@@ -20,10 +20,13 @@ import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
 import { findMessageProblem } from '../../redux/transmit/refusal';
 import { tunePressed } from '../../redux/transmit/slice';
+import { TxGain } from '../setup/TxGain';
 
+/** In FT8 the watchdog ends TX before that. */
+const MAX_REPEATS = 20;
 const PARITIES = /** @type {const} */ (['even', 'odd']);
 
-/** The six messages, the slots they go in, and Tune. */
+/** The six messages, the slots they go in, and Tune with the gain that it serves to set. */
 export function SequencerSection() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -32,7 +35,7 @@ export function SequencerSection() {
   const next = useSelector(selectNextMessage);
   const hasCall = Boolean(useSelector(selectMyCall));
   const readOnly = useSelector(selectIsListenOnly);
-  const { holdTxOffset } = useSelector(selectSettings);
+  const { repeats } = useSelector(selectSettings);
   const isTuning = useSelector(selectTransmission)?.kind === 'tune';
 
   /** @param {string} text */
@@ -68,11 +71,14 @@ export function SequencerSection() {
         onChange={value => dispatch(parityChosen(value))}
         disabled={readOnly}
       />
-      <Toggle
-        label={t('contact.holdOffset')}
-        hint={t('contact.holdOffsetHint')}
-        value={holdTxOffset}
-        onChange={value => dispatch(settingsChanged({ holdTxOffset: value }))}
+      <Stepper
+        label={t('contact.repeats')}
+        hint={t('contact.repeatsHint')}
+        unit="×"
+        min={0}
+        max={MAX_REPEATS}
+        value={repeats}
+        onChange={value => dispatch(settingsChanged({ repeats: value }))}
         disabled={readOnly}
       />
       <Labelled
@@ -87,6 +93,7 @@ export function SequencerSection() {
           disabled={readOnly}
         />
       </Labelled>
+      <TxGain />
     </Section>
   );
 }
