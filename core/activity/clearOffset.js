@@ -14,6 +14,8 @@ const ELBOW_HZ = 40;
 const ELBOW_WEIGHT = 0.2;
 /** A station that was decoded counts as at least this loud, however faint the spectrum shows it. */
 const DECODED_DB = 6;
+/** The noise itself wanders this far above its floor, which is no reason to move. */
+const NOISE_DB = 2;
 /** Between offsets that are about equally clear, the nearer wins. */
 const DB_PER_KHZ = 0.1;
 /** Of the waterfall's rows, a few in each slot are enough. */
@@ -51,7 +53,7 @@ function occupancyOf(rows, decodedHz, widthHz) {
       Array.from({ length: Math.ceil(widthHz / CELL_HZ) + 1 }, (_, n) => Math.floor(hz / CELL_HZ) + n),
     ),
   );
-  return cells.map((db, cell) => db + (decoded.has(cell) ? DECODED_DB : 0));
+  return cells.map((db, cell) => Math.max(0, db - NOISE_DB) + (decoded.has(cell) ? DECODED_DB : 0));
 }
 
 /**

@@ -5,16 +5,7 @@ import { isSameStation } from '../callsign.js';
 /** @typedef {import('../log/summary.js').Standing} Standing */
 
 /** Best first. */
-export const RANKS = /** @type {const} */ ([
-  'toMe',
-  'partner',
-  'dxcc',
-  'dxccOnBand',
-  'square',
-  'cq',
-  'workedCq',
-  'rest',
-]);
+const RANKS = /** @type {const} */ (['toMe', 'partner', 'dxcc', 'dxccOnBand', 'square', 'cq', 'workedCq', 'rest']);
 
 /** @typedef {(typeof RANKS)[number]} Rank */
 
@@ -37,5 +28,8 @@ export function rankOf(message, { want, isWorked }, { myCall, dxCall }) {
 /** In a pile-up: a new country first, then whoever is not in the log. @param {Standing} standing */
 export const priorityOf = ({ want, isWorked }) => (want === 'dxcc' ? 2 : isWorked ? 0 : 1);
 
-/** The stronger goes first within a rank. @type {(a: { rank: Rank, snrDb: number }, b: { rank: Rank, snrDb: number }) => number} */
-export const byRank = (a, b) => RANKS.indexOf(a.rank) - RANKS.indexOf(b.rank) || b.snrDb - a.snrDb;
+/** @typedef {{ rank: Rank, priority?: number, snrDb: number }} Ranked */
+
+/** Within a rank the order is that of a pile-up. @param {Ranked} a @param {Ranked} b */
+export const byRank = (a, b) =>
+  RANKS.indexOf(a.rank) - RANKS.indexOf(b.rank) || (b.priority ?? 0) - (a.priority ?? 0) || b.snrDb - a.snrDb;

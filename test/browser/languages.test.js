@@ -39,6 +39,8 @@ async function openTour(t, language) {
     choose: key => page.getByRole('radio', { name: text(key), exact: true }).click(),
     /** Checks the screen once it shows the text of `key`. */
     async check(name, key) {
+      // What follows is a tap of its own, and not the second half of a double one.
+      await page.waitForTimeout(500);
       await page.getByText(text(key), { exact: true }).filter({ visible: true }).first().waitFor();
       note(name, await findClipped(page));
       await screenshot(`${language}-${name}`);
@@ -58,6 +60,9 @@ async function visitIdleScreens({ page, text, button, press, open, choose, check
   await press('firstStart.start');
   await check('station-idle', 'station.empty.idle.text');
   await checkEach(button('station.enableTx'), ['station.disableTx']);
+  await press('station.calling');
+  await check('calling', 'station.houndHint');
+  await press('common.done');
 
   await press('settings.title');
   await check('settings', 'settings.dataHint');
@@ -130,6 +135,7 @@ async function visitDemo({ page, text, press, open, check, checkEach }) {
   const panel = page.getByTestId('contact-panel');
   await panel.waitFor({ timeout: CONTACT_TIMEOUT_MS });
   await check('station-contact', 'station.disableTx');
+  await checkEach(button('station.disableTx'), ['station.enableTx']);
   const chips = under('connection.status', 'idle connecting reconnecting receiving notLive');
   await checkEach(page.getByTestId('connection-state'), [...chips, 'station.catLost']);
   await checkEach(page.getByTestId('clock-badge'), ['station.noSync', 'station.stale']);
@@ -154,6 +160,8 @@ async function visitDemo({ page, text, press, open, check, checkEach }) {
   await check('cluster-demo', 'cluster.paused.demo');
   await open('station');
   await check('station-done', 'contact.state.done');
+  await page.getByRole('radio', { name: text('station.filter.wanted') }).click();
+  await check('wanted', 'station.hold');
   const states = under('contact.state', 'calling sentReport sentRReport sentRR73');
   await checkEach(page.getByTestId('contact-state'), states, ' 6/6');
 }
@@ -174,7 +182,8 @@ test('the check sees a text that is cut short, breaks inside a word or overflows
   const long = 'Amateurfunkverbindungsaufbaueinstellungen';
   const lines = 'ab '.repeat(60);
   assert.deepEqual(await findClippedWith(page.getByRole('tab').first(), ['Funk', long]), [long]);
-  assert.deepEqual(await findClippedWith(page.getByRole('button', { name: 'Halt TX' }), ['Halt', long]), [long]);
+  assert.deepEqual(await findClippedWith(page.getByRole('radio', { name: 'CQ' }), ['CQ', long + long]), [long + long]);
+  await openTab(page, 'Log');
   assert.deepEqual(await findClippedWith(page.getByTestId('tx-state'), ['ab ab', lines]), [lines]);
   assert.deepEqual(await findClipped(page), []);
 });

@@ -18,10 +18,13 @@ describe.each([
 ])('%s', (name, least) => {
   const { colors, waterfall, dark } = THEMES[name];
 
-  test.each(['text', 'muted', 'accent', 'good', 'warn', 'bad', 'tx'])(`%s has a contrast of ${least}`, ink => {
-    for (const ground of ['ground', 'panel', 'highlight'])
-      expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(least);
-  });
+  test.each(['text', 'muted', 'dim', 'accent', 'want', 'good', 'warn', 'bad', 'tx'])(
+    `%s has a contrast of ${least}`,
+    ink => {
+      for (const ground of ['ground', 'panel', 'highlight'])
+        expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(least);
+    },
+  );
 
   test('outlines of controls have a contrast of 3', () => {
     expect(contrast(colors.edge, colors.panel)).toBeGreaterThanOrEqual(3);

@@ -13,14 +13,15 @@ const NOTES = ['station.worked', 'contact.waiting', 'station.want.dxcc'];
 
 /**
  * All the other stations that are calling us. A tap makes one the partner.
+ * `below` changes whenever what lies under them may have changed its height.
  * @template {import('hamdigi-core/sequencer/exchange.js').Heard} Heard
- * @param {{ callers: Heard[], onChoose: (caller: Heard) => void, onInspect: (caller: Heard) => void }} props
+ * @param {{ callers: Heard[], below: string, onChoose: (caller: Heard) => void, onInspect: (caller: Heard) => void }} props
  */
-export function WaitingCallers({ callers, onChoose, onInspect }) {
+export function WaitingCallers({ callers, below, onChoose, onInspect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   // The rows wrap and grow upwards, so one caller more or less can move them all.
-  const calls = callers.map(({ call }) => call).join();
+  const calls = [below, ...callers.map(({ call }) => call)].join();
   const isSteady = useTapGuard(useMemo(() => new Map([['all', calls]]), [calls]));
   return (
     <TextScaleLimit value={1.1}>
