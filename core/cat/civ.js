@@ -3,7 +3,7 @@ import { CatError, nullIfUnavailable } from './rig.js';
 
 /** @import { Driver } from './commandQueue.js' */
 /** @import { CivDialect, RadioBase } from './radios.js' */
-/** @import { Ask } from './serialRig.js' */
+/** @import { Ask, Patience } from './serialRig.js' */
 
 const PREAMBLE = 0xfe;
 const END = 0xfd;
@@ -11,6 +11,7 @@ const COLLISION = 0xfc;
 const ACCEPTED = 0xfb;
 const REFUSED = 0xfa;
 const CONTROLLER = 0xe0;
+const PTT = [0x1c, 0x00];
 const WIDE_FILTER = 0x01;
 const MODE_CODES = { LSB: 0x00, USB: 0x01, AM: 0x02, CW: 0x03, RTTY: 0x04, FM: 0x05, CWR: 0x07, RTTYR: 0x08 };
 
@@ -33,27 +34,31 @@ function repliesIn(input, address) {
 }
 
 /** Icom and Xiegu. @param {RadioBase & CivDialect} radio @param {Ask} ask @returns {Driver} */
-export function civDriver({ civAddress, hasVfoMode, dataSubcommand, needsPttLine }, ask) {
-  /** @param {number[]} body @param {number[]} replyStart @param {{optional?: boolean}} [options] */
-  const exchange = (body, replyStart, options) =>
+export function civDriver({ civAddress, hasVfoMode, dataSubcommand, needsPttLine, isXiegu }, ask) {
+  /** @param {number[]} body @param {number[][]} replyStarts Any of them will do. @param {Patience} [patience] */
+  const exchange = (body, replyStarts, patience) =>
     ask(
-      Uint8Array.of(PREAMBLE, PREAMBLE, civAddress, CONTROLLER, ...body, END),
+      [Uint8Array.of(PREAMBLE, PREAMBLE, civAddress, CONTROLLER, ...body, END)],
       input => {
         for (const reply of repliesIn(input, civAddress)) {
           if (reply[0] === REFUSED) throw new CatError('refused');
-          if (replyStart.every((byte, index) => reply[index] === byte)) return reply.slice(replyStart.length);
+          const start = replyStarts.find(bytes => bytes.every((byte, index) => reply[index] === byte));
+          if (start) return reply.slice(start.length);
         }
         return undefined;
       },
-      options,
+      patience,
     );
-  /** @param {number[]} command @param {{optional?: boolean}} [options] */
-  const get = (command, options) => exchange(command, command, options);
-  /** @param {...number} body */
-  const set = async (...body) => void (await exchange(body, [ACCEPTED]));
+  /** @param {number[]} command @param {Patience} [patience] */
+  const get = (command, patience) => exchange(command, [command], patience);
+  /** @param {number[]} body @param {Patience} [patience] */
+  const set = async (body, patience) => void (await exchange(body, [[ACCEPTED]], patience));
 
-  /** Older firmware refuses command 26. @template T @param {() => Promise<T>} command */
+  /** For the data mode's commands, which came with later firmware. */
+  const lateAddition = { optional: isXiegu };
+  /** @template T @param {() => Promise<T>} command */
   const tryVfoMode = async command => (hasVfoMode ? command().catch(nullIfUnavailable) : null);
+  const readDataFlag = async () => dataSubcommand && get([0x1a, dataSubcommand], lateAddition).catch(nullIfUnavailable);
 
   return {
     async readDialHz() {
@@ -61,28 +66,31 @@ export function civDriver({ civAddress, hasVfoMode, dataSubcommand, needsPttLine
       if (bcd.length !== 5) throw new CatError('badReply');
       return fromBcd(bcd.reverse());
     },
-    setDialHz: async dialHz => set(0x05, ...toBcd(dialHz, 5).reverse()),
+    setDialHz: async dialHz => set([0x05, ...toBcd(dialHz, 5).reverse()]),
     async readMode() {
-      const both = await tryVfoMode(() => get([0x26, 0x00]));
+      const both = await tryVfoMode(() => get([0x26, 0x00], lateAddition));
       const [code] = both ?? (await get([0x04]));
-      const data = both?.slice(1) ?? (dataSubcommand && (await get([0x1a, dataSubcommand]).catch(nullIfUnavailable)));
+      const data = both?.slice(1) ?? (await readDataFlag());
       return joinDataMode(modeOfCode(MODE_CODES, code), Boolean(data && data[0]));
     },
     async setMode(mode) {
       const { plain, isData } = splitDataMode(mode);
       const code = codeOfMode(MODE_CODES, plain);
-      if ((await tryVfoMode(() => set(0x26, 0x00, code, Number(isData), WIDE_FILTER))) !== null) return;
-      await set(0x06, code, WIDE_FILTER);
-      if (dataSubcommand && takesDataFlag(plain)) {
-        await set(0x1a, dataSubcommand, Number(isData), isData ? WIDE_FILTER : 0);
-      }
+      // Of the oldest radios, one takes no filter byte and the others number their filters differently.
+      if (!dataSubcommand) return set([0x06, code]);
+      if ((await tryVfoMode(() => set([0x26, 0x00, code, Number(isData), WIDE_FILTER], lateAddition))) !== null) return;
+      await set([0x06, code, WIDE_FILTER]);
+      if (!takesDataFlag(plain)) return;
+      const flagged = set([0x1a, dataSubcommand, Number(isData), isData ? WIDE_FILTER : 0], lateAddition);
+      await (isXiegu ? flagged.catch(nullIfUnavailable) : flagged);
     },
-    readSplit: () => get([0x0f], { optional: true }).then(([state]) => state === 0x01, nullIfUnavailable),
+    readSplit: async () =>
+      isXiegu ? null : get([0x0f], { optional: true }).then(([state]) => state === 0x01, nullIfUnavailable),
     async setPtt(keyed) {
-      if (!needsPttLine) await set(0x1c, 0x00, Number(keyed));
+      if (!needsPttLine) await exchange([...PTT, Number(keyed)], isXiegu ? [[ACCEPTED], PTT] : [[ACCEPTED]]);
       else if (keyed) throw new CatError('noCatPtt');
     },
-    readPtt: async () => (needsPttLine ? null : get([0x1c, 0x00]).then(([state]) => state !== 0, nullIfUnavailable)),
+    readPtt: async () => (needsPttLine ? null : get(PTT).then(([state]) => state !== 0, nullIfUnavailable)),
     readSwr: async () => null,
   };
 }

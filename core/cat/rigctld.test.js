@@ -76,6 +76,37 @@ test('unkeying does not wait for a slow reply, and that reply is not taken for i
   assert.deepEqual([unkey.settled, unkey.code, read.value], [true, undefined, 7074000]);
 });
 
+for (const [what, swrReply] of [
+  ['never answered', ''],
+  ['answered late', '2.500000\n'],
+  ['given up by Hamlib', 'RPRT -5\n'],
+]) {
+  test(`an SWR reading that is ${what} keeps the connection, and is not taken for the next reply`, async () => {
+    const { bench, rig } = connect({ '\\chk_vfo': '0\n' });
+    const [swr, dial] = [watch(rig.readSwr()), watch(rig.readDialHz())];
+    await bench.advance(4100);
+    rig.receive(ascii(`${swrReply}7074000\n`));
+    await settle();
+    assert.deepEqual([swr.value, dial.value, bench.closed], [null, 7074000, false]);
+
+    const asked = () => bench.sentText().filter(line => line === 'l SWR\n').length;
+    for (let reading = 0; reading < 30; reading++) assert.equal(await rig.readSwr(), null);
+    assert.equal(asked(), 1);
+    watch(rig.readSwr());
+    await settle();
+    assert.equal(asked(), 2);
+  });
+}
+
+test('an unkey behind an unanswered SWR reading gets its own reply', async () => {
+  const { bench, rig } = connect({ '\\chk_vfo': '0\n', 'T 0': 'RPRT 0\n' });
+  watch(rig.readSwr());
+  await settle();
+  const unkey = watch(rig.setPtt(false));
+  await bench.advance(150);
+  assert.deepEqual([unkey.settled, unkey.code], [true, undefined]);
+});
+
 test('fuzz: the client gives a sound value or a CatError for any reply', async () => {
   const word = fc.oneof(fc.constantFrom('RPRT ', '-', '0', '1', '.', '\n', '\r', 'USB', 'e9'), fc.string());
   const method = fc.constantFrom('readDialHz', 'readMode', 'readSplit', 'readPtt', 'readSwr');

@@ -1,6 +1,6 @@
 import { bytesToLatin1, encodeUtf8 } from '../utf8.js';
 import { queueCommands } from './commandQueue.js';
-import { CAT_TIMEOUT_MS, CatError, nullIfUnavailable } from './rig.js';
+import { CAT_TIMEOUT_MS, CatError, isCatError, nullIfUnavailable } from './rig.js';
 import { errorOfReport } from './rigctldCodes.js';
 
 /** @import { Driver } from './commandQueue.js' */
@@ -11,6 +11,14 @@ const MAX_REPLY_LENGTH = 1000;
 /** Anything higher, infinity included, must still trip the guard, and be a number that can be shown and passed on. */
 const HIGHEST_SWR = 99;
 const REPORT = /^RPRT (-?\d+)$/;
+/** A reading that takes longer is given up, in time for whoever asked us for it. */
+const LEVEL_PATIENCE_MS = 1500;
+/** Hamlib asks a silent radio four times, a second apart, and only then answers what waits behind. */
+const HAMLIB_RETRIES_MS = 4000;
+/** No reply but a level's has a decimal point and so few digits. An error may be anyone's. */
+const LEVEL_REPLY = /^(\d{1,3}\.\d+|RPRT -\d+)$/;
+/** An unanswered reading can hold up an unkey inside rigctld, so this many are left out after one. */
+const SWR_SKIPS = 30;
 
 /** @param {string} text */
 function readNumber(text) {
@@ -25,6 +33,7 @@ function readNumber(text) {
 function rigctldDriver(exchange) {
   let vfo = /** @type {string[]} */ ([]);
   let isDecolink = false;
+  let swrSkips = 0;
 
   /** @param {string} name @param {(string | number)[]} args @param {number} lineCount */
   async function send(name, args, lineCount) {
@@ -75,25 +84,31 @@ function rigctldDriver(exchange) {
     setPtt: keyed => set('T', keyed ? (isDecolink ? 1 : 3) : 0),
     // Decolink says "receiving" whenever it does not know.
     readPtt: async () => (isDecolink ? (await readFlag(get('t'))) || null : readFlag(get('t'))),
-    // A radio that measures nothing says 0, which is no ratio.
-    readSwr: () =>
-      get('l', 1, ['SWR']).then(
-        text => (Number(text) >= 1 ? Math.min(Number(text), HIGHEST_SWR) : null),
-        nullIfUnavailable,
-      ),
+    async readSwr() {
+      if (swrSkips-- > 0) return null;
+      try {
+        const swr = Number(await get('l', 1, ['SWR']));
+        // A radio that measures nothing says 0, which is no ratio.
+        return swr >= 1 ? Math.min(swr, HIGHEST_SWR) : null;
+      } catch (error) {
+        if (!isCatError(error, 'timeout')) return nullIfUnavailable(error);
+        swrSkips = SWR_SKIPS;
+        return null;
+      }
+    },
   };
 }
 
 /**
  * A rigctld server on a TCP connection. Replies carry no label, so after a timeout the connection is closed for
- * good rather than risk taking one reply for another.
+ * good rather than risk taking one reply for another. A level is the exception: its reply can be told by its form.
  * @param {Port} port @param {StartTimer} startTimer
  * @returns {StreamRig}
  */
 export function createRigctldRig(port, startTimer) {
   /**
    * An abandoned request stays in the list, to swallow its reply.
-   * @type {{lineCount: number, lines: string[], resolve(lines: string[]): void, reject(error: Error): void,
+   * @type {{isLevel: boolean, lineCount: number, lines: string[], resolve(lines: string[]): void, reject(error: Error): void,
    *   stopTimer(): void}[]}
    */
   const pending = [];
@@ -115,13 +130,18 @@ export function createRigctldRig(port, startTimer) {
   const exchange = (line, lineCount) =>
     new Promise((resolve, reject) => {
       if (ended) throw new CatError('disconnected');
-      const stopTimer = startTimer(CAT_TIMEOUT_MS, () => end(new CatError('timeout')));
-      pending.push({ lineCount, lines: [], resolve, reject, stopTimer });
+      const isLevel = line.startsWith('l ');
+      const limitMs = CAT_TIMEOUT_MS + (pending.some(request => request.isLevel) ? HAMLIB_RETRIES_MS : 0);
+      const stopTimer = isLevel
+        ? startTimer(LEVEL_PATIENCE_MS, () => reject(new CatError('timeout')))
+        : startTimer(limitMs, () => end(new CatError('timeout')));
+      pending.push({ isLevel, lineCount, lines: [], resolve, reject, stopTimer });
       port.write(encodeUtf8(`${line}\n`));
     });
 
   /** @param {string} line */
   function takeLine(line) {
+    while (pending.length > 1 && pending[0].isLevel && !LEVEL_REPLY.test(line)) pending.shift()?.stopTimer();
     const request = pending[0];
     if (!request) return;
     request.lines.push(line);

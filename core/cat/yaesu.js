@@ -1,8 +1,9 @@
 import { codeOfMode, fromDigits, modeOfCode, toDigits } from './coding.js';
-import { CatError, nullIfUnavailable } from './rig.js';
+import { CatError } from './rig.js';
 import { semicolonCommands } from './semicolonCommands.js';
 
 /** @import { Driver } from './commandQueue.js' */
+/** @import { YaesuDialect } from './radios.js' */
 /** @import { Ask } from './serialRig.js' */
 
 const MODE_CODES = {
@@ -10,9 +11,9 @@ const MODE_CODES = {
   ...{ PKTLSB: '8', RTTYR: '9', PKTFM: 'A', PKTUSB: 'C' },
 };
 
-/** Yaesu's text commands, from the FT-450 on. @param {Ask} ask @returns {Driver} */
-export function yaesuDriver(ask) {
-  const { get, set, prepare } = semicolonCommands(ask, 4);
+/** Yaesu's text commands, from the FT-450 on. @param {YaesuDialect} radio @param {Ask} ask @returns {Driver} */
+export function yaesuDriver({ splitReads }, ask) {
+  const { get, set, prepare, isAnySet } = semicolonCommands(ask, 4);
   /** Eight or nine by model, and a radio takes only its own width. @type {number | null} */
   let dialDigits = null;
 
@@ -27,13 +28,12 @@ export function yaesuDriver(ask) {
     readDialHz: async () => fromDigits(await readDial()),
     async setDialHz(dialHz) {
       dialDigits ??= (await readDial()).length;
-      await set(`FA${toDigits(dialHz, dialDigits)}`);
+      await set([`FA${toDigits(dialHz, dialDigits)}`]);
     },
     readMode: async () => modeOfCode(MODE_CODES, await get('MD0')),
-    setMode: async mode => set(`MD0${codeOfMode(MODE_CODES, mode)}`),
-    // FT names the transmitting VFO, and we read VFO A.
-    readSplit: () => get('FT', { optional: true }).then(vfo => vfo === '1', nullIfUnavailable),
-    setPtt: keyed => set(`TX${Number(keyed)}`),
+    setMode: async mode => set([`MD0${codeOfMode(MODE_CODES, mode)}`]),
+    readSplit: () => isAnySet(splitReads),
+    setPtt: keyed => set([`TX${Number(keyed)}`]),
     readPtt: async () => (await get('TX')) !== '0',
     readSwr: async () => null,
   };
