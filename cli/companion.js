@@ -1,13 +1,13 @@
 import { Option } from 'commander';
 import { DEFAULT_CONFIG_FILE } from '../companion/config.js';
 import { runCompanion } from '../companion/run.js';
-import { setUp } from '../companion/setUp.js';
+import { check, setUp } from '../companion/setUp/index.js';
 import * as values from '../companion/values.js';
 import { RADIOS } from '../core/cat/radios.js';
 
 /** @param {import('commander').Command} command */
 export function define(command) {
-  const notLive = ['input', 'output', 'setup'];
+  const notLive = ['input', 'output', 'setup', 'check'];
   command
     .description(
       'Carries audio and rig control between the radio and the app. The first run asks for what it needs. ' +
@@ -20,6 +20,7 @@ export function define(command) {
     .option('--locator <locator>', 'where the antenna is', values.readGrid)
     .option('--list', 'list sound devices, serial ports and radios')
     .option('--setup', 'ask the questions again')
+    .addOption(new Option('--check', 'prove the radio, the sound and the PTT again, and stop').conflicts('setup'))
     .option('--config <file>', 'where settings are kept', DEFAULT_CONFIG_FILE)
     .optionsGroup('From anywhere:')
     .option('--relay <address>', 'sign in to a relay as the station’s owner, or "none"')
@@ -43,12 +44,20 @@ export function define(command) {
     .option('--seed <number>', 'which generated band', values.readSeed)
     .option('--busy', 'with sixty signals a slot')
     .option('--deaf', 'on which nobody hears you')
-    .action(async flags => (flags.list ? list() : runCompanion(await setUp(flags), flags.config)));
+    .action(run);
+}
+
+/** @param {import('../companion/setUp/index.js').Flags} flags */
+async function run(flags) {
+  if (flags.list) return list();
+  if (flags.check) return check(flags);
+  const { finished } = await runCompanion(await setUp(flags), flags.config);
+  await finished;
 }
 
 async function list() {
   const { listSoundDevices } = await import('../companion/sound/devices.js');
-  const { listSerialPorts } = await import('../companion/radio/index.js');
+  const { listSerialPorts } = await import('../companion/radio/ports.js');
   /** @param {string} title @param {string[][]} rows */
   const print = (title, rows) =>
     console.log(`${title}\n${rows.map(([id, name]) => `  ${id.padEnd(14)}  ${name}\n`).join('') || '  none\n'}`);
@@ -62,4 +71,13 @@ async function list() {
   const { inputs, outputs } = await listSoundDevices();
   print('Sound inputs (--input)', inputs.map(rowOf));
   print('Sound outputs (--output)', outputs.map(rowOf));
+}
+
+/** The companion for the desktop version. It asks what is not set up yet, and leaves the remembered phone alone. */
+export async function serveThisComputer() {
+  const settings = await setUp({ config: DEFAULT_CONFIG_FILE }, { needsPhone: false });
+  const lanPort = await (await import('../desktop/freePort.js')).freeUdpPort();
+  const { stop, finished } = await runCompanion({ ...settings, phone: { host: '127.0.0.1', port: lanPort } });
+  const ended = finished.catch(error => console.error(`hamdigi: ${error.message}`));
+  return { lanPort, close: () => (stop(), ended) };
 }

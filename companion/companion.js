@@ -3,6 +3,8 @@ import { UserError } from '../system/userError.js';
 import { DEFAULT_CAT_PORT } from '../core/cat/rig.js';
 import { createSimulatedRig } from '../core/link/simulatedRig.js';
 import { serveLan } from './lan.js';
+import { testPtt } from './pttTest.js';
+import { createStallWatch } from './stallWatch.js';
 
 /** @import { Address } from '../core/address.js' */
 /** @import { Settings } from './config.js' */
@@ -51,8 +53,9 @@ export async function startCompanion(settings, listeners = {}) {
     const rig = await openRig(settings, onStatus);
     closers.push(() => rig?.close());
     const { openStation } = await import('./openStation.js');
-    const station = await openStation(settings, { rig, onStatus, onFatal });
-    const ticker = setInterval(station.tick, TICK_MS);
+    const station = await openStation(settings, { rig, report, onStatus, onFatal });
+    const stalls = createStallWatch(report);
+    const ticker = setInterval(() => [station, stalls].forEach(part => part.tick()), TICK_MS);
     closers.push(() => clearInterval(ticker));
 
     const { phone, call = '' } = settings;
@@ -87,6 +90,7 @@ export async function startCompanion(settings, listeners = {}) {
       catPort,
       close,
       state: station.state,
+      testPtt: () => testPtt(station),
       switchPhone: (/** @type {Address} */ next) => lan?.switchTo(next),
     };
   } catch (error) {

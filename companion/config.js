@@ -6,7 +6,7 @@ import { UserError } from '../system/userError.js';
 import { isRelayOrigin } from '../core/relay/address.js';
 import { readCall, readCatPort, readGrid, readPhone } from './values.js';
 
-/** @import { SoundDevice } from './sound/devices.js' */
+/** @import { SoundDevice } from './sound/drivers/types.js' */
 
 /**
  * Undefined means "not chosen yet", and null "none".
@@ -39,8 +39,8 @@ function checked({ phone, relay, input, output, radio, catPort, call, grid }) {
   }
   return {
     relay,
-    input,
-    output,
+    input: input && { id: input.id, name: input.name },
+    output: output && { id: output.id, name: output.name },
     radio,
     phone: phone && readPhone(`${phone.host}:${phone.port}`),
     catPort: catPort === undefined ? undefined : readCatPort(String(catPort)),

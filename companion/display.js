@@ -21,7 +21,7 @@ function describeRadio({ radio, dialHz, radioMode }) {
 const describeLink = ({ listening }) => (listening ? `${listening} connected` : 'no app');
 
 /** @param {number | null} levelDb */
-function describeLevel(levelDb) {
+export function describeLevel(levelDb) {
   if (levelDb === null) return 'no audio';
   const cells = Math.max(0, Math.round(METER_CELLS * (1 - levelDb / METER_FLOOR_DB)));
   return `[${'#'.repeat(cells).padEnd(METER_CELLS, '.')}] ${String(levelDb).padStart(3)} dB`;

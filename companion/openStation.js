@@ -11,6 +11,7 @@ import { steadyNow } from './clock.js';
 /**
  * @typedef {object} Surroundings
  * @property {Rig | null} rig
+ * @property {(text: string) => void} report
  * @property {(part: string, problem: string | null) => void} onStatus
  * @property {(error: Error) => void} onFatal
  */
@@ -31,7 +32,7 @@ const withParts = (station, parts) => ({
  * @param {Settings} settings @param {Surroundings} surroundings
  * @returns {Promise<Station>}
  */
-export async function openStation({ simulate, play, input, output, call, grid }, { rig, onStatus, onFatal }) {
+export async function openStation({ simulate, play, input, output, call, grid }, { rig, report, onStatus, onFatal }) {
   const nonce = randomInt(2 ** 32);
 
   if (simulate) {
@@ -52,23 +53,21 @@ export async function openStation({ simulate, play, input, output, call, grid },
     return withParts(station, [openReplay(play, station.pushAudio, clock)]);
   }
 
-  if (!input) throw new Error('A live station needs a sound input');
-  const { Microphone, Speaker } = await (await import('./sound/devices.js')).loadSoundLibrary();
+  // Set-up tests the PTT with no sound at all.
+  if (!input) return createStation({ ...common, output: mute(false) });
+
+  const { loadSoundDriver, warnOfDefaultOutput } = await import('./sound/devices.js');
+  const driver = await loadSoundDriver();
+  if (output) warnOfDefaultOutput(driver.list().outputs, output, report);
   const { startCapture } = await import('./sound/capture.js');
   const { createPlayback } = await import('./sound/playback.js');
-  const playback = output && createPlayback({ Speaker, device: output, onStatus: p => onStatus('Sound output', p) });
+  const playback = output && createPlayback({ driver, device: output, onStatus: p => onStatus('Sound output', p) });
   const station = createStation({ ...common, output: playback ?? mute(false) });
-  let wasFailing = false;
   const capture = startCapture({
-    Microphone,
+    driver,
     device: input,
     onAudio: station.pushAudio,
-    onStatus(problem) {
-      // Input and output are one USB device, and the output is not heard from between transmissions.
-      if (wasFailing !== (problem !== null)) playback?.refresh();
-      wasFailing = problem !== null;
-      onStatus('Sound input', problem);
-    },
+    onStatus: problem => onStatus('Sound input', problem),
   });
   return withParts(station, playback ? [capture, playback] : [capture]);
 }

@@ -1,14 +1,7 @@
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
 import { UserError } from '../system/userError.js';
-import { BAUD_RATES, RADIOS } from '../core/cat/radios.js';
-import { listSerialPorts } from './radio/index.js';
-import { askForRelay } from './relay/questions.js';
-import { listSoundDevices } from './sound/devices.js';
-import { readCall, readGrid, readPhone, readRigctld } from './values.js';
 
-/** @import { Settings } from './config.js' */
-/** @import { RadioConfig } from './radio/index.js' */
 /** @typedef {ReturnType<typeof createInterview>} Interview */
 
 /** @param {NodeJS.ReadableStream} input @param {NodeJS.WritableStream} output */
@@ -50,6 +43,17 @@ export function createInterview(input, output) {
 
   return {
     ask,
+    say: (/** @type {string} */ text) => void output.write(`${text}\n`),
+    /** A passing line, which the next takes the place of. A log file gets none. @param {string} text */
+    flash: text => void ('isTTY' in output && output.write(`\r\x1b[K${text}`)),
+
+    /** A bare Enter is no. @param {string} question */
+    confirm: question =>
+      ask(`${question} (y/n) [n]:`, text => {
+        if (!/^(y(es)?|no?)?$/i.test(text)) throw new UserError('Type y or n.');
+        return /^y/i.test(text);
+      }),
+
     close: () => terminal.close(),
 
     /** What is typed is neither shown nor trimmed. @param {string} question */
@@ -76,85 +80,4 @@ export function createInterview(input, output) {
       });
     },
   };
-}
-
-/** @template T @param {readonly T[]} items @param {(item: T) => string} labelOf @returns {[string, T][]} */
-const listOf = (items, labelOf) => items.map(item => [labelOf(item), item]);
-/** @template T @param {(text: string) => T} read */
-const optional = read => (/** @type {string} */ text) => (text ? read(text) : undefined);
-
-/** @param {Interview} interview @param {string} title @param {string} [usual] */
-async function choosePort({ ask, choose }, title, usual) {
-  const ports = await listSerialPorts();
-  /** @type {[string, string][]} */
-  const choices = ports.map(({ path, label }) => [label, path]);
-  const path = await choose(title, [...choices, ['Another port', '']], usual);
-  if (path) return path;
-  return ask('Port (such as COM4 or /dev/ttyUSB0):', text => {
-    if (!text) throw new UserError('Type the name of the port.');
-    return text;
-  });
-}
-
-/** @param {Interview} interview @returns {Promise<RadioConfig | null>} */
-async function askRadio(interview) {
-  const { ask, choose } = interview;
-  const way = await choose('How is the radio controlled?', [
-    ['By a USB or serial cable', 'serial'],
-    ['By Hamlib’s rigctld, for any other radio', 'rigctld'],
-    ['It has only a PTT line (RTS or DTR)', 'line'],
-    ['Not by this computer', 'none'],
-  ]);
-  if (way === 'none') return null;
-  if (way === 'rigctld') return { rigctld: await ask('Address of rigctld (HOST:PORT):', readRigctld) };
-
-  /** @type {[string, 'rts' | 'dtr' | null][]} */
-  const lines = [
-    ['RTS', 'rts'],
-    ['DTR', 'dtr'],
-  ];
-  /** @type {RadioConfig} */
-  const config = {};
-  if (way === 'serial') {
-    const radio = await choose(
-      'Which radio?',
-      listOf(RADIOS, ({ name }) => name),
-    );
-    const path = await choosePort(interview, 'On which port?');
-    const baud = await choose('Which CAT speed is set in its menu?', listOf(BAUD_RATES, String), radio.baud);
-    config.serial = { radioId: radio.id, path, baud };
-    if (!radio.needsPttLine) lines.unshift(['A CAT command', null]);
-  }
-  const line = await choose('What keys the transmitter?', lines, null);
-  if (line)
-    config.pttLine = { line, path: await choosePort(interview, 'On which port is that line?', config.serial?.path) };
-  return config;
-}
-
-/**
- * Asks for whatever a live station needs and `known` leaves undefined.
- * @param {Interview} interview @param {Settings} known @returns {Promise<Settings>}
- */
-export async function askForSettings(interview, known) {
-  const { ask, choose } = interview;
-  const settings = { ...known };
-  if (!settings.input) {
-    const { inputs, outputs } = await listSoundDevices();
-    if (!inputs.length) throw new UserError('No sound input was found. Connect the radio and switch it on.');
-    const nameOf = (/** @type {{ name: string }} */ { name }) => name;
-    settings.input = await choose('Which sound input carries the radio’s receive audio?', listOf(inputs, nameOf));
-    if (settings.output === undefined) {
-      const title = 'Which sound output goes to the radio?';
-      settings.output = await choose(title, [...listOf(outputs, nameOf), ['None: receive only', null]]);
-    }
-    if (settings.radio === undefined) settings.radio = await askRadio(interview);
-    settings.call ??= await ask('\nStation callsign (Enter to skip):', optional(readCall));
-    settings.grid ??= await ask('Locator of the antenna (Enter to skip):', optional(readGrid));
-  }
-  if (!settings.phone && !settings.relay) {
-    const question = '\nThe phone’s address, as the app shows it under Setup (or "relay"):';
-    settings.phone = await ask(question, text => (text.toLowerCase() === 'relay' ? undefined : readPhone(text)));
-    if (!settings.phone) settings.relay = await askForRelay(interview, {});
-  }
-  return settings;
 }

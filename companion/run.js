@@ -2,6 +2,7 @@ import { createInterface } from 'node:readline';
 import { DEFAULT_CAT_PORT } from '../core/cat/rig.js';
 import { saveSettings } from './config.js';
 import { createDisplay } from './display.js';
+import { keepAwake } from './keepAwake.js';
 import { supervise } from './supervisor.js';
 
 /** @import { Settings } from './config.js' */
@@ -23,8 +24,9 @@ function describeStart({ simulate, play, input, output, phone }, catPort) {
 }
 
 /**
- * Runs the companion in the console until a signal stops it.
- * @param {Settings} settings @param {string} configFile Where a change of phone is remembered.
+ * Runs the companion in the console until it is stopped.
+ * @param {Settings} settings @param {string} [configFile] Where a change of phone is remembered.
+ * @returns {Promise<{ finished: Promise<void>, stop(): void }>} Once it is running.
  */
 export async function runCompanion(settings, configFile) {
   const display = createDisplay(process.stdout);
@@ -41,7 +43,7 @@ export async function runCompanion(settings, configFile) {
     supervisor.switchPhone(phone);
     display.say(`Now serving the phone at ${phone.host}.`);
     try {
-      if (settings.input) saveSettings(configFile, { ...settings, phone });
+      if (settings.input && configFile) saveSettings(configFile, { ...settings, phone });
     } catch (error) {
       display.say(/** @type {Error} */ (error).message);
     }
@@ -59,14 +61,20 @@ export async function runCompanion(settings, configFile) {
       .on('error', () => {});
   }
 
+  let onReady = () => {};
   const supervisor = supervise({ ...settings, catPort: settings.catPort ?? DEFAULT_CAT_PORT }, message => {
     if (message.type === 'state') display.show(message.state);
-    else if (message.type === 'ready') display.say(describeStart(settings, message.catPort));
-    else if (message.type === 'stranger') onStranger(message.host);
-    else display.say(message.text);
+    if (message.type === 'report') display.say(message.text);
+    if (message.type === 'stranger') onStranger(message.host);
+    if (message.type !== 'ready') return;
+    display.say(describeStart(settings, message.catPort));
+    onReady();
   });
-  await supervisor.finished.finally(() => {
+  const finished = supervisor.finished.finally(() => {
     keyboard?.close();
     display.close();
   });
+  await Promise.race([finished, new Promise(resolve => (onReady = () => resolve(undefined)))]);
+  const allowSleep = await keepAwake(display.say);
+  return { stop: supervisor.stop, finished: finished.finally(allowSleep) };
 }

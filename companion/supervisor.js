@@ -6,10 +6,12 @@ import { STOP_SIGNALS } from './signals.js';
 /** @import { Address } from '../core/address.js' */
 /** @import { Settings } from './config.js' */
 /** @typedef {ReturnType<import('../core/link/station.js').Station['state']>} StationState */
-/** @typedef {{ type: 'start', settings: Settings } | { type: 'switchPhone', phone: Address } | { type: 'stop' }} ToWorker */
 /**
+ * @typedef {{ type: 'start', settings: Settings } | { type: 'switchPhone', phone: Address } | { type: 'testPtt' }
+ *   | { type: 'stop' }} ToWorker
  * @typedef {{ type: 'ready', catPort: number | null } | { type: 'state', state: StationState }
- *   | { type: 'report', text: string } | { type: 'stranger', host: string } | { type: 'failed', text: string }} FromWorker
+ *   | { type: 'report', text: string } | { type: 'stranger', host: string } | { type: 'failed', text: string }
+ *   | { type: 'pttTested', outcome: import('./pttTest.js').PttOutcome }} FromWorker
  */
 
 const WATCH_MS = 100;
@@ -17,13 +19,29 @@ const WATCH_MS = 100;
 const HUNG_KEYED_MS = 1500;
 const HUNG_MS = 15_000;
 const STOP_MS = 6000;
+/** Less than Windows waits at the end of a session. */
+const LAST_MOMENT_MS = 4000;
+
+const windowsSession = process.platform === 'win32' ? await import('./windowsSession.js') : null;
+
+/** Holds up this whole process until the other has ended. @param {number | undefined} pid */
+function blockUntilEnded(pid) {
+  const deadlineMs = performance.now() + LAST_MOMENT_MS;
+  try {
+    while (pid && performance.now() < deadlineMs && process.kill(pid, 0)) {
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 20);
+    }
+  } catch {
+    // There is no such process any more.
+  }
+}
 
 /**
  * Keeps a working process running. A new one unkeys the radio before anything else, so a crash cannot leave it keyed.
  * @param {Settings} firstSettings
  * @param {(message: Exclude<FromWorker, { type: 'failed' }>) => void} onMessage
- * @returns {{ finished: Promise<void>, switchPhone(phone: Address): void }} `finished` resolves after a signal to
- *   stop, once the radio is unkeyed, and rejects when the companion cannot run.
+ * @returns {{ finished: Promise<void>, stop(): void, switchPhone(phone: Address): void, testPtt(): void }} `finished`
+ *   resolves after `stop` or a signal, once the radio is unkeyed, and rejects when the companion cannot run.
  */
 export function supervise(firstSettings, onMessage) {
   let settings = firstSettings;
@@ -32,6 +50,7 @@ export function supervise(firstSettings, onMessage) {
   let hasRun = false;
   let isReady = false;
   let isStopping = false;
+  let isSleeping = false;
   let mayBeKeyed = false;
   let failedStarts = 0;
   /** Counted in our own ticks, so that a PC that slept or stalled as a whole condemns nobody. */
@@ -47,10 +66,15 @@ export function supervise(firstSettings, onMessage) {
   const tell = (/** @type {ToWorker} */ message) => worker?.send(message, () => {});
 
   function start() {
-    isReady = false;
+    isReady = isSleeping = false;
     failure = null;
     stoppingMs = quietMs = 0;
-    worker = fork(new URL('./worker.js', import.meta.url), { stdio: ['ignore', 'inherit', 'inherit', 'ipc'] });
+    // Detached, it outlives us long enough to unkey. Otherwise Windows would kill it with us, and Ctrl+Z would freeze it.
+    worker = fork(new URL('./worker.js', import.meta.url), {
+      detached: true,
+      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+    });
+    worker.stderr?.on('data', text => process.stderr.write(text));
     worker.on('message', (/** @type {FromWorker} */ message) => {
       quietMs = 0;
       if (message.type === 'failed') return void (failure = message.text);
@@ -67,7 +91,7 @@ export function supervise(firstSettings, onMessage) {
   /** @param {number | null} code @param {string | null} signal */
   function onExit(code, signal) {
     worker = null;
-    if (code === 0) return finish();
+    if (code === 0) return isSleeping && !isStopping ? start() : finish();
     const cause = signal ?? `exit code ${code}`;
     if (failure) return finish(new UserError(failure));
     if (!hasRun || (isStopping && !isReady)) {
@@ -86,6 +110,18 @@ export function supervise(firstSettings, onMessage) {
     start();
   }
 
+  const stopWatchingSession = windowsSession?.watchWindowsSession({
+    onEnd() {
+      stop();
+      blockUntilEnded(worker?.pid);
+    },
+    onSleep() {
+      isSleeping = true;
+      tell({ type: 'stop' });
+      blockUntilEnded(worker?.pid);
+    },
+  });
+
   const watch = setInterval(() => {
     quietMs += WATCH_MS;
     if (isStopping) stoppingMs += WATCH_MS;
@@ -97,6 +133,7 @@ export function supervise(firstSettings, onMessage) {
   const finished = new Promise((resolve, reject) => {
     finish = error => {
       clearInterval(watch);
+      stopWatchingSession?.();
       for (const signal of STOP_SIGNALS) process.off(signal, stop);
       if (error) reject(error);
       else resolve();
@@ -107,6 +144,8 @@ export function supervise(firstSettings, onMessage) {
 
   return {
     finished,
+    stop,
+    testPtt: () => tell({ type: 'testPtt' }),
     switchPhone(phone) {
       settings = { ...settings, phone };
       tell({ type: 'switchPhone', phone });

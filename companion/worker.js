@@ -6,6 +6,8 @@ import { STOP_SIGNALS } from './signals.js';
 /** @import { FromWorker, ToWorker } from './supervisor.js' */
 
 const HEARTBEAT_MS = 100;
+/** An orphan has nobody to kill it if closing hangs. */
+const LONGEST_CLOSE_MS = 10_000;
 
 /** @type {ReturnType<typeof startCompanion> | null} */
 let starting = null;
@@ -18,6 +20,7 @@ const tell = message => new Promise(resolve => process.send?.(message, resolve))
 async function stop(exitCode, lastWords) {
   if (isStopping) return;
   isStopping = true;
+  setTimeout(() => process.exit(1), LONGEST_CLOSE_MS);
   await (await starting?.catch(() => null))?.close();
   if (lastWords) await tell(lastWords);
   process.exit(exitCode);
@@ -33,6 +36,8 @@ async function run(settings) {
     onStranger: host => tell({ type: 'stranger', host }),
     onFatal: giveUp,
   });
+  // The supervisor may have gone before we could hear of it.
+  if (!process.connected) stop(0);
   try {
     const { catPort, state } = await starting;
     tell({ type: 'ready', catPort });
@@ -46,6 +51,9 @@ async function run(settings) {
 process.on('message', async (/** @type {ToWorker} */ message) => {
   if (message.type === 'start') run(message.settings);
   else if (message.type === 'switchPhone') (await starting)?.switchPhone(message.phone);
-  else stop(0);
+  else if (message.type === 'stop') stop(0);
+  else if (starting) tell({ type: 'pttTested', outcome: await (await starting).testPtt() });
 });
+// Nobody may be left to read it.
+process.stderr.on('error', () => {});
 for (const event of [...STOP_SIGNALS, 'disconnect']) process.on(event, () => stop(0));

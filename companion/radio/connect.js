@@ -5,15 +5,16 @@ import { CAT_TIMEOUT_MS, CatError } from '../../core/cat/rig.js';
 import { createRigctldRig } from '../../core/cat/rigctldClient.js';
 import { createSerialRig } from '../../core/cat/serialRig.js';
 
+/** @import { Radio } from '../../core/cat/radios.js' */
 /** @import { Rig, StartTimer, StreamRig } from '../../core/cat/rig.js' */
-/** @import { RadioConfig, PttLine, SerialCat } from './index.js' */
+/** @import { PttLine, SerialCat } from './index.js' */
 /** @import { Levels, SerialLine, openSerialLine } from './serialLine.js' */
 /** @typedef {{onGone(): void, openLine: typeof openSerialLine}} Surroundings */
 
 const LOW = { rts: false, dtr: false };
 
 /** @type {StartTimer} */
-function startTimer(delayMs, callback) {
+export function startTimer(delayMs, callback) {
   const timer = setTimeout(callback, delayMs);
   return () => clearTimeout(timer);
 }
@@ -28,8 +29,8 @@ const NO_CAT = {
   close: async () => {},
 };
 
-/** @param {{host: string, port: number}} address @param {Surroundings} surroundings @returns {Promise<Rig>} */
-async function connectRigctld({ host, port }, { onGone }) {
+/** @param {{host: string, port: number}} address @param {Pick<Surroundings, 'onGone'>} surroundings @returns {Promise<Rig>} */
+export async function connectRigctld({ host, port }, { onGone }) {
   const socket = net.connect({ host, port, noDelay: true });
   const rig = createRigctldRig({ write: bytes => socket.write(bytes), close: () => void socket.destroy() }, startTimer);
   // An error is always followed by 'close'.
@@ -51,7 +52,7 @@ async function connectRigctld({ host, port }, { onGone }) {
  * @param {Rig} rig @param {SerialLine} port @param {PttLine['line']} line @param {Levels} idle @returns {Rig} */
 function withPttLine(rig, port, line, idle) {
   let keyed = false;
-  // The port applies changes on a pool of threads, where a later one could finish first.
+  // The port may apply changes on a pool of threads, where a later one could finish first.
   let lastChange = Promise.resolve();
 
   /** @param {boolean} wanted */
@@ -75,48 +76,32 @@ function withPttLine(rig, port, line, idle) {
   };
 }
 
-/** @param {SerialCat} cat @param {PttLine['line'] | undefined} pttLine On the same port. @param {Surroundings} surroundings */
-async function connectSerial({ path, radioId, baud, civAddress, rtsHigh = false }, pttLine, { onGone, openLine }) {
-  const radio = /** @type {NonNullable<ReturnType<typeof radioById>>} */ (radioById(radioId));
+/** How the CAT port is opened. @param {SerialCat} cat @param {PttLine['line']} [pttLine] If it is on the same port. */
+export function lineOptionsOf({ path, radioId, baud, rtsHigh = false }, pttLine) {
+  const radio = /** @type {Radio} */ (radioById(radioId));
   const idle = { rts: rtsHigh, dtr: Boolean(radio.needsDtrHigh), ...(pttLine && { [pttLine]: false }) };
+  return { radio, path, baud: baud ?? radio.baud, stopBits: radio.stopBits, idle, keysRadio: Boolean(pttLine) };
+}
+
+/** @param {SerialCat} cat @param {PttLine['line'] | undefined} pttLine On the same port. @param {Surroundings} surroundings */
+export async function connectSerial(cat, pttLine, { onGone, openLine }) {
+  const { radio, ...options } = lineOptionsOf(cat, pttLine);
   /** @type {StreamRig | null} */
   let rig = null;
   const port = await openLine({
-    ...{ path, baud: baud ?? radio.baud, stopBits: radio.stopBits, idle, keysRadio: Boolean(pttLine) },
+    ...options,
     onData: bytes => rig?.receive(bytes),
     onGone() {
       rig?.disconnected();
       onGone();
     },
   });
-  rig = createSerialRig({ radio, civAddress }, port, startTimer);
-  return pttLine ? withPttLine(rig, port, pttLine, idle) : rig;
+  rig = createSerialRig({ radio, civAddress: cat.civAddress }, port, startTimer);
+  return pttLine ? withPttLine(rig, port, pttLine, options.idle) : rig;
 }
 
-/** Opens every port of `config` once. @param {RadioConfig} config @param {Surroundings} surroundings @returns {Promise<Rig>} */
-export async function connectRadio({ serial, rigctld, pttLine }, surroundings) {
-  if (serial && serial.path === pttLine?.path) return connectSerial(serial, pttLine.line, surroundings);
-  const connectCat = async () => {
-    if (serial) return connectSerial(serial, undefined, surroundings);
-    return rigctld ? connectRigctld(rigctld, surroundings) : NO_CAT;
-  };
-  if (!pttLine) return connectCat();
-
-  // The PTT port comes first, since its line may be high.
-  const { onGone, openLine } = surroundings;
-  const port = await openLine({
-    path: pttLine.path,
-    baud: 9600,
-    stopBits: 1,
-    idle: LOW,
-    keysRadio: true,
-    onData() {},
-    onGone,
-  });
-  try {
-    return withPttLine(await connectCat(), port, pttLine.line, LOW);
-  } catch (error) {
-    await port.close();
-    throw error;
-  }
+/** A port that only keys. @param {PttLine} pttLine @param {Surroundings} surroundings */
+export async function connectPttLine({ path, line }, { onGone, openLine }) {
+  const port = await openLine({ path, baud: 9600, stopBits: 1, idle: LOW, keysRadio: true, onData() {}, onGone });
+  return withPttLine(NO_CAT, port, line, LOW);
 }

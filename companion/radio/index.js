@@ -1,12 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { radioById } from '../../core/cat/radios.js';
-import { CatError, isCatError } from '../../core/cat/rig.js';
-import { connectRadio } from './connect.js';
+import { CatError } from '../../core/cat/rig.js';
+import { connectPttLine, connectRigctld, connectSerial } from './connect.js';
+import { keepConnected } from './keepConnected.js';
+import { isSamePort } from './ports.js';
 import { openSerialLine } from './serialLine.js';
 
-export { listSerialPorts } from './serialLine.js';
-
 /** @import { Rig } from '../../core/cat/rig.js' */
+/** @import { Connect } from './keepConnected.js' */
 
 /**
  * @typedef {object} SerialCat
@@ -24,12 +24,9 @@ export { listSerialPorts } from './serialLine.js';
  * @typedef {{connected: boolean, problem: string | null}} RadioStatus
  */
 
-const RETRY_MS = 1000;
-/** A radio that has just been lost may be keyed. */
-const FIRST_RETRY_MS = 100;
-
-/** @param {unknown} error */
-const messageOf = error => /** @type {Error} */ (error).message.replace(/^Error: /, '');
+/** @param {RadioConfig} config @returns {PttLine['line'] | undefined} */
+export const pttLineOnCatPort = ({ serial, pttLine }) =>
+  serial && pttLine && isSamePort(serial.path, pttLine.path) ? pttLine.line : undefined;
 
 /** @param {RadioConfig} config @returns {string | null} Why it cannot work, as a sentence for the operator. */
 export function findConfigProblem({ serial, rigctld, pttLine }) {
@@ -38,7 +35,7 @@ export function findConfigProblem({ serial, rigctld, pttLine }) {
   const radio = radioById(serial.radioId);
   if (!radio) return `"${serial.radioId}" is not a known radio.`;
   if (radio.needsPttLine && !pttLine) return `The ${radio.name} cannot be keyed over CAT: choose RTS or DTR.`;
-  const lineOnCatPort = pttLine?.path === serial.path ? pttLine.line : null;
+  const lineOnCatPort = pttLineOnCatPort({ serial, pttLine });
   if (lineOnCatPort === 'rts' && serial.rtsHigh) return 'RTS cannot both stay high and key the radio.';
   if (lineOnCatPort === 'dtr' && radio.needsDtrHigh) return `DTR resets the ${radio.name}, so it cannot key it.`;
   return null;
@@ -56,103 +53,42 @@ export function openRadio(config, { onStatus = () => {}, openLine = openSerialLi
   const problem = findConfigProblem(config);
   if (problem) throw new Error(problem);
 
-  /** @type {Rig | null} */
-  let rig = null;
-  /** @type {RadioStatus} */
-  let status = { connected: false, problem: null };
-  /** @type {NodeJS.Timeout | undefined} */
-  let retry;
-  let closed = false;
-  /** @type {(status: RadioStatus) => void} */
-  let resolveReady = () => {};
-  /** @type {Promise<RadioStatus>} */
-  const ready = new Promise(resolve => (resolveReady = resolve));
-  let attempt = connect();
+  const { serial, rigctld, pttLine } = config;
+  const sharedLine = pttLineOnCatPort(config);
+  /** Each port is kept by itself: opening one anew because another is missing would pulse its lines. @type {Connect[]} */
+  const ways = [];
+  if (pttLine && !sharedLine) ways.push(onGone => connectPttLine(pttLine, { onGone, openLine }));
+  if (serial) ways.push(onGone => connectSerial(serial, sharedLine, { onGone, openLine }));
+  if (rigctld) ways.push(onGone => connectRigctld(rigctld, { onGone }));
 
-  /** @param {string | null} cause */
-  function report(cause) {
-    if (status.connected === (cause === null) && status.problem === cause) return;
-    status = { connected: cause === null, problem: cause };
-    resolveReady(status);
-    onStatus(status);
-  }
+  const parts = ways.map(connect => keepConnected(connect, onChange));
+  const keyer = parts[0];
+  const cat = parts[parts.length - 1];
 
-  /** @param {Rig | null} lostRig @param {string} cause @param {number} pauseMs */
-  async function startOver(lostRig, cause, pauseMs) {
-    rig = null;
-    await lostRig?.close();
-    if (closed) return;
-    report(cause);
-    retry = setTimeout(() => (attempt = connect()), pauseMs);
-  }
+  /** @returns {RadioStatus} */
+  const statusNow = () => ({
+    connected: parts.every(part => part.status().connected),
+    problem: parts.map(part => part.status().problem).find(Boolean) ?? null,
+  });
 
-  async function connect() {
-    /** @type {Rig | null} */
-    let opened = null;
-    const onGone = () => {
-      if (opened && opened === rig) startOver(opened, new CatError('disconnected').message, FIRST_RETRY_MS);
-    };
-    try {
-      opened = await connectRadio(config, { onGone, openLine });
-      await unkeyOnceItAnswers(opened);
-      rig = opened;
-      report(null);
-    } catch (error) {
-      await startOver(opened, messageOf(error), RETRY_MS);
-    }
-  }
-
-  /**
-   * PTT set over CAT outlives a pulled cable and a crash. A radio that is switched off is asked again on the open
-   * port, since opening it anew would pulse RTS and DTR.
-   * @param {Rig} opened
-   */
-  async function unkeyOnceItAnswers(opened) {
-    while (!closed) {
-      try {
-        return await opened.setPtt(false);
-      } catch (error) {
-        // A rigctld that has no way to key still tunes.
-        if (isCatError(error, 'refused', 'unsupported')) return;
-        if (isCatError(error, 'disconnected')) throw error;
-        report(messageOf(error));
-        await sleep(RETRY_MS);
-      }
-    }
-  }
-
-  /** @template T @param {(rig: Rig) => Promise<T>} command */
-  async function use(command) {
-    const current = rig;
-    if (!current) throw new CatError('disconnected');
-    try {
-      const result = await command(current);
-      if (current === rig) report(null);
-      return result;
-    } catch (error) {
-      if (current === rig && isCatError(error, 'timeout')) report(messageOf(error));
-      throw error;
-    }
+  function onChange() {
+    if (keyer !== cat && !cat.isOpen()) keyer.use(rig => rig.setPtt(false)).catch(() => {});
+    onStatus(statusNow());
   }
 
   return {
-    ready,
-    readDialHz: () => use(current => current.readDialHz()),
-    setDialHz: dialHz => use(current => current.setDialHz(dialHz)),
-    readMode: () => use(current => current.readMode()),
-    setMode: mode => use(current => current.setMode(mode)),
-    readSplit: () => use(current => current.readSplit()),
-    setPtt: keyed => use(current => current.setPtt(keyed)),
-    readPtt: () => use(current => current.readPtt()),
-    readSwr: () => use(current => current.readSwr()),
-    async close() {
-      closed = true;
-      clearTimeout(retry);
-      await attempt;
-      const current = rig;
-      rig = null;
-      await current?.setPtt(false).catch(() => {});
-      await current?.close();
+    ready: Promise.all(parts.map(part => part.ready)).then(statusNow),
+    readDialHz: () => cat.use(rig => rig.readDialHz()),
+    setDialHz: dialHz => cat.use(rig => rig.setDialHz(dialHz)),
+    readMode: () => cat.use(rig => rig.readMode()),
+    setMode: mode => cat.use(rig => rig.setMode(mode)),
+    readSplit: () => cat.use(rig => rig.readSplit()),
+    readSwr: () => cat.use(rig => rig.readSwr()),
+    readPtt: () => keyer.use(rig => rig.readPtt()),
+    async setPtt(keyed) {
+      if (keyed && !cat.isOpen()) throw new CatError('disconnected');
+      await keyer.use(rig => rig.setPtt(keyed));
     },
+    close: async () => void (await Promise.all(parts.map(part => part.close()))),
   };
 }

@@ -1,6 +1,7 @@
-import { spawnSync } from 'node:child_process';
-import { promisify } from 'node:util';
+import { constants } from 'node:os';
+import { getSystemErrorName, promisify } from 'node:util';
 import { SerialPort } from 'serialport';
+import { explainOpenError } from './ports.js';
 
 /** @typedef {{rts: boolean, dtr: boolean}} Levels */
 
@@ -9,11 +10,44 @@ import { SerialPort } from 'serialport';
  * @typedef {object} SerialLine
  * @property {(bytes: Uint8Array) => void} write
  * @property {(levels: Levels) => Promise<void>} setLevels
+ * @property {(baud: number) => Promise<void>} setBaud
  * @property {() => Promise<void>} close
  */
 
+const TIOCMSET = 0x5418;
+const [TIOCM_DTR, TIOCM_RTS] = [0x002, 0x004];
+/** What a virtual port answers, on Linux and macOS. It has no lines, and so nothing that could key a radio. */
+const NO_LINES = /ENOTTY|EINVAL|Inappropriate ioctl/;
+
+/** RTS and DTR did not obey, so opening the port again could key the radio. */
+export class StuckLinesError extends Error {
+  /** @param {string} path @param {string} message */
+  constructor(path, message) {
+    super(message);
+    this.path = path;
+  }
+}
+
 /**
- * Opens a port and, as the first act, sets RTS and DTR: the system raises both on opening, and many stations key on one.
+ * On Linux the library ends a break before it sets the lines, and gives up if the port knows no break, as CDC-ACM
+ * radios and a CP2105's second port do not. So there the system is asked directly.
+ * @returns {Promise<(port: SerialPort, levels: Levels) => Promise<void>>}
+ */
+async function loadLineSetter() {
+  if (process.platform !== 'linux') return (port, levels) => promisify(port.set.bind(port))(levels);
+  const { default: koffi } = await import('koffi');
+  const ioctl = koffi.load(null).func('int ioctl(int, ulong, ...)');
+  return async ({ port }, { rts, dtr }) => {
+    const bits = Int32Array.of((rts ? TIOCM_RTS : 0) | (dtr ? TIOCM_DTR : 0));
+    if (ioctl(port?.fd ?? -1, TIOCMSET, 'void *', bits) === 0) return;
+    throw new Error(getSystemErrorName(-(koffi.errno() || constants.errno.EIO)));
+  };
+}
+
+const setLines = await loadLineSetter();
+
+/**
+ * Opens a port and, as the first act, sets RTS and DTR: Unix raises both on opening, and many stations key on one.
  * @param {object} options
  * @param {string} options.path
  * @param {number} options.baud
@@ -28,34 +62,40 @@ export async function openSerialLine({ path, baud, stopBits, idle, keysRadio, on
   // On Unix `hupcl` drops the lines when the process dies. On Windows the same option raises DTR on opening.
   const hupcl = process.platform !== 'win32';
   const port = new SerialPort({ path, baudRate: baud, stopBits, rtscts: false, hupcl, autoOpen: false });
-  const setLevels = /** @type {SerialLine['setLevels']} */ (promisify(port.set.bind(port)));
   const close = () => /** @type {Promise<void>} */ (new Promise(resolve => port.close(() => resolve())));
+  let levels = idle;
 
-  await promisify(port.open.bind(port))();
-  port.on('error', onGone).on('close', onGone);
-  try {
-    await setLevels(idle);
-  } catch (error) {
-    // Virtual ports have no such lines, and so nothing that could key a radio.
-    if (keysRadio) {
-      await close();
-      throw new Error(`${path} has no RTS or DTR line to key the radio with`, { cause: error });
-    }
+  /** @param {Levels} wanted */
+  async function setLevels(wanted) {
+    levels = wanted;
+    await setLines(port, wanted).catch(error => {
+      if (keysRadio || !NO_LINES.test(error.message)) throw error;
+    });
   }
-  port.on('data', onData);
-  return { write: bytes => void port.write(bytes), setLevels, close };
-}
 
-/** The serial ports of this computer, USB ones first. @returns {Promise<{path: string, label: string}[]>} */
-export async function listSerialPorts() {
-  // On Linux the library runs udevadm, and crashes the process where there is none. A port can still be typed.
-  if (process.platform === 'linux' && spawnSync('udevadm', ['--version']).error) return [];
-  const ports = await SerialPort.list();
-  return ports
-    .sort((a, b) => Number(Boolean(b.vendorId)) - Number(Boolean(a.vendorId)))
-    .map(({ path, manufacturer, pnpId }) => ({
-      // A cable that is plugged in again can get another ttyUSB number, but keeps this name.
-      path: process.platform === 'linux' && pnpId ? `/dev/serial/by-id/${pnpId}` : path,
-      label: manufacturer ? `${path} (${manufacturer})` : path,
-    }));
+  await promisify(port.open.bind(port))().catch(async error => {
+    throw new Error(await explainOpenError(path, error));
+  });
+  port.on('error', onGone).on('close', onGone);
+  await setLevels(idle).catch(async ({ message }) => {
+    await close();
+    throw new StuckLinesError(
+      path,
+      NO_LINES.test(message)
+        ? `${path} has no RTS or DTR line to key the radio with`
+        : `RTS and DTR of ${path} cannot be lowered (${message}), so it stays closed until it is plugged in again`,
+    );
+  });
+  port.on('data', onData);
+  return {
+    close,
+    setLevels,
+    write: bytes => void port.write(bytes),
+    async setBaud(baudRate) {
+      if (baudRate === port.baudRate) return;
+      await promisify(port.update.bind(port))({ baudRate });
+      // Windows sets the lines back with the rate.
+      await setLevels(levels);
+    },
+  };
 }

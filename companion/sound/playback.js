@@ -1,127 +1,131 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createCarrier } from '../../core/link/carrier.js';
 import { FULL_SCALE, scaleToPcm } from '../../core/link/pcm.js';
 import { createSynthesizer } from '../../core/protocol/waveform.js';
 import { steadyNow } from '../clock.js';
-import { selectorOf } from './devices.js';
+import { CARD_RATE_HZ, SAMPLES_PER_MS } from './drivers/card.js';
+import { holdDevice } from './heldDevice.js';
 import { createVoiceBuffer } from './voiceBuffer.js';
 
-/** @import { Speaker } from 'decibri' */
 /** @import { Output } from '../../core/link/types.js' */
+/** @import { SoundDevice, SoundDriver, SoundOutput } from './drivers/types.js' */
 
 /**
  * @typedef {object} Programme
  * @property {{ read(count: number): Float32Array }} source
  * @property {number} gain
- * @property {number | null} startMs Null for voice, which plays as it comes.
+ * @property {number} startMs When its first sample is due.
+ * @property {number} aheadMs How much of it is kept queued.
+ * @property {number} blockMs The least that is worth writing.
  */
 
-/** The one rate that every radio's USB codec has. */
-const RATE_HZ = 48000;
-const SAMPLES_PER_MS = RATE_HZ / 1000;
-/** From starting the device to its first sound. PulseAudio takes 0 to 40 ms, depending on its buffers. */
-const DEVICE_MS = 20;
-/** What a device takes from the queue as it starts. */
-const OPENING_MS = 64;
-/** Made signals are queued well ahead, to ride out a busy PC. Voice cannot be. */
-const MADE = { blockMs: 250, aheadMs: 1000 };
-const VOICE = { blockMs: 20, aheadMs: 160 };
-const REOPEN_MS = 2000;
+/** Made signals ride out any stall that the lease does. Voice cannot be queued ahead of the speaker. */
+const MADE = { aheadMs: 800, blockMs: 50 };
+const VOICE = { aheadMs: 100, blockMs: 10 };
+/** A queue's length is known only to a block or two of the device's. */
+const SLIP_MS = 100;
+const FADE_SAMPLES = 5 * SAMPLES_PER_MS;
+const FIRST_BLOCK_SAMPLES = 100 * SAMPLES_PER_MS;
+const STUCK_MS = 1500;
 
 /**
- * Plays a programme so that each sample sounds at its own time. The device is started for each transmission, which
- * ties its count of samples to the clock. What is already past at a late start is left out.
- * @param {Speaker} speaker @param {Programme} programme @param {() => boolean} isWanted
+ * Gives what feeds a programme to a device, so that each sample sounds at its own time. What is already past, at a
+ * late start or after the device ran dry, is left out.
+ * @param {Programme} programme @returns {(output: SoundOutput) => void}
  */
-async function perform(speaker, { source, gain, startMs }, isWanted) {
-  const { blockMs, aheadMs } = startMs === null ? VOICE : MADE;
-  // Skipping takes time, so most of it is done before the device is waiting.
-  const skipped = source.read(Math.max(0, Math.round((steadyNow() - (startMs ?? Infinity)) * SAMPLES_PER_MS))).length;
-  // This write starts the device before it returns. Later ones must not be able to block, whatever the device does.
-  speaker.write(new Uint8Array(2 * OPENING_MS * SAMPLES_PER_MS));
-  let queuedUntilMs = steadyNow() + DEVICE_MS + OPENING_MS;
-  const leadIn = skipped + Math.round(((startMs ?? queuedUntilMs) - queuedUntilMs) * SAMPLES_PER_MS);
-  if (leadIn < 0) source.read(-leadIn);
+function createFeeder({ source, gain, startMs, aheadMs, blockMs }) {
+  /** Counted from the programme's start, so negative in the silence before it. */
+  let next = -Infinity;
+  let readCount = 0;
+  let fedMs = steadyNow();
 
-  for (let silence = Math.max(0, leadIn); isWanted(); silence = 0) {
-    const sound = source.read(blockMs * SAMPLES_PER_MS);
-    if (!sound.length) return;
-    const block = new Int16Array(silence + sound.length);
-    block.set(scaleToPcm(sound, gain * FULL_SCALE), silence);
-    await speaker.writeAsync(Buffer.from(block.buffer));
-    queuedUntilMs += block.length / SAMPLES_PER_MS;
-    if (queuedUntilMs - aheadMs > steadyNow()) await sleep(queuedUntilMs - aheadMs - steadyNow());
+  const dueAfter = (/** @type {number} */ queuedMs) => Math.round((steadyNow() + queuedMs - startMs) * SAMPLES_PER_MS);
+
+  /** @param {number} index */
+  function skipTo(index) {
+    if (index > readCount) source.read(index - readCount);
+    readCount = Math.max(readCount, index);
+    next = index;
   }
+
+  /** @param {number} count @param {boolean} isEntry A start in mid-wave would click. */
+  function take(count, isEntry) {
+    const block = new Int16Array(count);
+    const silence = Math.min(count, readCount - next);
+    const sound = source.read(count - silence);
+    if (isEntry && readCount > 0) sound.subarray(0, FADE_SAMPLES).forEach((_, at) => (sound[at] *= at / FADE_SAMPLES));
+    block.set(scaleToPcm(sound, gain * FULL_SCALE), silence);
+    readCount += count - silence;
+    next += count;
+    return block;
+  }
+
+  return output => {
+    const queuedMs = output.queuedMs();
+    const roomMs = Math.min(aheadMs, output.capacityMs) - queuedMs;
+    if (roomMs < Math.min(blockMs, output.capacityMs / 4)) {
+      if (steadyNow() - fedMs > STUCK_MS) throw new Error('it takes no audio');
+      return;
+    }
+    const isEntry = queuedMs === 0 || dueAfter(queuedMs) - next > SLIP_MS * SAMPLES_PER_MS;
+    if (isEntry) {
+      // Skipping takes time, which a second, short skip makes up. The first block is short for the same reason.
+      skipTo(dueAfter(queuedMs));
+      skipTo(dueAfter(output.queuedMs()));
+    }
+    const count = Math.floor(roomMs * SAMPLES_PER_MS);
+    const first = isEntry ? Math.min(count, FIRST_BLOCK_SAMPLES) : count;
+    output.write(take(first, isEntry));
+    if (first < count) output.write(take(count - first, false));
+    fedMs = steadyNow();
+  };
 }
 
 /**
- * Transmit audio to the radio. The device is looked up ahead of time, since that can be slow, and so a missing one is
- * known before anything is keyed.
+ * Transmit audio to the radio. The device is held open and watched, so a missing one is known before anything is keyed.
  * @param {object} options
- * @param {typeof Speaker} options.Speaker
- * @param {import('./devices.js').SoundDevice} options.device
+ * @param {Pick<SoundDriver, 'openOutput'>} options.driver
+ * @param {SoundDevice} options.device
  * @param {(problem: string | null) => void} options.onStatus
- * @returns {Output & { tick(): void, refresh(): void }}
+ * @returns {Output & { tick(): void, close(): void }}
  */
-export function createPlayback({ Speaker, device, onStatus }) {
-  /** @type {Promise<Speaker | null>} */
-  let next = Promise.resolve(null);
-  /** @type {{ speaker?: Speaker | null, voice?: ReturnType<typeof createVoiceBuffer> } | null} */
+export function createPlayback({ driver, device, onStatus }) {
+  /** @type {{ feed: ReturnType<typeof createFeeder>, voice?: ReturnType<typeof createVoiceBuffer> } | null} */
   let playing = null;
-  /** @type {number | null} */
-  let failedMs = null;
 
-  /** @param {Error} error */
-  function fail(error) {
-    failedMs = steadyNow();
-    onStatus(error.message);
-    return null;
-  }
-
-  function refresh() {
-    next = Speaker.open({ device: selectorOf(device), sampleRate: RATE_HZ }).then(speaker => {
-      failedMs = null;
-      onStatus(null);
-      return speaker.on('error', error => playing?.speaker === speaker && fail(error));
-    }, fail);
-  }
+  const output = holdDevice(() => {
+    const stream = driver.openOutput(device);
+    onStatus(null);
+    return stream;
+  }, onStatus);
+  const tick = () => output.use(stream => (playing ? playing.feed(stream) : stream.queuedMs()));
 
   function stop() {
     if (!playing) return;
-    playing.speaker?.stop();
     playing = null;
-    refresh();
+    output.use(stream => stream.clear());
   }
 
   /** @param {Programme} programme @param {ReturnType<typeof createVoiceBuffer>} [voice] */
-  async function play(programme, voice) {
+  function play(programme, voice) {
     stop();
-    /** @type {NonNullable<typeof playing>} */
-    const mine = (playing = { voice });
-    const isWanted = () => playing === mine;
-    mine.speaker = await next;
-    if (mine.speaker && isWanted()) await perform(mine.speaker, programme, isWanted).catch(e => isWanted() && fail(e));
+    playing = { feed: createFeeder(programme), voice };
+    tick();
   }
 
-  refresh();
+  tick();
   return {
+    tick,
     stop,
-    /** For when the sound card has been plugged in again. */
-    refresh,
-    isReady: () => failedMs === null,
-    playTones: signal => void play({ ...signal, source: createSynthesizer({ ...signal, rateHz: RATE_HZ }) }),
-    playCarrier: tone => void play({ ...tone, source: createCarrier({ ...tone, rateHz: RATE_HZ }) }),
+    close: output.close,
+    isReady: output.isOpen,
+    playTones: signal => play({ ...signal, ...MADE, source: createSynthesizer({ ...signal, rateHz: CARD_RATE_HZ }) }),
+    playCarrier: tone => play({ ...tone, ...MADE, source: createCarrier({ ...tone, rateHz: CARD_RATE_HZ }) }),
     playVoice({ gain, rateHz, ...piece }) {
       if (!playing) {
-        const voice = createVoiceBuffer({ fromHz: rateHz, toHz: RATE_HZ });
-        play({ source: voice, gain, startMs: null }, voice);
+        const voice = createVoiceBuffer({ fromHz: rateHz, toHz: CARD_RATE_HZ });
+        play({ ...VOICE, source: voice, gain, startMs: steadyNow() + VOICE.aheadMs }, voice);
       }
       playing?.voice?.add(piece);
-    },
-    tick() {
-      if (playing || failedMs === null || steadyNow() - failedMs < REOPEN_MS) return;
-      failedMs = steadyNow();
-      refresh();
     },
   };
 }

@@ -5,7 +5,7 @@ import { basename, dirname, join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { UserError } from '../../system/userError.js';
 import { createProgress } from '../../system/progress.js';
-import { compileSettings, findCompiler, linkFlags, runCompiler } from './toolchain.js';
+import { compileSettings, findCompiler, link, linkFlags, runCompiler } from './toolchain.js';
 
 /** @import { Compiler } from './toolchain.js' */
 
@@ -72,7 +72,7 @@ async function makeOnce(target, make) {
 
 /** @param {Compiler} compiler @param {string} source @param {string} folder */
 function planObject(compiler, source, folder) {
-  const { flags, folders, versions } = compileSettings(source);
+  const { flags, folders, versions } = compileSettings(source, compiler);
   const currentKey = () => hashOf([compiler.identity, flags, versions, textsOf(source)]);
   const key = currentKey();
   const path = join(folder, `${basename(source)}-${key}.o`);
@@ -113,15 +113,15 @@ function prepareFolder(folder) {
 
 /**
  * Compiles what the cache in `folder` lacks, and returns the addon's path.
- * @param {{sources: string[], folder: string}} build
+ * @param {{sources: string[], folder: string, compilers?: string[]}} build `compilers` are tried in place of the usual ones.
  * @returns {Promise<string>}
  */
-export async function buildAddon({ sources, folder }) {
-  const compiler = await findCompiler();
+export async function buildAddon({ sources, folder, compilers }) {
+  const compiler = await findCompiler(compilers);
   prepareFolder(folder);
   const objects = sources.map(source => planObject(compiler, source, resolve(folder)));
   const paths = objects.map(object => object.path);
-  const addon = resolve(folder, `engine-${hashOf([linkFlags(), paths])}.node`);
+  const addon = resolve(folder, `engine-${hashOf([linkFlags(compiler), paths])}.node`);
   if (fs.existsSync(addon)) return addon;
 
   const progress = createProgress('Compiling the decoding engine (first use only)');
@@ -129,10 +129,10 @@ export async function buildAddon({ sources, folder }) {
   try {
     progress.show(done, objects.length);
     await runInParallel(objects.map(object => () => object.make().then(() => progress.show(++done, objects.length))));
-    await makeOnce(addon, draft => runCompiler(compiler, [...paths, ...linkFlags(), '-o', draft]));
+    await makeOnce(addon, draft => link(compiler, paths, draft));
     return addon;
   } catch (error) {
-    if (error instanceof SourceChanged) return await buildAddon({ sources, folder });
+    if (error instanceof SourceChanged) return await buildAddon({ sources, folder, compilers });
     throw error;
   } finally {
     progress.clear();

@@ -7,11 +7,13 @@ const { existsSync, readdirSync, readFileSync, renameSync, statSync, writeFileSy
   process.getBuiltinModule('node:fs');
 
 const ENGINE_FOLDER = dirname(dirname(fileURLToPath(import.meta.url)));
+/** Only the Windows zip has this file. */
+export const READY_BUILT = 'engine/node/engine.node';
 
 /** The package's own folder may be read-only or shared between users, so builds go to the user's cache. */
 export function cacheFolder() {
-  const { HAMDIGI_CACHE, XDG_CACHE_HOME } = process.env;
-  const base = XDG_CACHE_HOME || join(homedir(), process.platform === 'darwin' ? 'Library/Caches' : '.cache');
+  const { HAMDIGI_CACHE, XDG_CACHE_HOME, LOCALAPPDATA } = process.env;
+  const base = XDG_CACHE_HOME || LOCALAPPDATA || join(homedir(), process.platform === 'darwin' ? 'Library/Caches' : '.cache');
   return HAMDIGI_CACHE || join(base, 'hamdigi');
 }
 
@@ -34,13 +36,22 @@ function fingerprintOf(files) {
   ].join();
 }
 
+const engineFiles = () => [
+  ...filesIn(join(ENGINE_FOLDER, 'src')).filter(file => /\.(h|c|cpp)$/.test(file)),
+  join(ENGINE_FOLDER, 'node/addon.cpp'),
+];
+
+/** Compiles what the cache lacks, and gives the addon's path. @param {string[]} [compilers] For another system. */
+export async function buildEngine(compilers) {
+  const { buildAddon } = await import('./build.js');
+  return buildAddon({ sources: engineFiles().filter(file => !file.endsWith('.h')), folder: cacheFolder(), compilers });
+}
+
 /** The path of the compiled addon. Only a change of sources or settings loads the build code. */
 export async function findAddon() {
-  const files = [
-    ...filesIn(join(ENGINE_FOLDER, 'src')).filter(file => /\.(h|c|cpp)$/.test(file)),
-    join(ENGINE_FOLDER, 'node/addon.cpp'),
-  ];
-  const fingerprint = fingerprintOf([...files, join(ENGINE_FOLDER, 'node/toolchain.js')]);
+  const readyBuilt = join(ENGINE_FOLDER, '..', READY_BUILT);
+  if (existsSync(readyBuilt)) return readyBuilt;
+  const fingerprint = fingerprintOf([...engineFiles(), join(ENGINE_FOLDER, 'node/toolchain.js')]);
   const folder = cacheFolder();
   const note = join(folder, `${ENGINE_FOLDER.replace(/\W/g, '_').slice(-200)}.txt`);
   if (existsSync(note)) {
@@ -48,8 +59,7 @@ export async function findAddon() {
     if (builtFrom === fingerprint && existsSync(addon)) return addon;
   }
 
-  const { buildAddon } = await import('./build.js');
-  const addon = await buildAddon({ sources: files.filter(file => !file.endsWith('.h')), folder });
+  const addon = await buildEngine();
   writeFileSync(`${note}.${process.pid}`, `${addon}\n${fingerprint}`);
   renameSync(`${note}.${process.pid}`, note);
   return addon;

@@ -1,14 +1,14 @@
-import { UserError } from '../system/userError.js';
-import { loadSettings, saveSettings } from './config.js';
-import { findSoundDevice, listSoundDevices } from './sound/devices.js';
+import { UserError } from '../../system/userError.js';
+import { loadSettings, saveSettings } from '../config.js';
+import { findSoundDevice, listSoundDevices } from '../sound/devices.js';
 
-/** @import { Address } from '../core/address.js' */
-/** @import { Settings } from './config.js' */
-/** @import { RadioConfig } from './radio/index.js' */
+/** @import { Address } from '../../core/address.js' */
+/** @import { Settings } from '../config.js' */
+/** @import { RadioConfig } from '../radio/index.js' */
 
 /**
  * @typedef {Pick<Settings, 'phone' | 'catPort' | 'call' | 'play'> & {
- *   config: string, setup?: boolean, list?: boolean, locator?: string, input?: string, output?: string,
+ *   config: string, setup?: boolean, check?: boolean, list?: boolean, locator?: string, input?: string, output?: string,
  *   radio?: string, serial?: string, baud?: number, civAddress?: number, rtsHigh?: boolean, rigctld?: Address,
  *   relay?: string, relayUser?: string, relayStation?: string,
  *   ptt?: 'rts' | 'dtr', pttSerial?: string, simulate?: boolean, seed?: number, busy?: boolean, deaf?: boolean
@@ -61,13 +61,13 @@ async function settingsOf(flags) {
 
 /** @param {Settings} settings */
 async function checkRadio({ radio }) {
-  const problem = radio && (await import('./radio/index.js')).findConfigProblem(radio);
+  const problem = radio && (await import('../radio/index.js')).findConfigProblem(radio);
   if (problem) throw new UserError(problem);
 }
 
-/** @template T @param {(interview: import('./questions.js').Interview) => Promise<T>} questions */
+/** @template T @param {(interview: import('../questions.js').Interview) => Promise<T>} questions */
 async function interviewing(questions) {
-  const interview = (await import('./questions.js')).createInterview(process.stdin, process.stdout);
+  const interview = (await import('../questions.js')).createInterview(process.stdin, process.stdout);
   try {
     return await questions(interview);
   } finally {
@@ -75,10 +75,13 @@ async function interviewing(questions) {
   }
 }
 
-/** @param {Settings} known */
-async function complete(known) {
-  const { askForSettings } = await import('./questions.js');
-  return interviewing(interview => askForSettings(interview, known));
+/** @param {Settings} known @param {Settings} saved @param {boolean} asksPhone */
+async function complete(known, saved, asksPhone) {
+  const { askForStation, askForPhone } = await import('./station.js');
+  return interviewing(async interview => {
+    const station = known.input ? known : await askForStation(interview, known, saved);
+    return asksPhone ? { ...station, ...(await askForPhone(interview, saved)) } : station;
+  });
 }
 
 /** @param {Flags} flags @returns {Promise<Pick<Settings, 'relay'>>} */
@@ -88,16 +91,18 @@ async function relayOf({ relay: address, relayUser: user, relayStation: station 
   }
   if (!address) return {};
   if (address === 'none') return { relay: null };
-  const { askForRelay } = await import('./relay/questions.js');
+  const { askForRelay } = await import('../relay/questions.js');
   return { relay: await interviewing(interview => askForRelay(interview, { address, user, station })) };
 }
 
 /**
  * What the companion is to run with: the saved settings, changed by the flags, with questions for what is missing.
  * A live station's settings are saved. A simulated or replayed band saves nothing and never gets the saved radio.
- * @param {Flags} flags @returns {Promise<Settings>}
+ * @param {Flags} flags
+ * @param {{ needsPhone?: boolean }} [use] The desktop version needs none.
+ * @returns {Promise<Settings>}
  */
-export async function setUp(flags) {
+export async function setUp(flags, { needsPhone = true } = {}) {
   const given = await settingsOf(flags);
   await checkRadio(given);
   Object.assign(given, await relayOf(flags));
@@ -109,8 +114,20 @@ export async function setUp(flags) {
 
   const saved = loadSettings(flags.config);
   const known = { ...(flags.setup ? { relay: saved.relay, catPort: saved.catPort } : saved), ...given };
-  const settings = known.input && (known.phone || known.relay) ? known : await complete(known);
+  const asksPhone = needsPhone && !known.phone && !(flags.setup ? given.relay : known.relay);
+  const settings = known.input && !asksPhone ? known : await complete(known, saved, asksPhone);
   await checkRadio(settings);
   if (JSON.stringify(settings) !== JSON.stringify(saved)) saveSettings(flags.config, settings);
   return settings;
+}
+
+/** Proves the saved station again, as changed by the flags, and saves nothing. @param {Flags} flags */
+export async function check(flags) {
+  const settings = { ...loadSettings(flags.config), ...(await settingsOf(flags)) };
+  if (!settings.input) throw new UserError('Nothing is set up yet. Start the companion, and answer its questions.');
+  await checkRadio(settings);
+  const { checkStation } = await import('./check.js');
+  if (!(await interviewing(interview => checkStation(interview, settings)))) {
+    throw new UserError('The check failed. Mend what is named above, or change the settings with --setup.');
+  }
 }
