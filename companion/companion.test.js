@@ -93,6 +93,24 @@ test('another phone is refused, and served once the operator agrees', async t =>
   await second.ready();
 });
 
+test('the computer is kept awake for as long as the companion runs, even if that is killed', async t => {
+  const { cwd, recording } = folderWithRecording(t);
+  const log = join(cwd, 'log');
+  const standIn = `#!/bin/sh\necho "$@" >'${log}'\nfor last; do :; done\n$last\necho released >>'${log}'\n`;
+  for (const name of ['systemd-inhibit', 'caffeinate']) writeFileSync(join(cwd, name), standIn, { mode: 0o755 });
+  const { address } = await startLinkApp(t);
+  const env = { PATH: `${cwd}:${process.env.PATH}` };
+  const companion = await startCompanion(t, ['--phone', address, '--play', recording], { env });
+  const logged = () => (existsSync(log) ? readFileSync(log, 'utf8') : '');
+  assert.match(await waitFor(logged), /^(--what=sleep .*|-i) cat\n$/);
+  companion.child.kill('SIGKILL');
+  await waitFor(() => logged().endsWith('released\n'));
+
+  for (const name of ['systemd-inhibit', 'caffeinate']) writeFileSync(join(cwd, name), '#!/bin/sh\nexit 1\n');
+  const refused = await startCompanion(t, ['--phone', address, '--play', recording], { env });
+  await waitFor(() => refused.output().includes('could not keep this computer awake'));
+});
+
 test('settings are private and versioned, and a file that cannot be read is left alone', t => {
   const file = join(scratchFolder(t), 'new', 'companion.json');
   const settings = {

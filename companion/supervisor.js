@@ -11,7 +11,7 @@ import { STOP_SIGNALS } from './signals.js';
  *   | { type: 'stop' }} ToWorker
  * @typedef {{ type: 'ready', catPort: number | null } | { type: 'state', state: StationState }
  *   | { type: 'report', text: string } | { type: 'stranger', host: string } | { type: 'failed', text: string }
- *   | { type: 'pttTested', outcome: import('./pttTest.js').PttOutcome }} FromWorker
+ *   | { type: 'closed' } | { type: 'pttTested', outcome: import('./pttTest.js').PttOutcome }} FromWorker
  */
 
 const WATCH_MS = 100;
@@ -39,7 +39,7 @@ function blockUntilEnded(pid) {
 /**
  * Keeps a working process running. A new one unkeys the radio before anything else, so a crash cannot leave it keyed.
  * @param {Settings} firstSettings
- * @param {(message: Exclude<FromWorker, { type: 'failed' }>) => void} onMessage
+ * @param {(message: Exclude<FromWorker, { type: 'failed' | 'closed' }>) => void} onMessage
  * @returns {{ finished: Promise<void>, stop(): void, switchPhone(phone: Address): void, testPtt(): void }} `finished`
  *   resolves after `stop` or a signal, once the radio is unkeyed, and rejects when the companion cannot run.
  */
@@ -51,6 +51,8 @@ export function supervise(firstSettings, onMessage) {
   let isReady = false;
   let isStopping = false;
   let isSleeping = false;
+  /** The worker's own word, since a process that is killed on Windows can have any exit code, 0 included. */
+  let hasClosed = false;
   let mayBeKeyed = false;
   let failedStarts = 0;
   /** Counted in our own ticks, so that a PC that slept or stalled as a whole condemns nobody. */
@@ -66,7 +68,7 @@ export function supervise(firstSettings, onMessage) {
   const tell = (/** @type {ToWorker} */ message) => worker?.send(message, () => {});
 
   function start() {
-    isReady = isSleeping = false;
+    isReady = isSleeping = hasClosed = false;
     failure = null;
     stoppingMs = quietMs = 0;
     // Detached, it outlives us long enough to unkey. Otherwise Windows would kill it with us, and Ctrl+Z would freeze it.
@@ -78,6 +80,7 @@ export function supervise(firstSettings, onMessage) {
     worker.on('message', (/** @type {FromWorker} */ message) => {
       quietMs = 0;
       if (message.type === 'failed') return void (failure = message.text);
+      if (message.type === 'closed') return void (hasClosed = true);
       if (message.type === 'ready') hasRun = isReady = true;
       if (message.type === 'state') mayBeKeyed = message.state.mayBeKeyed;
       onMessage(message);
@@ -91,7 +94,7 @@ export function supervise(firstSettings, onMessage) {
   /** @param {number | null} code @param {string | null} signal */
   function onExit(code, signal) {
     worker = null;
-    if (code === 0) return isSleeping && !isStopping ? start() : finish();
+    if (hasClosed) return isSleeping && !isStopping ? start() : finish();
     const cause = signal ?? `exit code ${code}`;
     if (failure) return finish(new UserError(failure));
     if (!hasRun || (isStopping && !isReady)) {

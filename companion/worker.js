@@ -16,18 +16,18 @@ let isStopping = false;
 /** @param {FromWorker} message @returns {Promise<unknown>} Resolves also when the supervisor has gone. */
 const tell = message => new Promise(resolve => process.send?.(message, resolve));
 
-/** @param {number} exitCode @param {FromWorker} [lastWords] */
-async function stop(exitCode, lastWords) {
+/** @param {FromWorker} [lastWords] */
+async function stop(lastWords = { type: 'closed' }) {
   if (isStopping) return;
   isStopping = true;
   setTimeout(() => process.exit(1), LONGEST_CLOSE_MS);
   await (await starting?.catch(() => null))?.close();
-  if (lastWords) await tell(lastWords);
-  process.exit(exitCode);
+  await tell(lastWords);
+  process.exit();
 }
 
 /** @param {Error} error */
-const giveUp = error => stop(1, { type: 'failed', text: error.message });
+const giveUp = error => stop({ type: 'failed', text: error.message });
 
 /** @param {import('./config.js').Settings} settings */
 async function run(settings) {
@@ -37,7 +37,7 @@ async function run(settings) {
     onFatal: giveUp,
   });
   // The supervisor may have gone before we could hear of it.
-  if (!process.connected) stop(0);
+  if (!process.connected) stop();
   try {
     const { catPort, state } = await starting;
     tell({ type: 'ready', catPort });
@@ -51,9 +51,9 @@ async function run(settings) {
 process.on('message', async (/** @type {ToWorker} */ message) => {
   if (message.type === 'start') run(message.settings);
   else if (message.type === 'switchPhone') (await starting)?.switchPhone(message.phone);
-  else if (message.type === 'stop') stop(0);
+  else if (message.type === 'stop') stop();
   else if (starting) tell({ type: 'pttTested', outcome: await (await starting).testPtt() });
 });
 // Nobody may be left to read it.
 process.stderr.on('error', () => {});
-for (const event of [...STOP_SIGNALS, 'disconnect']) process.on(event, () => stop(0));
+for (const event of [...STOP_SIGNALS, 'disconnect']) process.on(event, () => stop());

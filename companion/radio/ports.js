@@ -32,9 +32,14 @@ const identityOf = path => (IS_WINDOWS ? path.toUpperCase() : existsSync(path) ?
 /** @param {string} one @param {string} other */
 export const isSamePort = (one, other) => identityOf(one) === identityOf(other);
 
-/** @param {string} path */
-export const isPortThere = async path =>
-  IS_WINDOWS ? (await listSerialPorts()).some(port => isSamePort(port.path, path)) : existsSync(path);
+/** Without opening it. A virtual port need not be in the list. @param {string} path */
+export async function isPortThere(path) {
+  if (!IS_WINDOWS) return existsSync(path);
+  const { default: koffi } = await import('koffi');
+  const findDevice = koffi.load('kernel32.dll').func('uint QueryDosDeviceW(str16, void *, uint)');
+  const target = new Uint16Array(1024);
+  return findDevice(path, target, target.length) > 0;
+}
 
 /** @param {string} path */
 export async function explainMissingPort(path) {

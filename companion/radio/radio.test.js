@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { settle } from '../../core/cat/fixtures/bench.js';
 import { ascii } from '../../core/cat/fixtures/transcripts.js';
 import { findConfigProblem, openRadio } from './index.js';
 
@@ -52,4 +53,32 @@ test('a setting that could not key safely is refused with its reason', () => {
   assert.match(findConfigProblem({ serial: serial('ft991', { rtsHigh: true }), pttLine }), /RTS cannot/);
   assert.equal(findConfigProblem({ serial: serial('ic718'), pttLine }), null);
   assert.throws(() => openRadio({}), /Choose/);
+});
+
+test('while the CAT port is missing, the PTT port is opened once, stays low and keys nothing', async t => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const { history, openLine } = fakePorts();
+  let isPluggedIn = false;
+  const opened = [];
+  async function openIfThere(options) {
+    opened.push(options.path);
+    if (options.path === 'CAT' && !isPluggedIn) throw new Error('There is no port CAT');
+    return openLine(options);
+  }
+  const config = { serial: { path: 'CAT', radioId: 'qdx' }, pttLine: { path: 'PTT', line: 'rts' } };
+  const radio = openRadio(config, { openLine: openIfThere });
+  const passSecond = () => settle().then(() => t.mock.timers.tick(1000));
+  assert.deepEqual(await radio.ready, { connected: false, problem: 'There is no port CAT' });
+  for (let second = 0; second < 5; second++) await passSecond();
+  await assert.rejects(radio.setPtt(true), { code: 'disconnected' });
+  assert.deepEqual(opened, ['PTT', ...Array(6).fill('CAT')]);
+  assert.deepEqual(new Set(history), new Set(['PTT rts=0 dtr=0']));
+
+  isPluggedIn = true;
+  await passSecond();
+  await settle();
+  await radio.setPtt(true);
+  assert.equal(history.at(-1), 'PTT rts=1 dtr=0');
+  await radio.close();
+  assert.equal(opened.filter(path => path === 'PTT').length, 1);
 });

@@ -8,6 +8,7 @@ import { after, describe, test } from 'node:test';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { launchChromium } from '../support/browser.js';
+import { NO_MESSAGE_BUS } from '../support/companion.js';
 import { startDesktopHost } from '../support/desktopHost.js';
 import { press } from '../support/station.js';
 import { bindUdp } from '../support/udp.js';
@@ -24,6 +25,7 @@ const ENV = {
       ([name]) => !/^(HAMDIGI_|NODE_TEST|npm_(package|lifecycle|config_(local_)?prefix))/.test(name),
     ),
   ),
+  ...NO_MESSAGE_BUS,
   PATH: dirname(process.execPath) + delimiter + process.env.PATH,
   HAMDIGI_CACHE: join(scratch, 'cache'),
   // Where SQLite has to be compiled, it is against this Node's own headers, and unoptimised to save minutes.

@@ -5,40 +5,12 @@ import { connect } from 'node:net';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { signalAt, TONE } from '../../core/link/fixtures/world.js';
 import { encodePacket } from '../../core/link/packets.js';
-import { startCompanion } from '../support/companion.js';
 import { startLinkApp } from '../support/linkApp.js';
-import { assertUnkeyedWithin, startDummyRig } from '../support/rigctld.js';
-import { bindUdp, startUdpProxy } from '../support/udp.js';
+import { START, startOnAir, startStation } from '../support/onAir.js';
+import { assertLeaseEnds, assertUnkeyedWithin, startDummyRig } from '../support/rigctld.js';
+import { bindUdp } from '../support/udp.js';
 import { waitFor } from '../support/waitFor.js';
-
-/** The real companion between a link client and Hamlib's dummy radio. */
-async function startStation(t, { before = () => {} } = {}) {
-  const rig = await startDummyRig();
-  await before(rig);
-  const app = await startLinkApp(t);
-  const proxy = await startUdpProxy(t, { appPort: app.port });
-  const companion = await startCompanion(t, ['--phone', proxy.address, '--simulate', '--rigctld', rig.address]);
-  t.after(rig.close);
-  await app.ready();
-  return { rig, app, proxy, companion };
-}
-
-const START = {
-  digital: client => client.transmit(signalAt(Date.now() + 300, 'FT8')),
-  tune: client => client.tune(TONE),
-  voice: client => client.startVoice({ gain: 1 }),
-};
-
-async function startOnAir(t, kind = 'digital') {
-  const station = await startStation(t);
-  START[kind](station.app.client);
-  await station.app.next('ptt', event => event.on);
-  await sleep(1000);
-  assert.ok(await station.rig.isKeyed(), 'renewals keep the radio keyed past the first lease');
-  return station;
-}
 
 async function openCat(t, port, localAddress) {
   const socket = connect({ host: '127.0.0.1', port, localAddress }).on('error', () => {});
@@ -52,10 +24,10 @@ async function openCat(t, port, localAddress) {
 
 test('the phone loses signal in mid-transmission: PTT is off within 1 s, and stays off afterwards', async t => {
   const { rig, app, proxy } = await startOnAir(t);
-  await assertUnkeyedWithin(t, 1000, rig, () => (proxy.blackHole = true));
+  await assertLeaseEnds(t, rig, proxy, () => true);
   assert.equal((await app.next('txFailed')).code, 'linkLost');
   assert.equal((await app.next('lost')).code, 'silent');
-  proxy.blackHole = false;
+  proxy.drop = () => false;
   app.kill();
   await (await startLinkApp(t, { port: app.port })).ready();
   await sleep(500);
@@ -63,8 +35,8 @@ test('the phone loses signal in mid-transmission: PTT is off within 1 s, and sta
 });
 
 test('the app is killed: PTT is off within 1 s, and a reopened app transmits', async t => {
-  const { rig, app } = await startOnAir(t);
-  await assertUnkeyedWithin(t, 1000, rig, app.kill);
+  const { rig, app, proxy } = await startOnAir(t);
+  await assertLeaseEnds(t, rig, proxy, () => false, app.kill);
   const reopened = await startLinkApp(t, { port: app.port });
   await reopened.ready();
   START.digital(reopened.client);
@@ -73,7 +45,7 @@ test('the app is killed: PTT is off within 1 s, and a reopened app transmits', a
 });
 
 test('a steady tone ends on Halt, as the radio confirms', async t => {
-  const { rig, app } = await startOnAir(t, 'tune');
+  const { rig, app } = await startOnAir(t, { kind: 'tune' });
   app.client.halt();
   assert.equal((await app.next('ptt')).reason, 'halted');
   assert.equal(await rig.isKeyed(), false);
@@ -85,9 +57,10 @@ for (const [what, kind, method] of [
   ['a voice release', 'voice', 'endVoice'],
 ]) {
   test(`${what} is lost while pings go on: PTT is off within 1 s`, async t => {
-    const { rig, app, proxy } = await startOnAir(t, kind);
-    proxy.drop = packet => packet.type === 'halt';
-    await assertUnkeyedWithin(t, 1000, rig, app.client[method]);
+    const { rig, app, proxy } = await startOnAir(t, { kind });
+    // The app's farewell, once it gives up on an answer, would unkey too.
+    const isLost = ({ type }) => type === 'halt' || type === 'release';
+    await assertLeaseEnds(t, rig, proxy, isLost, app.client[method]);
   });
 }
 
@@ -113,20 +86,31 @@ test('SIGKILL to the working process: PTT is off within 2 s, and the station com
   const { rig, app, companion } = await startOnAir(t);
   const pid = companion.workerPid();
   await assertUnkeyedWithin(t, 2000, rig, () => process.kill(pid, 'SIGKILL'));
+  await waitFor(() => companion.output().includes('Starting it again, to unkey the radio'));
   app.kill();
   await (await startLinkApp(t, { port: app.port })).ready();
 });
 
 test('SIGKILL to the parent process: PTT is off within 1 s', async t => {
-  const { rig, companion } = await startOnAir(t);
+  const { rig, app, companion } = await startOnAir(t);
   await assertUnkeyedWithin(t, 1000, rig, () => companion.child.kill('SIGKILL'));
+  assert.equal((await app.next('txFailed')).code, 'stationClosed');
   await companion.exited;
+});
+
+test('with the parent process frozen, as by Ctrl+Z, the lease still unkeys', async t => {
+  const { rig, proxy, companion } = await startOnAir(t);
+  const groupOf = async pid => (await promisify(execFile)('ps', ['-o', 'pgid=', String(pid)])).stdout;
+  assert.notEqual(await groupOf(companion.workerPid()), await groupOf(companion.child.pid));
+  companion.child.kill('SIGSTOP');
+  await assertLeaseEnds(t, rig, proxy, () => true).finally(() => companion.child.kill('SIGCONT'));
 });
 
 test('the working process hangs: it is replaced, and PTT is off within 4 s', async t => {
   const { rig, companion } = await startOnAir(t);
   const pid = companion.workerPid();
   await assertUnkeyedWithin(t, 4000, rig, () => process.kill(pid, 'SIGSTOP'));
+  await waitFor(() => companion.output().includes('The working process ended (SIGKILL)'));
 });
 
 test('a radio that was left keyed is unkeyed at the start', async t => {

@@ -77,10 +77,23 @@ export async function startSoundCard(t) {
     };
   }
 
+  /** Plays a receiver's hiss into the sink, at about -30 dB. */
+  async function hiss() {
+    const noise = await run('pacat', [
+      '-d',
+      'rig',
+      '--volume=24000',
+      `--rate=${RATE_HZ}`,
+      '--channels=1',
+      '/dev/urandom',
+    ]);
+    return () => noise.kill();
+  }
+
   t.after(async () => {
     await unplug();
     rmSync(folder, { recursive: true, force: true });
   });
   await plugIn();
-  return { env, plugIn, unplug, record };
+  return { env, plugIn, unplug, record, hiss };
 }

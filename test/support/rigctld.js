@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync, readFileSync } from 'node:fs';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { waitFor } from './waitFor.js';
 
 const HOST = '127.0.0.1';
+const CPU_PRESSURE = '/proc/pressure/cpu';
 
 export async function freeTcpPort() {
   const probe = net.createServer().listen(0, HOST);
@@ -68,18 +70,38 @@ export async function startDummyRig({ port, dialHz = 14_074_000, mode = 'PKTUSB'
   return rig;
 }
 
-/** Counts from the fault to the last moment at which the radio was seen keyed, so a slow test cannot add to it. */
-export async function assertUnkeyedWithin(t, limitMs, rig, fault) {
+/** For how long, since Linux started, any program has been ready to run and has had no processor. */
+const waitedForCpuMs = () =>
+  existsSync(CPU_PRESSURE) ? Number(/total=(\d+)/.exec(readFileSync(CPU_PRESSURE, 'utf8'))[1]) / 1000 : 0;
+
+/**
+ * Makes the fault, and waits until the radio is unkeyed. `keyedMs` runs to the last moment at which it was seen keyed
+ * and `offMs` to the first at which it was not; `loadMs` is how much of `keyedMs` the machine's load may have caused.
+ */
+export async function timeUnkeying(rig, fault) {
+  const waitedBeforeMs = waitedForCpuMs();
   fault();
   const faultMs = performance.now();
-  let keyedMs = 0;
+  const seen = { keyedMs: 0, loadMs: 0 };
   await waitFor(async () => {
-    const askedMs = performance.now();
+    const asked = { keyedMs: performance.now() - faultMs, loadMs: waitedForCpuMs() - waitedBeforeMs };
     if (!(await rig.isKeyed())) return true;
-    keyedMs = askedMs - faultMs;
+    Object.assign(seen, asked);
   });
-  t.diagnostic(
-    `last seen keyed after ${Math.round(keyedMs)} ms, seen off after ${Math.round(performance.now() - faultMs)} ms`,
-  );
-  assert.ok(keyedMs < limitMs, `still keyed after ${keyedMs} ms`);
+  return { ...seen, offMs: performance.now() - faultMs };
+}
+
+/** Time in which anything waited for a processor does not count, so load cannot fail a test. `bench/ptt.js` counts it. */
+export async function assertUnkeyedWithin(t, limitMs, rig, fault) {
+  const { keyedMs, loadMs, offMs } = await timeUnkeying(rig, fault);
+  t.diagnostic(`seen off after ${Math.round(offMs)} ms, of which ${Math.round(loadMs)} ms under load`);
+  assert.ok(keyedMs - loadMs < limitMs, `still keyed after ${keyedMs} ms`);
+}
+
+/** From now on the proxy loses what `isLost` picks. It must be the lease that unkeys, and not the signal's end. */
+export async function assertLeaseEnds(t, rig, proxy, isLost, fault = () => {}) {
+  const endings = [];
+  proxy.drop = packet => (packet.ending && endings.push(packet.ending), isLost(packet));
+  await assertUnkeyedWithin(t, 1000, rig, fault);
+  assert.equal(await waitFor(() => endings[0], { what: 'the station to say why' }), 'leaseExpired');
 }

@@ -1,6 +1,7 @@
 import koffi from 'koffi';
 import { BUFFER_MS, CARD_RATE_HZ, createRateConverter, SAMPLES_PER_MS } from './card.js';
 import { ANY_CONTEXT, clearVariant, comInterface, createObject, freeMemory, guid, resultOf, using } from './com.js';
+import { deviceOfEndpoint } from './wasapiDevices.js';
 
 /** @import { ComObject } from './com.js' */
 /** @import { ListedDevice, SoundDevice, SoundDriver } from './types.js' */
@@ -91,15 +92,9 @@ function listEndpoints(enumerator, flow) {
         using(asDevice(resultOf(out => item(index, out))), device => ({ id: idOf(device), name: nameOf(device) })),
       ),
   );
-  const defaultId =
-    found.length && using(asDevice(resultOf(out => enumerator.getDefault(flow, CONSOLE_ROLE, out))), idOf);
-  // Windows puts the card's name in brackets, and numbers cards that are alike: "Speakers (2- USB Audio CODEC)".
-  return found.map(({ id, name }) => ({
-    id,
-    name,
-    card: /\((.*)\)$/.exec(name)?.[1] ?? name,
-    isDefault: id === defaultId,
-  }));
+  if (!found.length) return [];
+  const defaultId = using(asDevice(resultOf(out => enumerator.getDefault(flow, CONSOLE_ROLE, out))), idOf);
+  return found.map(endpoint => deviceOfEndpoint(endpoint, defaultId));
 }
 
 /** @param {SoundDevice} device @param {Buffer} serviceId @param {(pointer: unknown) => ComObject} asService */

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { FULL_SCALE, scaleToPcm } from '../../core/link/pcm.js';
+import { encodeMessage } from '../../core/messages/index.js';
+import { payloadToTones } from '../../core/protocol/tones.js';
+import { synthesize } from '../../core/protocol/waveform.js';
+import { createPlayback } from './playback.js';
+
+const PER_MS = 48;
+const FADE_MS = 5;
+
+const signalOf = (message, startMs) => ({
+  mode: 'FT4',
+  tones: payloadToTones(encodeMessage(message).payload, 'FT4'),
+  offsetHz: 1500,
+  gain: 0.5,
+  startMs: performance.timeOrigin + startMs,
+});
+const waveOf = signal => scaleToPcm(synthesize({ ...signal, rateHz: 48000 }), signal.gain * FULL_SCALE);
+
+/** A sound card that plays on while the program stalls. `air` is what it has sounded, from time 0. */
+function startCard(t, { capacityMs = 1000 } = {}) {
+  let nowMs = 0;
+  let queuedUntil = 0;
+  t.mock.method(performance, 'now', () => nowMs);
+  const air = new Int16Array(8000 * PER_MS);
+  const card = { air, problems: [], isStuck: false, isUnplugged: false };
+  const stream = {
+    capacityMs,
+    queuedMs() {
+      if (card.isUnplugged) throw new Error('it is not connected');
+      return card.isStuck ? capacityMs : Math.max(0, queuedUntil / PER_MS - nowMs);
+    },
+    write(samples) {
+      assert.ok(stream.queuedMs() + samples.length / PER_MS <= capacityMs + 1e-9);
+      const from = Math.max(queuedUntil, nowMs * PER_MS);
+      air.set(samples, from);
+      queuedUntil = from + samples.length;
+    },
+    clear: () => void air.fill(0, (queuedUntil = nowMs * PER_MS)),
+    close() {},
+  };
+  const driver = { openOutput: () => (stream.queuedMs(), stream) };
+  const playback = createPlayback({ driver, device: {}, onStatus: problem => card.problems.push(problem) });
+  return Object.assign(card, {
+    playback,
+    stall: ms => void (nowMs += ms),
+    runUntil(untilMs) {
+      for (playback.tick(); nowMs < untilMs; playback.tick()) nowMs = Math.min(untilMs, nowMs + 10);
+    },
+    assertSounded(signal, fromMs, toMs) {
+      const first = Math.round((fromMs - (signal.startMs - performance.timeOrigin)) * PER_MS);
+      const sounded = air.subarray(fromMs * PER_MS, toMs * PER_MS);
+      const wave = waveOf(signal);
+      assert.equal(
+        sounded.findIndex((sample, at) => sample !== (wave[first + at] ?? 0)),
+        -1,
+      );
+    },
+    assertSilent: (fromMs, toMs) => assert.ok(air.subarray(fromMs * PER_MS, toMs * PER_MS).every(sample => !sample)),
+  });
+}
+
+test('every sample sounds at its own time through stalls of up to 300 ms, also on a card with a small buffer', t => {
+  const stalls = fc.array(fc.record({ runMs: fc.integer({ min: 1, max: 600 }), stallMs: fc.nat(300) }), {
+    maxLength: 6,
+  });
+  const property = fc.property(stalls, fc.constantFrom(1000, 400), (steps, capacityMs) => {
+    const card = startCard(t, { capacityMs });
+    const signal = signalOf('CQ G9ZZA IO91', 250);
+    card.playback.playTones(signal);
+    for (const { runMs, stallMs } of steps) {
+      card.runUntil(performance.now() + runMs);
+      card.stall(stallMs);
+    }
+    card.runUntil(5600);
+    card.assertSounded(signal, 0, 5600);
+    assert.deepEqual(card.problems, [null]);
+    t.mock.restoreAll();
+  });
+  fc.assert(property, { seed: 1, numRuns: 20 });
+});
+
+test('a message that is replaced in mid-signal goes on as the new one at once, at the right sample', t => {
+  const card = startCard(t);
+  const [first, second] = ['K0ZZB G9ZZA IO91', 'K0ZZB G9ZZA R-12'].map(message => signalOf(message, 250));
+  card.playback.playTones(first);
+  card.runUntil(1234);
+  card.playback.stop();
+  card.playback.playTones(second);
+  card.runUntil(5600);
+  card.assertSounded(first, 0, 1234);
+  card.assertSounded(second, 1234 + FADE_MS, 5600);
+  assert.throws(() => card.assertSounded(first, 1234 + FADE_MS, 5600));
+  assert.ok(card.air.subarray(1234 * PER_MS, 1235 * PER_MS).every(sample => Math.abs(sample) < 0.11 * FULL_SCALE));
+});
+
+test('stopping drops all that is queued', t => {
+  const card = startCard(t);
+  card.playback.playTones(signalOf('CQ G9ZZA IO91', 250));
+  card.runUntil(1000);
+  card.playback.stop();
+  card.runUntil(3000);
+  card.assertSilent(1000, 3000);
+});
+
+test('after a stall that empties the card, the signal resumes where it belongs, and the card is not blamed', t => {
+  const card = startCard(t);
+  const signal = signalOf('CQ G9ZZA IO91', 250);
+  card.playback.playTones(signal);
+  card.runUntil(1000);
+  card.stall(2000);
+  card.runUntil(5600);
+  card.assertSounded(signal, 3000 + FADE_MS, 5600);
+  assert.deepEqual(card.problems, [null]);
+});
+
+test('a card that takes nothing, or is unplugged between transmissions, is not ready until it works again', t => {
+  const card = startCard(t);
+  card.playback.playTones(signalOf('CQ G9ZZA IO91', 250));
+  card.isStuck = true;
+  card.runUntil(2000);
+  assert.equal(card.playback.isReady(), false);
+  card.playback.stop();
+  card.isStuck = false;
+  card.runUntil(3000);
+  card.isUnplugged = true;
+  card.runUntil(3010);
+  assert.equal(card.playback.isReady(), false);
+  card.isUnplugged = false;
+  card.runUntil(4100);
+  assert.deepEqual(card.problems, [null, 'it takes no audio', null, 'it is not connected', null]);
+});
