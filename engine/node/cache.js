@@ -13,7 +13,8 @@ export const READY_BUILT = 'engine/node/engine.node';
 /** The package's own folder may be read-only or shared between users, so builds go to the user's cache. */
 export function cacheFolder() {
   const { HAMDIGI_CACHE, XDG_CACHE_HOME, LOCALAPPDATA } = process.env;
-  const base = XDG_CACHE_HOME || LOCALAPPDATA || join(homedir(), process.platform === 'darwin' ? 'Library/Caches' : '.cache');
+  const base =
+    XDG_CACHE_HOME || LOCALAPPDATA || join(homedir(), process.platform === 'darwin' ? 'Library/Caches' : '.cache');
   return HAMDIGI_CACHE || join(base, 'hamdigi');
 }
 

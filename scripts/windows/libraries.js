@@ -15,7 +15,9 @@ const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+\//;
 function assertWindowsBinaries(installed) {
   const folderOf = (/** @type {string} */ name) => PACKAGE_FOLDER.exec(name)?.[0] ?? '';
   const served = installed.filter(([name, bytes]) => name.endsWith('.node') && isWindowsX64(bytes));
-  const native = new Set(installed.filter(([name]) => /(\.node|\/binding\.gyp)$/.test(name)).map(([name]) => folderOf(name)));
+  const native = new Set(
+    installed.filter(([name]) => /(\.node|\/binding\.gyp)$/.test(name)).map(([name]) => folderOf(name)),
+  );
   for (const [name, bytes] of installed.filter(([one]) => one === `${folderOf(one)}package.json`)) {
     const { optionalDependencies = {} } = JSON.parse(String(bytes));
     // A library keeps its binaries either in a package for each system, or all in its own.
