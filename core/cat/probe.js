@@ -1,4 +1,4 @@
-import { RADIOS } from './radios.js';
+import { DTR_RESTART_MS, RADIOS } from './radios.js';
 import { isCatError } from './rig.js';
 import { createSerialRig, RESEND_MS } from './serialRig.js';
 
@@ -11,8 +11,6 @@ import { createSerialRig, RESEND_MS } from './serialRig.js';
 const SILENCE_MS = RESEND_MS - 50;
 /** Longer than a question and its answer take at 4800 baud. */
 const NEXT_ADDRESS_MS = 80;
-/** A radio that DTR has just reset is starting. */
-const RESTART_MS = 2500;
 
 /**
  * The rates to try, in order. A five-byte command that is sent slower than the radio listens can arrive as five other
@@ -92,7 +90,7 @@ export function createProbe(radio, port, startTimer) {
       for (const baud of baudsToTry(radio, firstBaud)) {
         onTry(baud);
         await port.setBaud(baud);
-        if (radio.needsDtrHigh) await sleep(RESTART_MS);
+        if (radio.needsDtrHigh) await sleep(DTR_RESTART_MS);
         // A radio can lose its first command to the remains of what came at a wrong rate.
         const answer = (await askEveryAddress(baud, civAddress)) ?? (await ask({ baud, civAddress }));
         if (answer) return answer;

@@ -42,6 +42,8 @@
  */
 
 export const BAUD_RATES = [4800, 9600, 19200, 38400, 57600, 115200];
+/** How long a radio that `needsDtrHigh` is given to start after that line has risen. */
+export const DTR_RESTART_MS = 2500;
 
 const upTo = (/** @type {number} */ top) => BAUD_RATES.filter(baud => baud <= top);
 

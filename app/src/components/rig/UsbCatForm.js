@@ -9,6 +9,7 @@ import { Row } from '../Screen';
 import { Select } from '../Select';
 
 /** @typedef {{ usbDeviceId: string | null, usbRadioId: string | null, usbBaud: number | null, usbCivAddress: number | null }} UsbChoice */
+/** @typedef {{ id: string, vendorId: number, productId: number, portIndex: number, portCount: number }} UsbPort */
 
 const OTHER = 'other';
 const BAUD_OPTIONS = BAUD_RATES.map(baud => ({ value: baud, label: String(baud) }));
@@ -20,7 +21,7 @@ const RADIO_OPTIONS = RADIOS.map(({ id, name }) => ({ value: id, label: name }))
  * The operator names the radio. It is never guessed, since one make's query can key another.
  * @param {object} props
  * @param {UsbChoice} props.saved
- * @param {{ id: string, vendorId: number, productId: number }[]} props.devices
+ * @param {UsbPort[]} props.devices
  * @param {() => void} props.onRefresh
  * @param {(choice: UsbChoice) => void} props.onConnect
  */
@@ -32,8 +33,14 @@ export function UsbCatForm({ saved, devices, onRefresh, onConnect }) {
     baud: saved.usbBaud,
     address: saved.usbCivAddress === null ? null : formatCivAddress(saved.usbCivAddress),
   });
-  const device = devices.find(({ id }) => id === deviceId) ?? devices[0];
   const radio = radioById(draft.radioId);
+  const device =
+    devices.find(({ id }) => id === deviceId) ??
+    devices.find(({ portIndex }) => portIndex === radio?.catPortIndex) ??
+    devices[0];
+  /** @param {UsbPort} port */
+  const labelOf = port =>
+    port.portCount > 1 ? `${t('common.port')} ${port.portIndex + 1} · ${nameOfUsbDevice(port)}` : nameOfUsbDevice(port);
   const unsupported = draft.radioId === OTHER || radio?.needsPttLine;
   const addressText = radio?.family === 'civ' ? (draft.address ?? formatCivAddress(radio.civAddress)) : null;
   const usbCivAddress = addressText === null ? null : parseCivAddress(addressText);
@@ -45,7 +52,7 @@ export function UsbCatForm({ saved, devices, onRefresh, onConnect }) {
         label={t('rig.usb.device')}
         placeholder={t('rig.usb.noDevice')}
         hint={device ? undefined : t('rig.usb.plugIn')}
-        options={devices.map(found => ({ value: found.id, label: nameOfUsbDevice(found) }))}
+        options={devices.map(found => ({ value: found.id, label: labelOf(found) }))}
         value={device?.id ?? null}
         disabled={!device}
         onChange={setDeviceId}

@@ -3,11 +3,18 @@ import { I18nextProvider } from 'react-i18next';
 import { createI18n } from '../../redux/settings/i18n';
 import { UsbCatForm } from './UsbCatForm';
 
-const DEVICE = { id: 'cable', vendorId: 0x10c4, productId: 0xea60 };
+const DEVICE = { id: 'cable', vendorId: 0x10c4, productId: 0xea60, portIndex: 0, portCount: 1 };
+const TWO_PORTS = [0, 1].map(portIndex => ({
+  id: `port${portIndex}`,
+  vendorId: 0x1a86,
+  productId: 0x55d2,
+  portIndex,
+  portCount: 2,
+}));
 
-async function show(usbRadioId, devices = [DEVICE]) {
+async function show(usbRadioId, devices = [DEVICE], usbDeviceId = null) {
   const onConnect = jest.fn();
-  const saved = { usbDeviceId: null, usbRadioId, usbBaud: null, usbCivAddress: null };
+  const saved = { usbDeviceId, usbRadioId, usbBaud: null, usbCivAddress: null };
   await render(
     <I18nextProvider i18n={createI18n()}>
       <UsbCatForm saved={saved} devices={devices} onRefresh={() => {}} onConnect={onConnect} />
@@ -29,6 +36,17 @@ test("an Icom is offered at its factory address, which can be changed but not to
     usbBaud: null,
     usbCivAddress: 0x7a,
   });
+});
+
+test.each([
+  ['x6100', null, 2],
+  ['ft991a', null, 1],
+  ['ft991a', 'port1', 2],
+])('of two ports, %s with the saved port %s is offered number %i', async (radioId, savedId, number) => {
+  const { onConnect, connect } = await show(radioId, TWO_PORTS, savedId);
+  expect(screen.getByLabelText(`USB device: Port ${number} · CH342 (1A86:55D2)`)).toBeTruthy();
+  await fireEvent.press(connect());
+  expect(onConnect.mock.calls[0][0].usbDeviceId).toBe(`port${number - 1}`);
 });
 
 test.each(['ic718', 'other'])('%s is not supported over USB', async radioId => {

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { DTR_RESTART_MS } from 'hamdigi-core/cat/radios.js';
 import { createInTurn } from 'hamdigi-core/inTurn.js';
 import { AppState } from 'react-native';
 import { Codes, Parity, UsbSerialManager } from 'react-native-usb-serialport-for-android';
@@ -17,17 +18,28 @@ const CAUSES = {
   [Codes.PERMISSION_DENIED]: 'permissionDenied',
 };
 
+const pause = (/** @type {number} */ ms) => new Promise(resolve => setTimeout(() => resolve(undefined), ms));
+
 /** The library keeps one port for each device, so a new `open` must not overtake the `close` before it. */
 const inTurn = createInTurn();
 
-/** Android numbers a device anew each time it is plugged in, so ours is made from what the device is. */
-async function listDevices() {
+/**
+ * One entry for each serial port, and last those devices that have none. Android numbers a device anew each time it is
+ * plugged in, so our id is made from what the device is.
+ */
+async function listPorts() {
   const found = (await UsbSerialManager.list()).sort((a, b) => a.deviceId - b.deviceId);
-  return found.map((device, index) => {
+  const ports = found.flatMap((device, index) => {
     const { vendorId, productId } = device;
     const twins = found.slice(0, index).filter(other => other.vendorId === vendorId && other.productId === productId);
-    return { ...device, id: `${vendorId.toString(16)}:${productId.toString(16)}:${twins.length}` };
+    const id = `${vendorId.toString(16)}:${productId.toString(16)}:${twins.length}`;
+    return Array.from({ length: device.portCount || 1 }, (_, portIndex) => ({
+      ...device,
+      portIndex,
+      id: portIndex ? `${id}:${portIndex}` : id,
+    }));
   });
+  return [...ports.filter(port => port.portCount), ...ports.filter(port => !port.portCount)];
 }
 
 /**
@@ -37,7 +49,7 @@ async function listDevices() {
 async function getPermission(deviceId, isWanted) {
   if (await UsbSerialManager.tryRequestPermission(deviceId)) return;
   for (let waitedMs = 0; isWanted(); waitedMs += POLL_MS) {
-    await new Promise(resolve => setTimeout(resolve, POLL_MS));
+    await pause(POLL_MS);
     const isAnswered = waitedMs >= PROMPT_APPEARS_MS && AppState.currentState === 'active';
     if (await UsbSerialManager.hasPermission(deviceId)) return;
     if (isAnswered) break;
@@ -48,8 +60,8 @@ async function getPermission(deviceId, isWanted) {
 /** @type {import('./types').UsbSerial} */
 export const usbSerial = {
   supported: true,
-  list: async () => (await listDevices()).map(({ id, vendorId, productId }) => ({ id, vendorId, productId })),
-  open({ deviceId, baudRate, stopBits = 1, onOpen, onData, onClose }) {
+  list: async () => (await listPorts()).map(({ deviceId: _, ...port }) => port),
+  open({ deviceId, baudRate, stopBits = 1, dtr = false, onOpen, onData, onClose }) {
     /** @type {import('react-native-usb-serialport-for-android').UsbSerial | undefined} */
     let port;
     const gate = createGate(() => void inTurn(() => port?.close()).catch(() => {}));
@@ -60,12 +72,15 @@ export const usbSerial = {
       );
 
     inTurn(async () => {
-      const device = (await listDevices()).find(({ id }) => id === deviceId);
+      const device = (await listPorts()).find(({ id }) => id === deviceId);
       if (!device) throw new ServiceError('notFound');
       await getPermission(device.deviceId, gate.isOpen);
       if (!gate.isOpen()) return;
-      port = await UsbSerialManager.open(device.deviceId, { baudRate, stopBits, dataBits: 8, parity: Parity.None });
+      const line = { baudRate, stopBits, dataBits: 8, parity: Parity.None };
+      port = await UsbSerialManager.open(device.deviceId, { ...line, portIndex: device.portIndex, dtr });
       port.onReceived(({ data }) => gate.pass(onData)(asBytes(Buffer.from(data, 'hex'))));
+      // A radio that is asked while it restarts would count as lost, and the next opening would restart it again.
+      if (dtr) await pause(DTR_RESTART_MS);
       gate.pass(onOpen)();
     }).catch(fail);
 
