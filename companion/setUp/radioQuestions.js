@@ -7,13 +7,19 @@ import { readRigctld } from '../values.js';
 /** @import { Interview } from '../questions.js' */
 /** @import { RadioConfig } from '../radio/index.js' */
 
-/** @param {Interview} interview @param {string} title @param {string} [usual] */
-async function choosePort({ ask, choose }, title, usual) {
+/** @param {Interview} interview @param {string} title @param {string} [usual] @returns {Promise<string>} */
+async function choosePort(interview, title, usual) {
+  const { ask, choose } = interview;
   const ports = await listSerialPorts();
   if (usual && !ports.some(({ path }) => path === usual)) ports.push({ path: usual, label: usual });
-  /** @type {[string, string][]} */
-  const choices = ports.map(({ path, label }) => [label, path]);
-  const path = await choose(title, [...choices, ['Another port', '']], usual);
+  /** @type {[string, string | null][]} */
+  const choices = [
+    ...ports.map(({ path, label }) => /** @type {[string, string]} */ ([label, path])),
+    ['Another port: type its name', ''],
+    ['Look again, after checking cable and USB driver', null],
+  ];
+  const path = await choose(title, choices, usual);
+  if (path === null) return choosePort(interview, title, usual);
   if (path) return path;
   return ask('Port (such as COM4 or /dev/ttyUSB0):', text => {
     if (!text) throw new UserError('Type the name of the port.');

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { scratchFolder } from '../support/cli.js';
@@ -9,39 +9,12 @@ import { startSoundCard } from '../support/pulse.js';
 import { startDummyRig } from '../support/rigctld.js';
 import { watchSerialLines } from '../support/serialLines.js';
 import { plugInRadio } from '../support/serialRadio.js';
+import { sitDown } from '../support/terminal.js';
 import { waitFor } from '../support/waitFor.js';
 
 const IC7300 = { family: 'civ', baud: 19200, civAddress: 0x94 };
 const KEYING = [0x1c, 0, 1];
 const pathFor = t => join(scratchFolder(t), 'radio');
-
-/** An operator at a terminal, who reads each question before answering it. */
-function sitDown(t, args, options) {
-  const companion = spawnCompanion(t, ['--cat-port', '0', ...args], { ...options, inTerminal: true });
-  let seen = 0;
-  async function read(pattern) {
-    const find = () => pattern.exec(companion.output().slice(seen));
-    const match = await waitFor(find, { timeoutMs: 60_000 }).catch(() =>
-      assert.fail(`No ${pattern} in:\n${companion.output()}`),
-    );
-    seen += match.index + match[0].length;
-    return match;
-  }
-  const answer = (question, text) => read(question).then(() => companion.child.stdin.write(`${text}\r`));
-  async function pick(title, label) {
-    const [list] = await read(new RegExp(`${title}[^]*?Number[^:]*: `));
-    companion.child.stdin.write(`${new RegExp(`(\\d+)  ${label}`).exec(list)[1]}\r`);
-  }
-  async function pickRadio(maker, model, path) {
-    await pick('Who made', maker);
-    await pick('Which model', `${maker} ${model}\\s`);
-    await pick('On which port', 'Another port');
-    await answer(/Port \(such as/, path);
-    await answer(/What keys[^]*Number \[1\]: /, '');
-  }
-  const saved = () => JSON.parse(readFileSync(companion.configFile, 'utf8'));
-  return { ...companion, read, answer, pick, pickRadio, saved };
-}
 
 async function startShack(t) {
   const card = await startSoundCard(t);
@@ -61,7 +34,7 @@ test('a right radio: each answer is proved, only consent keys it, and the next s
   await operator.answer(/sound input[^]*Number: /, '9');
   await operator.answer(/Type a number from 1 to 3/, '1');
   await operator.read(/Listening: \[#+\.+\] -\d\d dB[^]*OK: “Rig RX” has audio/);
-  await operator.pick('sound output', 'Rig TX');
+  await operator.answer(/sound output[^]*1 {2}Rig RX[^]*Number \[1\]: /, '2');
   await operator.read(/Key the radio now\? \(y\/n\) \[n\]: /);
   assert.deepEqual([radio.changes, existsSync(operator.configFile)], [[], false]);
   operator.child.stdin.write('y\r');
