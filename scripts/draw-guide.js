@@ -76,10 +76,10 @@ try {
   const pages = { 'set-up': setUp.split(/(?=What keys)/).map(asTerminal), contact: figures };
   const browser = await support.launchChromium();
   scope.after(() => browser.close());
-  const page = await browser.newPage({ viewport: { width: 1280, height: 400 } });
+  const page = await browser.newPage();
   mkdirSync(PICTURES, { recursive: true });
   for (const [name, parts] of Object.entries(pages)) {
-    await page.setContent(`<style>${STYLE}</style>${parts.join('')}`);
+    await page.setContent(`<!doctype html><style>${STYLE}</style>${parts.join('')}`);
     await page.locator('body').screenshot({ path: join(PICTURES, `${name}.png`) });
   }
 } finally {

@@ -110,6 +110,19 @@ test('a late start drops only what is past, and Halt silences the sound card', a
   assert.equal(levelDbOf(await heard(phoneNow() + 300, phoneNow() + 500)), -99);
 });
 
+test('a message that is replaced in mid-signal is decoded as the new one, with the radio keyed throughout', async t => {
+  const { app, rig, heard } = await startStation(t);
+  const slotStartMs = phoneNow();
+  const signal = signalOf('FT4', slotStartMs + MODES.FT4.txStartMs);
+  app.client.transmit({ ...signal, tones: payloadToTones(encodeMessage('CQ G9ZZA IO91').payload, 'FT4') });
+  await sleep(1000);
+  app.client.transmit(signal);
+  for (let look = 0; look < 10; look++) assert.ok(await rig.isKeyed());
+  const audio = await heard(slotStartMs, slotStartMs + MODES.FT4.slotMs);
+  assert.ok(Math.abs(latenessMs(audio, slotStartMs, signal)) <= 50);
+  assert.deepEqual(await decodeWithJt9('FT4', audio), [MESSAGE]);
+});
+
 test('voice reaches the sound card over a link with jitter', async t => {
   const { app, heard } = await startStation(t, { delayMs: 30, jitterMs: 50 });
   app.client.startVoice({ gain: 0.5 });
