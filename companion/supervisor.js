@@ -19,22 +19,8 @@ const WATCH_MS = 100;
 const HUNG_KEYED_MS = 1500;
 const HUNG_MS = 15_000;
 const STOP_MS = 6000;
-/** Less than Windows waits at the end of a session. */
-const LAST_MOMENT_MS = 4000;
 
-const windowsSession = process.platform === 'win32' ? await import('./windowsSession.js') : null;
-
-/** Holds up this whole process until the other has ended. @param {number | undefined} pid */
-function blockUntilEnded(pid) {
-  const deadlineMs = performance.now() + LAST_MOMENT_MS;
-  try {
-    while (pid && performance.now() < deadlineMs && process.kill(pid, 0)) {
-      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 20);
-    }
-  } catch {
-    // There is no such process any more.
-  }
-}
+const watchSession = process.platform === 'win32' ? (await import('./windowsSession.js')).watchWindowsSession : null;
 
 /**
  * Keeps a working process running. A new one unkeys the radio before anything else, so a crash cannot leave it keyed.
@@ -113,15 +99,12 @@ export function supervise(firstSettings, onMessage) {
     start();
   }
 
-  const stopWatchingSession = windowsSession?.watchWindowsSession({
-    onEnd() {
-      stop();
-      blockUntilEnded(worker?.pid);
-    },
+  const stopWatchingSession = watchSession?.({
+    workerPid: () => worker?.pid,
+    onEnd: stop,
     onSleep() {
       isSleeping = true;
       tell({ type: 'stop' });
-      blockUntilEnded(worker?.pid);
     },
   });
 

@@ -70,8 +70,16 @@ export async function link(compiler, objects, addon) {
   const imports = `${addon}.a`;
   const dlltool = (await run(compiler.command, ['-print-prog-name=dlltool'])).stdout.trim();
   try {
-    const names = require('node-api-headers').def_paths.node_api_def;
-    await runCompiler({ command: dlltool }, ['-d', names, '-D', 'node.exe', '-l', imports, '-t', imports]);
+    await runCompiler({ command: dlltool }, [
+      '-d',
+      require('node-api-headers').def_paths.node_api_def,
+      '-D',
+      'node.exe',
+      '-l',
+      imports,
+      '-t',
+      imports,
+    ]);
     await runCompiler(compiler, [...objects, imports, ...linkFlags(compiler), '-o', addon]);
   } finally {
     await rm(imports, { force: true });
