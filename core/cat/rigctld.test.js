@@ -84,7 +84,7 @@ for (const [what, swrReply] of [
   test(`an SWR reading that is ${what} keeps the connection, and is not taken for the next reply`, async () => {
     const { bench, rig } = connect({ '\\chk_vfo': '0\n' });
     const [swr, dial] = [watch(rig.readSwr()), watch(rig.readDialHz())];
-    await bench.advance(4100);
+    await bench.advance(3400);
     rig.receive(ascii(`${swrReply}7074000\n`));
     await settle();
     assert.deepEqual([swr.value, dial.value, bench.closed], [null, 7074000, false]);

@@ -13,8 +13,6 @@ const HIGHEST_SWR = 99;
 const REPORT = /^RPRT (-?\d+)$/;
 /** A reading that takes longer is given up, in time for whoever asked us for it. */
 const LEVEL_PATIENCE_MS = 1500;
-/** Hamlib asks a silent radio four times, a second apart, and only then answers what waits behind. */
-const HAMLIB_RETRIES_MS = 4000;
 /** No reply but a level's has a decimal point and so few digits. An error may be anyone's. */
 const LEVEL_REPLY = /^(\d{1,3}\.\d+|RPRT -\d+)$/;
 /** An unanswered reading can hold up an unkey inside rigctld, so this many are left out after one. */
@@ -131,10 +129,9 @@ export function createRigctldRig(port, startTimer) {
     new Promise((resolve, reject) => {
       if (ended) throw new CatError('disconnected');
       const isLevel = line.startsWith('l ');
-      const limitMs = CAT_TIMEOUT_MS + (pending.some(request => request.isLevel) ? HAMLIB_RETRIES_MS : 0);
       const stopTimer = isLevel
         ? startTimer(LEVEL_PATIENCE_MS, () => reject(new CatError('timeout')))
-        : startTimer(limitMs, () => end(new CatError('timeout')));
+        : startTimer(CAT_TIMEOUT_MS, () => end(new CatError('timeout')));
       pending.push({ isLevel, lineCount, lines: [], resolve, reject, stopTimer });
       port.write(encodeUtf8(`${line}\n`));
     });

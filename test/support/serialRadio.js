@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createWiredRadio } from '../../core/cat/fixtures/wiredRadio.js';
@@ -21,9 +21,10 @@ export async function plugInCable(t, path, onData = () => {}) {
 /** A made-up radio on a pseudo-terminal, which understands only what is sent at its own rate. */
 export async function plugInRadio(t, path, { isAwake = () => true, ...wired }) {
   const radio = createWiredRadio(wired);
-  const baudOfLine = () => Number(execFileSync('stty', ['-F', path, 'speed'], { encoding: 'utf8' }));
   const cable = await plugInCable(t, path, bytes => {
-    if (isAwake()) cable.write(radio.hear(bytes, { baud: baudOfLine(), nowMs: performance.now() }));
+    const baud = Number(spawnSync('stty', ['-F', path, 'speed'], { encoding: 'utf8' }).stdout);
+    // There is no rate once the test has begun to clear up.
+    if (baud && isAwake()) cable.write(radio.hear(bytes, { baud, nowMs: performance.now() }));
   });
   return radio;
 }
