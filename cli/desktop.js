@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { Option } from 'commander';
 import { parseAddress } from '../core/address.js';
 import { startHost } from '../desktop/host.js';
 import { FOLDERS } from '../system/folders.js';
@@ -16,6 +17,7 @@ export function define(command) {
   command
     .description('Opens the app in a browser on this computer, and lends it sockets, files and the decoding engine.')
     .option('--simulate', 'receive a simulated band, with no radio')
+    .addOption(new Option('--companion', 'run the companion too, for a radio at this computer').conflicts('simulate'))
     .option('--port <port>', 'serve the page on this loopback port (default: any free one)', portArgument)
     .option('--data <folder>', 'keep settings and the log here', FOLDERS.data)
     .option('--no-open', 'print the address without opening a browser')
@@ -26,12 +28,16 @@ export function define(command) {
 }
 
 /**
- * @param {{simulate?: boolean, port?: number, data: string, open: boolean, ntp?: Address, cluster?: Address,
+ * @param {{simulate?: boolean, companion?: boolean, port?: number, data: string, open: boolean, ntp?: Address, cluster?: Address,
  *   pskReporter?: Address}} options
  */
-async function run({ simulate, port = 0, data, open, ntp, cluster, pskReporter }) {
+async function run({ simulate, companion, port = 0, data, open, ntp, cluster, pskReporter }) {
   const dataDir = resolve(data);
-  const band = simulate ? await (await import('../desktop/simulation.js')).startSimulation() : null;
+  const band = simulate
+    ? await (await import('../desktop/simulation.js')).startSimulation()
+    : companion
+      ? await (await import('./companion.js')).serveThisComputer()
+      : null;
   const host = await startHost({
     port,
     dataDir,

@@ -76,7 +76,7 @@ export function createShack({ random, soundCard, relay, uplink, sendOnLan, onKey
       const lan = watched(station.attach({ send: (_id, bytes) => process.isAlive && sendOnLan(bytes) }));
       lan.join({ id: LAN_PEER, role: 'owner', call: '' });
       const capture = startCapture({
-        Microphone: soundCard.Microphone,
+        driver: soundCard.driver,
         device: {},
         onStatus() {},
         onAudio(chunk) {

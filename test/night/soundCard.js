@@ -1,15 +1,14 @@
-import { EventEmitter } from 'node:events';
-import { pcmToBytes } from '../../core/link/pcm.js';
 import { BASE_RATE_HZ } from '../../core/modes.js';
 
 const CHUNK_SAMPLES = 480;
 const CHUNK_SEC = CHUNK_SAMPLES / BASE_RATE_HZ;
 /** A minute: longer than any packet is on its way. */
 const REMEMBERED_CHUNKS = 1500;
+const NOTHING = new Int16Array(0);
 
 /** A sound card whose clock drifts. It records only noise, and remembers when each chunk was truly captured. */
 export function createSoundCard(random) {
-  const noise = pcmToBytes(Int16Array.from({ length: CHUNK_SAMPLES }, () => random.between(-400, 400)));
+  const noise = Int16Array.from({ length: CHUNK_SAMPLES }, () => random.between(-400, 400));
   let recent = [];
   let capturedMs = 0;
 
@@ -18,19 +17,18 @@ export function createSoundCard(random) {
     /** Until then it drops what it records, without a word. */
     deafUntilMs: 0,
 
-    /** As in the sound library. */
-    Microphone: {
-      async open() {
-        const microphone = new EventEmitter();
+    /** As for a real card. It gives one chunk at a time, so that each can be told apart by its number. */
+    driver: {
+      openInput() {
         let nextMs = Date.now();
-        const timer = setInterval(() => {
+        function read() {
           const lengthMs = (1000 * CHUNK_SEC) / (1 + card.fastPpm / 1e6);
-          for (; nextMs + lengthMs <= Date.now(); nextMs += lengthMs) {
-            capturedMs = nextMs;
-            if (nextMs >= card.deafUntilMs) microphone.emit('data', noise);
-          }
-        }, 30);
-        return Object.assign(microphone, { stop: () => clearInterval(timer) });
+          if (nextMs + lengthMs > Date.now()) return NOTHING;
+          capturedMs = nextMs;
+          nextMs += lengthMs;
+          return capturedMs >= card.deafUntilMs ? noise : NOTHING;
+        }
+        return { read, close() {} };
       },
     },
 

@@ -46,6 +46,7 @@ function takeOverDeviceState() {
  *   jitless       true to run the page's JavaScript in an interpreter, as a phone does
  *   ntp, cluster, pskReporter                    ports on loopback
  *   args, env     more for `hamdigi desktop`
+ *   spawnHost     starts `hamdigi desktop` another way, given its flags
  */
 export async function openApp(t, options = {}) {
   const {
@@ -58,6 +59,7 @@ export async function openApp(t, options = {}) {
     pskReporter,
     args,
     env,
+    spawnHost,
     ...contextOptions
   } = options;
   const dataDir = await mkdtemp(join(tmpdir(), 'hamdigi-desktop-'));
@@ -76,7 +78,7 @@ export async function openApp(t, options = {}) {
   if (settings) await store.set('settings', JSON.stringify({ version: 1, values: { ...OPERATOR, ...settings } }));
   for (const [key, text] of Object.entries(storage)) await store.set(key, text);
 
-  const startHost = () => startDesktopHost({ root: ROOT, dataDir, ntp, cluster, pskReporter, args, env });
+  const startHost = () => startDesktopHost({ root: ROOT, dataDir, ntp, cluster, pskReporter, args, env, spawnHost });
   host = await startHost();
   browser = await launchChromium({ microphone, jitless });
   const context = await browser.newContext({ locale: 'en-US', viewport: PORTRAIT, ...contextOptions });

@@ -9,7 +9,7 @@ import { join } from 'node:path';
  * `ntp`, `cluster` and `pskReporter` are ports on loopback; one that is left out leads to a
  * local socket that never answers, so no test can reach the real service.
  */
-export async function startDesktopHost({ root, dataDir, ntp, cluster, pskReporter, args = [], env = {} }) {
+export async function startDesktopHost({ root, dataDir, ntp, cluster, pskReporter, args = [], env = {}, spawnHost }) {
   const silentUdp = createSocket('udp4').bind(0, '127.0.0.1');
   const silentTcp = createServer(socket => socket.destroy()).listen(0, '127.0.0.1');
   await Promise.all([once(silentUdp, 'listening'), once(silentTcp, 'listening')]);
@@ -22,14 +22,9 @@ export async function startDesktopHost({ root, dataDir, ntp, cluster, pskReporte
     '--psk-reporter',
     at(pskReporter, silentUdp),
   ];
-  const child = spawn(
-    process.execPath,
-    [join(root, 'bin/hamdigi.js'), 'desktop', '--no-open', '--data', dataDir, ...flags, ...args],
-    {
-      env: { ...process.env, ...env },
-      stdio: ['ignore', 'pipe', 'pipe'],
-    },
-  );
+  const all = ['--no-open', '--data', dataDir, ...flags, ...args];
+  const options = { env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'pipe'] };
+  const child = spawnHost?.(all) ?? spawn(process.execPath, [join(root, 'bin/hamdigi.js'), 'desktop', ...all], options);
   const exited = once(child, 'exit').finally(() => (silentUdp.close(), silentTcp.close()));
 
   let output = '';

@@ -170,7 +170,11 @@ describeOn('android', () => {
     port.write(Uint8Array.of(0xfe, 0xfe, 0x03));
     await waitFor(() => radio.written);
     device.emit('usbSerialPortDataReceived', { deviceId: 1007, data: 'FE0AFD' });
-    expect([radio.settings, radio.written, received]).toEqual([[19200, 8, 2, 0], 'fefe03', [0xfe, 0x0a, 0xfd]]);
+    expect([radio.settings, radio.written, received]).toEqual([
+      [19200, 8, 2, 0, 0, false],
+      'fefe03',
+      [0xfe, 0x0a, 0xfd],
+    ]);
 
     device.usb = [];
     port.write(Uint8Array.of(0));

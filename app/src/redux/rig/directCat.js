@@ -39,9 +39,10 @@ const networkPath = ({ tcp, time }, { catHost, catPort }) => ({
 /** @param {Services} services @param {Settings} settings @returns {DirectPath | null} */
 function usbPath({ usbSerial, time }, { usbDeviceId, usbRadioId, usbBaud, usbCivAddress }) {
   const radio = radioById(usbRadioId);
-  // The phone's serial driver has no RTS or DTR, so a radio must key on command.
+  // The phone sets DTR only on opening, so a radio must key on command.
   if (!usbSerial.supported || !radio || radio.needsPttLine) return null;
-  const line = { deviceId: usbDeviceId ?? '', baudRate: usbBaud ?? radio.baud, stopBits: radio.stopBits };
+  const { stopBits, needsDtrHigh: dtr } = radio;
+  const line = { deviceId: usbDeviceId ?? '', baudRate: usbBaud ?? radio.baud, stopBits, dtr };
   return {
     open: handlers =>
       createSerialRig({ radio, civAddress: usbCivAddress }, usbSerial.open({ ...line, ...handlers }), time.after),

@@ -102,12 +102,13 @@
  * @property {() => Closable & {play: (chunk: {samples: Int16Array, rateHz: number}) => void}} open Plays chunks one
  *   after another through a short jitter buffer, and drops a backlog.
  *
- * @typedef {{id: string, vendorId: number, productId: number}} UsbDevice `id` stays the same after replugging.
+ * @typedef {{id: string, vendorId: number, productId: number, portIndex: number, portCount: number}} UsbDevice
+ *   One port of a device. `id` stays the same after replugging.
  *
  * @typedef {object} UsbSerial
  * @property {boolean} supported True on Android only.
  * @property {() => Promise<UsbDevice[]>} list
- * @property {(options: StreamHandlers & {deviceId: string, baudRate: number, stopBits?: 1 | 2}) => ByteStream} open
+ * @property {(options: StreamHandlers & {deviceId: string, baudRate: number, stopBits?: 1 | 2, dtr?: boolean}) => ByteStream} open
  *   Asks for the device permission. Ends with 'permissionDenied', 'notFound', or 'unsupported' for an unknown chip.
  */
 
