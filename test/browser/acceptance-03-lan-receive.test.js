@@ -35,9 +35,9 @@ test('acceptance 3: with the companion streaming, Receive gives a moving level a
   const meter = page.getByRole('meter', { name: 'Receive level' });
   await waitFor(async () => levels.add(await meter.getAttribute('aria-valuenow')).size >= 3, { timeoutMs: 40_000 });
 
+  await page.getByTestId('tx-state').getByText('Receiving a simulated or replayed band').waitFor();
   await openTab(page, 'Station');
   await waitForState(page, 'Not live');
-  await page.getByTestId('tx-state').getByText('Receiving a simulated or replayed band').waitFor();
   await waitForMovingWaterfall(page);
   await waitForEverySlot(page, 15);
   await app.screenshot('station-receiving');

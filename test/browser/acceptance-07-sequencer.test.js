@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertLogged, openStation, recordTexts, saveDemoContact, tapCq, waitForTxBar } from '../support/contact.js';
+import {
+  assertLogged,
+  openStation,
+  recordTexts,
+  saveDemoContact,
+  tapCq,
+  waitForTxBar,
+  waitForTxOff,
+} from '../support/contact.js';
 import { press } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -18,7 +26,7 @@ test('acceptance 7: a tapped CQ advances to done, and one record appears with bo
   assert.deepEqual(statesIn(await panelTexts()), ['Calling', 'R-report sent', 'Done']);
 
   await waitFor(() => ptt.keyings() >= 3, { what: 'the 73' });
-  await waitForTxBar(page, 'Receiving a simulated or replayed band');
+  await waitForTxOff(page);
   assert.equal(await rig.isKeyed(), false);
   await screenshot('contact-done');
   await assertLogged(page, call);
@@ -32,7 +40,7 @@ test('my CQ is answered, worked and logged, and Halt TX ends the calling', async
   // The dialog covers the TX bar, and has the button itself.
   await page.getByRole('button', { name: 'Halt TX' }).last().click();
   await saveDemoContact(page);
-  await waitForTxBar(page, 'Receiving a simulated or replayed band');
+  await waitForTxOff(page);
   assert.equal(await rig.isKeyed(), false);
   const texts = await panelTexts();
   assert.deepEqual(statesIn(texts), ['Calling', 'Report sent', 'RR73 sent', 'Done']);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApp } from '../support/browser.js';
-import { assertLogged, tapCq, waitForDial, waitForPanel, waitForTxBar } from '../support/contact.js';
+import { assertLogged, tapCq, waitForDial, waitForPanel, waitForTxOff } from '../support/contact.js';
 import { startDecolink } from '../support/decolink.js';
 import { press } from '../support/station.js';
 import { freeUdpPort } from '../support/udp.js';
@@ -17,7 +17,7 @@ test('a contact completes through the Decolink stand-in, with streamed audio bet
   await press(page, 'It is set');
   await press(page, 'Resume');
   await waitForPanel(page, 'Done');
-  await waitForTxBar(page, 'Receiving');
+  await waitForTxOff(page);
 
   const { radio, played } = decolink;
   assert.equal(radio.keyed, false);

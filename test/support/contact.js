@@ -91,6 +91,9 @@ export const waitForDial = page => page.getByTestId('dial').getByText('14.074').
 export const waitForTxBar = (page, text) =>
   page.getByTestId('tx-state').getByText(text, { exact: true }).waitFor({ timeout: 60_000 });
 
+/** On Station: neither armed nor keyed. */
+export const waitForTxOff = page => page.getByTestId('tx-state').waitFor({ state: 'detached', timeout: 60_000 });
+
 export const waitForPanel = (page, text) =>
   page.getByTestId('contact-panel').getByText(text).waitFor({ timeout: CONTACT_TIMEOUT_MS });
 
