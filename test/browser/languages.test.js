@@ -129,7 +129,7 @@ async function visitLog({ page, text, press, open, choose, check }) {
   await press('common.done');
 }
 
-async function visitDemo({ page, text, press, open, check, checkEach }) {
+async function visitDemo({ page, text, button, press, open, check, checkEach }) {
   await open('station');
   await press('station.demo');
   const panel = page.getByTestId('contact-panel');
