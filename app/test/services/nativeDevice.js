@@ -137,6 +137,7 @@ export function smallModules(device) {
       void device.calls.push([name, ...args.filter(arg => typeof arg !== 'object')].join(' '));
   return {
     RNCNetInfo: { ...listenerStubs, configure() {}, getCurrentState: async () => device.network },
+    LocalNetwork: { addresses: async () => device.addresses },
     RNLiveAudioStream: {
       ...listenerStubs,
       init: options => (device.microphoneOptions = options),

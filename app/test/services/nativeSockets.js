@@ -16,8 +16,13 @@ const WORDING = {
 };
 const listenerStubs = { addListener() {}, removeListeners() {} };
 
-export function udpModule(os, emit) {
+/** `device.killUdp()` closes every socket as iOS does, without a word. `device.losesSends` does so at the next send. */
+export function udpModule(os, emit, device) {
   const sockets = new Map();
+  device.killUdp = () => {
+    for (const socket of sockets.values()) socket.close();
+    sockets.clear();
+  };
   const describe = error => (os === 'ios' ? WORDING.ios[error.code] : { message: WORDING.android[error.code] });
   return {
     createSocket: id => void sockets.set(id, createSocket('udp4')),
@@ -25,14 +30,17 @@ export function udpModule(os, emit) {
       const socket = sockets.get(id);
       socket.once('error', error => callback(describe(error)));
       socket.on('message', (data, from) => emit(`udp-${id}-data`, { ...from, data: data.toString('base64'), ts: '0' }));
-      socket.bind(port, '127.0.0.1', () => callback(null, { address, port }));
+      socket.bind(port, '127.0.0.1', () => callback(null, os === 'ios' ? socket.address() : { address, port }));
     },
     send: (id, data, port, address, callback) =>
-      later(() => sockets.get(id)?.send(Buffer.from(data, 'base64'), port, address, error => callback(error?.message))),
+      later(() => {
+        if (device.losesSends) device.killUdp();
+        sockets.get(id)?.send(Buffer.from(data, 'base64'), port, address, error => callback(error?.message));
+      }),
     close(id, callback) {
       const socket = sockets.get(id);
       sockets.delete(id);
-      later(() => socket.close(callback));
+      later(() => (socket ? socket.close(callback) : callback()));
     },
   };
 }

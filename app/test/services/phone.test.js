@@ -1,4 +1,5 @@
 // The services that only a phone has in this form. Their browser twins are in test/browser/desktop-services.test.js.
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -10,7 +11,28 @@ const ignore = () => {};
 const describeOn = (os, define) => Platform.OS === os && describe(`on ${os} alone`, define);
 let phone, services, device;
 beforeEach(async () => ({ services, device } = phone = await startPhone()), 120_000);
-afterEach(() => phone.stop());
+const opened = [];
+afterEach(() => (opened.splice(0).forEach(thing => thing.close()), phone.stop()));
+
+const nextNetwork = () => new Promise(resolve => services.network.subscribe(resolve));
+async function changeNetwork(type, addresses) {
+  await new Promise(setImmediate);
+  device.addresses = addresses;
+  device.emit('netInfo.networkStatusDidChange', { type, isConnected: type !== 'none', details: {} });
+  return nextNetwork();
+}
+
+/** A socket of the app's, and a peer that has learned its port from a first datagram. */
+async function openWithPeer() {
+  const peer = createSocket('udp4').bind(0, '127.0.0.1');
+  await once(peer, 'listening');
+  const [heard, address] = [[], { host: '127.0.0.1', port: peer.address().port }];
+  const socket = services.udp.open({ onMessage: bytes => heard.push(...bytes), onClose: error => heard.push(error) });
+  opened.push(socket, peer);
+  socket.send(Uint8Array.of(0), address);
+  const [, from] = await once(peer, 'message');
+  return { socket, heard, peer, address, port: from.port };
+}
 
 describe('on either phone', () => {
   test('the microphone is asked for once, and a refusal is remembered', async () => {
@@ -44,8 +66,14 @@ describe('on either phone', () => {
     await once(server.close(), 'close');
   });
 
-  test('a microphone that gives nothing is reported and let go', async () => {
-    const error = await new Promise(onClose => services.microphone.open({ rateHz: 12000, onSamples: ignore, onClose }));
+  test.each([
+    ['gives nothing', ''],
+    ['falls silent', 'AAA='],
+  ])('a microphone that %s is reported and let go', async (_, chunk) => {
+    const error = await new Promise(onClose => {
+      services.microphone.open({ rateHz: 12000, onSamples: ignore, onClose });
+      device.emit('data', chunk);
+    });
     expect([error.code, device.isRecording]).toEqual(['failed', false]);
   });
 
@@ -75,13 +103,32 @@ describe('on either phone', () => {
   test('the network is followed without a request to anyone', async () => {
     const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No request may be made'));
     await waitFor(() => services.network.current().localIp === '192.0.2.10');
-    const states = [];
-    services.network.subscribe(state => states.push(state));
-    device.emit('netInfo.networkStatusDidChange', { type: 'cellular', isConnected: true, details: {} });
-    device.emit('netInfo.networkStatusDidChange', { type: 'none', isConnected: false, details: null });
-    expect(states).toEqual([true, false].map(online => ({ online, localIp: null })));
+    expect(await changeNetwork('cellular', [])).toEqual({ online: true, localIp: null, otherIps: [] });
+    expect(await changeNetwork('none', [])).toEqual({ online: false, localIp: null, otherIps: [] });
     expect(fetch).not.toHaveBeenCalled();
     fetch.mockRestore();
+  });
+
+  test('Wi-Fi without internet and the phone’s own hotspot give their addresses, with mobile data or without', async () => {
+    await changeNetwork('cellular', []);
+    device.addresses = ['169.254.7.7', '198.51.100.1', '192.0.2.10']; // The system does not announce these.
+    expect(await nextNetwork()).toEqual({
+      online: true,
+      localIp: '198.51.100.1',
+      otherIps: ['192.0.2.10', '169.254.7.7'],
+    });
+    expect(await changeNetwork('none', ['198.51.100.1'])).toMatchObject({ online: true, localIp: '198.51.100.1' });
+  });
+
+  test('a send that the system never answers ends in time, and the socket then works again', async () => {
+    const { socket, heard, peer, address } = await openWithPeer();
+    device.losesSends = true;
+    expect(await socket.send(Uint8Array.of(1), address)).toMatchObject({ code: 'timeout' });
+    device.losesSends = false;
+    peer.on('message', (data, from) => peer.send(data, from.port, from.address));
+    expect(await socket.send(Uint8Array.of(2), address)).toBeNull();
+    await waitFor(() => heard.length);
+    expect(heard).toEqual([2]);
   });
 
   test('the screen lock and orientation are set again for a new window', () => {
@@ -105,6 +152,15 @@ describe('on either phone', () => {
 });
 
 describeOn('ios', () => {
+  test('a socket that was taken away during suspension hears on the same port after the return', async () => {
+    const { heard, peer, port } = await openWithPeer();
+    device.setAppState('background');
+    device.killUdp();
+    device.setAppState('active');
+    await waitFor(() => (peer.send(Uint8Array.of(7), port, '127.0.0.1'), heard.length));
+    expect(heard[0]).toBe(7);
+  });
+
   test('there is no USB serial and no background receive', async () => {
     const error = await new Promise(onClose => services.usbSerial.open({ onClose }));
     expect([error.code, services.usbSerial.supported, services.background.keepsRunning]).toEqual([

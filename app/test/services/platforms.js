@@ -27,7 +27,8 @@ export async function startPhone() {
     calls: [],
     crashes: [],
     usb: [],
-    network: { type: 'wifi', isConnected: true, details: { ipAddress: '192.0.2.10' } },
+    network: { type: 'wifi', isConnected: true, details: {} },
+    addresses: ['192.0.2.10'],
     setAppState(state) {
       AppState.currentState = state;
       for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
@@ -41,19 +42,19 @@ export async function startPhone() {
     permissionModules(device),
     smallModules(device),
     {
-      UdpSockets: udpModule(os, emit),
+      UdpSockets: udpModule(os, emit, device),
       TcpSockets: tcpModule(os, emit, device.crashes),
       WebSocketModule: webSocketModule(os, emit),
       UsbSerialportForAndroid: os === 'android' ? usbModule(device) : undefined,
     },
   );
   globalThis.WebSocket = require('react-native/Libraries/WebSocket/WebSocket').default;
-  jest.spyOn(console, 'log').mockImplementation(() => {}); // react-native-udp narrates in development.
 
   return {
     services: require(SERVICES).createServices(),
     device,
     async stop() {
+      device.setAppState('background');
       await rm(folder, { recursive: true });
       expect(device.crashes).toEqual([]);
     },

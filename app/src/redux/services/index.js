@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { openEngine } from 'hamdigi-engine';
 import { AppState, Linking } from 'react-native';
@@ -9,12 +8,13 @@ import { openSettings } from 'react-native-permissions';
 import { background } from './background';
 import { files } from './files';
 import { createMicrophone } from './microphone';
+import { watchNetwork } from './network';
 import { relay } from './relay';
 import { createSpeaker } from './speaker';
 import { createSecrets, createStorage } from './stores';
 import { tcp } from './tcp';
 import { afterTimeout, createTime } from './time';
-import { udp } from './udp';
+import { createUdp } from './udp';
 import { usbSerial } from './usbSerial';
 import { createWatched } from './watched';
 
@@ -22,16 +22,18 @@ import { createWatched } from './watched';
 
 /** A phone's services. @returns {Services & {speaker: ReturnType<typeof createSpeaker>}} */
 export function createServices() {
-  const appState = watchAppState();
+  const appState = watchAppState(state => (state === 'background' || state === 'inactive' ? 'background' : 'active'));
+  const onScreen = watchAppState(state => state !== 'background');
+  const time = createTime(afterTimeout);
   return {
-    udp,
+    udp: createUdp(onScreen),
     tcp,
     relay,
     storage: createStorage(),
     secrets: createSecrets(),
     openEngine,
-    time: createTime(afterTimeout),
-    network: watchNetwork(),
+    time,
+    network: watchNetwork(onScreen, time),
     appState,
     microphone: createMicrophone(),
     speaker: createSpeaker(),
@@ -50,24 +52,14 @@ export function createServices() {
   };
 }
 
-function watchAppState() {
-  /** At launch the state can still be unknown. @param {string | null | undefined} state @returns {'active' | 'background'} */
-  const simplify = state => (state === 'background' || state === 'inactive' ? 'background' : 'active');
-  const state = createWatched(simplify(AppState.currentState));
-  AppState.addEventListener('change', next => state.set(simplify(next)));
-  return state;
-}
-
-function watchNetwork() {
-  const state = createWatched(/** @type {import('./types').NetworkState} */ ({ online: true, localIp: null }));
-  // Left to itself the library asks a Google server every minute whether the internet is there.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(({ isConnected, details }) => {
-    const address = details && 'ipAddress' in details ? details.ipAddress : null;
-    const localIp = typeof address === 'string' && address !== '0.0.0.0' ? address : null;
-    state.set({ online: isConnected !== false, localIp });
-  });
-  return state;
+/**
+ * @template T
+ * @param {(state: string | null | undefined) => T} read At launch the state can still be unknown.
+ */
+function watchAppState(read) {
+  const watched = createWatched(read(AppState.currentState));
+  AppState.addEventListener('change', state => watched.set(read(state)));
+  return watched;
 }
 
 /** @param {'auto' | 'portrait' | 'landscape'} to */

@@ -8,8 +8,8 @@ import { ServiceError } from './serviceError';
 import { afterTimeout } from './time';
 
 const CHUNK_S = 0.04;
-/** The library reports no failure, so a microphone that stays quiet for this long has failed to start. */
-const START_LIMIT_MS = 2000;
+/** The library reports no failure, so a microphone that gives nothing for this long has failed, or a call has taken it. */
+const SILENCE_LIMIT_MS = 2000;
 
 /** @returns {import('./types').Microphone} */
 export function createMicrophone() {
@@ -33,16 +33,16 @@ export function createMicrophone() {
         subscription.remove();
         void LiveAudioStream.stop();
       });
-      const cancelLimit = afterTimeout(START_LIMIT_MS, () =>
-        gate.end(onClose)(new ServiceError('failed', 'The microphone did not start')),
-      );
+      const startLimit = () =>
+        afterTimeout(SILENCE_LIMIT_MS, () => gate.end(onClose)(new ServiceError('failed', 'The microphone is silent')));
+      let cancelLimit = startLimit();
       // This library and react-native-tcp-socket both name their event "data" on the one shared emitter. Its own `on`
       // would remove the listeners of CAT and cluster, and would hand us their packets, which are objects.
       const subscription = new NativeEventEmitter(NativeModules.RNLiveAudioStream).addListener('data', data => {
         if (typeof data !== 'string' || !data) return;
         cancelLimit();
-        const bytes = fromBase64(data);
-        onSamples(new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length >> 1));
+        cancelLimit = startLimit();
+        onSamples(new Int16Array(fromBase64(data).buffer));
       });
       const bufferSize = Math.round(rateHz * CHUNK_S) * Int16Array.BYTES_PER_ELEMENT;
       // Its types demand `wavFile`, which neither native side reads: nothing is recorded.

@@ -1,4 +1,4 @@
-import { asBuffer } from './bytes';
+import { toBase64 } from './bytes';
 import { createGate } from './gate';
 import { createWatched } from './watched';
 
@@ -19,7 +19,7 @@ export function createSpeaker() {
       const gate = createGate(() => isOpen.set(--openCount > 0));
       isOpen.set(++openCount > 0);
       return {
-        play: gate.pass(({ samples, rateHz }) => post?.({ pcm: asBuffer(samples).toString('base64'), rateHz })),
+        play: gate.pass(({ samples, rateHz }) => post?.({ pcm: toBase64(samples), rateHz })),
         close: gate.close,
       };
     },

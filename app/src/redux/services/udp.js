@@ -1,61 +1,72 @@
-import UdpSockets from 'react-native-udp';
-import { asBuffer, asBytes } from './bytes';
+import { background } from './background';
 import { createDrain } from './drain';
 import { createGate } from './gate';
 import { askForLocalNetwork } from './permissions';
 import { ServiceError, toServiceError } from './serviceError';
+import { afterTimeout } from './time';
+import { bindPort } from './udpPort';
+
+/** Long enough to look a name up. */
+const SEND_LIMIT_MS = 5000;
 
 /**
- * The library's types leave out its events.
- * @typedef {(buffer: Uint8Array, from: {address: string, port: number}) => void} Listener
- * @typedef {ReturnType<typeof UdpSockets.createSocket> & {on: (event: string, listener: Listener) => void}} Socket
+ * iOS closes a socket at any error and when it suspends the app, and the library reports neither that nor the send
+ * that was under way. So the native socket is replaced, on the same port, after either sign.
+ * @param {import('./types').Watched<boolean>} onScreen
+ * @returns {import('./types').Services['udp']}
  */
+export function createUdp(onScreen) {
+  /** By port, the sockets that are not quite closed yet. @type {Map<number, Promise<unknown>>} */
+  const closing = new Map();
 
-/** By port, the sockets that are not quite closed yet. @type {Map<number, Promise<unknown>>} */
-const closing = new Map();
+  return {
+    open({ port = 0, onOpen, onMessage, onClose }) {
+      const drain = createDrain();
+      const gate = createGate(() => {
+        stopWatching();
+        const closed = bound.then(socket => drain.done().then(socket.close)).catch(() => {});
+        if (port) closing.set(port, closed);
+      });
+      const deliver = gate.pass(onMessage);
+      /** @param {unknown} cause */
+      const fail = cause => gate.end(onClose)(toServiceError(cause));
 
-/** @type {import('./types').Services['udp']} */
-export const udp = {
-  open({ port = 0, onOpen, onMessage, onClose }) {
-    const socket = /** @type {Socket} */ (UdpSockets.createSocket({ type: 'udp4' }));
-    const drain = createDrain();
-    const gate = createGate(() => {
-      const closed = bound.then(drain.done).then(() => new Promise(resolve => socket.close(() => resolve(null))));
-      if (port) closing.set(port, closed);
-    });
-    /** @param {unknown} cause */
-    const fail = cause => gate.end(onClose)(toServiceError(cause));
-    socket.on('error', fail);
-    socket.on('message', (buffer, from) =>
-      gate.pass(onMessage)(asBytes(buffer), { host: from.address, port: from.port }),
-    );
-
-    /** @type {Promise<ServiceError | null>} */
-    const bound = Promise.all([askForLocalNetwork(), closing.get(port)])
-      .then(([isAllowed]) => {
+      let bound = Promise.all([askForLocalNetwork(), closing.get(port)]).then(([isAllowed]) => {
         // Only the LAN link listens on a fixed port. It would wait for ever, with nothing to say why.
         if (port && !isAllowed) throw new ServiceError('permissionDenied', 'Local network access is not allowed');
-        return new Promise((resolve, reject) =>
-          socket.bind(port, (/** @type {unknown} */ error) => (error ? reject(error) : resolve(null))),
-        );
-      })
-      .catch(toServiceError);
-    void bound.then(error => (error ? fail(error) : gate.pass(onOpen)()));
+        return bindPort(port, deliver);
+      });
+      bound.then(() => gate.pass(onOpen)(), fail);
 
-    /** @param {Uint8Array} bytes @param {import('./types').Address} to @returns {Promise<ServiceError | null>} */
-    const sendNow = (bytes, to) =>
-      new Promise(resolve =>
-        socket.send(asBuffer(bytes), undefined, undefined, to.port, to.host, error =>
-          resolve(error ? toServiceError(error) : null),
-        ),
-      );
+      const replace = gate.pass(() => {
+        bound = bound.then(socket => socket.close().then(() => bindPort(socket.port, deliver)));
+        bound.catch(fail);
+      });
+      const stopWatching = onScreen.subscribe(isBack => isBack && !background.keepsRunning && replace());
 
-    return {
-      async send(bytes, to) {
-        if (!gate.isOpen()) return new ServiceError('failed', 'Already closed');
-        return drain.track(bound.then(error => error ?? sendNow(bytes, to)).catch(toServiceError));
-      },
-      close: gate.close,
-    };
-  },
-};
+      /** @type {import('./types').UdpSocket['send']} */
+      async function sendInTime(bytes, to) {
+        const used = bound;
+        const socket = await used;
+        return new Promise((resolve, reject) => {
+          const cancelLimit = afterTimeout(SEND_LIMIT_MS, () => {
+            if (bound === used) replace();
+            resolve(new ServiceError('timeout'));
+          });
+          socket
+            .send(bytes, to)
+            .then(() => resolve(null), reject)
+            .then(cancelLimit);
+        });
+      }
+
+      return {
+        async send(bytes, to) {
+          if (!gate.isOpen()) return new ServiceError('failed', 'Already closed');
+          return drain.track(sendInTime(bytes, to).catch(toServiceError));
+        },
+        close: gate.close,
+      };
+    },
+  };
+}
