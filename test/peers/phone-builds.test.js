@@ -1,11 +1,12 @@
 // Everything about the phone builds that can be checked without Apple's or Google's SDK. Needs `npm ci` in app/.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { after, before, test } from 'node:test';
 import { promisify } from 'node:util';
+import { androidFaults, iosFaults } from './phone-builds/libraryFaults.js';
 
 const APP = join(import.meta.dirname, '../../app');
 const HERMESC = join(
@@ -45,6 +46,14 @@ for (const platform of ['android', 'ios']) {
     assert.deepEqual(sources.filter(isStray), []);
     assert.ok(sources.some(path => path.endsWith('/engine/phone/index.js')));
     assert.equal(sources.filter(path => path.endsWith('/react-native/index.js')).length, 1);
+
+    // Gradle keeps a stale bundle after a change to a source that is not among its inputs.
+    const inputs = [...read('android/app/build.gradle').matchAll(/inputs\.dir\("(.*)"\)/g)];
+    const watched = [APP, ...inputs.map(([, folder]) => resolve(APP, 'android/app', folder))];
+    assert.deepEqual(
+      sources.filter(path => path.startsWith('/') && !watched.some(folder => path.startsWith(`${folder}/`))),
+      [],
+    );
   });
 }
 
@@ -81,13 +90,63 @@ test('codegen makes the engine’s interface for both platforms', async () => {
     );
 });
 
-test('no linked library uses what Gradle 9 and its Android plugin have removed', () => {
-  for (const { name, platforms } of linkedOn('android')) {
-    const { sourceDir } = platforms.android;
-    for (const file of readdirSync(sourceDir).filter(file => file.startsWith('build.gradle'))) {
-      assert.doesNotMatch(readFileSync(join(sourceDir, file), 'utf8'), /jcenter\(|proguard-android\.txt/, name);
-    }
-  }
+test('neither project nor any linked library has a build fault that reading can find', () => {
+  const faults = [
+    ['the app', [...androidFaults(join(APP, 'android/app')), ...iosFaults(join(APP, 'ios'))]],
+    ...linkedOn('android')
+      .filter(({ platforms }) => !platforms.android.isPureCxxDependency)
+      .map(({ name, platforms }) => [name, androidFaults(platforms.android.sourceDir)]),
+    ...linkedOn('ios').map(({ name, root }) => [name, iosFaults(root)]),
+  ];
+  assert.deepEqual(
+    faults.flatMap(([name, found]) => found.map(fault => `${name} ${fault}`)),
+    [],
+  );
+});
+
+test('the reading finds each kind of fault in a library that has them all', () => {
+  const library = join(out, 'library');
+  mkdirSync(join(library, 'src'), { recursive: true });
+  const files = {
+    'build.gradle': `jcenter()\ncompileSdkVersion safeExtGet('Own_compileSdkVersion', 30)\ncompile 'a:b:1'`,
+    'src/Module.kt': `import com.facebook.react.bridge.Promise
+import com.facebook.react.bridge.Gone
+import com.facebook.react.bridge.Arguments.gone
+import com.facebook.react.ReactPackageHelper
+val name = BuildConfig.LIBRARY_PACKAGE_NAME`,
+    'src/ready.so': '',
+    'Module.m':
+      '#import <React/RCTLog.h>\n#if TARGET_OS_OSX\n#import <React/Mac.h>\n#else\n#import <React/Gone.h>\n#endif',
+  };
+  for (const [path, text] of Object.entries(files)) writeFileSync(join(library, path), text);
+  assert.deepEqual(
+    [...androidFaults(library), ...iosFaults(library)],
+    [
+      'uses jcenter()',
+      'uses the compile or provided configuration',
+      'compiles against SDK 30',
+      'has no namespace',
+      'uses BuildConfig without enabling it',
+      'imports com.facebook.react.bridge.Gone',
+      'imports com.facebook.react.bridge.Arguments.gone',
+      'imports com.facebook.react.ReactPackageHelper',
+      'ships ready.so, which may not suit 16 KB pages',
+      'imports Gone.h',
+    ],
+  );
+});
+
+test('Gradle is given React Native’s own tool versions, which suit 16 KB pages, and a KSP that suits any Kotlin', () => {
+  const ours = name => read('android/build.gradle').match(new RegExp(` ${name} = "?([\\d.]+)`))[1];
+  const theirs = name =>
+    read('node_modules/react-native/gradle/libs.versions.toml').match(new RegExp(`^${name} = "(.*)"`, 'm'))[1];
+  const isAtLeast = (version, least) => version.localeCompare(least, 'en', { numeric: true }) >= 0;
+  for (const name of ['minSdk', 'compileSdk', 'buildTools', 'kotlin'])
+    assert.equal(ours(`${name}Version`), theirs(name));
+  assert.equal(ours('ndkVersion'), theirs('ndkVersion'));
+  assert.ok(isAtLeast(ours('ndkVersion'), '28'), 'The NDK aligns libraries to 16 KB from release 28');
+  assert.ok(isAtLeast(theirs('agp'), '8.5.1'), 'The Android plugin aligns them in the APK from 8.5.1');
+  assert.ok(isAtLeast(ours('kspVersion'), '2.3.0'), 'An older KSP is tied to one release of Kotlin');
 });
 
 test('the projects agree with the app on its name, version, fonts and languages', () => {
