@@ -1,10 +1,9 @@
 import { buffers, channel } from 'redux-saga';
 import { call, fork, getContext, put, select, takeEvery } from 'redux-saga/effects';
-import { selectIsDemo, selectIsSessionOpen } from '../connection/selectors';
 import { stopPressed } from '../connection/slice';
 import { follow, untilCancelled } from '../effects';
 import { haltPressed } from '../ptt/slice';
-import { selectNotice } from './selectors';
+import { selectNeedsNotice, selectNeedsScreen, selectNotice } from './selectors';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../services/types').Services} Services */
@@ -28,10 +27,15 @@ function* showNotice() {
   /** @type {import('i18next').i18n} */
   const i18n = yield getContext('i18n');
   /** @param {ReturnType<typeof selectNotice>} notice */
-  function translate({ titleKey, text, language }) {
+  function translate({ titleKey, isStuck, text, language }) {
     const t = i18n.getFixedT(language);
-    const channelName = t('connection.status.receiving');
-    return { title: t(titleKey), text, stopLabel: t('station.stop'), haltLabel: t('txBar.halt'), channelName };
+    return {
+      title: t(titleKey),
+      text: isStuck ? t('transmit.error.unkeyFailed') : text,
+      stopLabel: t('station.stop'),
+      haltLabel: t('txBar.halt'),
+      channelName: t('connection.status.receiving'),
+    };
   }
 
   const presses = channel(buffers.expanding());
@@ -48,7 +52,6 @@ function* showNotice() {
 
 /** @returns {Saga} */
 export default function* backgroundSaga() {
-  yield fork(() => follow(selectIsSessionOpen, keepScreenOn));
-  // The demo is for watching, and should not open with a permission prompt.
-  yield* follow(state => selectIsSessionOpen(state) && !selectIsDemo(state), showNotice);
+  yield fork(() => follow(selectNeedsScreen, keepScreenOn));
+  yield* follow(selectNeedsNotice, showNotice);
 }

@@ -1,6 +1,7 @@
-import { goOnAir, T0, until, wait } from '../../../test/onAir';
+import { goOnAir, isOff, onAir, T0, until, wait } from '../../../test/onAir';
 import { demoPressed, stopPressed } from '../connection/slice';
 import { cqPressed } from '../contact/slice';
+import { unkeyConfirmed } from '../ptt/slice';
 
 const MINUTE_MS = 60_000;
 const SLOT_MS = 15_000;
@@ -39,6 +40,42 @@ test('the notification shows TX, and its Halt TX unkeys the radio without ending
   background.press('halt');
   await wait(300);
   expect([background.notice.title, app.radio.keyed, app.isArmed()]).toEqual(['Receiving', false, false]);
+});
+
+describe.each([
+  ['Stop', app => app.services.background.press('stop')],
+  ['Demo', app => app.dispatch(demoPressed())],
+])('with its own CAT cut in TX, after %s', (_, leave) => {
+  const WARNING = { title: 'TX, stopping', text: 'The radio may still be transmitting. Check it now.' };
+
+  async function strandRadio() {
+    const app = await onAir({ ptt: 'cat' });
+    const { background, keepAwake } = app.services;
+    // Android would not let the service start again from behind a locked screen.
+    const reopen = jest.spyOn(background, 'open');
+    app.cat.isCut = true;
+    leave(app);
+    await wait(MINUTE_MS);
+    expect([app.radio.keyed, keepAwake.on, reopen.mock.calls]).toEqual([true, true, []]);
+    expect(background.notice).toMatchObject(WARNING);
+    app.dispatch(stopPressed());
+    await wait(2000);
+    expect(background.notice).toMatchObject(WARNING);
+    return app;
+  }
+
+  test('the service and its warning stay until the radio is unkeyed', async () => {
+    const app = await strandRadio();
+    app.cat.isCut = false;
+    await wait(5000);
+    expect([isOff(app), app.services.background.notice, app.services.keepAwake.on]).toEqual([true, null, false]);
+  });
+
+  test('they also go when the operator says that it is off', async () => {
+    const app = await strandRadio();
+    app.dispatch(unkeyConfirmed());
+    expect([app.services.background.notice, app.services.keepAwake.on]).toEqual([null, false]);
+  });
 });
 
 test.each([-2000, -900, -700, -300])(
