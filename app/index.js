@@ -1,5 +1,6 @@
 import { AppRegistry } from 'react-native';
 import App from './src/App';
+import { OnScreenContext } from './src/components/onScreen';
 import { SpeakerPage } from './src/components/SpeakerPage';
 import { createServices } from './src/redux/services';
 
@@ -7,10 +8,10 @@ const services = createServices();
 
 function Root() {
   return (
-    <>
+    <OnScreenContext value={services.onScreen}>
       <App services={services} />
       <SpeakerPage speaker={services.speaker} />
-    </>
+    </OnScreenContext>
   );
 }
 

@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { OnScreenContext } from './components/onScreen';
 import { Root } from './navigation/Root';
+import { heldOffScreen } from './redux/heldOffScreen';
 import { LiveContext } from './redux/live';
 import { createStore } from './redux/store';
 import { Recovery } from './screens/shell/Recovery';
@@ -13,11 +15,12 @@ const stores = new WeakMap();
 
 /** @param {{ services: import('./redux/services/types').Services }} props */
 export default function App({ services }) {
+  const onScreen = useContext(OnScreenContext);
   const [app, setApp] = useState(/** @type {ReturnType<typeof createStore> | null} */ (null));
   useEffect(() => {
-    if (!stores.has(services)) stores.set(services, createStore(services));
+    if (!stores.has(services)) stores.set(services, heldOffScreen(createStore(services), onScreen));
     setApp(stores.get(services));
-  }, [services]);
+  }, [services, onScreen]);
   if (!app) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

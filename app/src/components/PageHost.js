@@ -1,6 +1,7 @@
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { OnScreenContext } from './onScreen';
 import { deliver, toDocument } from './pageDocument';
 
 /** Anything narrower makes the library open other addresses in the browser instead of asking `isOwnPage`. */
@@ -14,7 +15,26 @@ export function PageHost({ html, title, onMessage, onReady, style, ref }) {
   const source = useMemo(() => ({ html: toDocument(html) }), [html]);
   const [generation, setGeneration] = useState(0);
   const restart = () => setGeneration(count => count + 1);
-  useImperativeHandle(ref, () => ({ post: message => view.current?.postMessage(JSON.stringify(message)) }), []);
+
+  const onScreen = useContext(OnScreenContext);
+  const hasMissed = useRef(false);
+  useImperativeHandle(
+    ref,
+    () => ({
+      post(message) {
+        if (onScreen.current()) view.current?.postMessage(JSON.stringify(message));
+        else hasMissed.current = true;
+      },
+    }),
+    [onScreen],
+  );
+  const catchUp = useEffectEvent(() => {
+    if (!hasMissed.current) return;
+    hasMissed.current = false;
+    onReady?.();
+  });
+  useEffect(() => onScreen.subscribe(isBack => isBack && catchUp()), [onScreen]);
+
   return (
     <View style={[styles.fill, style]}>
       <WebView

@@ -1,12 +1,14 @@
 /**
  * What `PageHost` takes, on a phone and in a browser alike.
- * @typedef {{post: (message: unknown) => void}} PageHandle Messages are JSON values. Those before `onReady` are lost.
+ * @typedef {{post: (message: unknown) => void}} PageHandle Messages are JSON values. Those before `onReady` are lost, as
+ *   are those while a phone has the app off the screen.
  *
  * @typedef {object} PageHostProps
  * @property {string} html An offline page. Its scripts find `host.onMessage(listener)` and `host.post(message)`.
  * @property {string} title For screen readers.
  * @property {(message: never) => void} [onMessage]
- * @property {() => void} [onReady] Runs after every load. A phone reloads a page that the system has evicted.
+ * @property {() => void} [onReady] The time to tell the page all that it must know: after every load, and after messages
+ *   were lost off the screen. A phone reloads a page that the system has evicted.
  * @property {import('react-native').StyleProp<import('react-native').ViewStyle>} [style]
  * @property {import('react').Ref<PageHandle>} [ref]
  */

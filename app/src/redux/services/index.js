@@ -20,7 +20,10 @@ import { createWatched } from './watched';
 
 /** @typedef {import('./types').Services} Services */
 
-/** A phone's services. @returns {Services & {speaker: ReturnType<typeof createSpeaker>}} */
+/**
+ * A phone's services. `onScreen` is for the views: unlike `appState`, it stays true under iOS's prompts and panels.
+ * @returns {Services & {speaker: ReturnType<typeof createSpeaker>, onScreen: import('./types').Watched<boolean>}}
+ */
 export function createServices() {
   const appState = watchAppState(state => (state === 'background' || state === 'inactive' ? 'background' : 'active'));
   const onScreen = watchAppState(state => state !== 'background');
@@ -35,6 +38,7 @@ export function createServices() {
     time,
     network: watchNetwork(onScreen, time),
     appState,
+    onScreen,
     microphone: createMicrophone(),
     speaker: createSpeaker(),
     usbSerial,
