@@ -62,3 +62,22 @@ test('voice keys the radio while held, and lets go on lifting, on a cancelled to
     await page.getByText('Hold to talk').waitFor();
   }
 });
+
+test('the speaker is hushed for an over, and the same page plays the reply', async t => {
+  const { page, rig, touch } = await startInVoice(t);
+  await page.context().grantPermissions(['microphone']);
+  const speaker = await (await page.waitForSelector('iframe[title=""]', { state: 'attached' })).contentFrame();
+  await speaker.waitForFunction(() => window.host, null, { polling: 50 });
+  await speaker.evaluate(() => {
+    window.calls = [];
+    for (const name of ['start', 'stop']) AudioBufferSourceNode.prototype[name] = () => window.calls.push(name);
+  });
+  const lastCallIs = name => speaker.waitForFunction(name => window.calls.at(-1) === name, name, { polling: 50 });
+
+  await lastCallIs('start');
+  await touch('touchStart');
+  await waitFor(rig.isKeyed);
+  await lastCallIs('stop');
+  await touch('touchEnd');
+  await lastCallIs('start');
+});

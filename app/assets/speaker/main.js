@@ -1,4 +1,4 @@
-// Plays `{pcm, rateHz}` messages (base64 of 16-bit samples) one after another.
+// Plays `{pcm, rateHz}` messages (base64 of 16-bit samples) one after another. An empty one drops what is queued.
 import { host } from '../host';
 
 /** Sound is played this long after it arrives, so that late packets leave no holes. */
@@ -13,15 +13,25 @@ if (audioSession) audioSession.type = 'playback';
 /** @type {AudioContext | undefined} */
 let context;
 let nextSample = 0;
+/** @type {Set<AudioBufferSourceNode>} */
+const queued = new Set();
 
-host.onMessage((/** @type {{pcm: string, rateHz: number}} */ { pcm, rateHz }) => {
+function hush() {
+  for (const source of queued) source.stop();
+  queued.clear();
+  nextSample = 0;
+}
+
+host.onMessage((/** @type {{pcm?: string, rateHz: number}} */ { pcm, rateHz }) => {
+  if (pcm === undefined) return hush();
   // A context at the stream's own rate joins chunks exactly; resampling each by itself would click at the seams.
   if (context?.sampleRate !== rateHz) {
+    hush();
     void context?.close();
     context = new AudioContext({ sampleRate: rateHz });
-    nextSample = 0;
   }
-  if (context.state !== 'running') return void context.resume();
+  // Its clock stands still until it runs, so what is queued meanwhile is not lost.
+  if (context.state !== 'running') void context.resume();
 
   const samples = new Int16Array(Uint8Array.from(atob(pcm), char => char.charCodeAt(0)).buffer);
   const queuedS = nextSample / rateHz - context.currentTime;
@@ -33,5 +43,7 @@ host.onMessage((/** @type {{pcm: string, rateHz: number}} */ { pcm, rateHz }) =>
   const source = new AudioBufferSourceNode(context, { buffer });
   source.connect(context.destination);
   source.start(nextSample / rateHz);
+  source.onended = () => queued.delete(source);
+  queued.add(source);
   nextSample += samples.length;
 });

@@ -20,6 +20,7 @@ export function createSpeaker() {
       isOpen.set(++openCount > 0);
       return {
         play: gate.pass(({ samples, rateHz }) => post?.({ pcm: toBase64(samples), rateHz })),
+        hush: gate.pass(() => post?.({})),
         close: gate.close,
       };
     },

@@ -24,7 +24,7 @@
  *
  * @typedef {object} UdpSocket
  * @property {(bytes: Uint8Array, to: Address) => Promise<ServiceError | null>} send Takes a name or an IPv4 address,
- *   and waits for the port to be bound. Never rejects, so it can be left unawaited: it resolves with the failure.
+ *   and waits for the port to be bound. Never rejects or hangs, so it can be left unawaited: it resolves with the failure.
  * @property {() => void} close What was sent before is still delivered to the network.
  */
 
@@ -88,7 +88,8 @@
 /**
  * @typedef {object} NetworkState
  * @property {boolean} online Joined to some network. Nothing is sent to find out whether it reaches the internet.
- * @property {string | null} localIp The IPv4 address on Wi-Fi or Ethernet.
+ * @property {string | null} localIp The IPv4 address on Wi-Fi, Ethernet or the phone's own hotspot.
+ * @property {string[]} [otherIps] Where there are several such addresses, the rest.
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} Permission
  *
@@ -99,8 +100,8 @@
  *   onClose?: (error: ServiceError) => void}) => Closable} open Mono, in chunks of some tens of ms.
  *
  * @typedef {object} Speaker
- * @property {() => Closable & {play: (chunk: {samples: Int16Array, rateHz: number}) => void}} open Plays chunks one
- *   after another through a short jitter buffer, and drops a backlog.
+ * @property {() => Closable & {play: (chunk: {samples: Int16Array, rateHz: number}) => void, hush: () => void}} open
+ *   Plays chunks one after another through a short jitter buffer, and drops a backlog. `hush` drops what is queued.
  *
  * @typedef {{id: string, vendorId: number, productId: number, portIndex: number, portCount: number}} UsbDevice
  *   One port of a device. `id` stays the same after replugging.

@@ -1,8 +1,8 @@
 import { BASE_RATE_HZ } from 'hamdigi-core/modes.js';
 import { call, fork, getContext, put, race, select, take, takeEvery, takeLeading } from 'redux-saga/effects';
 import { channelOf } from '../channels';
-import { selectIsReceiving } from '../connection/selectors';
-import { waitUntil } from '../effects';
+import { selectIsReceiving, selectIsSessionOpen } from '../connection/selectors';
+import { follow, untilCancelled, waitUntil } from '../effects';
 import { selectIsVoice } from '../modem/selectors';
 import { selectIsKeyed, selectTransmission } from '../ptt/selectors';
 import { haltPressed, txReleased } from '../ptt/slice';
@@ -20,8 +20,8 @@ function selectIsTalking(state) {
   return transmission?.kind === 'voice' && transmission.phase !== 'unkeying';
 }
 
-const selectIsListening = (/** @type {RootState} */ state) =>
-  selectIsVoice(state) && selectIsReceiving(state) && !selectIsKeyed(state);
+const selectNeedsSpeaker = (/** @type {RootState} */ state) => selectIsVoice(state) && selectIsSessionOpen(state);
+const selectIsListening = (/** @type {RootState} */ state) => selectIsReceiving(state) && !selectIsKeyed(state);
 
 /** @param {'permission' | 'requestPermission'} how @returns {Saga} */
 function* learnPermission(how) {
@@ -80,29 +80,36 @@ function* talkAfterLastOver() {
   yield call(talk);
 }
 
-/** @returns {Saga} */
-function* playReceivedAudio() {
-  /** @type {Services} */
-  const { speaker } = yield getContext('services');
+/** @param {ReturnType<Services['speaker']['open']>} output @returns {Saga} */
+function* playReceivedAudio(output) {
   /** @type {Live} */
   const live = yield getContext('live');
-  while (true) {
-    yield call(waitUntil, selectIsListening);
-    const output = speaker.open();
-    /** @type {import('hamdigi-core/receiver/receiver.js').AudioChunk | null} */
-    let last = null;
-    const unsubscribe = live.audio.subscribe(chunk => {
-      // A resent packet helps the decoder, but is too late for the ear.
-      if (last?.streamId === chunk.streamId && chunk.firstSample <= last.firstSample) return;
-      last = chunk;
-      output.play(chunk);
-    });
-    try {
-      yield call(waitUntil, state => !selectIsListening(state));
-    } finally {
-      unsubscribe();
-      output.close();
-    }
+  /** @type {import('hamdigi-core/receiver/receiver.js').AudioChunk | null} */
+  let last = null;
+  const unsubscribe = live.audio.subscribe(chunk => {
+    // A resent packet helps the decoder, but is too late for the ear.
+    if (last?.streamId === chunk.streamId && chunk.firstSample <= last.firstSample) return;
+    last = chunk;
+    output.play(chunk);
+  });
+  try {
+    yield call(untilCancelled);
+  } finally {
+    unsubscribe();
+    // What is still queued would reach the microphone.
+    output.hush();
+  }
+}
+
+/** The speaker stays open through our own overs: it is slow to start, and a reply comes at once. @returns {Saga} */
+function* holdSpeaker() {
+  /** @type {Services} */
+  const { speaker } = yield getContext('services');
+  const output = speaker.open();
+  try {
+    yield* follow(selectIsListening, () => playReceivedAudio(output));
+  } finally {
+    output.close();
   }
 }
 
@@ -134,6 +141,6 @@ function* openMicrophoneSettings() {
 export default function* voiceSaga() {
   yield takeLeading(talkPressed.match, hold);
   yield takeEvery(microphoneSettingsPressed.match, openMicrophoneSettings);
-  yield fork(playReceivedAudio);
+  yield fork(() => follow(selectNeedsSpeaker, holdSpeaker));
   yield fork(followAppState);
 }

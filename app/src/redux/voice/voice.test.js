@@ -120,17 +120,21 @@ test('voice stops the sequencer and sets the sideband, and digital sets USB-data
   expect(await radio.readMode()).toBe('PKTUSB');
 });
 
-test('received audio is played in voice only, and not while talking', async () => {
+test('received audio is played in voice only and not while talking, through a speaker that stays open', async () => {
   const { app, hold } = await startInVoice();
   const { speaker } = app.services;
-  speaker.played.length = 0;
-  await wait(1000);
-  expect(speaker.played).toHaveLength(4);
+  const reopen = jest.spyOn(speaker, 'open');
+  async function chunksInASecond() {
+    speaker.played.length = 0;
+    await wait(1000);
+    return speaker.played.length;
+  }
+  expect(await chunksInASecond()).toBe(4);
   await hold();
-  expect(speaker.isOpen).toBe(false);
+  expect([await chunksInASecond(), speaker.isOpen]).toEqual([0, true]);
   app.dispatch(talkReleased());
   await wait(1000);
-  expect(speaker.isOpen).toBe(true);
+  expect([await chunksInASecond(), reopen.mock.calls]).toEqual([4, []]);
   app.dispatch(voiceChosen(false));
-  expect(speaker.isOpen).toBe(false);
+  expect([await chunksInASecond(), speaker.isOpen]).toEqual([0, false]);
 });
