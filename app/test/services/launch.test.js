@@ -8,8 +8,9 @@ beforeAll(() => {
   delete Intl.PluralRules;
 });
 
-test('the app starts, and every tab opens', async () => {
+test('the app starts, every tab opens, and Setup lists the phone’s addresses', async () => {
   const phone = await startPhone();
+  phone.device.addresses = ['192.0.2.10', '198.51.100.1'];
   const values = { firstStartDone: true, callsign: 'K1ABC', locator: 'FN42' };
   await phone.services.storage.set('settings', JSON.stringify({ version: 1, values }));
   const { AppRegistry } = require('react-native');
@@ -23,6 +24,7 @@ test('the app starts, and every tab opens', async () => {
   const tabs = await view.findAllByRole('tab', {}, { timeout: 20_000 });
   expect(tabs).toHaveLength(5);
   for (const tab of tabs) await fireEvent.press(tab);
+  await view.findByText('192.0.2.10\n198.51.100.1', {}, { timeout: 20_000 });
   await view.unmount();
   await phone.stop();
 }, 300_000);

@@ -14,15 +14,16 @@ import { settingsChanged } from '../../redux/settings/slice';
 export function LanSection({ portRef }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { localIp } = useSelector(selectNetwork);
+  const { localIp, otherIps = [] } = useSelector(selectNetwork);
   const { lanPort } = useSelector(selectSettings);
   const isOpen = useSelector(selectIsSessionOpen);
+  const hintKey = !localIp ? 'setup.noWifi' : otherIps.length > 0 ? 'setup.lanHintSeveral' : 'setup.lanHint';
   return (
     <>
       <FieldRow>
         <Labelled label={t('setup.phoneIp')} style={{ flex: 2 }}>
           <Text selectable variant="readout" maxFontSizeMultiplier={1.1} style={{ paddingVertical: (TARGET - 24) / 2 }}>
-            {localIp ?? '--'}
+            {[localIp ?? '--', ...otherIps].join('\n')}
           </Text>
         </Labelled>
         <SettingField
@@ -39,7 +40,7 @@ export function LanSection({ portRef }) {
         />
       </FieldRow>
       <Text variant="small" color={localIp ? 'muted' : 'warn'}>
-        {localIp ? t('setup.lanHint') : t('setup.noWifi')}
+        {t(hintKey)}
       </Text>
     </>
   );
