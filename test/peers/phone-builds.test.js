@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { after, before, test } from 'node:test';
 import { promisify } from 'node:util';
+import { ESLint } from 'eslint';
 import { androidFaults, iosFaults } from './phone-builds/libraryFaults.js';
 
 const APP = join(import.meta.dirname, '../../app');
@@ -106,14 +107,15 @@ test('neither project nor any linked library has a build fault that reading can 
 
 test('the reading finds each kind of fault in a library that has them all', () => {
   const library = join(out, 'library');
-  mkdirSync(join(library, 'src'), { recursive: true });
+  mkdirSync(join(library, 'src/main'), { recursive: true });
   const files = {
-    'build.gradle': `jcenter()\ncompileSdkVersion safeExtGet('Own_compileSdkVersion', 30)\ncompile 'a:b:1'`,
+    'build.gradle': `jcenter()\ncompileSdkVersion safeExtGet('Own_compileSdkVersion', 30)\ncompile 'a:b:1'\nconsumerProguardFiles 'gone.pro'`,
     'src/Module.kt': `import com.facebook.react.bridge.Promise
 import com.facebook.react.bridge.Gone
 import com.facebook.react.bridge.Arguments.gone
 import com.facebook.react.ReactPackageHelper
 val name = BuildConfig.LIBRARY_PACKAGE_NAME`,
+    'src/main/AndroidManifest.xml': '<manifest><uses-sdk android:minSdkVersion="16" /></manifest>',
     'src/ready.so': '',
     'Module.m':
       '#import <React/RCTLog.h>\n#if TARGET_OS_OSX\n#import <React/Mac.h>\n#else\n#import <React/Gone.h>\n#endif',
@@ -123,9 +125,11 @@ val name = BuildConfig.LIBRARY_PACKAGE_NAME`,
     [...androidFaults(library), ...iosFaults(library)],
     [
       'uses jcenter()',
+      'lacks gone.pro',
       'uses the compile or provided configuration',
       'compiles against SDK 30',
       'has no namespace',
+      'sets an SDK version in its manifest',
       'uses BuildConfig without enabling it',
       'imports com.facebook.react.bridge.Gone',
       'imports com.facebook.react.bridge.Arguments.gone',
@@ -147,6 +151,15 @@ test('Gradle is given React Native’s own tool versions, which suit 16 KB pages
   assert.ok(isAtLeast(ours('ndkVersion'), '28'), 'The NDK aligns libraries to 16 KB from release 28');
   assert.ok(isAtLeast(theirs('agp'), '8.5.1'), 'The Android plugin aligns them in the APK from 8.5.1');
   assert.ok(isAtLeast(ours('kspVersion'), '2.3.0'), 'An older KSP is tied to one release of Kotlin');
+});
+
+test('lint refuses the typed-array methods that Hermes lacks', async () => {
+  const code = 'export const changed = new Uint8Array(2).with(0, 1).toReversed().toSorted();\n';
+  const [{ messages }] = await new ESLint({ cwd: join(APP, '..') }).lintText(code, { filePath: 'core/sample.js' });
+  assert.deepEqual(
+    messages.map(({ ruleId }) => ruleId),
+    Array(3).fill('no-restricted-properties'),
+  );
 });
 
 test('the projects agree with the app on its name, version, fonts and languages', () => {

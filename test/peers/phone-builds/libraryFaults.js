@@ -42,8 +42,14 @@ function reactNativeHas(name, isKotlin) {
   });
 }
 
-function* gradleFaults(gradle) {
-  for (const gone of ['jcenter()', 'proguard-android.txt']) if (gradle.includes(gone)) yield `uses ${gone}`;
+/** What Gradle 9 or version 9 of its Android plugin no longer has. */
+const REMOVED = ['jcenter()', 'proguard-android.txt', 'dexOptions', 'project.exec', 'project.convention'];
+
+function* gradleFaults(gradle, folder) {
+  for (const gone of REMOVED) if (gradle.includes(gone)) yield `uses ${gone}`;
+  for (const file of captures(gradle, /consumerProguardFiles\W+([\w./-]+)/g)) {
+    if (!existsSync(join(folder, file))) yield `lacks ${file}`;
+  }
   if (/^\s*(compile|provided)[ (]["']/m.test(gradle)) yield 'uses the compile or provided configuration';
 
   const [, setting = ''] = gradle.match(/^\s*compileSdk(?:Version)?\b(.*)/m) ?? [];
@@ -53,13 +59,14 @@ function* gradleFaults(gradle) {
 }
 
 /** React Native's Gradle plugin takes a missing namespace from the manifest. */
-function* namespaceFaults(gradle, folder) {
+function* manifestFaults(gradle, folder) {
   const [, manifest = 'src/main/AndroidManifest.xml'] = gradle.match(/manifest\.srcFile\W+([\w/.]+)/) ?? [];
   const [, namespace] = gradle.match(/^\s*namespace\b[ =(]*["']([\w.]+)/m) ?? [];
   const xml = existsSync(join(folder, manifest)) ? readFileSync(join(folder, manifest), 'utf8') : '';
   const [, inManifest] = xml.match(/\spackage="([\w.]+)"/) ?? [];
   if (!namespace && !inManifest) yield 'has no namespace';
   if (namespace && inManifest && namespace !== inManifest) yield 'has a manifest package that is not its namespace';
+  if (/<uses-sdk[^>]*android:\w+SdkVersion/.test(xml)) yield 'sets an SDK version in its manifest';
 }
 
 function* sourceFaults(gradle, path) {
@@ -78,8 +85,8 @@ export function androidFaults(folder) {
     .map(file => readCode(join(folder, file)))
     .join('\n');
   return [
-    ...gradleFaults(gradle),
-    ...namespaceFaults(gradle, folder),
+    ...gradleFaults(gradle, folder),
+    ...manifestFaults(gradle, folder),
     ...filesIn(join(folder, 'src'), /\.(java|kt)$/).flatMap(path => [...sourceFaults(gradle, path)]),
     ...filesIn(folder, /\.(so|aar)$/).map(path => `ships ${basename(path)}, which may not suit 16 KB pages`),
   ];
