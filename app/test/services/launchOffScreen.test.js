@@ -46,6 +46,10 @@ test('an hour off the screen renders and posts nothing, loses nothing, and ends 
   }
 
   for (const tab of view.getAllByRole('tab').reverse()) await fireEvent.press(tab);
+  // Some views wait to be measured, and jest has no layout engine.
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 700 } };
+  for (const box of view.container.queryAll(({ props }) => props.onLayout))
+    await fireEvent(box, 'layout', { nativeEvent, persist() {} });
   await act(() => app.dispatch(cqPressed()));
   const seen = await count(() => wait(5000));
   expect(Math.min(seen.renders, seen.posts)).toBeGreaterThan(0);
