@@ -11,7 +11,18 @@ const NOT_ON_PHONES = {
   message:
     'Node and Chromium have this, so no test would fail, but Hermes or React Native has it in part or not at all.',
   globals: ['TextDecoder', 'structuredClone', 'crypto', 'Intl', 'URL', 'WebAssembly', 'AbortSignal', 'ReadableStream'],
-  methods: ['toSorted', 'groupBy', 'fromAsync', 'withResolvers', 'isWellFormed', 'toWellFormed', 'isSubsetOf'],
+  // Hermes has `with` and `toReversed` on arrays but not on typed arrays, which lint cannot tell apart.
+  methods: [
+    'toSorted',
+    'toReversed',
+    'with',
+    'groupBy',
+    'fromAsync',
+    'withResolvers',
+    'isWellFormed',
+    'toWellFormed',
+    'isSubsetOf',
+  ],
 };
 
 /** Imports point one way: navigation → screens → components and redux → core. */

@@ -1,6 +1,6 @@
 // Runs every *.test.js under the given folders with Node's test runner, which finds files differently in each release.
 import { spawnSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const flags = process.argv.slice(2).filter(arg => arg.startsWith('--'));
@@ -12,7 +12,13 @@ const files = folders.flatMap(folder =>
     .map(name => join(folder, name)),
 );
 
-const { status } = spawnSync(process.execPath, ['--test', '--test-reporter=spec', ...flags, ...files], {
+// The off-air recordings are not in the repository, so a hosted runner says that it has none.
+const hasNoRecordings = process.env.HAMDIGI_RECORDINGS === 'none';
+const leftOut = files.filter(file => hasNoRecordings && readFileSync(file, 'utf8').includes('HAMDIGI_RECORDINGS'));
+for (const file of leftOut) console.log(`Left out for want of recordings: ${file}`);
+const kept = files.filter(file => !leftOut.includes(file));
+
+const { status } = spawnSync(process.execPath, ['--test', '--test-reporter=spec', ...flags, ...kept], {
   stdio: 'inherit',
 });
 process.exit(status ?? 1);

@@ -1,7 +1,7 @@
 // Brings a checkout up to date: its packages, the app's packages and the desktop page. It needs nothing but Node.
 // As npm's `prepare` step the root's packages are in place already, and `--prepare` says so.
 import { spawnSync } from 'node:child_process';
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -19,8 +19,12 @@ function npm(cwd, command) {
 /** @param {string} folder @returns {boolean} Whether anything had to be installed. */
 function install(folder) {
   const installed = join(folder, 'node_modules', '.package-lock.json');
-  const isThere = existsSync(installed);
-  if (isThere && statSync(installed).mtimeMs >= statSync(join(folder, 'package-lock.json')).mtimeMs) return false;
+  const isOlderThan = (/** @type {string} */ path) =>
+    statSync(installed).mtimeMs < statSync(join(folder, path)).mtimeMs;
+  // A changed patch applies only to a fresh copy of its package.
+  const patches = folder === app ? readdirSync(join(app, 'patches')).map(name => `patches/${name}`) : [];
+  const isThere = existsSync(installed) && !patches.some(isOlderThan);
+  if (isThere && !isOlderThan('package-lock.json')) return false;
   console.error(`Installing packages in ${folder}`);
   npm(folder, `${isThere ? 'install --no-save' : 'ci'} --include=dev`);
   return true;

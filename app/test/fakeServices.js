@@ -251,7 +251,7 @@ function createSpeaker() {
     isOpen: false,
     open() {
       speaker.isOpen = true;
-      return { play: chunk => speaker.played.push(chunk), close: () => (speaker.isOpen = false) };
+      return { play: chunk => speaker.played.push(chunk), hush() {}, close: () => (speaker.isOpen = false) };
     },
   };
   return speaker;
