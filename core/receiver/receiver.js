@@ -28,7 +28,7 @@ import { HELD_MS, createTimeline } from './timeline.js';
  * - `decodes`: as they are found, each message once. A late starter can follow its slot's `slotEnded`.
  * - `slotEnded`: the slot's main search is over, normally before the slot is. `late` if it was not; `depth` is the one
  *   used, and `depthCut` says that it is less than the one asked for; `missingMs` is audio that never came.
- * - `gap`: these slots were not decoded at all, because the app was suspended or no audio came.
+ * - `gap`: this time was not decoded, because the app was suspended or no audio came.
  * - `row`: for the waterfall, 7.5 a second. `level` comes with each.
  * - `failed`: the engine could not be opened or refused a call.
  *
@@ -170,6 +170,7 @@ export function createReceiver({ openEngine, now, emit }) {
   function advance() {
     if (!decoder || !schedule || closed) return;
     requestRows(decoder);
+    schedule.follow();
     const task = searching ? null : schedule.takeTask(stalledMs, partnerDtSec());
     if (task) {
       searching = true;

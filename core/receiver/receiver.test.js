@@ -18,6 +18,7 @@ const repeated = (mode, count) =>
     durationMs: count * MODES[mode].slotMs,
     signals: Array.from({ length: count }, (_, slot) => ({ text: CQ, dtSec: (slot * MODES[mode].slotMs) / 1000 })),
   });
+const gapsOf = listener => listener.of('gap').map(({ fromMs, toMs }) => [fromMs - START_MS, toMs - START_MS]);
 
 for (const mode of MODE_NAMES) {
   const { slotMs } = MODES[mode];
@@ -127,10 +128,7 @@ test('after twenty minutes asleep every slot was either decoded or is in a repor
     listener.decodes().map(decode => decode.slotStartMs - START_MS),
     [0, 7500, sleepMs, sleepMs + 7500],
   );
-  assert.deepEqual(
-    listener.of('gap').map(({ fromMs, toMs }) => [fromMs - START_MS, toMs - START_MS]),
-    [[15000, sleepMs]],
-  );
+  assert.deepEqual(gapsOf(listener), [[15000, sleepMs]]);
   assert.ok(listener.of('row').length < 250, 'the waterfall is not flooded');
 });
 
@@ -160,6 +158,66 @@ test('audio that was held up until after the search is searched again', async t 
   assert.deepEqual(listener.texts(), []);
   await listener.play(chunks.slice(50, 200).map(chunk => ({ ...chunk, arrivalMs: START_MS + 8000 })));
   assert.deepEqual(listener.texts(), [CQ]);
+});
+
+/** Three FT8 slots with three stations each, of which `heldUp` takes the chunks from `fromMs` to `toMs`. */
+function interrupted(fromMs, toMs) {
+  const signals = [0, 1, 2].flatMap(slot =>
+    [0, 1, 2].map(n => ({
+      text: `CQ K${slot}ZZ${'ABC'[n]} EN34`,
+      offsetHz: 600 + 500 * n,
+      dtSec: 15 * slot,
+      snrDb: -18,
+    })),
+  );
+  const chunks = streamOf({ mode: 'FT8', signals, durationMs: 45_000 });
+  const [before, heldUp, after] = [[0, fromMs / 40], [fromMs / 40, toMs / 40], [toMs / 40]].map(cut =>
+    chunks.slice(...cut),
+  );
+  const arrived = heldUp.map(chunk => ({ ...chunk, arrivalMs: START_MS + toMs }));
+  return { texts: signals.map(signal => signal.text), before, heldUp: arrived, after };
+}
+
+for (const [fromMs, toMs] of [
+  [21_000, 31_000],
+  [17_000, 37_000],
+]) {
+  test(`audio that stalls from ${fromMs} to ${toMs} ms, across a slot's end, and then arrives loses nothing`, async t => {
+    const listener = await createListener(t, { mode: 'FT8' });
+    const { texts, before, heldUp, after } = interrupted(fromMs, toMs);
+    await listener.play(before);
+    await listener.wait(toMs - fromMs);
+    await listener.play([...heldUp, ...after]);
+    assert.deepEqual(listener.texts().sort(), texts);
+    assert.equal(listener.of('slotEnded').length, 3);
+    assert.deepEqual(gapsOf(listener), []);
+  });
+}
+
+test('audio that stalls across a slot’s end and never arrives is marked, once, from end to end', async t => {
+  const listener = await createListener(t, { mode: 'FT8' });
+  const { before, after } = interrupted(21_000, 31_000);
+  await listener.play(before);
+  await listener.wait(10_000);
+  await listener.play(after);
+  assert.deepEqual(gapsOf(listener), [[21_000, 31_000]]);
+});
+
+test('packets that are sent again after the slot has ended are searched', async t => {
+  const listener = await createListener(t, { mode: 'FT2' });
+  const chunks = repeated('FT2', 3).map((chunk, index) => ({ ...chunk, isLost: index >= 28 && index < 96 }));
+  const resent = chunks.filter(chunk => chunk.isLost).map(chunk => ({ ...chunk, arrivalMs: START_MS + 4000 }));
+  await listener.play(chunks.slice(0, 100).filter(chunk => !chunk.isLost));
+  assert.deepEqual(listener.texts(), []);
+  await listener.play([...resent, ...chunks.slice(100)]);
+  assert.deepEqual(listener.texts(), [CQ, CQ, CQ]);
+  assert.deepEqual(gapsOf(listener), []);
+});
+
+test('a slot with too little audio to decode is marked', async t => {
+  const listener = await createListener(t, { mode: 'FT4' });
+  await listener.play(repeated('FT4', 4).filter((_, index) => index < 188 || index >= 375 || index % 10 === 0));
+  assert.deepEqual(gapsOf(listener), [[7500, 15_000]]);
 });
 
 test('beginning late in a slot is no gap, and a change of mode takes effect in the slot in progress', async t => {
