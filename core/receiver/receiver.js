@@ -1,7 +1,8 @@
-import { baseCall } from '../callsign.js';
+import { baseCall, isSameStation } from '../callsign.js';
 import { MODES } from '../modes.js';
 import { createDepthGovernor } from './depthGovernor.js';
-import { MAX_RATE_HZ, MIN_RATE_HZ } from './engine.js';
+import { NO_FINDINGS, createDiagnosis } from './diagnosis.js';
+import { MAX_RATE_HZ, MIN_RATE_HZ, SAMPLES_PER_MS } from './engine.js';
 import { createSchedule } from './schedule.js';
 import { LIVE_SEARCHES } from './searches.js';
 import { openSlotDecoder } from './slotDecoder.js';
@@ -9,6 +10,7 @@ import { HELD_MS, createTimeline } from './timeline.js';
 
 /** @import { Decode, Hints } from '../decoding/session.js' */
 /** @import { ModeName } from '../modes.js' */
+/** @import { Findings, Sweep } from './diagnosis.js' */
 /** @import { AudioWrite, Depth, OpenEngine } from './engine.js' */
 /** @import { Task } from './schedule.js' */
 /** @import { SlotDecoder } from './slotDecoder.js' */
@@ -29,6 +31,7 @@ import { HELD_MS, createTimeline } from './timeline.js';
  * - `slotEnded`: the slot's main search is over, normally before the slot is. `late` if it was not; `depth` is the one
  *   used, and `depthCut` says that it is less than the one asked for; `missingMs` is audio that never came.
  * - `gap`: this time was not decoded, because the app was suspended or no audio came.
+ * - `findings`: what the band says about our clock, and why nothing is decoded. At each change.
  * - `row`: for the waterfall, 7.5 a second. `level` comes with each.
  * - `failed`: the engine could not be opened or refused a call.
  *
@@ -36,12 +39,21 @@ import { HELD_MS, createTimeline } from './timeline.js';
  *   | {type: 'slotEnded', mode: ModeName, slotStartMs: number, decodeCount: number, late: boolean, depth: Depth,
  *      depthCut: boolean, missingMs: number}
  *   | {type: 'gap', mode: ModeName, fromMs: number, toMs: number}
+ *   | ({type: 'findings'} & Findings)
  *   | {type: 'row', bins: Uint8Array, minHz: number, maxHz: number, utcMs: number}
  *   | {type: 'level', rms: number, peak: number, clipped: boolean}
  *   | {type: 'failed', message: string}} ReceiverEvent
  */
 
-/** @typedef {{mode: ModeName, depth: Depth, hints: Hints}} ReceiverSettings */
+/**
+ * @typedef {object} ReceiverSettings
+ * @property {ModeName} mode
+ * @property {Depth} depth
+ * @property {Hints} hints
+ * @property {number | null} dialHz Only its changes matter.
+ * @property {number} clockOffsetMs The correction that `now` and the capture times include. Only its changes matter.
+ * @property {boolean} isClockKnown The band need not be asked for the time.
+ */
 
 const ROW_SAMPLES = 1600;
 /** After a gap, the waterfall gets this many rows for it at most. */
@@ -55,7 +67,7 @@ const MAX_EARLY_WRITES = HELD_MS / 10;
 const REMEMBERED_STATIONS = 500;
 
 /** As shares of a slot. Together they are less than one, so searches never pile up. */
-const BUDGETS = { partner: 0.1, main: 0.5, rest: 0.2 };
+const BUDGETS = { partner: 0.1, main: 0.5, rest: 0.2, sweep: 0.1 };
 
 /** @param {AudioChunk} chunk @param {number} nowMs */
 const isUsable = ({ rateHz, firstSample, samples, captureMs }, nowMs) =>
@@ -68,6 +80,12 @@ const isUsable = ({ rateHz, firstSample, samples, captureMs }, nowMs) =>
   samples.length > 0 &&
   Math.abs(captureMs - nowMs) < MAX_CAPTURE_ERROR_MS;
 
+/** @param {ModeName} mode @param {import('./timeline.js').Timeline} timeline */
+const planFor = (mode, timeline) => ({
+  schedule: createSchedule(mode, timeline),
+  diagnosis: createDiagnosis(mode, timeline),
+});
+
 /**
  * Turns a stream of audio into decodes, waterfall rows and levels. Returns at once; audio that comes before the engine
  * is open is kept. Call `tick` about every 50 ms.
@@ -77,11 +95,12 @@ export function createReceiver({ openEngine, now, emit }) {
   const timeline = createTimeline();
   const governor = createDepthGovernor();
   /** @type {ReceiverSettings} */
-  let settings = { mode: 'FT8', depth: 'deep', hints: {} };
+  let settings = { mode: 'FT8', depth: 'deep', hints: {}, dialHz: null, clockOffsetMs: 0, isClockKnown: true };
   /** @type {SlotDecoder | null} */
   let decoder = null;
-  /** @type {ReturnType<typeof createSchedule> | null} */
-  let schedule = null;
+  /** From the first audio on, and new with each mode. @type {ReturnType<typeof planFor> | null} */
+  let plan = null;
+  let findings = JSON.stringify(NO_FINDINGS);
   /** @type {AudioWrite[]} */
   const earlyWrites = [];
   /** @type {Decode[]} */
@@ -125,6 +144,22 @@ export function createReceiver({ openEngine, now, emit }) {
     if (decodes.length > 0) report({ type: 'decodes', decodes });
   }
 
+  function sendFindings() {
+    const latest = plan?.diagnosis.findings() ?? NO_FINDINGS;
+    const before = findings;
+    findings = JSON.stringify(latest);
+    if (findings !== before) report({ type: 'findings', ...latest });
+  }
+
+  /**
+   * Our own signal, which some radios let us hear, says nothing about the time.
+   * @param {{call: string | null, offsetHz: number, dtSec: number}} heard @param {number} position Of its slot.
+   */
+  const voteOf = ({ call, offsetHz, dtSec }, position) =>
+    call && !isSameStation(call, settings.hints.myCall)
+      ? { call: baseCall(call), offsetHz, position: position + 1000 * dtSec * SAMPLES_PER_MS }
+      : null;
+
   function partnerDtSec() {
     const { dxCall, rxHz } = settings.hints;
     return dxCall && rxHz != null ? (dtSecByCall.get(baseCall(dxCall)) ?? 0) : null;
@@ -134,13 +169,17 @@ export function createReceiver({ openEngine, now, emit }) {
   async function runTask(open, { kind, slotStartMs, position, search, missingMs }) {
     const { mode, hints, depth: wanted } = settings;
     const { slotMs, txStartMs } = MODES[mode];
-    const planned = schedule;
+    const planned = plan;
     const depth = governor.depthFor(wanted);
     if (kind !== 'rest' && tally.slotStartMs !== slotStartMs) tally = { slotStartMs, count: 0 };
     const job = { slot: { mode, slotStartMs }, position, search, depth, hints, budgetMs: BUDGETS[kind] * slotMs };
-    const { cut, elapsedMs } = await open.run(job, collect);
+    const { cut, elapsedMs } = await open.run(job, decode => {
+      plan?.diagnosis.noteDecode(voteOf(decode, position + (decode.slotStartMs - slotStartMs) * SAMPLES_PER_MS));
+      collect(decode);
+    });
     sendDecodes();
-    if (kind !== 'main' || schedule !== planned) return;
+    if (kind !== 'main' || plan !== planned) return;
+    plan?.diagnosis.noteSlotEnd(tally.count);
 
     // A search is in time if an answer to what it finds can still start punctually.
     const answerMs = slotMs + txStartMs;
@@ -148,6 +187,26 @@ export function createReceiver({ openEngine, now, emit }) {
     const late = cut || now() > slotStartMs + answerMs;
     const depthCut = depth !== wanted;
     report({ type: 'slotEnded', mode, slotStartMs, decodeCount: tally.count, late, depth, depthCut, missingMs });
+  }
+
+  /** @param {SlotDecoder} open @param {Sweep} sweep */
+  async function runSweep(open, sweep) {
+    const planned = plan;
+    const found = await open.sweep(sweep, BUDGETS.sweep * MODES[settings.mode].slotMs);
+    planned?.diagnosis.noteSweep(
+      sweep,
+      found.flatMap(heard => voteOf(heard, sweep.position) ?? []),
+    );
+  }
+
+  /** @param {Promise<void>} search */
+  function whileSearching(search) {
+    searching = true;
+    search.catch(fail).then(() => {
+      searching = false;
+      sendFindings();
+      advance();
+    });
   }
 
   /** @param {SlotDecoder} open */
@@ -162,39 +221,43 @@ export function createReceiver({ openEngine, now, emit }) {
         .then(({ bins, maxHz, ...level }) => {
           report({ type: 'row', bins, minHz: 0, maxHz, utcMs });
           report({ type: 'level', ...level });
+          plan?.diagnosis.noteLevel(level);
         })
         .catch(fail);
     }
   }
 
   function advance() {
-    if (!decoder || !schedule || closed) return;
+    if (!decoder || !plan || closed) return;
+    const { schedule, diagnosis } = plan;
     requestRows(decoder);
     schedule.follow();
     const task = searching ? null : schedule.takeTask(stalledMs, partnerDtSec());
-    if (task) {
-      searching = true;
-      runTask(decoder, task)
-        .catch(fail)
-        .then(() => {
-          searching = false;
-          advance();
-        });
-    }
+    if (task) whileSearching(runTask(decoder, task));
+    const sweep = searching ? null : diagnosis.takeSweep(settings.isClockKnown);
+    if (sweep) whileSearching(runSweep(decoder, sweep));
     const gap = schedule.takeGap();
     if (gap) report({ type: 'gap', mode: settings.mode, ...gap });
   }
 
   return {
     /** What is left out stays as it was. @param {Partial<ReceiverSettings>} changes */
-    configure({ mode = settings.mode, depth = settings.depth, hints = settings.hints }) {
-      if (schedule && mode !== settings.mode) {
+    configure(changes) {
+      const before = settings;
+      settings = { ...before, ...changes };
+      if (!plan) return;
+      if (settings.clockOffsetMs !== before.clockOffsetMs) {
+        timeline.shiftClock(settings.clockOffsetMs - before.clockOffsetMs);
+        plan.diagnosis.clockWasSet();
+      }
+      if (settings.dialHz !== before.dialHz) plan.diagnosis.startOver();
+      if (settings.mode !== before.mode) {
         decoder?.cancel();
         unsent = [];
         dtSecByCall.clear();
-        schedule = createSchedule(mode, timeline);
+        plan = planFor(settings.mode, timeline);
       }
-      settings = { mode, depth, hints };
+      sendFindings();
     },
 
     /** @param {AudioChunk} chunk */
@@ -205,7 +268,7 @@ export function createReceiver({ openEngine, now, emit }) {
       if (decoder) decoder.engine.writeAudio(write);
       else if (earlyWrites.push(write) > MAX_EARLY_WRITES) earlyWrites.shift();
       stalledMs = 0;
-      schedule ??= createSchedule(settings.mode, timeline);
+      plan ??= planFor(settings.mode, timeline);
       advance();
     },
 

@@ -31,6 +31,15 @@ export function anyStartSearch(mode) {
   return { fromMs: nominalStartMs + 1000 * minDtSec, toMs: slotMs, minDtSec, maxDtSec, reachesBack: true };
 }
 
+/**
+ * For finding the time, which is wanted soon: it also takes signals whose last fifth is still to come.
+ * @param {ModeName} mode @returns {Search}
+ */
+export function sweepSearch(mode) {
+  const search = anyStartSearch(mode);
+  return { ...search, maxDtSec: (search.maxDtSec ?? 0) + MODES[mode].signalMs / 5000 };
+}
+
 /** One search for everything in a slot. Many FT2 stations ignore the slots. @param {ModeName} mode @returns {Search} */
 export const wholeSearch = mode => (mode === 'FT2' ? anyStartSearch(mode) : { fromMs: 0, toMs: MODES[mode].slotMs });
 

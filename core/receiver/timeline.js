@@ -91,6 +91,13 @@ export function createTimeline() {
       return stream.origin;
     },
 
+    /** The clock has been set by this much. Following it from the capture times could take seconds. @param {number} stepMs */
+    shiftClock(stepMs) {
+      anchorMs += stepMs;
+      for (const reading of readings) reading.anchorMs += stepMs;
+      if (stream) stream.startMs += stepMs;
+    },
+
     /** The position just after the newest audio. */
     head: () => head,
     anchorMs: () => anchorMs,
