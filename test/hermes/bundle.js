@@ -121,6 +121,7 @@ export async function bundleForHermes(entry) {
     root: APP,
     logLevel: 'silent',
     plugins: [forHermes],
+    resolve: { conditions: ['react-native'], mainFields: ['react-native', 'browser', 'module', 'main'] },
     define: { 'process.env.NODE_ENV': '"production"' },
     build: {
       lib: { entry, formats: ['iife'], name: 'script' },

@@ -18,7 +18,7 @@ export async function runTestsInHermes(file, folder) {
     if (!/top-level await/i.test(error.message)) throw error;
     return [{ name: 'the whole file', obstacle: 'awaits outside a function' }];
   }
-  const results = await runInHermes(bytecode);
+  const { printed: results } = await runInHermes(bytecode);
   if (!results.pop()?.finished) throw new Error(`A test of ${file} never settled`);
   return results;
 }

@@ -12,7 +12,7 @@ const PROGRAMS = join(ROOT, 'test/hermes/node_modules/hermes-engine-cli', BUILDS
 /** @param {string} name @param {string[]} args */
 async function run(name, args) {
   if (!existsSync(PROGRAMS)) throw new Error('Run `npm ci --prefix test/hermes` first.');
-  return (await promisify(execFile)(join(PROGRAMS, name), args, { maxBuffer: Infinity })).stdout;
+  return promisify(execFile)(join(PROGRAMS, name), args, { maxBuffer: Infinity });
 }
 
 /**
@@ -27,8 +27,16 @@ export async function compile(source, stem) {
   return `${stem}.hbc`;
 }
 
-/** @param {string} bytecode A file. @returns {Promise<any[]>} The objects that it printed as lines of JSON. */
+/**
+ * @param {string} bytecode A file.
+ * @returns {Promise<{printed: any[], cpuMs: number}>} The objects that it printed as lines of JSON, and the CPU time of
+ *   the whole VM, with its garbage collector.
+ */
 export async function runInHermes(bytecode) {
-  const lines = (await run('hermes', ['-Xmicrotask-queue', '-b', bytecode])).split('\n');
-  return lines.filter(line => line.startsWith('{"')).map(line => JSON.parse(line));
+  const { stdout, stderr } = await run('hermes', ['-Xmicrotask-queue', '-gc-print-stats', '-b', bytecode]);
+  const lines = stdout.split('\n').filter(line => line.startsWith('{"'));
+  return {
+    printed: lines.map(line => JSON.parse(line)),
+    cpuMs: 1000 * Number(/"totalCPUTime": ([\d.]+)/.exec(stdout + stderr)?.[1]),
+  };
 }
