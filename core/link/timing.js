@@ -1,5 +1,6 @@
 /** The figures that both ends of the link rely on. */
 
+/** At least this often. */
 export const RENEW_MS = 200;
 export const LEASE_MS = 800;
 /** The radio is keyed this long before a digital signal begins, and stays keyed for the tail after it. */

@@ -8,6 +8,11 @@ import { LEASE_MS, RENEW_MS } from '../timing.js';
 
 /** Ticks come every 50 ms or so; renewing on the one just short of the interval keeps the promised rate. */
 const RENEW_DUE_MS = RENEW_MS - 25;
+/**
+ * Datagrams are renewed on every tick. A locked phone's Wi-Fi holds packets back by 300 ms each way, which leaves so
+ * little of the lease that at the promised rate one or two lost packets would end a transmission.
+ */
+const LOSSY_RENEW_DUE_MS = 25;
 const RETRY_MS = 75;
 /** The first answer needs a whole round trip, so it gets a little longer than the lease. */
 const FIRST_ANSWER_MS = 900;
@@ -37,12 +42,13 @@ export const endingEvent = (txId, ending) =>
  * @param {() => { nonce: number, session: number }} options.proof
  * @param {(packet: OutgoingPacket) => void} options.send
  * @param {(event: LinkEvent) => void} options.emit
- * @param {boolean} options.lean
+ * @param {boolean} options.lean The transport is metered, and loses nothing.
  */
 export function createLeasedTransmissions({ monotonic, proof, send, emit, lean }) {
   /** @type {Map<number, Attempt>} All but the latest are stopping. */
   const attempts = new Map();
   const coding = lean ? 'lean' : 'pcm';
+  const renewDueMs = lean ? RENEW_DUE_MS : LOSSY_RENEW_DUE_MS;
 
   /** @param {number} txId @param {Attempt} attempt */
   function speak(txId, attempt) {
@@ -122,7 +128,7 @@ export function createLeasedTransmissions({ monotonic, proof, send, emit, lean }
       for (const [txId, attempt] of attempts) {
         // An app that wakes from sleep must not ask for what it wanted before.
         if (monotonic() >= attempt.answerDueMs) continue;
-        const intervalMs = attempt.accepted && !attempt.stopping ? RENEW_DUE_MS : RETRY_MS;
+        const intervalMs = attempt.accepted && !attempt.stopping ? renewDueMs : Math.min(renewDueMs, RETRY_MS);
         if (monotonic() - attempt.sentMs >= intervalMs) speak(txId, attempt);
       }
     },

@@ -49,7 +49,7 @@ export function createStreamedTransmission(request, { monotonic, sendAudio, onKe
   function packetAt(atMs) {
     const first = Math.round((atMs - startMs) * SAMPLES_PER_MS);
     if (!source || first < 0) return new Int16Array(source ? Math.min(PACKET_SAMPLES, -first) : PACKET_SAMPLES);
-    if (first > sourceSamples) source.read(first - sourceSamples);
+    if (first > sourceSamples) source.skip(first - sourceSamples);
     sourceSamples = first + PACKET_SAMPLES;
     return scaleToPcm(source.read(PACKET_SAMPLES), gain * FULL_SCALE);
   }
