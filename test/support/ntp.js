@@ -59,14 +59,15 @@ export async function startChrony({ synchronised = true } = {}) {
 
 /**
  * chrony, behind a hop that adds `offsetMs` to the times in its replies: a server by which our clock is wrong.
- * Resolves with `{host, port, address, close}`, `offsetMs`, which can be changed, and a count of `requests`.
+ * Resolves with `{host, port, address, close}`, `offsetMs` and `isSilent`, which can be changed, and a count of `requests`.
  */
-export async function startShiftedNtp({ offsetMs = 0 } = {}) {
+export async function startShiftedNtp({ offsetMs = 0, isSilent = false } = {}) {
   const chrony = await startChrony();
   const socket = await bindUdp();
   const server = {
     ...addressOf(socket.address().port),
     offsetMs,
+    isSilent,
     requests: 0,
     async close() {
       socket.close();
@@ -75,6 +76,7 @@ export async function startShiftedNtp({ offsetMs = 0 } = {}) {
   };
   let clientPort = 0;
   socket.on('message', (packet, from) => {
+    if (server.isSilent) return;
     if (from.port !== chrony.port) {
       clientPort = from.port;
       server.requests++;

@@ -6,7 +6,7 @@ import { selectIsDemo, selectIsSessionOpen, selectNetwork } from '../connection/
 import { follow } from '../effects';
 import { selectSettings } from '../settings/selectors';
 import { askServer } from './askServer';
-import { selectClockBadge } from './selectors';
+import { selectHasSynced, selectIsClockFresh } from './selectors';
 import { clockJumped, clockSynced, syncFailed } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
@@ -33,8 +33,7 @@ function* sync(memory, server, key) {
   memory.schedules.set(key, afterAnswer(asked, problem ?? (isRough ? 'slow' : undefined), Math.random()));
   if (problem) return yield put(syncFailed(problem));
   // A rough answer is better than none, but a good offset stands until the second try, which comes soon.
-  const { offsetMs: knownMs, stale } = yield select(selectClockBadge);
-  if (isRough && asked.failures === 1 && memory.syncedWith === key && knownMs !== null && !stale) return;
+  if (isRough && asked.failures === 1 && memory.syncedWith === key && (yield select(selectIsClockFresh))) return;
   memory.syncedWith = key;
   yield put(clockSynced({ offsetMs: Math.round(offsetMs), atMs: Math.round(time.now() + offsetMs) }));
 }
@@ -55,7 +54,7 @@ function* keepInSync(memory) {
     if (server) {
       const key = `${server.host}:${server.port}`;
       const known = memory.schedules.get(key) ?? NEVER_ASKED;
-      const hasOwnOffset = memory.syncedWith === key && (yield select(selectClockBadge)).offsetMs !== null;
+      const hasOwnOffset = memory.syncedWith === key && (yield select(selectHasSynced));
       const inDoubt = jumped || (online && !wasOnline) || (known.failures === 0 && !hasOwnOffset);
       const schedule = inDoubt ? hurried(known) : known;
       memory.schedules.set(key, schedule);

@@ -1,39 +1,43 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { blocksTransmit, clockErrorFromDts, gradeOffset } from 'hamdigi-core/sntp/clockQuality.js';
+import { blocksTransmit, gradeOffset } from 'hamdigi-core/sntp/clockQuality.js';
+import { selectIsNotLive } from '../connection/selectors';
+import { isFresh } from './slice';
 
 /** @typedef {import('../store').RootState} RootState */
 
 /**
- * `offsetMs` is null and `grade` is 'unknown' until a server has answered. A stale offset is never 'good'.
- * @typedef {{ grade: 'good' | 'warn' | 'bad' | 'unknown', offsetMs: number | null, stale: boolean }} ClockBadge
+ * Where the time comes from: nowhere but the device, a server, a server that no longer answers, or the operator. Only
+ * a server's fresh answer is ever 'good'.
+ * @typedef {{ source: 'none' | 'server' | 'stale' | 'operator', grade: 'good' | 'warn' | 'bad' | 'unknown', offsetMs: number }} ClockBadge
  */
 
-/** @type {(state: RootState) => number} */
-export const selectClockOffsetMs = state => state.clock.offsetMs;
-/** @type {(state: RootState) => boolean} */
-const selectHasSynced = state => state.clock.lastSyncMs !== null;
-/** @type {(state: RootState) => boolean} */
-const selectIsStale = state => state.clock.stale;
+export const selectClockOffsetMs = (/** @type {RootState} */ state) => state.clock.offsetMs;
+export const selectHasSynced = (/** @type {RootState} */ state) => state.clock.lastSyncMs !== null;
+export const selectIsClockFresh = (/** @type {RootState} */ state) => isFresh(state.clock);
+const selectIsCorrected = (/** @type {RootState} */ state) => state.clock.correctionMs !== 0;
+
+/** The band has no say while a server answers, nor where it is simulated or replayed and so follows our own clock. */
+export const selectIsClockKnown = (/** @type {RootState} */ state) =>
+  selectIsClockFresh(state) || selectIsNotLive(state);
+
+/** The correction on offer: how far our clock is ahead of the band's. Null if there is none. */
+export const selectBandErrorMs = (/** @type {RootState} */ state) =>
+  selectIsClockKnown(state) ? null : state.clock.bandErrorMs;
 
 /** @type {(state: RootState) => ClockBadge} */
 export const selectClockBadge = createSelector(
-  [selectHasSynced, selectClockOffsetMs, selectIsStale],
+  [selectHasSynced, selectIsClockFresh, selectIsCorrected, selectClockOffsetMs],
   /** @returns {ClockBadge} */
-  (hasSynced, offsetMs, stale) => {
-    if (!hasSynced) return { grade: 'unknown', offsetMs: null, stale: false };
+  (hasSynced, fresh, isCorrected, offsetMs) => {
+    if (isCorrected || !hasSynced) return { source: isCorrected ? 'operator' : 'none', grade: 'unknown', offsetMs };
     const grade = gradeOffset(offsetMs);
-    return { grade: stale && grade === 'good' ? 'warn' : grade, offsetMs, stale };
+    return { source: fresh ? 'server' : 'stale', grade: !fresh && grade === 'good' ? 'warn' : grade, offsetMs };
   },
 );
 
-/** @type {(state: RootState) => boolean} */
-export const selectClockBlocksTx = state => blocksTransmit(selectClockOffsetMs(state));
+/** A time that the operator has set blocks nothing. */
+export const selectClockBlocksTx = (/** @type {RootState} */ state) =>
+  !selectIsCorrected(state) && blocksTransmit(selectClockOffsetMs(state));
 
 /** Why the last query failed; shown as `clock.error.<code>`. */
 export const selectClockProblem = (/** @type {RootState} */ state) => state.clock.problem;
-
-/** By how many seconds the decodes say that the clock is off, while no server says better. Otherwise null. */
-export function selectClockHintSec(/** @type {RootState} */ state) {
-  const errorSec = selectHasSynced(state) && !selectIsStale(state) ? null : clockErrorFromDts(state.clock.dtsSec);
-  return errorSec && Math.abs(errorSec);
-}

@@ -1,28 +1,39 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { decodesHeard } from '../decodes/slice';
 
 /** @template P @typedef {import('@reduxjs/toolkit').PayloadAction<P>} Action */
 /** @typedef {import('hamdigi-core/sntp/packet.js').SntpProblem | 'noAnswer'} ClockProblem */
 
-const DTS_KEPT = 30;
+const initialState = {
+  /** Added to the device's clock. It is the server's, with the operator's correction. */
+  offsetMs: 0,
+  /** The operator's part of it, from the band or by hand. */
+  correctionMs: 0,
+  lastSyncMs: /** @type {number | null} */ (null),
+  stale: false,
+  problem: /** @type {ClockProblem | null} */ (null),
+  /** How far the stations on the band say that we are ahead, if they do. */
+  bandErrorMs: /** @type {number | null} */ (null),
+};
+
+/** While this holds, the time is the server's and nobody else's. @param {typeof initialState} clock */
+export const isFresh = ({ lastSyncMs, stale }) => lastSyncMs !== null && !stale;
+
+/** @param {typeof initialState} state @param {number} byMs */
+function correct(state, byMs) {
+  if (isFresh(state)) return;
+  state.offsetMs += byMs;
+  state.correctionMs += byMs;
+}
 
 const slice = createSlice({
   name: 'clock',
-  initialState: {
-    offsetMs: 0,
-    lastSyncMs: /** @type {number | null} */ (null),
-    stale: false,
-    problem: /** @type {ClockProblem | null} */ (null),
-    /** Of the decodes since the last sync. */
-    dtsSec: /** @type {number[]} */ ([]),
-  },
+  initialState,
   reducers: {
-    clockSynced: (_, /** @type {Action<{ offsetMs: number, atMs: number }>} */ { payload }) => ({
+    clockSynced: ({ bandErrorMs }, /** @type {Action<{ offsetMs: number, atMs: number }>} */ { payload }) => ({
+      ...initialState,
       offsetMs: payload.offsetMs,
       lastSyncMs: payload.atMs,
-      stale: false,
-      problem: null,
-      dtsSec: [],
+      bandErrorMs,
     }),
     syncFailed(state, /** @type {Action<ClockProblem>} */ { payload }) {
       state.stale = state.lastSyncMs !== null;
@@ -31,16 +42,20 @@ const slice = createSlice({
     /** The device stepped its clock or slept, so the offset may no longer hold. */
     clockJumped(state) {
       state.stale = state.lastSyncMs !== null;
-      state.dtsSec = [];
     },
+    bandTimed(state, /** @type {Action<number | null>} */ { payload }) {
+      state.bandErrorMs = payload;
+    },
+    bandTimeTaken(state) {
+      if (isFresh(state) || state.bandErrorMs === null) return;
+      correct(state, -state.bandErrorMs);
+      state.bandErrorMs = null;
+    },
+    clockStepped: (state, /** @type {Action<number>} */ { payload }) => correct(state, payload),
+    correctionUndone: state => correct(state, -state.correctionMs),
   },
-  extraReducers: builder =>
-    builder.addCase(decodesHeard, (state, { payload }) => {
-      // Many FT2 stations send without regard to slots, so their DT says nothing about the time.
-      const timed = payload.decodes.filter(decode => !decode.demo && decode.mode !== 'FT2');
-      if (timed.length > 0) state.dtsSec = [...state.dtsSec, ...timed.map(decode => decode.dtSec)].slice(-DTS_KEPT);
-    }),
 });
 
-export const { clockSynced, syncFailed, clockJumped } = slice.actions;
+export const { clockSynced, syncFailed, clockJumped, bandTimed, bandTimeTaken, clockStepped, correctionUndone } =
+  slice.actions;
 export default slice.reducer;

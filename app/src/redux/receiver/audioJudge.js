@@ -1,5 +1,5 @@
-/** A receiver's own noise is well above this, about -80 dB, at any usable level. */
-const SILENT_RMS = 1e-4;
+import { SILENT_RMS } from 'hamdigi-core/receiver/diagnosis.js';
+
 /** A radio mutes its receiver while it transmits, so silence counts only once it outlasts a transmission. */
 const SILENT_MS = 14_000;
 /** Audio that has been silent from the start is reported sooner. */

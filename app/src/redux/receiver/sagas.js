@@ -1,7 +1,9 @@
+import { NO_FINDINGS } from 'hamdigi-core/receiver/diagnosis.js';
 import { createReceiver } from 'hamdigi-core/receiver/receiver.js';
 import { buffers, channel } from 'redux-saga';
 import { call, fork, getContext, put, select, take } from 'redux-saga/effects';
 import { appraise } from '../activity/appraise';
+import { bandTimed } from '../clock/slice';
 import { engineError } from '../connection/connectionError';
 import { TICK_MS } from '../connection/link';
 import { selectLinkId, selectSessionType } from '../connection/selectors';
@@ -11,6 +13,7 @@ import { follow } from '../effects';
 import { getStamper } from '../place/sagas';
 import { createAudioJudge } from './audioJudge';
 import { selectReceiverSettings } from './selectors';
+import { emptinessExplained } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('hamdigi-core/receiver/receiver.js').ReceiverEvent} ReceiverEvent */
@@ -20,6 +23,12 @@ function* publish(decodes) {
   const stamp = yield call(getStamper);
   const state = yield select();
   yield put(decodesHeard({ decodes: decodes.map(decode => appraise(state, { ...decode, ...stamp(decode) })) }));
+}
+
+/** @param {typeof NO_FINDINGS} findings @returns {Saga} */
+function* publishFindings({ clockErrorMs, whyEmpty }) {
+  yield put(bandTimed(clockErrorMs));
+  yield put(emptinessExplained(whyEmpty));
 }
 
 /**
@@ -54,6 +63,7 @@ function* runReceiver() {
       if (type === 'decodes') yield call(publish, event.decodes);
       if (type === 'slotEnded') yield put(slotEnded(event));
       if (type === 'gap') yield put(slotsMissed(event));
+      if (type === 'findings') yield call(publishFindings, event);
       if (type === 'audioJudged') yield put(audioJudged(event.verdict));
       if (type === 'failed') yield put(sessionFailed(engineError(event.message).problem));
     }
@@ -61,6 +71,7 @@ function* runReceiver() {
     stopAudio();
     stopTicks();
     receiver.close();
+    yield call(publishFindings, NO_FINDINGS);
   }
 }
 
