@@ -63,6 +63,12 @@ test('a weak FT8 station that starts 2.3 s late is still heard, under its own sl
   );
 });
 
+test('so is a stronger one that starts 3.1 s late', async t => {
+  const listener = await createListener(t, { mode: 'FT8' });
+  await listener.play(streamOf({ mode: 'FT8', signals: [{ text: CQ, dtSec: 3.1, snrDb: -12 }], durationMs: 16000 }));
+  assert.deepEqual(listener.texts(), [CQ]);
+});
+
 test('FT2 bursts that ignore the slots are each heard once', async t => {
   const listener = await createListener(t, { mode: 'FT2' });
   const starts = [0.25, 0.8, 1.9, 2.75, 3.3, 4.6, 6.49];

@@ -51,7 +51,7 @@ export const wholeSearch = mode => (mode === 'FT2' ? anyStartSearch(mode) : { fr
 export const LIVE_SEARCHES = {
   FT8: {
     main: { ...wholeSearch('FT8'), toMs: 14200 },
-    rest: { ...wholeSearch('FT8'), minDtSec: 1, maxDtSec: 2.5 },
+    rest: { ...wholeSearch('FT8'), minDtSec: 1, maxDtSec: 3.5 },
   },
   FT4: { main: { ...wholeSearch('FT4'), toMs: 6600 }, rest: null },
   FT2: { main: { fromMs: -550, toMs: 3300, minDtSec: -1, maxDtSec: 0.75 }, rest: wholeSearch('FT2') },

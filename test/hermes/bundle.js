@@ -7,6 +7,7 @@ import globals from 'globals';
 export const ROOT = fileURLToPath(new URL('../../', import.meta.url));
 const APP = join(ROOT, 'app/');
 const ENGINE = join(ROOT, 'engine/node/index.js');
+const BUNDLER_RUNTIME = '\0rolldown/runtime.js';
 const fromApp = createRequire(APP);
 
 export const guest = (/** @type {string} */ name) => join(ROOT, 'test/hermes/guest', name);
@@ -65,7 +66,7 @@ const lendFromNode = ({ template, types }) => ({
 /** @type {Map<string, string>} */
 const lowered = new Map();
 
-/** Compiles a module as the phone's bundler does, and its classes too, which this VM lacks. @param {string} code @param {string} file */
+/** Compiles a module as the phone's bundler does, and its classes too. This VM lacks them, and takes `let` for `var`. @param {string} code @param {string} file */
 function lower(code, file) {
   const path = relative(ROOT, file);
   const options = {
@@ -78,7 +79,7 @@ function lower(code, file) {
   const result =
     lowered.get(file) ??
     fromApp('@babel/core').transformSync(code.replaceAll('import.meta.url', JSON.stringify(path)), {
-      filename: file,
+      filename: file.replace('\0', ''),
       configFile: false,
       babelrc: false,
       sourceType: 'unambiguous',
@@ -87,6 +88,13 @@ function lower(code, file) {
     }).code;
   lowered.set(file, result);
   return result;
+}
+
+/** A package may name files that the phone's bundler takes in place of others. @param {string} file */
+function phoneTwinOf(file) {
+  const [, folder, inside] = /^(.*\/node_modules\/(?:@[^/]+\/)?[^/]+)\/(.*)$/.exec(file) ?? [];
+  const twin = folder && fromApp(join(folder, 'package.json'))['react-native']?.[`./${inside}`];
+  return twin ? join(folder, twin) : null;
 }
 
 const forHermes = {
@@ -98,7 +106,8 @@ const forHermes = {
     if (id === 'buffer') return fromApp.resolve('buffer/');
     if (id === 'util') return createRequire(import.meta.url).resolve('util/');
     if (id.startsWith('node:') && isBuiltin(id)) return `\0${id}`;
-    return join(importer, '..', id) === ENGINE ? `\0${ENGINE}` : null;
+    const file = join(importer, '..', id);
+    return file === ENGINE ? `\0${ENGINE}` : id.startsWith('.') ? phoneTwinOf(file) : null;
   },
   /** @param {string} id */
   load(id) {
@@ -106,7 +115,8 @@ const forHermes = {
     return id.startsWith('\0node:') || id === `\0${ENGINE}` ? replacementFor(id.slice(1)) : null;
   },
   /** @param {string} code @param {string} id */
-  transform: (code, id) => (id.startsWith(ROOT) && /\.[cm]?js$/.test(id) ? lower(code, id) : null),
+  transform: (code, id) =>
+    id === BUNDLER_RUNTIME || (id.startsWith(ROOT) && /\.[cm]?js$/.test(id)) ? lower(code, id) : null,
 };
 
 /**

@@ -12,7 +12,9 @@ const PROGRAMS = join(ROOT, 'test/hermes/node_modules/hermes-engine-cli', BUILDS
 /** @param {string} name @param {string[]} args */
 async function run(name, args) {
   if (!existsSync(PROGRAMS)) throw new Error('Run `npm ci --prefix test/hermes` first.');
-  return promisify(execFile)(join(PROGRAMS, name), args, { maxBuffer: Infinity });
+  return promisify(execFile)(join(PROGRAMS, name), args, { maxBuffer: Infinity }).catch(({ stdout, stderr }) => {
+    throw new Error(`${name} failed:\n${`${stdout.slice(-2000)}${stderr}`.split('GC stats:')[0]}`);
+  });
 }
 
 /**

@@ -17,20 +17,6 @@ for (const { prototype } of [Array, String, TypedArray]) {
   });
 }
 
-define(Array.prototype, {
-  toReversed() {
-    return [...this].reverse();
-  },
-  toSpliced(...change) {
-    const copy = [...this];
-    copy.splice(...change);
-    return copy;
-  },
-  with(index, value) {
-    return this.toSpliced(index, 1, value);
-  },
-});
-
 const outcomeOf = promise =>
   Promise.resolve(promise).then(
     value => ({ status: 'fulfilled', value }),

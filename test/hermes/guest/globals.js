@@ -24,6 +24,11 @@ Buffer.prototype.indexOf = function (sought, ...from) {
   return indexOf.call(this, sought instanceof Uint8Array ? Buffer.from(sought) : sought, ...from);
 };
 
+// In Hermes a part of a Buffer is a plain Uint8Array.
+Buffer.prototype.subarray = function (...range) {
+  return Object.setPrototypeOf(Uint8Array.prototype.subarray.apply(this, range), Buffer.prototype);
+};
+
 const METHODS = {
   toSorted: (list, compare) => list.slice().sort(compare),
   toReversed: list => list.slice().reverse(),

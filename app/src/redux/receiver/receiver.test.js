@@ -51,16 +51,16 @@ async function listen({ errorMs = 0, live, ...conditions }) {
   return { ...app, band, answerTime };
 }
 
-test('a clock 3.2 s fast is offered within two slots, one tap sets it, and TX is then on time', async () => {
-  const app = await listen({ errorMs: 3200 });
+test('a clock 4.2 s fast is offered within two slots, one tap sets it, and TX is then on time', async () => {
+  const app = await listen({ errorMs: 4200 });
   await until(25_000);
-  expect([app.select(selectSlots), app.select(selectBandErrorMs)]).toEqual([[], 3200]);
+  expect([app.select(selectSlots), app.select(selectBandErrorMs)]).toEqual([[], 4200]);
   await until(40_000);
   expect(app.select(selectWhyEmpty)).toBeNull();
 
   app.dispatch(bandTimeTaken());
   app.dispatch(bandTimeTaken());
-  expect(app.select(selectClockBadge)).toEqual({ source: 'operator', grade: 'unknown', offsetMs: -3200 });
+  expect(app.select(selectClockBadge)).toEqual({ source: 'operator', grade: 'unknown', offsetMs: -4200 });
   expect([app.select(selectBandErrorMs), app.select(selectWhyEmpty)]).toEqual([null, null]);
   await until(59_000);
   expect(app.select(selectSlots)[0].decodes.map(decode => decode.dtSec)).toEqual(Array(9).fill(0.1));
@@ -117,7 +117,7 @@ test('steps by hand count off the offer, and can be undone', async () => {
 });
 
 test('a replayed band never sets the clock', async () => {
-  const app = await listen({ errorMs: 3200, live: false });
+  const app = await listen({ errorMs: 4200, live: false });
   await until(50_000);
   expect([app.select(selectBandErrorMs), app.select(selectWhyEmpty)]).toEqual([null, { cause: 'notOurClock' }]);
 });
