@@ -102,7 +102,6 @@ const forHermes = {
   enforce: 'pre',
   /** @param {string} id @param {string} [importer] */
   resolveId(id, importer = '') {
-    if (id === 'hermes:files') return `\0${id}`;
     if (id === 'buffer') return fromApp.resolve('buffer/');
     if (id === 'util') return createRequire(import.meta.url).resolve('util/');
     if (id.startsWith('node:') && isBuiltin(id)) return `\0${id}`;
@@ -111,7 +110,7 @@ const forHermes = {
   },
   /** @param {string} id */
   load(id) {
-    if (id === '\0hermes:files') return `export default ${JSON.stringify(dataFiles())};`;
+    if (id === guest('files.js')) return `export default ${JSON.stringify(dataFiles())};`;
     return id.startsWith('\0node:') || id === `\0${ENGINE}` ? replacementFor(id.slice(1)) : null;
   },
   /** @param {string} code @param {string} id */

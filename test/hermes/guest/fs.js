@@ -1,6 +1,6 @@
 // `node:fs`. The VM reads no files, so the data files under core/ are bundled.
 import { Buffer } from 'buffer';
-import FILES from 'hermes:files';
+import FILES from './files.js';
 import { refuse } from './unavailable.js';
 
 export function readFileSync({ pathname }, encoding) {

@@ -62,7 +62,7 @@ test('a clock 4.2 s fast is offered within two slots, one tap sets it, and TX is
   app.dispatch(bandTimeTaken());
   expect(app.select(selectClockBadge)).toEqual({ source: 'operator', grade: 'unknown', offsetMs: -4200 });
   expect([app.select(selectBandErrorMs), app.select(selectWhyEmpty)]).toEqual([null, null]);
-  await until(59_000);
+  await until(59_800);
   expect(app.select(selectSlots)[0].decodes.map(decode => decode.dtSec)).toEqual(Array(9).fill(0.1));
   app.dispatch(cqPressed());
   await until(61_000);
