@@ -7,6 +7,7 @@ export function createCarrier({ offsetHz, rateHz }) {
   const radiansPerSample = (2 * Math.PI * offsetHz) / rateHz;
   let next = 0;
   return {
+    skip: (/** @type {number} */ count) => void (next += count),
     /** @param {number} count */
     read(count) {
       const samples = new Float32Array(count);

@@ -35,7 +35,7 @@ function spillFor(bt, steps) {
 /**
  * Makes a transmission's Gaussian FSK waveform piece by piece, so that a phone which streams it never stalls.
  * @param {Signal} signal
- * @returns {{ length: number, read(count: number): Float32Array }} `read` gives fewer samples at the end.
+ * @returns {{ length: number, read(count: number): Float32Array, skip(count: number): void }} `read` gives fewer samples at the end.
  */
 export function createSynthesizer({ tones, mode, offsetHz, rateHz }) {
   const { symbolSamples, rampSymbols, bt, toneSpacingHz } = MODES[mode];
@@ -70,7 +70,7 @@ export function createSynthesizer({ tones, mode, offsetHz, rateHz }) {
     return samples;
   }
 
-  return { length, read };
+  return { length, read, skip: count => void (next = Math.min(length, next + count)) };
 }
 
 /** One whole transmission with peak 1, ramps included. @param {Signal} signal */

@@ -138,7 +138,7 @@ async function visitDemo({ page, text, button, press, open, check, checkEach }) 
   await checkEach(button('station.disableTx'), ['station.enableTx']);
   const chips = under('connection.status', 'idle connecting reconnecting receiving notLive');
   await checkEach(page.getByTestId('connection-state'), [...chips, 'station.catLost']);
-  await checkEach(page.getByTestId('clock-badge'), ['station.noSync', 'station.stale']);
+  await checkEach(page.getByTestId('clock-badge'), under('clock.badge', 'none stale'));
   await checkEach(page.getByTestId('tx-state'), under('txBar', 'armed armedIn keying unconfirmed unkeying'));
 
   // The contact ends in its own time, and its question then covers whichever screen is open.

@@ -9,6 +9,7 @@ import log from './log/slice';
 import modem from './modem/slice';
 import place from './place/slice';
 import ptt from './ptt/slice';
+import receiver from './receiver/slice';
 import relay from './relay/slice';
 import reporter from './reporter/slice';
 import rig from './rig/slice';
@@ -27,6 +28,7 @@ const reduceDomains = combineReducers({
   modem,
   place,
   ptt,
+  receiver,
   relay,
   reporter,
   rig,

@@ -21,9 +21,10 @@ void erase_where(std::vector<Trace>& traces, Predicate predicate) {
 }  // namespace
 
 void Traces::open_slot(Mode mode, const Sequels& sequels) {
+  sequels_ = sequels;
+  if (sequels.kinds.empty()) return;  // A request without priors neither uses the traces nor disturbs them.
   if (mode != mode_) traces_.clear();
   mode_ = mode;
-  sequels_ = sequels;
   erase_where(traces_, [&](const Trace& trace) {
     return std::none_of(sequels_.kinds.begin(), sequels_.kinds.end(),
                         [&](const Sequel& kind) { return sequels_.slot - trace.slot <= kind.slots_later; });

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { MODE_NAMES } from 'hamdigi-core/modes.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import { Select } from '../Select';
 import { Text, TextScaleLimit } from '../Text';
 import { makeStyles, SPACE, TARGET, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
-import { useNow } from '../useNow';
 
 /** @typedef {{ label: string, color: import('../theme').ColorName }} Lamp */
 /** @typedef {import('hamdigi-core/modes.js').ModeName} ModeName */
@@ -29,16 +27,10 @@ function LampLine({ label, color, testID }) {
   );
 }
 
-/** @param {{ now: () => number }} props */
-function UtcClock({ now }) {
-  return <Text variant="call">{moment.utc(useNow(now, 1000)).format('HH:mm:ss')}</Text>;
-}
-
 /**
  * @param {object} props
  * @param {boolean} props.isRuled False inside another bar.
- * @param {() => number} props.now
- * @param {Lamp} props.clock
+ * @param {import('react').ReactNode} props.clock
  * @param {Lamp} props.connection
  * @param {string} props.dial
  * @param {boolean} props.dialStale
@@ -47,7 +39,7 @@ function UtcClock({ now }) {
  * @param {() => void} props.onDial
  * @param {() => void} props.onSettings
  */
-export function TopBar({ isRuled, now, clock, connection, dial, dialStale, mode, onMode, onDial, onSettings }) {
+export function TopBar({ isRuled, clock, connection, dial, dialStale, mode, onMode, onDial, onSettings }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -64,10 +56,7 @@ export function TopBar({ isRuled, now, clock, connection, dial, dialStale, mode,
           </Text>
           <LampLine testID="connection-state" {...connection} />
         </Touchable>
-        <View accessible style={[styles.cell, styles.clock]}>
-          <UtcClock now={now} />
-          <LampLine testID="clock-badge" {...clock} />
-        </View>
+        {clock}
         <Select hideLabel mono label={t('common.mode')} value={mode} options={MODE_OPTIONS} onChange={onMode} />
         <IconButton icon="settings" label={t('settings.title')} onPress={onSettings} />
       </View>
@@ -85,7 +74,6 @@ const useStyles = makeStyles(colors => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.rule },
   cell: { minHeight: TARGET, justifyContent: 'center', paddingLeft: SPACE.s },
   dial: { flexGrow: 1, flexShrink: 1 },
-  clock: { flexShrink: 1, paddingRight: SPACE.s },
   pressed: { backgroundColor: colors.pressed },
   lampLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   lamp: { width: 8, height: 8, borderRadius: 1 },

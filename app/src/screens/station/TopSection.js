@@ -1,14 +1,12 @@
 import { formatMhz } from 'hamdigi-core/bands/frequencyText.js';
-import { formatSigned } from 'hamdigi-core/signedText.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { TopBar } from '../../components/station/TopBar';
-import { selectClockBadge } from '../../redux/clock/selectors';
 import { selectConnectionStatus } from '../../redux/connection/selectors';
-import { useLive } from '../../redux/live';
 import { selectDialHz, selectIsDialStale } from '../../redux/rig/selectors';
 import { selectMode } from '../../redux/modem/selectors';
 import { modeChosen } from '../../redux/modem/slice';
+import { ClockSection } from './ClockSection';
 
 const STATUS_COLORS = /** @type {const} */ ({
   idle: 'muted',
@@ -24,19 +22,15 @@ const STATUS_COLORS = /** @type {const} */ ({
 export function TopSection({ isRuled, onDial, onSettings }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { utcNow } = useLive();
-  const { grade, offsetMs, stale } = useSelector(selectClockBadge);
   const status = useSelector(selectConnectionStatus);
   const dialHz = useSelector(selectDialHz);
   const dialStale = useSelector(selectIsDialStale);
   const mode = useSelector(selectMode);
 
-  const offset = offsetMs === null ? t('station.noSync') : `${formatSigned(offsetMs / 1000, 1)} s`;
   return (
     <TopBar
       isRuled={isRuled}
-      now={utcNow}
-      clock={{ label: stale ? t('station.stale', { offset }) : offset, color: grade === 'unknown' ? 'muted' : grade }}
+      clock={<ClockSection />}
       connection={
         dialStale && status === 'receiving'
           ? { label: t('station.catLost'), color: 'warn' }
