@@ -3,12 +3,8 @@ import { selectConnection } from '../connection/selectors';
 /** @typedef {import('../store').RootState} RootState */
 /** @typedef {import('./slice').HeardDecode} HeardDecode */
 
-/** A quiet band is worth a hint only once both parities have been heard out. */
-const QUIET_SLOTS = 3;
-
 export const selectSlots = (/** @type {RootState} */ state) => state.decodes.slots;
 export const selectLastEndMs = (/** @type {RootState} */ state) => state.decodes.lastEnd?.slotStartMs ?? null;
-const selectIsBandQuiet = (/** @type {RootState} */ state) => state.decodes.emptySlots >= QUIET_SLOTS;
 /** The depth in use, while the device is too slow for the chosen one. */
 export const selectCutDepth = (/** @type {RootState} */ { decodes: { lastEnd } }) =>
   lastEnd?.depthCut ? lastEnd.depth : null;
@@ -38,6 +34,5 @@ export function selectEmptyReason(/** @type {RootState} */ state) {
   if (selectSlots(state).length > 0) return 'filtered';
   if (!type) return 'idle';
   if (conn !== 'receiving') return type === 'lan' ? 'noAudio' : 'connecting';
-  if (audio === 'silent') return 'silent';
-  return selectIsBandQuiet(state) ? 'quiet' : 'listening';
+  return audio === 'silent' ? 'silent' : 'listening';
 }

@@ -22,8 +22,6 @@ const initialState = {
   /** Newest first. */
   slots: /** @type {Slot[]} */ ([]),
   lastEnd: /** @type {SlotEnd | null} */ (null),
-  /** Whole slots in a row that had audio and no decode. */
-  emptySlots: 0,
 };
 
 /**
@@ -50,11 +48,9 @@ const slice = createSlice({
         if (slot) slot.decodes.push(decode);
         else state.slots = withSlot(state.slots, { mode, startMs, decodes: [decode] });
       }
-      state.emptySlots = 0;
     },
     slotEnded(state, /** @type {Action<SlotEnd>} */ { payload }) {
       state.lastEnd = payload;
-      state.emptySlots = payload.decodeCount ? 0 : state.emptySlots + 1;
     },
     slotsMissed(state, /** @type {Action<{ mode: ModeName, fromMs: number, toMs: number }>} */ { payload }) {
       state.slots = withSlot(state.slots, {
