@@ -1,3 +1,4 @@
+import { dotProduct, joinSamples } from './arrays.js';
 import { LEAN_RATE_HZ } from './format.js';
 
 /** The filter reaches this far to each side. It is flat to 3.4 kHz, and nothing folds back below that. */
@@ -11,39 +12,32 @@ const HALF_SPAN_SEC = 0.0025;
  */
 export function createDownsampler(rateHz, firstInput) {
   const reach = rateHz === LEAN_RATE_HZ ? 0 : Math.ceil(HALF_SPAN_SEC * rateHz);
-  /** @type {Map<number, Float64Array>} */
-  const tapsByPhase = new Map();
+  const tapCount = 2 * reach + 1;
+  /** @type {Float64Array[]} */
+  const tapsByPhase = [];
+  /** The input from the next output's first tap on. */
   let held = new Int16Array(reach);
-  let firstHeld = firstInput - reach;
-  let next = Math.ceil((firstInput * LEAN_RATE_HZ) / rateHz);
-  const firstTapOf = (/** @type {number} */ output) => Math.floor((output * rateHz) / LEAN_RATE_HZ) - reach;
-
-  /** @param {number} output */
-  function tapsFor(output) {
-    const phase = (output * rateHz) % LEAN_RATE_HZ;
-    const taps = tapsByPhase.get(phase) ?? lowPassTaps(rateHz, reach, phase / LEAN_RATE_HZ);
-    tapsByPhase.set(phase, taps);
-    return taps;
-  }
+  const firstOutput = Math.ceil((firstInput * LEAN_RATE_HZ) / rateHz);
+  /** Where in `held` the next output's taps begin, in 1 / LEAN_RATE_HZ of a sample. */
+  let position = firstOutput * rateHz - firstInput * LEAN_RATE_HZ;
 
   return {
-    firstOutput: next,
+    firstOutput,
 
-    /** @param {Int16Array} samples The run's next samples. @returns {number[]} The next output samples. */
+    /** @param {Int16Array} samples The run's next samples. @returns {Int16Array} The next output samples. */
     push(samples) {
-      const input = new Int16Array(held.length + samples.length);
-      input.set(held);
-      input.set(samples, held.length);
-      const output = [];
-      for (; firstTapOf(next) + 2 * reach < firstHeld + input.length; next++) {
-        const taps = tapsFor(next);
-        const from = firstTapOf(next) - firstHeld;
-        let sum = 0;
-        for (let i = 0; i < taps.length; i++) sum += taps[i] * input[from + i];
-        output.push(Math.max(-32768, Math.min(32767, Math.round(sum))));
+      const input = joinSamples(held, samples);
+      const count = Math.max(0, Math.ceil(((input.length - tapCount + 1) * LEAN_RATE_HZ - position) / rateHz));
+      const output = new Int16Array(count);
+      for (let n = 0; n < count; n++, position += rateHz) {
+        const phase = position % LEAN_RATE_HZ;
+        const taps = (tapsByPhase[phase] ??= lowPassTaps(rateHz, reach, phase / LEAN_RATE_HZ));
+        const sum = dotProduct(taps, input, (position - phase) / LEAN_RATE_HZ, tapCount);
+        output[n] = sum > 32767 ? 32767 : sum < -32768 ? -32768 : Math.round(sum);
       }
-      held = input.slice(firstTapOf(next) - firstHeld);
-      firstHeld += input.length - held.length;
+      const used = Math.floor(position / LEAN_RATE_HZ);
+      held = input.slice(used);
+      position -= used * LEAN_RATE_HZ;
       return output;
     },
   };

@@ -1,3 +1,4 @@
+import { dotProduct } from './arrays.js';
 import { BITS, MAX_ORDER, MAX_SHIFT } from './format.js';
 
 /** @typedef {{coefficients: number[], shift: number}} Predictor Integer taps, newest sample first, scaled by 2^shift. */
@@ -7,21 +8,19 @@ const MAX_COEFFICIENT = 2 ** (BITS.coefficient - 1) - 1;
 /**
  * Fits a linear predictor by the Levinson-Durbin recursion, at the order whose taps pay for their own bits.
  * @param {Float64Array} tapered The block, already windowed.
+ * @param {number} roundingPower The white noise that rounding will add. Taps fitted without it would amplify it beyond
+ *   the radio's filter, where it is all that there is.
  * @returns {{predictor: Predictor, errorEnergy: number}}
  */
-export function fitPredictor(tapered) {
+export function fitPredictor(tapered, roundingPower) {
   const count = tapered.length;
   const maxOrder = Math.min(MAX_ORDER, count >> 2);
-  const lags = Array.from({ length: maxOrder + 1 }, (_, lag) => {
-    let sum = 0;
-    for (let i = lag; i < count; i++) sum += tapered[i] * tapered[i - lag];
-    return sum;
-  });
+  const lags = Array.from({ length: maxOrder + 1 }, (_, lag) => dotProduct(tapered, tapered, lag, count - lag));
 
   /** @type {number[]} */
   let taps = [];
-  // A trace of white noise keeps the recursion stable on a pure tone.
-  let errorEnergy = lags[0] * (1 + 1e-9) + 1e-9;
+  // The trace on top keeps the recursion stable on a pure tone.
+  let errorEnergy = lags[0] * (1 + 1e-9) + count * roundingPower;
   let best = { taps, errorEnergy, bits: (count / 2) * Math.log2(errorEnergy) };
   for (let order = 1; order <= maxOrder; order++) {
     const reflection = taps.reduce((rest, tap, i) => rest - tap * lags[order - 1 - i], lags[order]) / errorEnergy;
@@ -52,10 +51,10 @@ function roundTaps(taps) {
 export function residualsOf(levels, { coefficients, shift }) {
   const order = coefficients.length;
   const residuals = levels.slice();
-  for (let i = order; i < levels.length; i++) {
-    let sum = (1 << shift) >> 1;
-    for (let tap = 0; tap < order; tap++) sum += coefficients[tap] * levels[i - 1 - tap];
-    residuals[i] -= sum >> shift;
+  const oldestFirst = [...coefficients].reverse();
+  const half = (1 << shift) >> 1;
+  for (let i = order, count = levels.length; i < count; i++) {
+    residuals[i] -= (half + dotProduct(oldestFirst, levels, i - order, order)) >> shift;
   }
   return residuals;
 }

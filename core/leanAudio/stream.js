@@ -1,3 +1,4 @@
+import { joinSamples } from './arrays.js';
 import { createDownsampler } from './downsampler.js';
 import { LEAN_RATE_HZ } from './format.js';
 import { packLeanAudio } from './pack.js';
@@ -10,19 +11,20 @@ const BLOCK_SAMPLES = 800;
 
 /** Turns captured audio, in chunks of any size and at any rate from `LEAN_RATE_HZ` up, into lean blocks. */
 export function createLeanEncoder() {
-  /** @type {{downsampler: ReturnType<typeof createDownsampler>, last: Place, nextInput: number, waiting: number[], firstWaiting: number} | null} */
+  /** @type {{downsampler: ReturnType<typeof createDownsampler>, last: Place, nextInput: number, waiting: Int16Array, firstWaiting: number} | null} */
   let run = null;
 
   /** @param {NonNullable<typeof run>} from @param {number} count @returns {LeanBlock} */
   function takeBlock(from, count) {
-    const { last, firstWaiting } = from;
+    const { last, waiting, firstWaiting } = from;
+    from.waiting = waiting.subarray(count);
     from.firstWaiting += count;
     return {
       streamId: last.streamId,
       firstSample: firstWaiting,
       rateHz: LEAN_RATE_HZ,
       captureMs: last.captureMs + 1000 * (firstWaiting / LEAN_RATE_HZ - last.firstSample / last.rateHz),
-      payload: packLeanAudio(Int16Array.from(from.waiting.splice(0, count))),
+      payload: packLeanAudio(waiting.subarray(0, count)),
     };
   }
 
@@ -38,11 +40,12 @@ export function createLeanEncoder() {
         // A block never spans a gap: the samples after it would be placed early.
         if (run?.waiting.length) blocks.push(takeBlock(run, run.waiting.length));
         const downsampler = createDownsampler(rateHz, firstSample);
-        run = { downsampler, last: place, nextInput: firstSample, waiting: [], firstWaiting: downsampler.firstOutput };
+        const waiting = new Int16Array(0);
+        run = { downsampler, last: place, nextInput: firstSample, waiting, firstWaiting: downsampler.firstOutput };
       }
       run.last = place;
       run.nextInput += samples.length;
-      run.waiting = run.waiting.concat(run.downsampler.push(samples));
+      run.waiting = joinSamples(run.waiting, run.downsampler.push(samples));
       while (run.waiting.length >= BLOCK_SAMPLES) blocks.push(takeBlock(run, BLOCK_SAMPLES));
       return blocks;
     },
