@@ -1,3 +1,7 @@
+import { LIMITS } from './limits.js';
+import { PATIENCE } from './passwordQueue.js';
+import { noteFailure, Refusal } from './refusal.js';
+
 /** @typedef {import('fastify').FastifyRequest} Request */
 
 const text = (/** @type {number} */ maxLength) => ({ type: 'string', maxLength });
@@ -12,11 +16,21 @@ export const bearerOf = request => /^Bearer (\S+)$/i.exec(request.headers.author
  * What the app and the companion call. It takes bearer tokens only, never the pages' cookie.
  * @param {import('fastify').FastifyInstance} app @param {import('./server.js').Parts} parts
  */
-export async function api(app, { store, hub, limits }) {
-  /** @param {number} accountId @returns {import('../core/relay/protocol.js').RelayStation[]} */
-  const stationsOpenTo = accountId =>
-    store.stations
-      .of(accountId)
+export async function api(app, { store, hub, passwords }) {
+  const refused = () => new Refusal(401, 'Sign-in refused.', { status: 'refused' });
+
+  /** @param {Request} request */
+  function tokenOf(request) {
+    const token = store.tokens.find('app', bearerOf(request));
+    if (!token) throw refused();
+    return token;
+  }
+
+  /** @param {number} accountId */
+  function accessOf(accountId) {
+    const all = store.stations.of(accountId);
+    /** @type {import('../core/relay/protocol.js').RelayStation[]} */
+    const stations = all
       .filter(({ role }) => role !== 'pending')
       .map(({ id, name, role }) => ({
         id,
@@ -25,37 +39,54 @@ export async function api(app, { store, hub, limits }) {
         owner: role === 'owner',
         online: hub.isOnline(id),
       }));
+    return { stations, isPending: stations.length === 0 && all.length > 0 };
+  }
+
+  app.setErrorHandler(async (/** @type {import('fastify').FastifyError} */ error, _, reply) => {
+    const refusal = noteFailure(reply, error);
+    return refusal?.detail ?? { message: reply.statusCode < 500 ? error.message : 'The relay failed.' };
+  });
+
+  app.get('/healthz', async () => {
+    store.proveWritable();
+    return { status: 'ok' };
+  });
 
   app.post(
     '/api/sign-in',
-    { onRequest: limits.password, schema: body({ relayUser: text(1024), relayPassword: text(1024) }) },
+    { schema: body({ relayUser: text(1024), relayPassword: text(1024) }) },
     async (request, reply) => {
       const { relayUser, relayPassword } = /** @type {{relayUser: string, relayPassword: string}} */ (request.body);
-      const account = await store.accounts.authenticate(relayUser, relayPassword);
-      if (!account) return reply.code(401).send({ status: 'refused' });
-      const stations = stationsOpenTo(account.id);
-      if (stations.length === 0) return reply.code(403).send({ status: 'pending' });
-      const role = stations.some(station => station.role === 'full') ? 'full' : 'listen';
-      return { token: store.tokens.issue({ kind: 'app', accountId: account.id }), role, stations };
+      const account = await passwords.authenticate(request, relayUser, relayPassword, PATIENCE.app);
+      if (!account) throw refused();
+      const { stations, isPending } = accessOf(account.id);
+      // A token opens only what its account may use, so one who waits can have it, to ask again without the password.
+      const token = store.tokens.issue({ kind: 'app', accountId: account.id });
+      if (isPending) return reply.code(403).send({ status: 'pending', token });
+      const role = ['full', 'listen'].find(best => stations.some(station => station.role === best)) ?? null;
+      return { token, role, stations };
     },
   );
 
+  app.post('/api/sign-out', async request => {
+    store.tokens.revoke(tokenOf(request));
+    return {};
+  });
+
   app.get('/api/stations', async (request, reply) => {
-    const token = store.tokens.find('app', bearerOf(request));
-    if (!token) return reply.code(401).send({ status: 'refused' });
-    const stations = stationsOpenTo(token.account.id);
-    return stations.length > 0 ? { stations } : reply.code(403).send({ status: 'pending' });
+    const token = tokenOf(request);
+    hub.renew(token);
+    const { stations, isPending } = accessOf(token.account.id);
+    return isPending ? reply.code(403).send({ status: 'pending' }) : { stations };
   });
 
   app.post(
     '/api/stations/:stationId/companion-tokens',
-    { onRequest: limits.change, schema: body({ label: text(64) }) },
+    { onRequest: app.rateLimit(LIMITS.changes), schema: body({ label: text(64) }) },
     async (request, reply) => {
       const { stationId } = /** @type {{stationId: string}} */ (request.params);
       const { label } = /** @type {{label: string}} */ (request.body);
-      const token = store.tokens.find('app', bearerOf(request));
-      if (!token) return reply.code(401).send({ status: 'refused' });
-      const accountId = token.account.id;
+      const accountId = tokenOf(request).account.id;
       if (store.stations.roleOf(stationId, accountId) !== 'owner')
         return reply.code(403).send({ status: 'notAllowed' });
       return { token: store.tokens.issue({ kind: 'companion', accountId, stationId, label }) };

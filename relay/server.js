@@ -5,18 +5,12 @@ import { api } from './api.js';
 import { createHub } from './forwarding/hub.js';
 import { forwarding } from './forwarding/index.js';
 import { pages } from './pages/index.js';
+import { createPasswordChecks } from './passwordChecks.js';
+import { tooManyAttempts } from './refusal.js';
 
 /** @typedef {import('./store/index.js').Store} Store */
 /** @typedef {{cert: Buffer, key: Buffer}} Certificate */
-/** @typedef {Record<keyof typeof LIMITS, import('fastify').onRequestAsyncHookHandler>} Limits */
-/** @typedef {{store: Store, hub: import('./forwarding/hub.js').Hub, limits: Limits}} Parts */
-
-/** For each network address. Everything that checks a password shares one count. */
-const LIMITS = {
-  password: { max: 20, timeWindow: '5 minutes' },
-  registration: { max: 20, timeWindow: '1 hour' },
-  change: { max: 60, timeWindow: '1 minute' },
-};
+/** @typedef {{store: Store, hub: import('./forwarding/hub.js').Hub, passwords: import('./passwordChecks.js').PasswordChecks}} Parts */
 
 const CONTENT_POLICY = {
   defaultSrc: ["'none'"],
@@ -53,27 +47,17 @@ export async function createRelay({ store, certificate, proxy }) {
   });
   await app.register(rateLimit, {
     global: false,
-    errorResponseBuilder: (_, { after }) =>
-      Object.assign(new Error(`Too many attempts. Try again in ${after}.`), { statusCode: 429 }),
+    errorResponseBuilder: (_, { ttl }) => tooManyAttempts(Math.ceil(ttl / 1000)),
   });
-  app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
 
+  const hub = createHub({ store, onError: error => app.log.error(error) });
   /** @type {Parts} */
-  const parts = {
-    store,
-    hub: createHub({ store }),
-    limits: {
-      password: app.rateLimit(LIMITS.password),
-      registration: app.rateLimit(LIMITS.registration),
-      change: app.rateLimit(LIMITS.change),
-    },
-  };
+  const parts = { store, hub, passwords: createPasswordChecks(app, store) };
 
-  app.get('/healthz', async () => {
-    // It throws if the database cannot be read.
-    store.countAccessChanges();
-    return { status: 'ok' };
-  });
+  app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
+  // Whatever a request has revoked is cut before the answer, so the next page shows it gone.
+  app.addHook('onSend', async ({ method }) => void (method === 'POST' && hub.cutRevoked()));
+
   await forwarding(app, parts);
   for (const routes of [api, pages]) await app.register(routes, parts);
   return app;

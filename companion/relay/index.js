@@ -1,5 +1,5 @@
 import { WebSocket } from 'ws';
-import { backoffMs } from '../../core/link/backoff.js';
+import { spreadBackoffMs } from '../../core/link/backoff.js';
 import { socketRequest } from '../../core/relay/api.js';
 import { EVERYONE, MAX_FRAME_BYTES, openEnvelope, sealEnvelope } from '../../core/relay/envelope.js';
 import { closeReasonOf, RELAY_PING_MS } from '../../core/relay/protocol.js';
@@ -46,10 +46,13 @@ export function connectRelay({ station, config, report, openSocket = openWebSock
         if (problem === 'unreachable') gaveUpMs = performance.now();
         if (problem === 'replaced' && performance.now() - gaveUpMs < STRAY_REQUEST_MS) problem = 'lost';
         if (FINAL_PROBLEMS.includes(problem)) return report({ state: 'stopped', text: describeProblem(problem) });
-        const waitMs = backoffMs(failures++);
+        const waitMs = spreadBackoffMs(failures++);
         const timer = setTimeout(connect, waitMs);
         stop = () => clearTimeout(timer);
-        report({ state: 'retrying', text: `${describeProblem(problem)}; trying again in ${waitMs / 1000} s` });
+        report({
+          state: 'retrying',
+          text: `${describeProblem(problem)}; trying again in ${Math.ceil(waitMs / 1000)} s`,
+        });
       },
     });
   }

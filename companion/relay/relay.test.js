@@ -3,7 +3,9 @@ import { EventEmitter } from 'node:events';
 import { test } from 'node:test';
 import FakeTimers from '@sinonjs/fake-timers';
 import { CLOSE_CODES } from '../../core/relay/protocol.js';
+import { PASSWORD, startTestRelay } from '../../relay/fixtures/relay.js';
 import { connectRelay } from './index.js';
+import { signInToRelay } from './signIn.js';
 
 function start(t) {
   const clock = FakeTimers.install({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
@@ -38,4 +40,18 @@ test('a companion that its own delayed request may have replaced comes back, but
   assert.equal(replaceAfter(5), 'retrying');
   clock.tick(1000);
   assert.equal(replaceAfter(120), 'stopped');
+});
+
+test('signing in waits while the relay is busy, and leaves no token but the companion’s', async t => {
+  const { origin, store } = await startTestRelay(t);
+  const issue = t.mock.method(store.tokens, 'issue');
+  const busy = async () => Response.json({ status: 'busy', retryAfterSec: 0.01 }, { status: 503 });
+  t.mock.method(globalThis, 'fetch', busy, { times: 3 });
+  await signInToRelay({
+    address: origin,
+    askCredentials: async () => ({ user: 'K1OWN', password: PASSWORD }),
+    chooseStation: async ([only]) => only,
+  });
+  const left = issue.mock.calls.map(({ arguments: [{ kind }], result }) => store.tokens.find(kind, result)?.kind);
+  assert.deepEqual(left, [undefined, 'companion']);
 });

@@ -27,10 +27,10 @@ export const closeReasonOf = code =>
 
 /** A failure to use a relay. The app words it by `code`, and so does the companion. */
 export class RelayError extends Error {
-  /** @param {string} code @param {Record<string, string | number>} [params] */
-  constructor(code, params = {}) {
+  /** @param {string} code @param {number} [retryAfterMs] How long the relay asks to be left alone. */
+  constructor(code, retryAfterMs = 0) {
     super(code);
     this.code = code;
-    this.params = params;
+    this.retryAfterMs = retryAfterMs;
   }
 }

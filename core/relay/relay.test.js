@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { spreadBackoffMs } from '../link/backoff.js';
 import { relayOrigin } from './address.js';
 import { createRelayApi } from './api.js';
 import { openEnvelope, sealEnvelope } from './envelope.js';
 import { RelayError } from './protocol.js';
 
 const SEEDED = { seed: 4, numRuns: 500 };
+const PENDING = { stations: [], isPending: true };
 
 function outcomeOf(text) {
   try {
@@ -31,6 +33,10 @@ test('an address is https unless it is this machine', () => {
     'http://localhost@example.org': 'badAddress',
     'ftp://example.org': 'badAddress',
     'example.org:70000': 'badAddress',
+    'https://relay.example.org/register?station=0123456789abcdef\n': 'https://relay.example.org',
+    'http://127.0.0.1:8073/stations/0123456789abcdef?done=roleSet#transmissions': 'http://127.0.0.1:8073',
+    'relay.example.org/?done=asked': 'https://relay.example.org',
+    'http://192.0.2.1/register?station=1': 'insecureAddress',
     'example.org/path': 'badAddress',
     '': 'badAddress',
   };
@@ -73,7 +79,12 @@ test('each answer to a sign-in has its own code', async () => {
       .catch(error => error.code);
   const answered = (status, text) => codeOf(async () => ({ status, text }));
   assert.equal(await answered(401, ''), 'refused');
-  assert.equal(await answered(403, '{"status":"pending"}'), 'pending');
+  assert.deepEqual(await answered(403, '{"status":"pending","token":"t"}'), { ...PENDING, token: 't' });
+  assert.deepEqual(await answered(403, '{"status":"pending"}'), { ...PENDING, token: null });
+  assert.equal(await answered(403, 'Forbidden'), 'notARelay');
+  assert.equal(await answered(503, '{"status":"busy"}'), 'busy');
+  assert.equal(await answered(503, '{"status":"cannotSave"}'), 'cannotSave');
+  assert.equal(await answered(503, 'Service Unavailable'), 'unreachable');
   assert.equal(await answered(429, ''), 'tooManyAttempts');
   assert.equal(await answered(502, 'Bad Gateway'), 'unreachable');
   assert.equal(await answered(200, '<html>'), 'notARelay');
@@ -82,4 +93,17 @@ test('each answer to a sign-in has its own code', async () => {
   assert.equal(await codeOf(() => Promise.reject({ code: 'refused' })), 'unreachable');
   const anyReply = fc.asyncProperty(fc.json(), async text => assert.equal(await answered(200, text), 'notARelay'));
   await fc.assert(anyReply, SEEDED);
+});
+
+test('retries are spread: never later than the plain backoff, never sooner than a relay asked', () => {
+  const range = (attempt, askedMs) => [0, 1].map(chance => spreadBackoffMs(attempt, askedMs, chance));
+  assert.deepEqual(
+    [range(0), range(9), range(9, 2000)],
+    [
+      [1000, 750],
+      [30_000, 22_500],
+      [2000, 3000],
+    ],
+  );
+  assert.ok(new Set(Array.from({ length: 50 }, () => spreadBackoffMs(0))).size > 20);
 });

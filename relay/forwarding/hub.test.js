@@ -59,7 +59,7 @@ test('a station that reports keying a hundred times a second does not fill the d
   const companion = connect('companion', token);
   connect('operator', tokens.K2FUL);
   function report(onAir, forMs) {
-    const packet = encodePacket({ ...STATUS, onAir });
+    const packet = encodePacket({ ...STATUS, onAir, timeMs: nowMs });
     companion.emit('message', sealEnvelope({ kind: 'packet', peerId: 1, packet }), true);
     nowMs += forMs;
     hub.tick();
@@ -75,4 +75,41 @@ test('a station that reports keying a hundred times a second does not fill the d
       [0, 995],
     ],
   );
+});
+
+/** K2FUL transmits from the relay's second 0 until the station's last report at 4.6 s. Gives the lengths on record. */
+async function lengthsAfter(trouble) {
+  const clock = { nowMs: 0 };
+  const { store, stationId, token, tokens, hub, connect } = await startHub(() => clock.nowMs);
+  const companion = connect('companion', token);
+  connect('operator', tokens.K2FUL);
+  function report(packet, atMs) {
+    const bytes = encodePacket({ ...packet, timeMs: 777_000 + atMs });
+    companion.emit('message', sealEnvelope({ kind: 'packet', peerId: 1, packet: bytes }), true);
+  }
+  for (; clock.nowMs <= 4600; clock.nowMs += 200) {
+    if (clock.nowMs % 1000 === 0) report({ ...STATUS, onAir: 'tune' }, clock.nowMs);
+    report({ type: 'txState', session: 1, txId: 1, keyed: true, ending: null }, clock.nowMs);
+    hub.tick();
+  }
+  trouble({ clock, hub, report });
+  return store.transmissions.list(stationId, { count: 9 }).map(({ startMs, endMs }) => endMs - startMs);
+}
+
+test('a transmission that a failure cuts is recorded with the length that it had on the air', async () => {
+  const killed = () => {};
+  assert.deepEqual(await lengthsAfter(killed), [4600]);
+
+  const pathSilent = ({ clock, hub }) => {
+    for (; clock.nowMs < 20_000; clock.nowMs += 250) hub.tick();
+  };
+  assert.deepEqual(await lengthsAfter(pathSilent), [5400]);
+
+  const stalled = ({ clock, hub, report }) => {
+    clock.nowMs += 3000;
+    report({ ...STATUS, onAir: 'tune' }, 5000);
+    report({ ...STATUS, onAir: null }, 5400);
+    hub.tick();
+  };
+  assert.deepEqual(await lengthsAfter(stalled), [5400]);
 });

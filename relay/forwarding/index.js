@@ -10,7 +10,7 @@ export async function forwarding(app, { hub }) {
     try {
       hub.tick();
     } catch (error) {
-      // A full disk stops the records, and need not stop the audio.
+      // A database that cannot be read need not stop the audio.
       app.log.error(error);
     }
   }, HUB_TICK_MS).unref();

@@ -1,5 +1,6 @@
 import { classifyPacket, decodePacket } from '../../core/link/packets.js';
 import { EVERYONE, openEnvelope, sealEnvelope } from '../../core/relay/envelope.js';
+import { trackAirTime } from './airTime.js';
 import { guardSocket, hangUp } from './connection.js';
 
 /** @import { WebSocket } from 'ws' */
@@ -8,13 +9,11 @@ import { guardSocket, hangUp } from './connection.js';
 /** @import { Connection } from './connection.js' */
 /** @typedef {{secret: string, token: import('../store/tokens.js').Token, stationId: string, role: Role}} Pass */
 /** @typedef {{pass: Pass, connection: Connection}} Member */
-/** @typedef {Member & {sinceMs: number, onAir: Transmission | null, lastOnAir?: Transmission, onlyTookOver: boolean}} Operator */
+/** @typedef {Member & {sinceMs: number, airTime: ReturnType<typeof trackAirTime>, onlyTookOver: boolean}} Operator */
 /** @typedef {ReturnType<typeof openRoom>} Room */
 
 const MAX_OPERATORS = 32;
 const MAX_PER_ACCOUNT = 4;
-/** A shorter pause does not end a recorded transmission, which also bounds how fast a station can add records. */
-const MIN_PAUSE_MS = 1000;
 
 /** An operator's queue holds ten seconds of audio. A listener only pings, and a speaker adds lean voice. */
 const LISTENER_LIMITS = { bytesPerSec: 4000, maxQueuedBytes: 64_000 };
@@ -59,7 +58,7 @@ export function openRoom(socket, pass, { now, monotonic, record, onEnd }) {
       return;
     }
     const operator = operators.get(envelope.peerId);
-    if (operator && facts.transmitting !== undefined) noteOnAir(operator, facts.transmitting !== null);
+    if (operator) noteAirTime(operator, envelope.packet, facts.transmitting);
     operator?.connection.send(envelope.packet);
   }
 
@@ -72,18 +71,17 @@ export function openRoom(socket, pass, { now, monotonic, record, onEnd }) {
     companion.send(sealEnvelope({ kind: 'packet', peerId, packet }));
   }
 
-  /** The record follows what the station reports, not what the operator asks for. @param {Operator} operator @param {boolean} isOnAir */
-  function noteOnAir(operator, isOnAir) {
-    const { call } = operator.pass.token.account;
+  /**
+   * The record follows what the station reports, not what the operator asks for.
+   * @param {Operator} operator @param {Uint8Array} bytes @param {string | null} [transmitting] Known from a status.
+   */
+  function noteAirTime({ airTime, onlyTookOver }, bytes, transmitting) {
+    const wasOnAir = airTime.isOnAir();
     // Just after a take-over, what is on the air is the tail of the last holder's signal.
-    if (isOnAir && !operator.onlyTookOver && !operator.onAir) {
-      const last = operator.lastOnAir;
-      const resumed = last && now() - last.endMs < MIN_PAUSE_MS;
-      operator.onAir = resumed ? last : { stationId: pass.stationId, call, startMs: now(), endMs: now() };
-      operator.lastOnAir = operator.onAir;
-    }
-    if (operator.onAir) record(Object.assign(operator.onAir, { endMs: now() }));
-    if (!isOnAir) operator.onAir = null;
+    if (!wasOnAir && (!transmitting || onlyTookOver)) return;
+    const packet = /** @type {import('../../core/link/packets.js').Packet} */ (decodePacket(bytes));
+    if (packet.type === 'status') airTime.report(Boolean(transmitting), packet.timeMs);
+    else if (packet.type === 'txState' && packet.keyed) airTime.report(true, packet.timeMs);
   }
 
   /** @param {Pass} newcomer */
@@ -105,7 +103,7 @@ export function openRoom(socket, pass, { now, monotonic, record, onEnd }) {
       const operator = {
         pass: operatorPass,
         sinceMs: now(),
-        onAir: null,
+        airTime: trackAirTime({ stationId: pass.stationId, call: token.account.call }, { now, record }),
         onlyTookOver: false,
         connection: guardSocket(operatorSocket, {
           ...(role === 'listen' ? LISTENER_LIMITS : SPEAKER_LIMITS),
@@ -113,7 +111,7 @@ export function openRoom(socket, pass, { now, monotonic, record, onEnd }) {
           onFrame: packet => fromOperator(peerId, operator, packet),
           onEnd() {
             operators.delete(peerId);
-            noteOnAir(operator, false);
+            operator.airTime.cut();
             companion.send(sealEnvelope({ kind: 'left', peerId }));
           },
         }),

@@ -2,6 +2,15 @@ import { field, goTo, param, render } from './page.js';
 import { checkStationName, normalizeStationName, RULES } from './rules.js';
 import { accountOf } from './session.js';
 
+/**
+ * Asks a station's owner for access, unless that has been done, and says how the matter stands.
+ * @param {import('../store/index.js').Store} store @param {import('fastify').FastifyReply} reply @param {string} stationId @param {number} accountId
+ */
+export function askForAccess(store, reply, stationId, accountId) {
+  store.stations.askToJoin(stationId, accountId);
+  return goTo(reply, '/', store.stations.roleOf(stationId, accountId) === 'pending' ? 'asked' : 'hasAccess');
+}
+
 /** An account's stations: its own, and those of others. @param {import('fastify').FastifyInstance} app @param {import('../server.js').Parts} parts */
 export async function homePages(app, { store, hub }) {
   /** @param {import('fastify').FastifyReply} reply @param {object} [form] */
@@ -41,8 +50,7 @@ export async function homePages(app, { store, hub }) {
   app.post('/access', async (request, reply) => {
     const station = store.stations.find(field(request, 'station'));
     if (!station) return renderHome(reply.code(400), { errors: { station: 'Choose a station from the list.' } });
-    store.stations.askToJoin(station.id, accountOf(request).id);
-    return goTo(reply, '/', 'asked');
+    return askForAccess(store, reply, station.id, accountOf(request).id);
   });
 
   app.post('/access/:stationId/leave', async (request, reply) => {

@@ -2,11 +2,14 @@ import { readFileSync } from 'node:fs';
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formBody from '@fastify/formbody';
+import { LIMITS } from '../limits.js';
+import { noteFailure, Refusal } from '../refusal.js';
 import { accountPages } from './account.js';
+import { answerDoubleTaps } from './doubleTap.js';
 import { entrancePages } from './entrance.js';
 import { homePages } from './home.js';
-import { PageError, render } from './page.js';
-import { COOKIE_OPTIONS, loadSession, requireSession } from './session.js';
+import { render } from './page.js';
+import { accountOf, COOKIE_OPTIONS, loadSession, requireSession } from './session.js';
 import { stationPages } from './station.js';
 
 const FONT = '@fontsource/atkinson-hyperlegible-mono/files/atkinson-hyperlegible-mono-latin-500-normal.woff2';
@@ -19,7 +22,6 @@ const ASSETS = [
 
 /** @param {import('fastify').FastifyError} error */
 function explain(error) {
-  if (error instanceof PageError || error.statusCode === 429) return error.message;
   if (error.code?.startsWith('FST_CSRF')) return 'This form has expired. Go back, reload the page and send it again.';
   if ((error.statusCode ?? 500) < 500) return 'The relay could not read that request.';
   return 'The relay failed. Try again, and tell its administrator if it goes on failing.';
@@ -36,18 +38,14 @@ export async function pages(app, parts) {
   app.addHook('preHandler', (request, reply, done) =>
     request.method === 'POST' && !request.is404 ? app.csrfProtection(request, reply, done) : done(),
   );
-  app.addHook('onRoute', route => {
-    if (route.method === 'POST') route.onRequest ??= parts.limits.change;
-  });
+  answerDoubleTaps(app);
 
   app.setNotFoundHandler(async () => {
-    throw new PageError(404, 'There is no page at this address.');
+    throw new Refusal(404, 'There is no page at this address.');
   });
-  app.setErrorHandler(async (/** @type {import('fastify').FastifyError} */ error, request, reply) => {
-    const status = error.statusCode ?? 500;
-    if (status >= 500) request.log.error(error);
-    return render(reply.code(status), 'problem', { message: explain(error) });
-  });
+  app.setErrorHandler(async (/** @type {import('fastify').FastifyError} */ error, _, reply) =>
+    render(reply, 'problem', { message: noteFailure(reply, error)?.message ?? explain(error) }),
+  );
 
   for (const { path, type, url } of ASSETS) {
     const content = readFileSync(new URL(url));
@@ -56,7 +54,14 @@ export async function pages(app, parts) {
 
   await app.register(entrancePages, parts);
   await app.register(async signedIn => {
-    signedIn.addHook('onRequest', requireSession);
+    // Not sooner, since the first of two taps may have ended the session.
+    signedIn.addHook('preHandler', requireSession);
+    const byAccount = signedIn.rateLimit({
+      ...LIMITS.changes,
+      keyGenerator: request => accountOf(request).id,
+      allowList: request => request.method !== 'POST',
+    });
+    signedIn.addHook('preHandler', byAccount);
     for (const routes of [homePages, stationPages, accountPages]) await signedIn.register(routes, parts);
   });
 }

@@ -13,6 +13,7 @@ const eta = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)), c
 const NOTICES = {
   registered: 'Your account is ready.',
   asked: 'Request sent. You can connect once the owner approves it.',
+  hasAccess: 'You have access to that station already.',
   left: 'Done. You no longer have or await access to that station.',
   stationAdded: 'Station added.',
   stationDeleted: 'Station deleted.',
@@ -22,15 +23,6 @@ const NOTICES = {
   passwordChanged: 'Password changed. Every other browser, app and companion must sign in again.',
   accountDeleted: 'Your account is deleted.',
 };
-
-/** A failure with words that are fit to show. */
-export class PageError extends Error {
-  /** @param {number} statusCode @param {string} message */
-  constructor(statusCode, message) {
-    super(message);
-    this.statusCode = statusCode;
-  }
-}
 
 /** A form's field. A missing or repeated one reads as empty. @param {Request} request @param {string} name */
 export function field(request, name) {

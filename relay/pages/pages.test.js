@@ -1,6 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { addStation, createVisitor, PASSWORD, signIn, startTestRelay } from '../fixtures/relay.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { waitFor } from '../../test/support/waitFor.js';
+import {
+  addStation,
+  attachStation,
+  createVisitor,
+  openOperator,
+  openSocket,
+  PASSWORD,
+  signIn,
+  startTestRelay,
+} from '../fixtures/relay.js';
 
 describe('the pages', { concurrency: true }, () => {
   test('registration names each problem and keeps what was typed', async t => {
@@ -25,10 +36,11 @@ describe('the pages', { concurrency: true }, () => {
     assert.deepEqual((await Promise.all([register(), register()])).map(({ status }) => status).sort(), [303, 400]);
   });
 
-  test('registration is rate-limited', async t => {
+  test('a club can register from one address, but not without end', async t => {
     const { origin } = await startTestRelay(t);
     const visitor = createVisitor(origin);
-    for (let count = 0; count < 20; count++) await visitor.post('/register', { _csrf: '' });
+    for (let count = 1; count < 240; count++) await visitor.post('/register', { _csrf: '' });
+    assert.equal((await visitor.post('/register', { call: 'K8X', password: PASSWORD })).status, 303);
     assert.equal((await visitor.post('/register', { call: 'K9X', password: PASSWORD })).status, 429);
   });
 
@@ -135,6 +147,100 @@ describe('the pages', { concurrency: true }, () => {
     await visitor.post('/sign-out');
     visitor.cookies.set('session', secret);
     assert.equal((await visitor.get('/')).location, '/sign-in');
+  });
+
+  for (const [when, gapAfter] of Object.entries({ 'at once': () => sleep(30), 'after the first is done': waitFor })) {
+    test(`a second tap on Create account, ${when}, signs the new account in`, async t => {
+      const { origin, store } = await startTestRelay(t);
+      const visitor = createVisitor(origin);
+      const gap = () => gapAfter(() => store.accounts.find('K9X'));
+      const { location } = await visitor.postTwice('/register', { call: 'K9X', password: PASSWORD }, gap);
+      assert.match((await visitor.get(location)).html, /Account of K9X[^]*Your account is ready/);
+    });
+
+    test(`a second tap on Change password, ${when}, says that it is changed`, async t => {
+      const { origin, store, hilltop } = await startTestRelay(t);
+      const visitor = await createVisitor(origin).signIn('K1OWN');
+      const gap = () => gapAfter(() => !store.tokens.find('app', hilltop.tokens.K1OWN));
+      const { location } = await visitor.postTwice(
+        '/account',
+        { current: PASSWORD, password: 'the new password' },
+        gap,
+      );
+      assert.match((await visitor.get(location)).html, /Password changed/);
+      assert.equal((await signIn(origin, 'K1OWN', 'the new password')).status, 200);
+    });
+  }
+
+  test('no other form minds a second tap, and a change of mind is no second tap', async t => {
+    const { origin, store, hilltop } = await startTestRelay(t);
+    const owner = await createVisitor(origin).signIn('K1OWN');
+    for (const role of ['full', 'listen', 'full']) {
+      await owner.post(`/stations/${hilltop.stationId}/guests/${hilltop.ids.K4NEW}`, { role });
+      assert.equal(store.stations.roleOf(hilltop.stationId, hilltop.ids.K4NEW), role);
+    }
+    const twice = async (path, fields, isDone) => (await owner.postTwice(path, fields, () => waitFor(isDone))).location;
+    const valleyExists = () => store.stations.isNameTaken('Valley');
+    const [path, notice] = (await twice('/stations', { name: 'Valley' }, valleyExists)).split('?');
+    assert.equal(notice, 'done=stationAdded');
+    assert.match(await twice(`${path}/delete`, {}, () => !valleyExists()), /stationDeleted/);
+    const isGone = () => !store.accounts.find('K1OWN');
+    assert.match(await twice('/account/delete', { current: PASSWORD }, isGone), /accountDeleted/);
+  });
+
+  test('forms are limited for each account, not for the address that a club shares', async t => {
+    const { origin } = await startTestRelay(t);
+    const [eager, other] = await Promise.all(['K2FUL', 'K3LSN'].map(call => createVisitor(origin).signIn(call)));
+    for (let count = 0; count < 60; count++) await eager.post('/stations', { name: 'x' });
+    assert.equal((await eager.post('/stations', { name: 'Valley' })).status, 429);
+    assert.equal((await eager.get('/')).status, 200);
+    assert.equal((await other.post('/stations', { name: 'Valley' })).status, 303);
+  });
+
+  test('an invitation works for an account that is signed in, for one that is not, and for a member', async t => {
+    const { origin, store, hilltop } = await startTestRelay(t);
+    const { stationId: station } = addStation(store, 'Valley', 'K5OWN');
+    const link = `/register?station=${station}`;
+    const signedIn = await createVisitor(origin).signIn('K2FUL');
+    assert.match((await signedIn.get(link)).html, new RegExp(`Use Valley[^]*action="/access"[^]*value="${station}"`));
+    assert.equal(store.stations.roleOf(station, hilltop.ids.K2FUL), null);
+    assert.equal((await signedIn.get(`/register?station=${hilltop.stationId}`)).location, '/?done=hasAccess');
+
+    const visitor = createVisitor(origin);
+    const [, signInPage] = /href="([^"]+)">I have an account/.exec((await visitor.get(link)).html);
+    const carriesStation = new RegExp(`name="station" value="${station}"`);
+    assert.match((await visitor.get(signInPage)).html, carriesStation);
+    assert.match((await visitor.post('/sign-in', { call: 'K3LSN', password: 'wrong', station })).html, carriesStation);
+    await visitor.post('/sign-in', { call: 'K3LSN', password: PASSWORD, station });
+    assert.equal(store.stations.roleOf(station, hilltop.ids.K3LSN), 'pending');
+    assert.match((await visitor.get('/register?station=0')).html, /no longer on this relay/);
+  });
+
+  test('the page that follows Revoke no longer lists the guest as connected or transmitting', async t => {
+    const { origin, hilltop } = await startTestRelay(t);
+    const owner = await createVisitor(origin).signIn('K1OWN');
+    await attachStation(t, hilltop).online();
+    const guest = await openOperator(t, { ...hilltop, token: hilltop.tokens.K2FUL });
+    const path = `/stations/${hilltop.stationId}`;
+    await waitFor(async () => {
+      guest.client.tune({ offsetHz: 1500, gain: 0.1 });
+      return (await owner.get(path)).html.includes('tag tx');
+    });
+    const { location } = await owner.post(`${path}/guests/${hilltop.ids.K2FUL}`, { role: 'none' });
+    assert.doesNotMatch((await owner.get(location)).html, /tag tx|Since 20/);
+  });
+
+  test('companions of one computer are told apart, and the one in use is marked', async t => {
+    const { origin, store, clock, hilltop } = await startTestRelay(t);
+    const { stationId, ids } = hilltop;
+    clock.aheadMs = 5000;
+    store.tokens.issue({ kind: 'companion', accountId: ids.K1OWN, stationId, label: 'shack-pc' });
+    await openSocket(t, hilltop, 'companion');
+    const { html } = await (await createVisitor(origin).signIn('K1OWN')).get(`/stations/${stationId}`);
+    const rows = html.match(/companions\/\d+\/revoke[^]*?<\/div>/g);
+    assert.equal(new Set(rows.map(row => /Signed in .* UTC/.exec(row)[0])).size, 2);
+    const inUse = `/${store.tokens.find('companion', hilltop.token).id}/`;
+    for (const row of rows) assert.match(row, row.includes(inUse) ? /Connected/ : /Last seen 20/);
   });
 
   test('an unknown address gets a page that says so', async t => {

@@ -23,10 +23,9 @@ export const sessionOf = request => sessions.get(request) ?? null;
 /** For routes behind `requireSession`. @param {Request} request */
 export const accountOf = request => /** @type {Token} */ (sessionOf(request)).account;
 
-/** @param {Request} request @param {Reply} reply */
-export async function requireSession(request, reply) {
-  if (!sessionOf(request)) return reply.redirect('/sign-in', 303);
-}
+/** @param {Request} request @param {Reply} reply @param {() => void} done */
+export const requireSession = (request, reply, done) =>
+  sessionOf(request) ? done() : void reply.redirect('/sign-in', 303);
 
 /** @param {Store} store @param {Reply} reply @param {number} accountId */
 export function startSession(store, reply, accountId) {

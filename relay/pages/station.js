@@ -1,4 +1,5 @@
-import { field, goTo, PageError, param, query, render } from './page.js';
+import { Refusal } from '../refusal.js';
+import { field, goTo, param, query, render } from './page.js';
 import { accountOf } from './session.js';
 
 const TRANSMISSIONS_PER_PAGE = 20;
@@ -8,7 +9,7 @@ export async function stationPages(app, { store, hub }) {
   /** @param {import('fastify').FastifyRequest} request */
   function ownStation(request) {
     const station = store.stations.find(param(request, 'stationId'));
-    if (station?.ownerId !== accountOf(request).id) throw new PageError(404, 'You own no station at this address.');
+    if (station?.ownerId !== accountOf(request).id) throw new Refusal(404, 'You own no station at this address.');
     return { ...station, path: `/stations/${station.id}` };
   }
 
@@ -24,6 +25,7 @@ export async function stationPages(app, { store, hub }) {
       waiting: guests.filter(({ role }) => role === 'pending'),
       approved: guests.filter(({ role }) => role !== 'pending'),
       companions: store.tokens.companionsOf(station.id),
+      attachedId: hub.companionOf(station.id),
       transmissions: transmissions.slice(0, TRANSMISSIONS_PER_PAGE),
       hasOlder: transmissions.length > TRANSMISSIONS_PER_PAGE,
     });
@@ -37,8 +39,8 @@ export async function stationPages(app, { store, hub }) {
       store.stations.removeGuest(station.id, accountId);
       return goTo(reply, station.path, 'guestRemoved');
     }
-    if (role !== 'full' && role !== 'listen') throw new PageError(400, 'Choose full or listen-only access.');
-    if (!store.stations.roleOf(station.id, accountId)) throw new PageError(409, 'That request has been withdrawn.');
+    if (role !== 'full' && role !== 'listen') throw new Refusal(400, 'Choose full or listen-only access.');
+    if (!store.stations.roleOf(station.id, accountId)) throw new Refusal(409, 'That request has been withdrawn.');
     store.stations.setRole(station.id, accountId, role);
     return goTo(reply, station.path, 'roleSet');
   });

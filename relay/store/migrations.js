@@ -55,4 +55,9 @@ export const MIGRATIONS = [
   CREATE TRIGGER member_deleted AFTER DELETE ON members BEGIN UPDATE access_changes SET count = count + 1; END;
   CREATE TRIGGER member_changed AFTER UPDATE ON members BEGIN UPDATE access_changes SET count = count + 1; END;
   `,
+  `
+  -- One row, which the health check overwrites to learn whether the disk still takes anything.
+  CREATE TABLE write_probe (filler BLOB NOT NULL) STRICT;
+  INSERT INTO write_probe VALUES (x'');
+  `,
 ];

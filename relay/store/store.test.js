@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { scratchFolder } from '../../test/support/cli.js';
@@ -27,6 +27,57 @@ test('a file that is no database is reported and left alone', async t => {
   writeFileSync(file, content);
   await assert.rejects(openStore(file), /cannot open .*not a database/);
   assert.equal(readFileSync(file, 'utf8'), content);
+});
+
+test('an emptied database is refused and left alone, with its journal', async t => {
+  const file = scratchFile(t);
+  writeFileSync(`${file}-wal`, 'the latest changes');
+  writeFileSync(file, '');
+  await assert.rejects(openStore(file), /holds no relay's data. Restore it from a backup/);
+  assert.deepEqual([statSync(file).size, readFileSync(`${file}-wal`, 'utf8')], [0, 'the latest changes']);
+  // SQLite reads a single byte as an empty database too.
+  writeFileSync(file, 'S');
+  await assert.rejects(openStore(file), /holds no relay's data/);
+});
+
+test('a first start that fails leaves no empty file in the way of the next', async t => {
+  const file = scratchFile(t);
+  await assert.rejects(openDatabase(file, ['nonsense']), /syntax error/);
+  assert.equal(existsSync(file), false);
+});
+
+test('a database of version 1 opens with every account, role, token and transmission', async t => {
+  const file = scratchFile(t);
+  copyFileSync(new URL('../fixtures/version1.sqlite', import.meta.url), file);
+  const kept = JSON.parse(readFileSync(new URL('../fixtures/version1.json', import.meta.url)));
+  const store = await openStore(file, () => kept.writtenMs);
+  t.after(store.close);
+  const roles = {
+    K1OWN: ['Hilltop owner'],
+    K2FUL: ['Höhe 2 owner', 'Hilltop full'],
+    K3LSN: ['Hilltop listen'],
+    K4NEW: ['Hilltop pending'],
+    K5NON: [],
+  };
+  for (const [call, expected] of Object.entries(roles)) {
+    const { id } = await store.accounts.authenticate(call, PASSWORD);
+    assert.deepEqual(
+      store.stations.of(id).map(({ name, role }) => `${name} ${role}`),
+      expected,
+    );
+  }
+  const stationsOfTokens = Object.values(kept.companionTokens).map(
+    token => store.tokens.find('companion', token).stationId,
+  );
+  assert.deepEqual(
+    stationsOfTokens,
+    store.stations.all().map(({ id }) => id),
+  );
+  for (const [call, token] of Object.entries(kept.appTokens))
+    assert.equal(store.tokens.find('app', token).account.call, call);
+  assert.equal(store.tokens.find('browser', kept.session).account.call, 'K1OWN');
+  assert.equal(store.transmissions.list(kept.hilltopId, { count: 9 })[0].call, 'K2FUL');
+  store.proveWritable();
 });
 
 test('the file is private, and holds neither passwords nor tokens', async t => {

@@ -6,7 +6,7 @@ import { createHash, randomBytes } from 'node:crypto';
 const DAY_MS = 86_400_000;
 
 /** An app's or companion's token is renewed while it is connected, so its lifetime counts from the last use. */
-export const LIFETIME_MS = { browser: 14 * DAY_MS, app: DAY_MS, companion: 90 * DAY_MS };
+export const LIFETIME_MS = { browser: 14 * DAY_MS, app: 90 * DAY_MS, companion: 90 * DAY_MS };
 
 /** For each account, kind and station, so that signing in again and again cannot fill the disk. */
 const MAX_TOKENS = 50;
@@ -24,9 +24,10 @@ export function createTokens(db, now) {
     `SELECT t.id, t.station_id AS stationId, a.id AS accountId, a.login, a.call
      FROM tokens t JOIN accounts a ON a.id = t.account_id WHERE t.hash = ? AND t.kind = ? AND t.expires_ms > ?`,
   );
-  /** @type {import('better-sqlite3').Statement<[string, number], {id: number, label: string, issuedMs: number}>} */
+  /** @type {import('better-sqlite3').Statement<[string, number], {id: number, label: string, issuedMs: number, usedMs: number}>} */
   const byStation = db.prepare(
-    'SELECT id, label, issued_ms AS issuedMs FROM tokens WHERE station_id = ? AND expires_ms > ? ORDER BY id DESC',
+    `SELECT id, label, issued_ms AS issuedMs, expires_ms - ${LIFETIME_MS.companion} AS usedMs FROM tokens
+     WHERE station_id = ? AND expires_ms > ? ORDER BY expires_ms DESC, id DESC`,
   );
   const extend = db.prepare('UPDATE tokens SET expires_ms = ? WHERE id = ?');
   const deleteById = db.prepare('DELETE FROM tokens WHERE id = ? AND station_id IS ?');
@@ -59,7 +60,7 @@ export function createTokens(db, now) {
     /** @param {Pick<Token, 'id' | 'stationId'>} token The station must match, so that an owner revokes only their own. */
     revoke: ({ id, stationId }) => void deleteById.run(id, stationId),
 
-    /** @param {string} stationId */
+    /** The latest used first. @param {string} stationId */
     companionsOf: stationId => byStation.all(stationId, now()),
 
     forgetExpired: () => void deleteExpired.run(now()),

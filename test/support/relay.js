@@ -15,9 +15,10 @@ const BIN = fileURLToPath(new URL('../../bin/hamdigi.js', import.meta.url));
 /** The first simulated band compiles the engine. */
 const START = { timeoutMs: 300_000 };
 
-/** Runs `hamdigi relay ARGS` until the test ends. `exited` resolves with the exit code. */
-export function spawnRelay(t, args) {
-  const child = spawn(process.execPath, [BIN, 'relay', ...args.map(String)]);
+/** Runs `hamdigi relay ARGS` until the test ends. `exited` resolves with the exit code. `wrapper` must exec its arguments. */
+export function spawnRelay(t, args, wrapper = []) {
+  const [program, ...rest] = [...wrapper, process.execPath, BIN, 'relay', ...args.map(String)];
+  const child = spawn(program, rest);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', text => (output += text));
   const exited = once(child, 'close').then(([code]) => code);
@@ -27,8 +28,8 @@ export function spawnRelay(t, args) {
 }
 
 /** The real relay, listening on a free port unless `args` name one. Adds `origin` and `port`. */
-export async function startRelayProcess(t, args) {
-  const relay = spawnRelay(t, ['--port', 0, ...args]);
+export async function startRelayProcess(t, args, wrapper) {
+  const relay = spawnRelay(t, ['--port', 0, ...args], wrapper);
   const found = () => /is at (\S+:(\d+))\n/.exec(relay.output());
   await waitFor(() => found() || relay.child.exitCode !== null, START);
   if (!found()) throw new Error(`The relay stopped:\n${relay.output()}`);
