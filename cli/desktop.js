@@ -43,7 +43,14 @@ async function run({ simulate, companion, port = 0, data, open, ntp, cluster, ps
     dataDir,
     webDir: process.env.HAMDIGI_WEB_DIR ?? WEB_DIR,
     launch: { ntp, cluster, pskReporter, receive: band ? { lanPort: band.lanPort } : undefined },
+    onNextUrl: url => console.log(`That address is now used up. To open Hamdigi again: ${url}`),
   });
+  host.folderLost.addEventListener('abort', () =>
+    console.error(
+      `hamdigi: another Hamdigi has taken over ${dataDir}, so this one saves nothing more. ` +
+        'Before you stop it, export its log, and import that in the other.',
+    ),
+  );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.once(signal, () => Promise.all([host.close(), band?.close()]).then(() => process.exit(0)));
   }

@@ -1,12 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { lock } from 'proper-lockfile';
 import { UserError } from '../system/userError.js';
 import { openFileStore } from './fileStore.js';
-
-/** A killed host leaves its lock behind; the next one takes it over once it has gone unrenewed for this long. */
-const STALE_LOCK_MS = 5000;
-const RETRY_MS = 500;
+import { lockFolder } from './folderLock.js';
+import { adoptPlainSecrets, createSecrets } from './secrets.js';
 
 /**
  * Opens the app's data for this process alone: two hosts on one log would overwrite each other's contacts.
@@ -15,20 +12,18 @@ const RETRY_MS = 500;
 export async function openDataFolder(folder) {
   try {
     await mkdir(folder, { recursive: true, mode: 0o700 });
-    const unlock = await lock(folder, {
-      lockfilePath: join(folder, 'lock'),
-      stale: STALE_LOCK_MS,
-      retries: { retries: STALE_LOCK_MS / RETRY_MS + 3, factor: 1, minTimeout: RETRY_MS },
-      onCompromised: error => console.error(`hamdigi: lost the lock on ${folder}: ${error.message}`),
-    });
-    const storage = await openFileStore(join(folder, 'storage'));
-    const secrets = await openFileStore(join(folder, 'secrets'));
+    const { draftFolder, lost, release } = await lockFolder(folder);
+    const storage = await openFileStore(join(folder, 'storage'), draftFolder);
+    const credentials = await openFileStore(join(folder, 'credentials'), draftFolder);
+    const secrets = createSecrets(credentials);
+    await adoptPlainSecrets(secrets, join(folder, 'secrets'));
     return {
       storage,
       secrets,
+      lost,
       async close() {
-        await Promise.all([storage.flush(), secrets.flush()]);
-        await unlock().catch(() => {}); // A lock that was lost has been reported already.
+        await Promise.all([storage.flush(), credentials.flush()]);
+        await release();
       },
     };
   } catch (error) {

@@ -1,9 +1,10 @@
-import { mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { access, mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { createInTurn } from '../core/inTurn.js';
 
 const SUFFIX = '.txt';
-const DRAFT = 'unfinished.tmp';
+
+/** @typedef {Awaited<ReturnType<typeof openFileStore>>} FileStore */
 
 /** Capitals are escaped too, because Windows and macOS would take two keys for one file. @param {string} key */
 const toFileName = key =>
@@ -13,12 +14,14 @@ const toFileName = key =>
 
 /**
  * A key-value store with one file for each key, readable by its owner alone. Calls take effect in the order made.
- * A value is written beside its file and renamed over it, so a kill or a power cut leaves the old value or the new.
+ * A value is written as a draft and renamed over its file, so a kill or a power cut leaves the old value or the new.
  * @param {string} folder
+ * @param {string} [draftFolder] Every change is a rename from or to it, so once it is gone none can take effect.
  */
-export async function openFileStore(folder) {
+export async function openFileStore(folder, draftFolder = folder) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const inTurn = createInTurn();
+  const draftPath = join(draftFolder, `${basename(folder)}.tmp`);
 
   /** @param {string} key */
   const pathOf = key => join(folder, toFileName(key));
@@ -30,15 +33,23 @@ export async function openFileStore(folder) {
 
   /** @param {string} key @param {string} value */
   async function write(key, value) {
-    const draft = await open(join(folder, DRAFT), 'w', 0o600);
+    const draft = await open(draftPath, 'w', 0o600);
     try {
       await draft.writeFile(value);
       await draft.sync();
     } finally {
       await draft.close();
     }
-    await rename(join(folder, DRAFT), pathOf(key));
+    await rename(draftPath, pathOf(key));
     await syncFolder(folder);
+  }
+
+  /** @param {string} path */
+  async function discard(path) {
+    await rename(path, draftPath).catch(error =>
+      error.code === 'ENOENT' ? access(draftFolder) : Promise.reject(error),
+    );
+    await rm(draftPath, { force: true });
   }
 
   return {
@@ -47,11 +58,11 @@ export async function openFileStore(folder) {
     /** @param {string} key @param {string} value */
     set: (key, value) => inTurn(() => write(key, value)),
     /** @param {string} key */
-    remove: key => inTurn(() => rm(pathOf(key), { force: true })),
+    remove: key => inTurn(() => discard(pathOf(key))),
     keys: () => inTurn(async () => (await fileNames()).map(name => decodeURIComponent(name.slice(0, -SUFFIX.length)))),
     clear: () =>
       inTurn(async () => {
-        for (const name of [DRAFT, ...(await fileNames())]) await rm(join(folder, name), { force: true });
+        for (const name of await fileNames()) await discard(join(folder, name));
       }),
     /** Resolves when every earlier call is done. */
     flush: () => inTurn(async () => {}),

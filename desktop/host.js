@@ -1,4 +1,3 @@
-import { randomBytes, timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -7,13 +6,18 @@ import sirv from 'sirv';
 import { WebSocketServer } from 'ws';
 import { UserError } from '../system/userError.js';
 import { openDataFolder } from './dataFolder.js';
-import { findLocalIp, lenders } from './lenders.js';
+import { createEntrance } from './entrance.js';
+import { findLocalIp, lendAlarm, lenders } from './lenders.js';
 import { serveTab } from './session.js';
 import { requestHttp } from './sockets.js';
 
 /** A reloaded tab can arrive just before its former self has gone. */
 const HANDOVER_MS = 2000;
 const CLOSE_OTHER_TAB = 4001;
+
+const NOT_ADMITTED = `This address is wrong or used up: each works once. Open the last one that "hamdigi desktop" printed.
+If you have not used this one, someone else on this computer may have. Stop Hamdigi and start it again.
+`;
 
 const PAGE_HEADERS = {
   // The waterfall, map and speaker pages are inline frames, which inherit this policy.
@@ -25,9 +29,14 @@ const PAGE_HEADERS = {
 /**
  * Serves the app to one browser tab on this computer. That tab can key a radio, so everything lies under a secret
  * path, and the WebSocket is given only to this server's own page.
- * @param {{port: number, dataDir: string, webDir: string, launch: object}} options `launch` is passed to the app.
+ * @param {object} options
+ * @param {number} options.port
+ * @param {string} options.dataDir
+ * @param {string} options.webDir
+ * @param {object} options.launch Passed to the app.
+ * @param {(url: string) => void} [options.onNextUrl] An address works once. This gives the one that follows it.
  */
-export async function startHost({ port, dataDir, webDir, launch }) {
+export async function startHost({ port, dataDir, webDir, launch, onNextUrl }) {
   if (!existsSync(join(webDir, 'index.html'))) {
     throw new UserError(`the app's page is not in ${webDir}. Build it with "npm run build:web" in app/`);
   }
@@ -37,26 +46,24 @@ export async function startHost({ port, dataDir, webDir, launch }) {
     secrets: data.secrets,
     host: { describe: () => ({ launch, localIp: findLocalIp() }), requestHttp },
   };
-  const prefix = Buffer.from(`/${randomBytes(16).toString('hex')}/`);
+  const entrance = createEntrance();
   const serveFile = sirv(webDir, { dev: true });
   const sockets = new WebSocketServer({ noServer: true });
   const server = createServer();
   const ownHost = () => `127.0.0.1:${/** @type {import('node:net').AddressInfo} */ (server.address()).port}`;
+  const ticketUrl = () => `http://${ownHost()}${entrance.ticketPath()}`;
 
   /** @param {import('node:http').IncomingMessage} request */
-  function isAdmitted({ url = '', headers }) {
-    const given = Buffer.alloc(prefix.length);
-    given.write(url);
-    return headers.host === ownHost() && timingSafeEqual(given, prefix);
-  }
+  const isAdmitted = ({ url = '', headers }) => headers.host === ownHost() && entrance.isInside(url);
 
   server.on('request', (request, response) => {
-    if (!isAdmitted(request)) {
-      response.writeHead(403, { 'content-type': 'text/plain' });
-      return void response.end('Open the address that "hamdigi desktop" printed. It changes at each launch.\n');
+    if (request.headers.host === ownHost() && entrance.redeem(request)) {
+      response.writeHead(303, { location: entrance.pagePath }).end();
+      return onNextUrl?.(ticketUrl());
     }
+    if (!isAdmitted(request)) return void response.writeHead(403, { 'content-type': 'text/plain' }).end(NOT_ADMITTED);
     for (const [name, value] of Object.entries(PAGE_HEADERS)) response.setHeader(name, value);
-    request.url = request.url?.slice(prefix.length - 1);
+    request.url = request.url?.slice(entrance.pagePath.length - 1);
     serveFile(request, response);
   });
 
@@ -72,7 +79,7 @@ export async function startHost({ port, dataDir, webDir, launch }) {
       socket.on('error', () => socket.terminate());
       if (tab) return socket.close(CLOSE_OTHER_TAB);
       tab = socket.on('close', () => (tab = null));
-      serveTab(socket, { objects, lenders });
+      serveTab(socket, { objects, lenders: { ...lenders, folderLoss: lendAlarm(data.lost) } });
     });
   });
 
@@ -85,7 +92,8 @@ export async function startHost({ port, dataDir, webDir, launch }) {
   }
 
   return {
-    url: `http://${ownHost()}${prefix}`,
+    url: ticketUrl(),
+    folderLost: data.lost,
     async close() {
       const closed = [...sockets.clients].map(socket => once(socket, 'close'));
       sockets.close();

@@ -6,10 +6,12 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
-import { decode, encode } from 'cbor-x';
+import { encode } from 'cbor-x';
 import fc from 'fast-check';
 import { WebSocket } from 'ws';
 import { UserError } from '../system/userError.js';
+import { follow } from '../test/support/desktopHost.js';
+import { ask, openTab } from './fixtures/tab.js';
 import { startHost } from './host.js';
 
 async function start(t) {
@@ -17,34 +19,35 @@ async function start(t) {
   const options = { port: 0, dataDir: join(folder, 'data'), webDir: join(folder, 'web'), launch: {} };
   await mkdir(options.webDir);
   await writeFile(join(options.webDir, 'index.html'), 'the page');
-  const host = await startHost(options);
+  const nextUrls = [];
+  const host = await startHost({ ...options, onNextUrl: url => nextUrls.push(url) });
   t.after(() => host.close().then(() => rm(folder, { recursive: true })));
-  return { url: new URL(host.url), options };
+  return { url: new URL(await follow(host.url)), launchUrl: new URL(host.url), nextUrls, options };
 }
 
 const statusOf = ({ hostname, port }, path, headers) =>
   new Promise(resolve => get({ hostname, port, path, headers }, response => resolve(response.resume().statusCode)));
 
-async function openTab(url, origin = url.origin) {
-  const socket = new WebSocket(`${url}bridge`, { origin });
-  await once(socket, 'open');
-  return socket;
-}
-
-async function ask(socket, target, method, ...args) {
-  socket.send(encode({ target, method, args, reply: 1 }));
-  return decode((await once(socket, 'message'))[0]);
-}
-
 describe('the desktop host', { concurrency: true }, () => {
   test('serves the page only with the token and under its own host name, and nothing beside the page', async t => {
     const { url } = await start(t);
-    await ask(await openTab(url), 'secrets', 'set', 'password', 'secret');
+    await ask(await openTab(url), 'storage', 'set', 'log', 'contacts');
     assert.equal(await statusOf(url, url.pathname), 200);
     assert.equal(await statusOf(url, '/'), 403);
     assert.equal(await statusOf(url, `/${'0'.repeat(32)}/`), 403);
     assert.equal(await statusOf(url, url.pathname, { host: `other.example:${url.port}` }), 403);
-    assert.equal(await statusOf(url, `${url.pathname}../data/secrets/password.txt`), 404);
+    assert.equal(await statusOf(url, `${url.pathname}../data/storage/log.txt`), 404);
+  });
+
+  test('the address that opens the browser works once, and another is offered', async t => {
+    const { url, launchUrl, nextUrls } = await start(t);
+    assert.equal(await statusOf(url, launchUrl.pathname), 403);
+    await assert.rejects(openTab(launchUrl), /403/);
+    const next = new URL(nextUrls[0]);
+    await assert.rejects(openTab(next), /403/);
+    assert.equal(await statusOf(url, next.pathname, { 'sec-purpose': 'prefetch;prerender' }), 403);
+    assert.equal(await follow(next), url.href);
+    assert.equal(await statusOf(url, next.pathname), 403);
   });
 
   test('gives its WebSocket only to its own page', async t => {

@@ -36,6 +36,14 @@ function lendEngine(_options, emit) {
   return thing;
 }
 
+/** Emits `onAlarm` when the signal is aborted, or at once if it has been. @param {AbortSignal} signal @returns {import('./session.js').Lender} */
+export const lendAlarm = signal => (_options, emit) => {
+  const ring = () => emit('onAlarm');
+  if (signal.aborted) queueMicrotask(ring);
+  signal.addEventListener('abort', ring);
+  return { close: () => signal.removeEventListener('abort', ring) };
+};
+
 /** @type {Record<string, import('./session.js').Lender>} */
 export const lenders = {
   udp: lendUdp,
