@@ -1,3 +1,6 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { createAuthority, startClubRelay, startRelayProcess } from '../support/relay.js';
 import { openRelayApp, receive, shown, startRelayStation } from '../support/relayApp.js';
@@ -15,9 +18,9 @@ test('acceptance 6: Receive with an unapproved account shows the wait for approv
   await shown(page, 'Waiting for station owner approval');
 });
 
-test('a wrong password is refused, and the right one is remembered over a restart', async t => {
+test('a wrong password is refused; without a keychain the right one leaves only a token, which Sign out revokes', async t => {
   const { origin } = await startRelayProcess(t, ['--demo']);
-  const { page, restart } = await openRelayApp(t, { origin, user: 'full', password: 'wrong' });
+  const { page, restart, dataDir } = await openRelayApp(t, { origin, user: 'full', password: 'wrong' });
   await press(page, 'Receive');
   await shown(page, 'Sign-in refused');
   await waitForState(page, 'Error');
@@ -25,6 +28,17 @@ test('a wrong password is refused, and the right one is remembered over a restar
   await receive(page);
   await restart('SIGTERM');
   await receive(page);
+
+  const folder = join(dataDir, 'credentials');
+  const [note, ...others] = readdirSync(folder).map(name => JSON.parse(readFileSync(join(folder, name))));
+  const { token, password } = JSON.parse(note.value);
+  const statusOf = async () =>
+    (await fetch(`${origin}/api/stations`, { headers: { authorization: `Bearer ${token}` } })).status;
+  assert.deepEqual([others, password, await statusOf()], [[], undefined, 200]);
+  await press(page, 'Stop');
+  await openTab(page, 'Setup');
+  await press(page, 'Sign out');
+  await waitFor(async () => (await statusOf()) === 401 && readdirSync(folder).length === 0);
 });
 
 test('the app refuses a certificate for the wrong host name, and receives over TLS with the right one', async t => {

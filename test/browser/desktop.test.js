@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { openApp } from '../support/browser.js';
+import { prepareHosts } from '../../desktop/fixtures/tab.js';
+import { openFileStore } from '../../desktop/fileStore.js';
+import { launchChromium, openApp, PORTRAIT } from '../support/browser.js';
 import { openTab, press, waitForState } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -35,4 +37,49 @@ test('a setting outlives a killed host, and a page without its host says so', as
   await Promise.all([app.page.getByRole('alert').getByText('has stopped').waitFor(), app.restart('SIGKILL')]);
   await openTab(app.page, 'Setup');
   assert.equal(await port().inputValue(), '6001');
+});
+
+test('a host that wakes without its folder says so, overwrites nothing, and its new contact can be exported', async t => {
+  const browser = await launchChromium();
+  t.after(() => browser.close());
+  const { dataDir, launch } = prepareHosts(t);
+  const storage = join(dataDir, 'storage');
+  const values = { firstStartDone: true, callsign: 'K1ABC', locator: 'FN42' };
+  await (await openFileStore(storage)).set('settings', JSON.stringify({ version: 1, values }));
+  const stored = () =>
+    readdirSync(storage)
+      .map(name => readFileSync(join(storage, name), 'utf8'))
+      .join();
+
+  async function open() {
+    const host = await launch();
+    const page = await browser.newPage({ locale: 'en-US', viewport: PORTRAIT });
+    await page.goto((await waitFor(() => /again: (\S+)\n/.exec(host.output())))[1]);
+    await openTab(page, 'Log');
+    async function add(call) {
+      await press(page, 'Add');
+      await page.getByRole('textbox', { name: 'Callsign' }).fill(call);
+      await page.getByRole('textbox', { name: 'Frequency (MHz)' }).fill('14.074');
+      await press(page, 'Save');
+    }
+    return { ...host, page, add };
+  }
+
+  const first = await open();
+  await first.add('DL1ZZA');
+  await waitFor(() => stored().includes('DL1ZZA'));
+  process.kill(first.pid, 'SIGSTOP');
+  await first.add('G9ZZB');
+  const second = await open();
+  await second.add('JA0ZZC');
+  await waitFor(() => stored().includes('JA0ZZC'));
+  const before = stored();
+
+  process.kill(first.pid, 'SIGCONT');
+  await first.page.getByRole('alert').getByText('Another Hamdigi has taken over').waitFor();
+  await first.page.getByText('Writing failed.').waitFor();
+  await first.page.screenshot({ path: join(process.env.HAMDIGI_SCREENSHOTS ?? 'out/screenshots', 'folder-taken.png') });
+  const [download] = await Promise.all([first.page.waitForEvent('download'), press(first.page, 'Export')]);
+  assert.match(readFileSync(await download.path(), 'utf8'), /G9ZZB/);
+  assert.equal(stored(), before);
 });

@@ -1,10 +1,11 @@
 /** Ends a link. The session tries again after a pause, unless the error is `final`: a refusal that waiting cannot mend. */
 export class ConnectionError extends Error {
-  /** @param {import('./slice').Problem} problem @param {{ final?: boolean }} [options] */
-  constructor(problem, { final = false } = {}) {
+  /** @param {import('./slice').Problem} problem @param {{ final?: boolean, retryAfterMs?: number }} [options] */
+  constructor(problem, { final = false, retryAfterMs = 0 } = {}) {
     super(`${problem.domain}: ${problem.code}`);
     this.problem = problem;
     this.final = final;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 

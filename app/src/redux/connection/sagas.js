@@ -1,4 +1,4 @@
-import { backoffMs } from 'hamdigi-core/link/backoff.js';
+import { backoffMs, spreadBackoffMs } from 'hamdigi-core/link/backoff.js';
 import { buffers } from 'redux-saga';
 import { actionChannel, call, fork, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { channelOf } from '../channels';
@@ -11,7 +11,7 @@ import { ConnectionError } from './connectionError';
 import { runDemoLink } from './demo';
 import { runLanLink } from './lan';
 import { runRelayLink } from './relay';
-import { selectSessionType, selectWayIn } from './selectors';
+import { selectIsRelay, selectMayTakeOver, selectSessionType, selectWayIn } from './selectors';
 import {
   demoPressed,
   linkAttempted,
@@ -45,24 +45,36 @@ function* keepLinked(runOneLink) {
   const live = yield getContext('live');
   let openedMs = Infinity;
   yield takeEvery(linkOpened.match, () => (openedMs = time.monotonicMs()));
+  const pauseMsOf = (yield select(selectIsRelay)) ? spreadBackoffMs : backoffMs;
   for (let attempt = 0; ; attempt++) {
+    let pauseMs = 0;
     try {
       yield call(runOneLink);
     } catch (error) {
       if (!(error instanceof ConnectionError) || error.final) throw error;
       if (time.monotonicMs() - openedMs >= STEADY_MS) attempt = 0;
       openedMs = Infinity;
-      yield put(linkFailed({ error: error.problem, retryAtMs: live.utcNow() + backoffMs(attempt) }));
+      pauseMs = pauseMsOf(attempt, error.retryAfterMs);
+      yield put(linkFailed({ error: error.problem, retryAtMs: live.utcNow() + pauseMs }));
     }
-    yield race([call(time.sleep, backoffMs(attempt)), take(cameOnline)]);
+    yield race([call(time.sleep, pauseMs), take(cameOnline)]);
     yield put(linkAttempted());
+  }
+}
+
+/** An owner's Halt TX ends a guest's transmission too. Taking the rig keeps the guest from keying again. @returns {Saga} */
+function* haltGuests() {
+  while (true) {
+    yield take(haltPressed.match);
+    if (yield select(selectMayTakeOver)) yield put(takeOverPressed());
   }
 }
 
 /** Waits for a command that ends the session, and returns it. @param {import('redux-saga').Channel<{}>} commands @returns {Saga} */
 function* untilEnded(commands) {
   const { time } = yield getContext('services');
-  const command = yield take(commands);
+  const [command] = yield race([take(commands), call(haltGuests)]);
+  // An owner who merely leaves halts nobody else.
   yield put(haltPressed());
   yield race([call(waitUntil, state => !selectIsKeyed(state)), call(time.sleep, UNKEY_WAIT_MS)]);
   return command;

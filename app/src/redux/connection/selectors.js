@@ -23,6 +23,9 @@ export const selectIsListenOnly = (/** @type {RootState} */ state) =>
 export const selectSource = (/** @type {RootState} */ state) => state.connection.source;
 export const selectHolder = (/** @type {RootState} */ state) => state.connection.holder;
 export const selectIsRigHeld = (/** @type {RootState} */ state) => selectHolder(state)?.isMe === false;
+/** A companion gives its LAN to one phone, which is the owner's. */
+export const selectMayTakeOver = (/** @type {RootState} */ state) =>
+  selectIsRigHeld(state) && (selectSessionType(state) === 'lan' || selectRelayStation(state)?.owner === true);
 export const selectStationRig = (/** @type {RootState} */ state) => state.connection.rig;
 export const selectNetwork = (/** @type {RootState} */ state) => state.connection.network;
 

@@ -1,92 +1,90 @@
+import { spreadBackoffMs } from 'hamdigi-core/link/backoff.js';
 import { createRelayApi } from 'hamdigi-core/relay/api.js';
 import { RelayError } from 'hamdigi-core/relay/protocol.js';
 import { call, getContext, put, select } from 'redux-saga/effects';
+import { waitUntil } from '../effects';
 import { selectSettings } from '../settings/selectors';
 import { settingsChanged } from '../settings/slice';
-import { selectAccount, selectRelay } from './selectors';
-import { accessEnded, passwordSaved, relayFailed, signedIn } from './slice';
+import { readPassword } from './keychain';
+import { belongsTo, selectAccount, selectGrant, selectInvitedId, selectRelay } from './selectors';
+import { accessEnded, grantEnded, passwordAccepted, stationsListed } from './slice';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../services/types').Services} Services */
-/** @typedef {import('./slice').Account} Account */
+/** @typedef {import('hamdigi-core/relay/api.js').Access} Access */
 /** @typedef {ReturnType<typeof createRelayApi>} Api */
 
-export const SECRET_KEY = 'relayPassword';
-const SECRET_VERSION = 1;
+const APPROVAL_POLL_MS = 5000;
 
-/** @param {unknown} error @param {...string} codes */
-const isRelayError = (error, ...codes) => error instanceof RelayError && codes.includes(error.code);
+/** @param {unknown} error @param {...string} codes @returns {error is RelayError} */
+export const isRelayError = (error, ...codes) => error instanceof RelayError && codes.includes(error.code);
 
 /**
- * One that cannot be read counts as none: the operator is asked to type it again.
- * @param {Services['secrets']} secrets @returns {Promise<Account & { password: string } | null>}
+ * Leaves a working token and at least one station in the store, or throws a `RelayError`. It waits for a busy relay and
+ * for the owner's approval.
+ * @param {(code: string) => import('@reduxjs/toolkit').Action} waiting The action that says what for: busy or pending.
+ * @returns {Saga}
  */
-export async function readSavedPassword(secrets) {
-  try {
-    const saved = JSON.parse((await secrets.get(SECRET_KEY)) ?? 'null');
-    return saved?.version === SECRET_VERSION ? saved : null;
-  } catch {
-    return null;
+export function* fetchStations(waiting) {
+  /** @type {Services} */
+  const { time } = yield getContext('services');
+  while (true) {
+    try {
+      return yield call(fetchOnce);
+    } catch (error) {
+      if (isRelayError(error, 'refused', 'pending')) yield put(accessEnded());
+      if (!isRelayError(error, 'busy', 'pending') || !error.retryAfterMs) throw error;
+      yield put(waiting(error.code));
+      yield call(time.sleep, spreadBackoffMs(0, error.retryAfterMs));
+    }
   }
 }
 
-/** Leaves a working token and the current station list in the store, or throws a `RelayError`. @returns {Saga} */
-export function* fetchStations() {
+/** @returns {Saga} */
+function* fetchOnce() {
   /** @type {Services} */
   const { relay } = yield getContext('services');
-  /** @type {Account} */
-  const account = yield select(selectAccount);
-  const api = createRelayApi(account.origin, relay.request);
-  try {
-    const access = (yield call(reuseToken, api)) ?? (yield call(signIn, api, account));
-    yield put(signedIn(access));
-    // A station that has gone from the list is never replaced unasked: another one is somebody else's radio.
-    const { stationId } = yield select(selectSettings);
-    if (!stationId && access.stations.length === 1) yield put(settingsChanged({ stationId: access.stations[0].id }));
-  } catch (error) {
-    if (isRelayError(error, 'refused', 'pending')) yield put(accessEnded());
-    throw error;
-  }
+  const api = createRelayApi((yield select(selectAccount)).origin, relay.request);
+  yield call(waitUntil, state => !selectRelay(state).isReadingKeychain);
+  /** @type {Access} */
+  const { stations, isPending } = (yield call(reuseToken, api)) ?? (yield call(signIn, api));
+  // An older relay gives no token to ask with, and locks out whoever keeps sending the password.
+  if (isPending) throw new RelayError('pending', (yield select(selectGrant)).token ? APPROVAL_POLL_MS : 0);
+  yield put(stationsListed(stations));
+  if (stations.length === 0) throw new RelayError('noAccess');
+
+  // A station that has gone from the list is never replaced unasked: another one is somebody else's radio.
+  if ((yield select(selectSettings)).stationId) return;
+  const invitedId = yield select(selectInvitedId);
+  const wanted = stations.filter(({ id }) => !invitedId || id === invitedId);
+  if (wanted.length === 1) yield put(settingsChanged({ stationId: wanted[0].id }));
 }
 
 /** @param {Api} api @returns {Saga} */
 function* reuseToken(api) {
-  const { token } = yield select(selectRelay);
+  const token = (yield select(selectGrant))?.token;
+  if (!token || (yield select(selectRelay)).typedPassword) return null;
   try {
-    return token ? { token, stations: yield call(api.listStations, token) } : null;
+    return yield call(api.readAccess, token);
   } catch (error) {
     if (isRelayError(error, 'refused')) return null;
     throw error;
   }
 }
 
-/** @param {Api} api @param {Account} account @returns {Saga} */
-function* signIn(api, account) {
+/** @param {Api} api @returns {Saga} */
+function* signIn(api) {
   /** @type {Services} */
   const { secrets } = yield getContext('services');
+  const account = yield select(selectAccount);
   const { typedPassword } = yield select(selectRelay);
-  const saved = typedPassword ? null : yield call(readSavedPassword, secrets);
-  const password = saved?.origin === account.origin && saved.user === account.user ? saved.password : typedPassword;
-  if (!account.user || !password) throw new RelayError('noCredentials');
-  try {
-    const access = yield call(api.signIn, account.user, password);
-    if (typedPassword) yield call(savePassword, account, password);
-    return access;
-  } catch (error) {
-    // The password was right, and will be needed once the owner has approved.
-    if (typedPassword && isRelayError(error, 'pending')) yield call(savePassword, account, password);
-    throw error;
+  const saved = typedPassword ? null : yield call(readPassword, secrets);
+  const password = belongsTo(saved, account) ? saved.password : typedPassword;
+  if (!account.user || !password) {
+    if (yield select(selectGrant)) yield put(grantEnded());
+    throw new RelayError('noCredentials');
   }
-}
-
-/** @param {Account} account @param {string} password @returns {Saga} */
-function* savePassword(account, password) {
-  /** @type {Services} */
-  const { secrets } = yield getContext('services');
-  try {
-    yield call(secrets.set, SECRET_KEY, JSON.stringify({ version: SECRET_VERSION, ...account, password }));
-    yield put(passwordSaved(account));
-  } catch {
-    yield put(relayFailed('keychain'));
-  }
+  const { token, ...access } = yield call(api.signIn, account.user, password);
+  yield put(passwordAccepted({ grant: { ...account, token }, password }));
+  return access;
 }

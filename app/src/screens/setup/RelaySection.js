@@ -7,20 +7,22 @@ import { Field } from '../../components/Field';
 import { StationList } from '../../components/relay/StationList';
 import { FieldRow, Row } from '../../components/Screen';
 import { selectIsSessionOpen } from '../../redux/connection/selectors';
-import { selectHasSavedPassword, selectRelay } from '../../redux/relay/selectors';
-import { passwordTyped, registerPressed, signInPressed, signOutPressed } from '../../redux/relay/slice';
+import { selectGrant, selectLacksStation, selectRelay } from '../../redux/relay/selectors';
+import { passwordTyped, relayPagePressed, signInPressed, signOutPressed } from '../../redux/relay/slice';
 import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
 
 const ADDRESS_ERRORS = ['badAddress', 'insecureAddress'];
+const WAITS = ['pending', 'busy'];
 
 /** The relay's address, the account and the station. They are fixed from Receive until Stop. */
 export function RelaySection() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { relayUrl, relayUser, stationId } = useSelector(selectSettings);
-  const { typedPassword, stations, isSigningIn, error } = useSelector(selectRelay);
-  const hasSavedPassword = useSelector(selectHasSavedPassword);
+  const { typedPassword, stations, isSigningIn, isSignOutUnconfirmed, error } = useSelector(selectRelay);
+  const isSignedIn = useSelector(selectGrant) !== null;
+  const lacksStation = useSelector(selectLacksStation);
   const locked = useSelector(selectIsSessionOpen);
   const isAddressError = error !== null && ADDRESS_ERRORS.includes(error);
   const signIn = () => dispatch(signInPressed());
@@ -56,7 +58,7 @@ export function RelaySection() {
           value={typedPassword}
           onChangeText={text => dispatch(passwordTyped(text))}
           onSubmitEditing={locked ? undefined : signIn}
-          placeholder={hasSavedPassword ? '••••••••' : undefined}
+          placeholder={isSignedIn ? '••••••••' : undefined}
           autoComplete="current-password"
           returnKeyType="go"
           editable={!locked}
@@ -64,24 +66,28 @@ export function RelaySection() {
         />
       </FieldRow>
       {error && !isAddressError && (
-        <Banner tone={error === 'pending' ? 'warn' : 'bad'} text={t(`relay.error.${error}`)} />
+        <Banner tone={WAITS.includes(error) ? 'warn' : 'bad'} text={t(`relay.error.${error}`)} />
       )}
+      {isSignOutUnconfirmed && !isSignedIn && <Banner tone="warn" text={t('relay.signOutUnconfirmed')} />}
       {!locked && (
         <Row>
           <Button
-            label={t(isSigningIn ? 'relay.signingIn' : stations ? 'common.refresh' : 'relay.signIn')}
+            label={t(
+              isSigningIn ? 'relay.signingIn' : isSignedIn && !typedPassword ? 'common.refresh' : 'relay.signIn',
+            )}
             disabled={isSigningIn}
             onPress={signIn}
             style={styles.half}
           />
           <Button
-            label={t(hasSavedPassword ? 'relay.signOut' : 'relay.register')}
-            onPress={() => dispatch(hasSavedPassword ? signOutPressed() : registerPressed())}
+            label={t(isSignedIn ? 'relay.signOut' : 'relay.register')}
+            onPress={() => dispatch(isSignedIn ? signOutPressed() : relayPagePressed())}
             style={styles.half}
           />
         </Row>
       )}
-      {stations && (
+      {lacksStation && <Button label={t('relay.openPage')} onPress={() => dispatch(relayPagePressed())} />}
+      {!!stations?.length && (
         <StationList
           stations={stations}
           chosenId={stationId}
