@@ -19,7 +19,8 @@ async function loadFonts() {
 
 /** @param {import('../src/redux/services/bridge.web').BridgeEnd} cause */
 function showEnd(cause) {
-  element('root').inert = true;
+  // Without its data folder the app must stay usable, so that the log can be exported.
+  element('root').inert = cause !== 'folderTaken';
   element('ended').textContent = createI18n().t(`desktop.${cause}`, { lng: chooseLanguage([...navigator.languages]) });
 }
 

@@ -15,7 +15,7 @@ export const selectLinkId = (/** @type {RootState} */ state) =>
 export const selectHasHadLink = (/** @type {RootState} */ state) => state.connection.linkCount > 0;
 
 /** The chosen station, while the relay is the connection in use. */
-export const selectRelayStation = (/** @type {RootState} */ state) =>
+const selectRelayStation = (/** @type {RootState} */ state) =>
   (selectSessionType(state) ?? selectSettings(state).connectionType) === 'relay' ? selectChosenStation(state) : null;
 /** The role holds from sign-in, before any link is open. */
 export const selectIsListenOnly = (/** @type {RootState} */ state) =>

@@ -1,4 +1,4 @@
-import { selectConnectionError, selectIsListenOnly } from '../connection/selectors';
+import { selectConnectionError, selectIsListenOnly, selectIsSessionOpen } from '../connection/selectors';
 import { selectIsStuck } from '../ptt/selectors';
 import { selectTxRefusal } from '../transmit/refusal';
 import { selectRefused, selectTxProblem } from '../transmit/selectors';
@@ -24,5 +24,5 @@ export function selectTxNotice(state) {
   const problem = selectTxProblem(state) ?? selectStandingRefusal(state);
   if (problem?.code !== 'linkLost') return problem;
   const isAccess = selectIsListenOnly(state) || ACCESS_CHANGES.includes(selectConnectionError(state)?.code ?? '');
-  return isAccess ? null : problem;
+  return isAccess || !selectIsSessionOpen(state) ? null : problem;
 }

@@ -2,7 +2,7 @@ import { Encoder } from 'cbor-x/index-no-eval';
 import { ServiceError, toServiceError } from './serviceError';
 
 /** @typedef {Awaited<ReturnType<typeof connectBridge>>} Bridge */
-/** @typedef {'otherTab' | 'hostGone'} BridgeEnd */
+/** @typedef {'otherTab' | 'hostGone' | 'folderTaken'} BridgeEnd */
 
 const CLOSE_OTHER_TAB = 4001;
 const codec = new Encoder({ useRecords: false, copyBuffers: true });

@@ -19,6 +19,7 @@ export async function createServices(onEnd) {
   const bridge = await connectBridge(onEnd);
   /** @type {{launch: Services['launch'], localIp: string | null}} */
   const { launch, localIp } = await bridge.call('host', 'describe');
+  bridge.open('folderLoss', {}, { onAlarm: () => onEnd('folderTaken') });
   const appState = watchVisibility();
   return {
     ...borrowServices(bridge),

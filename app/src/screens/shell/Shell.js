@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Frame } from '../../components/Frame';
 import { HaltContext } from '../../components/HaltButton';
 import { useLeaveWarning } from '../../components/useLeaveWarning';
+import { selectMayTakeOver } from '../../redux/connection/selectors';
 import { selectHasUnsaved } from '../../redux/data/selectors';
 import { selectIsArmed } from '../../redux/contact/selectors';
 import { operatorTouched } from '../../redux/contact/slice';
@@ -26,7 +27,8 @@ export function Shell({ tabBar, isOnStation, children }) {
   const dispatch = useDispatch();
   const problem = useSelector(selectSettingsProblem);
   const canHalt = useSelector(
-    (/** @type {import('../../redux/store').RootState} */ state) => selectIsArmed(state) || selectIsKeyed(state),
+    (/** @type {import('../../redux/store').RootState} */ state) =>
+      selectIsArmed(state) || selectIsKeyed(state) || selectMayTakeOver(state),
   );
   useLeaveWarning(useSelector(selectHasUnsaved));
   const halt = useCallback(() => void dispatch(haltPressed()), [dispatch]);
