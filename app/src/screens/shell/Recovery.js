@@ -5,16 +5,16 @@ import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { ThemeContext, themeFor } from '../../components/theme';
-import { haltPressed } from '../../redux/ptt/slice';
+import { txStopped } from '../../redux/ptt/slice';
 import { selectSettings } from '../../redux/settings/selectors';
 import { StuckNotice } from '../transmit/TxNotices';
 
-/** A screen that fails to draw takes Halt TX with it, so the failure halts. The store runs on. @param {{ children: import('react').ReactNode }} props */
+/** A screen that fails to draw takes Halt TX with it, so the failure stops TX. The store runs on. @param {{ children: import('react').ReactNode }} props */
 export function Recovery({ children }) {
   const dispatch = useDispatch();
   return (
     <ErrorBoundary
-      onError={() => dispatch(haltPressed())}
+      onError={() => dispatch(txStopped(null))}
       fallback={(cause, restart) => <Failure cause={cause} onRestart={restart} />}
     >
       {children}
