@@ -1,22 +1,27 @@
-import { bandOf } from '../bands/bands.js';
 import { toPlainUpperCase } from '../callsign.js';
 import { lookupDxcc } from '../dxcc/lookup.js';
-import { contradictsBand, endOnOrAfter, isLoggedGrid, utcFromDigits } from '../log/record.js';
-import { MODE_NAMES } from '../modes.js';
+import { readBand } from '../log/bandNames.js';
+import { UNREAD_PREFIX } from '../log/extras.js';
+import { readMode } from '../log/modeNames.js';
+import { endOnOrAfter, readLocator, utcFromDigits } from '../log/record.js';
 import { EXACT_TEXT_PREFIX, restoreText } from './text.js';
 
 /**
  * @typedef {import('./reader.js').Fields} Fields
- * @typedef {'tooLong' | 'damaged' | 'unfinished' | 'noCall' | 'noTime' | 'noMode' | 'heardOnly'} SkipReason
+ * @typedef {'damaged' | 'unfinished' | 'noCall' | 'noTime' | 'noMode' | 'heardOnly'} SkipReason
  */
+
+/** Numbers the second and later of identical contacts in our export, which an import would otherwise drop. */
+export const COPY_FIELD = 'APP_HAMDIGI_COPY';
 
 /** Special-event calls and listeners' numbers break the usual pattern, so only the length is checked. */
 const MAX_CALL_LENGTH = 40;
-const OUR_MODES = new Set(/** @type {string[]} */ (MODE_NAMES));
-/** Always consumed. Other fields that we use stay among the extra ones when their value makes no sense. */
-const USED_FIELDS = new Set(
-  'CALL QSO_DATE TIME_ON MODE SUBMODE BAND RST_SENT RST_RCVD NOTES STATION_CALLSIGN OPERATOR'.split(' '),
-);
+const LAST_DATE = '99991231';
+const USED_FIELDS = new Set([
+  ...'CALL QSO_DATE TIME_ON QSO_DATE_OFF TIME_OFF MODE SUBMODE BAND FREQ GRIDSQUARE RST_SENT RST_RCVD'.split(' '),
+  ...'DXCC NOTES STATION_CALLSIGN OPERATOR MY_GRIDSQUARE'.split(' '),
+  COPY_FIELD,
+]);
 
 /** @param {string | undefined} text */
 const upperOrNull = text => (text === undefined ? null : toPlainUpperCase(text));
@@ -27,37 +32,26 @@ function withTextRestored(raw) {
   const fields = {};
   for (const name in raw) {
     if (name.startsWith(EXACT_TEXT_PREFIX)) continue;
-    const value = raw[name].includes('\r') ? raw[name].replace(/\r\n?/g, '\n') : raw[name];
     const exact = raw[EXACT_TEXT_PREFIX + name];
-    fields[name] = exact ? restoreText(value, exact) : value;
+    fields[name] = exact ? restoreText(raw[name], exact) : raw[name];
   }
   return fields;
-}
-
-/** @param {string} mode @param {string | null} submode */
-function normalizeMode(mode, submode) {
-  if (mode === 'MFSK' && submode && OUR_MODES.has(submode)) return { mode: submode, submode: null };
-  if (OUR_MODES.has(mode)) return { mode, submode: null };
-  if (mode === 'USB' || mode === 'LSB') return { mode: 'SSB', submode: mode };
-  return { mode, submode };
-}
-
-/** @param {string | undefined} text In MHz. */
-function readFreqHz(text) {
-  if (!text || !/^\d{0,7}[.,]?\d*$/.test(text)) return null;
-  return Math.round(Number(text.replace(',', '.')) * 1e6) || null;
-}
-
-/** @param {string | undefined} text */
-function readGrid(text) {
-  const grid = upperOrNull(text);
-  return grid && isLoggedGrid(grid) ? grid : null;
 }
 
 /** @param {Fields} fields @param {number} startMs */
 function readEndMs({ QSO_DATE, QSO_DATE_OFF, TIME_OFF }, startMs) {
   const endMs = TIME_OFF ? utcFromDigits(QSO_DATE_OFF ?? QSO_DATE, TIME_OFF) : null;
-  return endMs === null || QSO_DATE_OFF ? endMs : endOnOrAfter(startMs, endMs);
+  return endMs === null || QSO_DATE_OFF || QSO_DATE === LAST_DATE ? endMs : endOnOrAfter(startMs, endMs);
+}
+
+/** @param {Fields} fields @param {string} name @param {Fields} extra Gets what does not fit in a locator. */
+function readGrid(fields, name, extra) {
+  const text = fields[name]?.toUpperCase();
+  if (!text || text === 'RR73') return null;
+  const locator = readLocator(text);
+  if (!locator) extra[UNREAD_PREFIX + name] = fields[name];
+  else if (locator.extension) extra[`${name}_EXT`] = locator.extension;
+  return locator?.grid ?? null;
 }
 
 /**
@@ -66,39 +60,28 @@ function readEndMs({ QSO_DATE, QSO_DATE_OFF, TIME_OFF }, startMs) {
  */
 export function adifToQso(record) {
   if (record.fault) return record.fault;
-  const fields = withTextRestored(record.fields);
+  const fields = record.exactSize > 0 ? withTextRestored(record.fields) : record.fields;
   const call = upperOrNull(fields.CALL);
   if (!call) return 'noCall';
   if (call.length > MAX_CALL_LENGTH) return 'damaged';
-  if (upperOrNull(fields.SWL) === 'Y') return 'heardOnly';
+  if (fields.SWL?.toUpperCase() === 'Y') return 'heardOnly';
   const startMs = utcFromDigits(fields.QSO_DATE ?? '', fields.TIME_ON ?? '');
   if (startMs === null) return 'noTime';
   const statedMode = upperOrNull(fields.MODE ?? fields.SUBMODE);
   if (!statedMode) return 'noMode';
 
-  const { mode, submode } = normalizeMode(statedMode, fields.MODE ? upperOrNull(fields.SUBMODE) : null);
-  const statedHz = readFreqHz(fields.FREQ);
-  const band = fields.BAND?.toLowerCase() ?? bandOf(statedHz);
-  const freqHz = statedHz !== null && contradictsBand(statedHz, band) ? null : statedHz;
+  /** @type {Fields} */
+  const extra = {};
+  for (const name in fields) if (!USED_FIELDS.has(name)) extra[name] = fields[name];
+  const { mode, submode } = readMode(statedMode, fields.MODE ? upperOrNull(fields.SUBMODE) : null);
+  const { band, freqHz } = readBand(fields.BAND?.toLowerCase() ?? null, fields.FREQ);
   const endMs = readEndMs(fields, startMs);
-  const grid = readGrid(fields.GRIDSQUARE);
-  const myGrid = readGrid(fields.MY_GRIDSQUARE);
-  const statedDxcc = /^\d{1,3}$/.test(fields.DXCC ?? '') ? Number(fields.DXCC) : null;
-
-  /** @type {Record<string, boolean>} */
-  const understood = {
-    FREQ: freqHz !== null,
-    TIME_OFF: endMs !== null,
-    QSO_DATE_OFF: endMs !== null,
-    GRIDSQUARE: grid !== null || upperOrNull(fields.GRIDSQUARE) === 'RR73',
-    MY_GRIDSQUARE: myGrid !== null,
-    DXCC: true,
-  };
-  /** @type {Fields | null} */
-  let extra = null;
-  for (const name in fields) {
-    if (!USED_FIELDS.has(name) && !understood[name]) (extra ??= {})[name] = fields[name];
+  const grid = readGrid(fields, 'GRIDSQUARE', extra);
+  const myGrid = readGrid(fields, 'MY_GRIDSQUARE', extra);
+  for (const name of [...(freqHz === null ? ['FREQ'] : []), ...(endMs === null ? ['QSO_DATE_OFF', 'TIME_OFF'] : [])]) {
+    if (fields[name]) extra[UNREAD_PREFIX + name] = fields[name];
   }
+  const statedDxcc = fields.DXCC && /^\d{1,3}$/.test(fields.DXCC) ? Number(fields.DXCC) : null;
 
   return {
     call,
@@ -108,6 +91,7 @@ export function adifToQso(record) {
     submode,
     freqHz,
     startMs,
+    toMinute: fields.TIME_ON.length === 4,
     endMs,
     rstSent: fields.RST_SENT ?? null,
     rstRcvd: fields.RST_RCVD ?? null,
@@ -117,6 +101,6 @@ export function adifToQso(record) {
     operator: upperOrNull(fields.OPERATOR),
     myGrid,
     demo: false,
-    extra,
+    extra: Object.keys(extra).length > 0 ? extra : null,
   };
 }

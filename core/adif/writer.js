@@ -1,8 +1,10 @@
-import { EXACT_TEXT_PREFIX, isPlainText, toExactText, toPlainText } from './text.js';
+import { isPlainText } from '../log/letters.js';
+import { OUR_MFSK_MODES } from '../log/modeNames.js';
+import { PRODUCT } from '../product.js';
+import { EXACT_TEXT_PREFIX, toExactText, toPlainText } from './text.js';
 
 /** The first version that has FT2. */
 const ADIF_VERSION = '3.1.7';
-const MFSK_SUBMODES = new Set(['FT4', 'FT2']);
 
 /** @param {string} name @param {string} value */
 const tagged = (name, value) => `<${name}:${value.length}>${value} `;
@@ -16,17 +18,17 @@ function field(name, value) {
 }
 
 /** @param {number} utcMs @returns {[date: string, time: string]} */
-function toDigits(utcMs) {
+export function toDigits(utcMs) {
   const digits = new Date(utcMs).toISOString().replace(/\D/g, '');
   return [digits.slice(0, 8), digits.slice(8, 14)];
 }
 
-/** @param {{programName: string, programVersion: string, nowMs: number}} about */
-export const adifHeader = ({ programName, programVersion, nowMs }) =>
-  `${programName} ADIF export\r\n` +
+/** @param {number} nowMs */
+export const adifHeader = nowMs =>
+  `${PRODUCT.name} ADIF export\r\n` +
   field('ADIF_VER', ADIF_VERSION) +
-  field('PROGRAMID', programName) +
-  field('PROGRAMVERSION', programVersion) +
+  field('PROGRAMID', PRODUCT.name) +
+  field('PROGRAMVERSION', PRODUCT.version) +
   field('CREATED_TIMESTAMP', toDigits(nowMs).join(' ')) +
   '<EOH>\r\n';
 
@@ -34,7 +36,7 @@ export const adifHeader = ({ programName, programVersion, nowMs }) =>
 export function qsoToAdif(qso) {
   const [startDate, startTime] = toDigits(qso.startMs);
   const [endDate, endTime] = qso.endMs === null ? [] : toDigits(qso.endMs);
-  const isMfsk = MFSK_SUBMODES.has(qso.mode);
+  const isMfsk = OUR_MFSK_MODES.includes(qso.mode);
   /** @type {Record<string, string | null | undefined>} */
   const fields = {
     CALL: qso.call,
@@ -44,7 +46,7 @@ export function qsoToAdif(qso) {
     RST_SENT: qso.rstSent,
     RST_RCVD: qso.rstRcvd,
     QSO_DATE: startDate,
-    TIME_ON: startTime,
+    TIME_ON: qso.toMinute ? startTime.slice(0, 4) : startTime,
     QSO_DATE_OFF: endDate,
     TIME_OFF: endTime,
     BAND: qso.band,
@@ -55,8 +57,8 @@ export function qsoToAdif(qso) {
     MY_GRIDSQUARE: qso.myGrid,
     NOTES: qso.notes,
   };
-  for (const name in qso.extra) fields[name] ||= qso.extra[name];
   let line = '';
   for (const name in fields) line += field(name, fields[name]);
+  for (const name in qso.extra) line += field(name, qso.extra[name]);
   return `${line}<EOR>\r\n`;
 }

@@ -87,7 +87,7 @@ test('telnet options are declined and taken out of the text, wherever the stream
     const parts = [wire.subarray(0, cut), wire.subarray(cut)].map(createTelnetReader());
     assert.deepEqual(
       parts.flatMap(({ lines }) => lines),
-      ['abcÿö'],
+      ['abc\ufffd\ufffd'],
     );
     assert.deepEqual(
       parts.flatMap(({ reply }) => reply),
@@ -121,7 +121,54 @@ test('a spot in a table entry’s passband means that entry, unless it names ano
   assert.deepEqual(tuning(14075400, 'tnx'), { dialHz: 14074000, mode: 'FT8', ourMode: 'FT8', offsetHz: 1400 });
   assert.deepEqual(tuning(14080000, ''), { dialHz: 14080000, mode: 'FT4', ourMode: 'FT4', offsetHz: null });
   assert.deepEqual(tuning(14095000, 'ft8 F/H'), { dialHz: 14095000, mode: 'FT8', ourMode: 'FT8', offsetHz: null });
-  assert.deepEqual(tuning(14081000, 'RTTY'), { dialHz: 14081000, mode: 'RTTY', ourMode: undefined, offsetHz: null });
+  assert.deepEqual(tuning(14081000, 'RTTY'), { dialHz: 14081000, mode: 'RTTY', rigMode: 'RTTY', offsetHz: null });
+});
+
+test('a digital signal away from the table is put inside the passband, with the dial in its band', () => {
+  const place = freqHz => tuningOf({ freqHz, comment: 'FT8' }, dialTable());
+  assert.deepEqual(place(14088500), { dialHz: 14087000, mode: 'FT8', ourMode: 'FT8', offsetHz: 1500 });
+  assert.deepEqual(place(10100600), { dialHz: 10100000, mode: 'FT8', ourMode: 'FT8', offsetHz: 600 });
+});
+
+test('a spot of another mode names the mode for the radio', () => {
+  const cases = [
+    [7155000, 'ssb', 'SSB', 'LSB'],
+    [7155000, 'tnx 59', 'SSB', 'LSB'],
+    [7155000, 'USB net', 'SSB', 'USB'],
+    [14200000, '', 'SSB', 'USB'],
+    [5354000, 'SSB', 'SSB', 'USB'],
+    [14020000, 'cw up 1', 'CW', 'CW'],
+    [14020000, 'up 1', null, undefined],
+  ];
+  for (const [freqHz, comment, mode, rigMode] of cases) {
+    const tuning = tuningOf({ freqHz, comment }, dialTable());
+    assert.deepEqual([tuning.dialHz, tuning.mode, tuning.rigMode], [freqHz, mode, rigMode]);
+  }
+});
+
+test('coloured-spots.txt gives two clean spots, wherever the stream is cut', () => {
+  const wire = readFileSync(new URL('fixtures/coloured-spots.txt', import.meta.url), 'utf8');
+  for (let cut = 0; cut <= wire.length; cut++) {
+    assert.deepEqual(
+      converse(wire.slice(0, cut), wire.slice(cut)).spots.map(({ dxCall, comment, trailer }) => [
+        dxCall,
+        comment,
+        trailer,
+      ]),
+      [
+        ['JA0ZZC', 'FT8 -03 dB', null],
+        ['VK9ZZD', 'FT8', null],
+      ],
+    );
+  }
+});
+
+test('a node that colours its prompts is logged in to', () => {
+  const { sent } = converse(
+    '\x1b[2J\x1b(B\x1b[1mlogin: \x1b[0m',
+    '\r\n\x1b[33mG9ZZA-7 de GB7NOD 0613Z dxspider >\x1b[m',
+  );
+  assert.equal(sent, 'G9ZZA-7\r\nsh/dx 30\r\n');
 });
 
 test('waits grow from 10 s to 5 minutes', () =>

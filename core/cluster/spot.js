@@ -1,3 +1,4 @@
+import { bandOf, voiceSidebandOf } from '../bands/bands.js';
 import { entryForSpot } from '../bands/dialTable.js';
 import { DAY_MS, utcFromDigits } from '../log/record.js';
 import { MIN_OFFSET_HZ, MODE_NAMES } from '../modes.js';
@@ -60,22 +61,58 @@ export function parseSpot(line, nowMs) {
   return toSpot({ spotter, kHz, dxCall, comment, timeMs });
 }
 
+/** Where every IARU region has voice and no custom has anything else, in kHz. */
+const VOICE_KHZ = [
+  [3610, 4000],
+  [7125, 7300],
+  [14112, 14350],
+  [18111, 18168],
+  [21151, 21450],
+  [24931, 24990],
+  [28320, 29000],
+];
+/** A signal that belongs to no entry of the table is put at least this far into the passband. */
+const LOWEST_PLACE_HZ = 1000;
+
 /** There is no mode field, but skimmers and most people name the mode in the comment. @param {Spot} spot */
-const statedModeOf = ({ comment }) => /\b(FT8|FT4|FT2|CW|SSB|RTTY)\b/i.exec(comment)?.[1].toUpperCase() ?? null;
+const statedModeOf = ({ comment }) => /\b(FT8|FT4|FT2|CW|SSB|USB|LSB|RTTY)\b/i.exec(comment)?.[1].toUpperCase() ?? null;
+
+/** A whole number of kilohertz is a dial, such as an expedition's own. Any other is the signal itself. @param {number} freqHz */
+function dialBelow(freqHz) {
+  const wholeHz = 1000 * Math.floor(freqHz / 1000);
+  const lowerHz = wholeHz - LOWEST_PLACE_HZ;
+  return wholeHz === freqHz || bandOf(lowerHz) !== bandOf(freqHz) ? wholeHz : lowerHz;
+}
+
+/**
+ * @typedef {object} SpotTuning
+ * @property {number} dialHz
+ * @property {string | null} mode As the log would have it.
+ * @property {import('../modes.js').ModeName} [ourMode]
+ * @property {'USB' | 'LSB' | 'CW' | 'RTTY'} [rigMode] For a mode that is not ours.
+ * @property {number | null} offsetHz
+ */
 
 /**
  * Where to listen for a spot. A digital spot may give the dial or the dial plus the audio offset, so one within the
  * passband of a table entry means that entry, unless it names another mode.
  * @param {Spot} spot
  * @param {readonly import('../bands/dialTable.js').BandEntry[]} table
- * @returns {{dialHz: number, mode: string | null, ourMode?: import('../modes.js').ModeName, offsetHz: number | null}}
+ * @returns {SpotTuning}
  */
 export function tuningOf(spot, table) {
+  const { freqHz } = spot;
   const stated = statedModeOf(spot);
   const ours = MODE_NAMES.find(name => name === stated);
-  const entry = stated && !ours ? null : entryForSpot(table, spot.freqHz, stated);
+  const entry = stated && !ours ? null : entryForSpot(table, freqHz, stated);
   const ourMode = ours ?? entry?.mode;
-  const dialHz = entry?.dialHz ?? spot.freqHz;
-  const offsetHz = spot.freqHz - dialHz;
-  return { dialHz, mode: ourMode ?? stated, ourMode, offsetHz: offsetHz >= MIN_OFFSET_HZ ? offsetHz : null };
+  if (ourMode) {
+    const dialHz = entry?.dialHz ?? dialBelow(freqHz);
+    return { dialHz, mode: ourMode, ourMode, offsetHz: freqHz - dialHz >= MIN_OFFSET_HZ ? freqHz - dialHz : null };
+  }
+  const place = { dialHz: freqHz, offsetHz: null };
+  if (stated === 'CW' || stated === 'RTTY') return { ...place, mode: stated, rigMode: stated };
+  if (stated === 'USB' || stated === 'LSB') return { ...place, mode: 'SSB', rigMode: stated };
+  const isVoice = stated || VOICE_KHZ.some(([low, high]) => freqHz >= 1000 * low && freqHz <= 1000 * high);
+  return isVoice ? { ...place, mode: 'SSB', rigMode: voiceSidebandOf(freqHz) } : { ...place, mode: null };
 }

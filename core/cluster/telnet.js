@@ -1,4 +1,4 @@
-import { bytesToLatin1, latin1ToUtf8Text } from '../utf8.js';
+import { decodeUtf8 } from '../utf8.js';
 
 const IAC = 0xff;
 const DONT = 0xfe;
@@ -9,17 +9,22 @@ const SUB_BEGIN = 0xfa;
 const SUB_END = 0xf0;
 const LF = 0x0a;
 const TAB = 0x09;
+const ESC = 0x1b;
 const SPACE = 0x20;
 const DEL = 0x7f;
 
 /** The rest of a longer line is dropped. */
-export const MAX_LINE_BYTES = 512;
+export const MAX_LINE_BYTES = 1024;
 
-/** Nodes pass on whatever their users type, in UTF-8 or Latin-1. @param {number[]} bytes */
-function toText(bytes) {
-  const latin1 = bytesToLatin1(bytes);
-  return latin1ToUtf8Text(latin1) ?? latin1;
-}
+/** What follows ESC in a code for a terminal: colours and cursor moves, or a short code such as a change of character set. */
+const TERMINAL_CODE = /^(?:\[[0-?]*[ -/]*[@-~]?|[ -/]*[0-~]?)/;
+
+/** @param {number[]} bytes */
+const toText = bytes =>
+  decodeUtf8(Uint8Array.from(bytes))
+    .split(String.fromCharCode(ESC))
+    .map((part, index) => (index === 0 ? part : part.replace(TERMINAL_CODE, '')))
+    .join('');
 
 /** Splits a telnet stream into lines of text, and declines every option that the other side offers or asks for. */
 export function createTelnetReader() {
@@ -53,7 +58,8 @@ export function createTelnetReader() {
         line = [];
       } else {
         state = 'data';
-        if (line.length < MAX_LINE_BYTES && (byte === TAB || (byte >= SPACE && byte !== DEL))) line.push(byte);
+        if (line.length < MAX_LINE_BYTES && (byte === TAB || byte === ESC || (byte >= SPACE && byte !== DEL)))
+          line.push(byte);
       }
     }
     return { lines, unfinished: toText(line), reply };

@@ -1,4 +1,4 @@
-import { FIRST_YEAR } from './record.js';
+import { readRow, ROWS_VERSION, toRow } from './rows.js';
 
 /**
  * The log is a set of chunks, in memory and in storage alike. A chunk is small, stands alone and is never changed in
@@ -9,85 +9,10 @@ import { FIRST_YEAR } from './record.js';
  * @typedef {'unreadable' | 'newer'} ChunkFault
  */
 
-const VERSION = 1;
 const MAX_CHUNK_RECORDS = 200;
 /** With room for every note in the chunk to grow, this stays under the 2 MB that Android can read back. */
 const MAX_CHUNK_CHARACTERS = 150000;
 const FIXED_ROW_CHARACTERS = 150;
-
-/** @param {QsoRecord} r The order of the columns is the stored format. */
-const toRow = r => [
-  r.id,
-  r.call,
-  r.grid,
-  r.band,
-  r.mode,
-  r.submode,
-  r.freqHz,
-  r.startMs,
-  r.endMs,
-  r.rstSent,
-  r.rstRcvd,
-  r.dxccId,
-  r.notes,
-  r.stationCall,
-  r.operator,
-  r.myGrid,
-  r.demo,
-  r.extra,
-];
-
-/** @param {any[]} row @returns {QsoRecord} */
-const fromRow = row => ({
-  id: row[0],
-  call: row[1],
-  grid: row[2],
-  band: row[3],
-  mode: row[4],
-  submode: row[5],
-  freqHz: row[6],
-  startMs: row[7],
-  endMs: row[8],
-  rstSent: row[9],
-  rstRcvd: row[10],
-  dxccId: row[11],
-  notes: row[12],
-  stationCall: row[13],
-  operator: row[14],
-  myGrid: row[15],
-  demo: row[16],
-  extra: row[17],
-});
-
-/** Each column's type, after a `?` if it may be null. */
-const COLUMN_TYPES =
-  'string string ?string ?string string ?string ?number number ?number ?string ?string ?number string ?string ?string ?string boolean ?object'.split(
-    ' ',
-  );
-const TYPES = COLUMN_TYPES.map(type => type.replace('?', ''));
-const NULLABLE = COLUMN_TYPES.map(type => type.startsWith('?'));
-
-/** @param {unknown} row */
-function isRow(row) {
-  if (!Array.isArray(row) || row.length !== TYPES.length) return false;
-  for (let column = 0; column < row.length; column++) {
-    if (row[column] === null ? !NULLABLE[column] : typeof row[column] !== TYPES[column]) return false;
-  }
-  return true;
-}
-
-const [EARLIEST_MS, LATEST_MS] = [Date.UTC(FIRST_YEAR, 0), Date.UTC(10001, 0)];
-
-/** A value of the right type can still break the list or the export of the whole log. @param {QsoRecord} record */
-function isUsable({ startMs, endMs, freqHz, dxccId, extra }) {
-  for (const name in extra) if (typeof extra[name] !== 'string') return false;
-  return (
-    startMs >= EARLIEST_MS &&
-    startMs < LATEST_MS &&
-    Math.abs(endMs ?? 0) < LATEST_MS &&
-    Number.isFinite((freqHz ?? 0) + (dxccId ?? 0))
-  );
-}
 
 /** Known sizes, so that a save need not measure the whole log to find room. @type {WeakMap<Chunk, number>} */
 const sizes = new WeakMap();
@@ -99,20 +24,45 @@ function sized(records, characters) {
 }
 
 /** @param {Chunk} chunk */
-export const encodeChunk = chunk => JSON.stringify({ version: VERSION, rows: chunk.map(toRow) });
+export const encodeChunk = chunk => JSON.stringify({ version: ROWS_VERSION, rows: chunk.map(toRow) });
 
-/** All or nothing: a chunk read in part would lose the rest at its next write. @param {string} text @returns {Chunk | ChunkFault} */
-export function decodeChunk(text) {
-  let stored;
+/** @param {string} text */
+function parseOrNull(text) {
   try {
-    stored = JSON.parse(text);
+    return JSON.parse(text);
   } catch {
-    return 'unreadable';
+    return null;
   }
-  if (stored?.version > VERSION) return 'newer';
-  if (stored?.version !== VERSION || !Array.isArray(stored.rows) || !stored.rows.every(isRow)) return 'unreadable';
-  const records = stored.rows.map(fromRow);
-  return records.every(isUsable) ? sized(records, text.length) : 'unreadable';
+}
+
+/** A row opens with its id. No text inside a row can look like that, because its quotes are escaped. */
+const ROW_START = /(?=\["[\w-]+",)/;
+const TEXT_OR_ROW_END = /"[^"\\]*(?:\\.[^"\\]*)*"|\]/g;
+
+/** What is left of the rows in a text that is no longer JSON. @param {string} text @returns {unknown[]} */
+const findRows = text =>
+  text.split(ROW_START).map(part => {
+    TEXT_OR_ROW_END.lastIndex = 0;
+    let token;
+    do token = TEXT_OR_ROW_END.exec(part);
+    while (token && token[0] !== ']');
+    return parseOrNull(part.slice(0, TEXT_OR_ROW_END.lastIndex));
+  });
+
+/**
+ * A damaged chunk gives the rows that are whole. Its text must be put aside before the chunk is written again.
+ * @param {string} text
+ * @returns {{chunk: Chunk, isDamaged: boolean} | ChunkFault}
+ */
+export function decodeChunk(text) {
+  const stored = parseOrNull(text);
+  if ((stored?.version ?? /^\{"version":(\d+)/.exec(text)?.[1]) > ROWS_VERSION) return 'newer';
+  const isWhole = Array.isArray(stored?.rows);
+  /** @type {unknown[]} */
+  const rows = isWhole ? stored.rows : findRows(text);
+  const records = rows.map(readRow).filter(record => record !== null);
+  const isDamaged = !isWhole || records.length < rows.length;
+  return isDamaged && records.length === 0 ? 'unreadable' : { chunk: sized(records, text.length), isDamaged };
 }
 
 /** @param {QsoRecord} record */

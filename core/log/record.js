@@ -1,7 +1,8 @@
-import { BAND_NAMES, bandOf } from '../bands/bands.js';
+import { bandOf } from '../bands/bands.js';
 import { lookupDxcc } from '../dxcc/lookup.js';
 import { isLocator } from '../locator.js';
 import { formatReport } from '../messages/fields.js';
+import { parkFields } from './park.js';
 
 /**
  * @typedef {object} QsoRecord One contact in the log. Times are UTC, in whole seconds, as ADIF has them.
@@ -13,6 +14,7 @@ import { formatReport } from '../messages/fields.js';
  * @property {string | null} submode ADIF's submode, for modes other than our three.
  * @property {number | null} freqHz Dial plus transmit offset.
  * @property {number} startMs
+ * @property {boolean} toMinute The start was given without its seconds.
  * @property {number | null} endMs
  * @property {string | null} rstSent As exchanged: `+00`, `-12`, `59`.
  * @property {string | null} rstRcvd
@@ -22,10 +24,11 @@ import { formatReport } from '../messages/fields.js';
  * @property {string | null} operator
  * @property {string | null} myGrid
  * @property {boolean} demo Made on the demo or on a simulated or replayed band.
- * @property {Record<string, string> | null} extra Imported ADIF fields that we do not use, by upper-case name.
+ * @property {Record<string, string> | null} extra Other ADIF fields, by upper-case name.
+ * @property {number} savedMs When it was last made or changed here, or 0 if it stands as it was imported.
  */
 
-/** @typedef {Omit<QsoRecord, 'id'>} Qso A contact that has no place in the log yet. */
+/** @typedef {Omit<QsoRecord, 'id' | 'savedMs'>} Qso A contact that has no place in the log yet. */
 
 /**
  * @typedef {object} CompletedQso What the sequencer knows when a contact is complete.
@@ -41,15 +44,26 @@ import { formatReport } from '../messages/fields.js';
  * @property {string | null} operator
  * @property {string | null} myGrid
  * @property {boolean} demo
+ * @property {string} [park]
  */
 
 export const DAY_MS = 86400000;
 /** ADIF's dates begin here. */
 export const FIRST_YEAR = 1930;
 
-/** A log also takes a bare field and an extended square, which the air does not. @param {string} grid Upper case. */
-export const isLoggedGrid = grid =>
-  isLocator(grid) || /^[A-R]{2}$/.test(grid) || (/^.{6}\d\d$/.test(grid) && isLocator(grid.slice(0, 6)));
+/** A log also takes a bare field and an extended square, which the air does not. */
+const LOGGED_LOCATOR = /^([A-R]{2}(?:\d\d(?:[A-X]{2}(?:\d\d)?)?)?)$|^([A-R]{2}\d\d[A-X]{2}\d\d)([A-X]{2}(?:\d\d)?)$/;
+
+/**
+ * ADIF holds eight characters of a locator in one field, and any more in another.
+ * @param {string} text In upper case.
+ * @returns {{grid: string, extension: string | undefined} | null}
+ */
+export function readLocator(text) {
+  if (isLocator(text)) return { grid: text, extension: undefined };
+  const match = LOGGED_LOCATOR.exec(text.replace(/\s/g, ''));
+  return match && match[0] !== 'RR73' ? { grid: match[1] ?? match[2], extension: match[3] } : null;
+}
 
 /**
  * @param {string} date `YYYYMMDD`
@@ -71,27 +85,22 @@ export function endOnOrAfter(/** @type {number} */ startMs, /** @type {number} *
   return minuteOf(sameDayEndMs) === minuteOf(startMs) ? startMs : sameDayEndMs + DAY_MS;
 }
 
-/** A band that is not in our table, such as 6mm, is contradicted only by a frequency that is. */
-export function contradictsBand(/** @type {number} */ freqHz, /** @type {string | null} */ band) {
-  const bandOfFreq = bandOf(freqHz);
-  return band !== null && bandOfFreq !== band && (bandOfFreq !== null || BAND_NAMES.includes(band));
-}
-
 /** @param {number} utcMs */
 export const minuteOf = utcMs => Math.floor(utcMs / 60000);
 
 /** @param {number} utcMs */
-const toWholeSecond = utcMs => 1000 * Math.floor(utcMs / 1000);
+export const toWholeSecond = utcMs => 1000 * Math.floor(utcMs / 1000);
 
 /** @param {CompletedQso} completed @returns {Qso} */
 export const qsoFromCompleted = ({ call, grid, mode, freqHz, sentDb, rcvdDb, ...rest }) => ({
   call,
-  grid: grid && isLoggedGrid(grid) ? grid : null,
+  grid: grid && isLocator(grid) ? grid : null,
   band: bandOf(freqHz),
   mode,
   submode: null,
   freqHz,
   startMs: toWholeSecond(rest.startMs),
+  toMinute: false,
   endMs: toWholeSecond(rest.endMs),
   rstSent: sentDb === null ? null : formatReport(sentDb),
   rstRcvd: rcvdDb === null ? null : formatReport(rcvdDb),
@@ -101,5 +110,5 @@ export const qsoFromCompleted = ({ call, grid, mode, freqHz, sentDb, rcvdDb, ...
   operator: rest.operator || null,
   myGrid: rest.myGrid || null,
   demo: rest.demo,
-  extra: null,
+  extra: rest.park ? parkFields(rest.park) : null,
 });

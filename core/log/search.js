@@ -1,74 +1,75 @@
-import { toPlainUpperCase } from '../callsign.js';
 import { locatorToLatLon } from '../locator.js';
-import { DAY_MS, FIRST_YEAR } from './record.js';
-import { summaryOf } from './summary.js';
+import { finish } from '../steps.js';
+import { isBandName } from './bandNames.js';
+import { newestFirst } from './order.js';
+import { utcFromDigits } from './record.js';
+import { searchIndexOf, toSearchText } from './searchIndex.js';
 
 /**
  * @typedef {import('./record.js').QsoRecord} QsoRecord
- * @typedef {{text: string, band: string | null, mode: string | null}} LogFilter
+ * @typedef {import('./chunks.js').Chunks} Chunks
+ * @typedef {{text: string, band: string | null, mode: string | null, savedAfterMs?: number}} LogFilter
  * @typedef {{square: string, lat: number, lon: number, count: number}} MapSquare
  */
 
 /** @type {LogFilter} */
 export const NO_FILTER = { text: '', band: null, mode: null };
+/** As a filter's band, it finds the contacts that lack one. The names of bands are in lower case. */
+export const NO_BAND = 'NONE';
 
-const DATE_WORD = /^(\d{4})-(\d\d)(?:-(\d\d))?$/;
-const EPOCH_MS = Date.UTC(FIRST_YEAR, 0);
-
-/** The UTC month or day that a word such as 2024-06 names. @param {string | undefined} word */
+/** The UTC year, month or day that a word such as 2024-06 names. @param {string} word */
 function periodOf(word) {
-  const [year, month, day] =
-    DATE_WORD.exec(word ?? '')
-      ?.slice(1)
-      .map(Number) ?? [];
-  if (!year) return { fromMs: -Infinity, untilMs: Infinity };
-  const fromMs = Date.UTC(year, month - 1, day || 1);
-  return { fromMs, untilMs: day ? fromMs + DAY_MS : Date.UTC(year, month) };
+  const [, year, month, day] = /^(\d{4})(?:-(\d\d?)(?:-(\d\d?))?)?$/.exec(word) ?? [];
+  const fromMs = year
+    ? utcFromDigits(year + (month ?? '1').padStart(2, '0') + (day ?? '1').padStart(2, '0'), '0000')
+    : null;
+  if (fromMs === null) return { fromMs: 0, untilMs: 0 };
+  const [y, m, d] = [year, month, day].map(Number);
+  return { fromMs, untilMs: day ? Date.UTC(y, m - 1, d + 1) : month ? Date.UTC(y, m) : Date.UTC(y + 1, 0) };
 }
 
-/**
- * An interpreter spends most of a sort in the comparator. So each record's second and place go into one number,
- * which a typed array sorts by itself.
- * @param {QsoRecord[]} records
- */
-function newestFirst(records) {
-  const count = records.length;
-  const keys = new Float64Array(count);
-  // In a large log, a year mistyped by thousands would leave its key no room for the place.
-  const lastSecond = Math.floor(Number.MAX_SAFE_INTEGER / count) - 1;
-  for (let i = 0; i < count; i++) {
-    const second = Math.floor((records[i].startMs - EPOCH_MS) / 1000);
-    keys[i] = (second < lastSecond ? second : lastSecond) * count + i;
-  }
-  keys.sort();
-  const sorted = [];
-  for (let i = count - 1; i >= 0; i--) sorted.push(records[keys[i] % count]);
-  return sorted;
+/** @param {string} word In upper case. @returns {(record: QsoRecord, text: string) => boolean} */
+function testFor(word) {
+  const band = word.toLowerCase();
+  // In the text it must begin a word, or 20m would find the locator JO20MA.
+  if (isBandName(band)) return (record, text) => record.band === band || text.includes(` ${word}`);
+  const { fromMs, untilMs } = periodOf(word);
+  if (untilMs > fromMs) return ({ startMs }, text) => (startMs >= fromMs && startMs < untilMs) || text.includes(word);
+  return (record, text) => text.includes(word) || record.mode === word || record.submode === word;
 }
 
 /**
  * The records that hold every word of the text, newest first.
- * @param {import('./chunks.js').Chunks} chunks
+ * @param {Chunks} chunks
  * @param {LogFilter} filter
+ * @returns {import('../steps.js').Steps<QsoRecord[]>}
  */
-export function searchLog(chunks, { text, band, mode }) {
-  const typed = toPlainUpperCase(text).split(/\s+/).filter(Boolean);
-  const { fromMs, untilMs } = periodOf(typed.find(word => DATE_WORD.test(word)));
-  const words = typed.filter(word => !DATE_WORD.test(word));
+export function* searchInSteps(chunks, { text, band, mode, savedAfterMs }) {
+  const tests = toSearchText(text).split(/\s+/).filter(Boolean).map(testFor);
+  const wantedBand = band === NO_BAND ? null : band;
+  if (band) tests.unshift(record => record.band === wantedBand);
+  if (mode) tests.unshift(record => record.mode === mode);
+  if (savedAfterMs !== undefined) tests.unshift(record => record.savedMs > savedAfterMs);
+  /** @type {QsoRecord[]} */
   const found = [];
-  for (const chunk of Object.values(chunks)) {
-    const { texts } = summaryOf(chunk);
-    for (let i = 0; i < chunk.length; i++) {
-      const record = chunk[i];
-      if ((band && record.band !== band) || (mode && record.mode !== mode)) continue;
-      if (record.startMs < fromMs || record.startMs >= untilMs) continue;
-      let held = 0;
-      while (held < words.length && texts[i].includes(words[held])) held++;
-      if (held === words.length) found.push(record);
+
+  /** @param {import('./chunks.js').Chunk} chunk */
+  function look(chunk) {
+    const { texts } = searchIndexOf(chunk);
+    const testCount = tests.length;
+    for (let at = 0; at < chunk.length; at++) {
+      let passed = 0;
+      while (passed < testCount && tests[passed](chunk[at], texts[at])) passed++;
+      if (passed === testCount) found.push(chunk[at]);
     }
   }
-  return newestFirst(found);
+
+  for (const chunk of Object.values(chunks)) yield look(chunk);
+  return yield* newestFirst(found);
 }
+
+/** @param {Chunks} chunks @param {LogFilter} filter */
+export const searchLog = (chunks, filter) => finish(searchInSteps(chunks, filter));
 
 /** @param {QsoRecord} record */
 const squareOf = ({ grid }) => (grid && grid.length >= 4 ? grid.slice(0, 4) : null);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { exportAdif } from '../../core/adif/exporter.js';
-import { createImporter } from '../../core/adif/importer.js';
+import { previewOf } from '../../core/adif/codePages.js';
+import { exported, imported } from '../../core/adif/fixtures/transfer.js';
 import { lookupDxcc } from '../../core/dxcc/lookup.js';
 import { decodeChunk, encodeChunk } from '../../core/log/chunks.js';
 import { applyDraft, toDraft } from '../../core/log/draft.js';
@@ -24,9 +24,10 @@ const TEXTS = JSON.parse(readFileSync(inCore('protocol/fixtures/vectors.json')))
   .filter(text => unlessRefused(MessageError, () => encodeMessage(text)));
 
 function importAdif(bytes) {
-  let count = 0;
-  const importer = createImporter({ newId: () => `id${count++}` });
-  return [...importer.push(bytes), ...importer.end()];
+  const { sample, chunks } = imported(bytes);
+  if (chunks) return chunks;
+  assertSound(previewOf(sample, 'shift_jis'));
+  return imported(bytes, { codePage: 'shift_jis' }).chunks;
 }
 
 /** All that the Log screens, the map and the export do with records. */
@@ -35,8 +36,7 @@ function useRecords(records) {
   assertSound([records, totalsOf(chunks), groupBySquare(searchLog(chunks, NO_FILTER))]);
   searchLog(chunks, { ...NO_FILTER, text: 'zz 2024' });
   for (const record of records) assertSound(applyDraft(record, toDraft(record), NOW_MS));
-  const about = { programName: 'Hamdigi', programVersion: '1', nowMs: NOW_MS };
-  assert.doesNotMatch([...exportAdif(chunks, about)].join(''), /<\w+:(NaN|undefined)/);
+  assert.doesNotMatch(exported(records), /<\w+:(NaN|undefined)/);
 }
 
 /** All that follows from a tap on a decode. */
@@ -57,7 +57,7 @@ export const FILE_TARGETS = {
     check(bytes) {
       const chunks = importAdif(bytes);
       for (const records of chunks) {
-        assert.notEqual(decodeChunk(encodeChunk(records)), 'unreadable');
+        assert.equal(decodeChunk(encodeChunk(records)).isDamaged, false);
         useRecords(records);
       }
       return chunks.length > 0;
@@ -67,9 +67,9 @@ export const FILE_TARGETS = {
   'stored log': () => ({
     samples: ADIF_FILES.flatMap(importAdif).map(encodeChunk),
     check(bytes) {
-      const records = decodeChunk(Buffer.from(bytes).toString());
-      if (typeof records !== 'string') useRecords(records);
-      return typeof records !== 'string';
+      const { chunk: records } = decodeChunk(Buffer.from(bytes).toString());
+      if (records) useRecords(records);
+      return records !== undefined;
     },
   }),
 

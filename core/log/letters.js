@@ -1,0 +1,32 @@
+/** Letters that Unicode does not split into a base and an accent. @type {Record<string, string>} */
+const SPELLINGS = {
+  ß: 'ss',
+  æ: 'ae',
+  Æ: 'AE',
+  œ: 'oe',
+  Œ: 'OE',
+  ø: 'o',
+  Ø: 'O',
+  ł: 'l',
+  Ł: 'L',
+  đ: 'd',
+  Đ: 'D',
+  ı: 'i',
+  '\t': ' ',
+};
+
+const NOT_PLAIN = /[^ -~\n]/;
+
+/** Whether it is all printable ASCII and line ends. @param {string} text */
+export const isPlainText = text => !NOT_PLAIN.test(text);
+
+/** Spells Latin letters in ASCII, and leaves other scripts as they are. @param {string} text */
+export const withoutAccents = text =>
+  isPlainText(text)
+    ? text
+    : text
+        .normalize('NFKD')
+        .replace(/[^ -~\n]/g, sign => SPELLINGS[sign] ?? (sign >= '\u0300' && sign <= '\u036f' ? '' : sign));
+
+/** Half a surrogate pair has no UTF-8 form. @param {string} text */
+export const toWellFormed = text => text.replace(/[\ud800-\udfff]/gu, '\ufffd');
