@@ -161,3 +161,33 @@ test('a batch holds every report, in well-formed datagrams that are all full but
     { seed: 73, numRuns: 40 },
   );
 });
+
+test('waiting reports and the five-minute rule outlive a restart, and a damaged text is let go', () => {
+  const { queue, add, sendAfter } = openQueue();
+  assert.equal(queue.msUntilAllowed(), 0);
+  add();
+  sendAfter(0);
+  add({ call: 'K0ZZB', grid: null });
+  const text = queue.toText();
+  const restoredAfter = (minutes, stored = text) => {
+    const next = createReportQueue({ now: () => REPORT.timeMs + minutes * MINUTE_MS, random: () => 0, software: '' });
+    next.restore(stored);
+    return [next.size(), next.msUntilAllowed() / MINUTE_MS];
+  };
+  assert.deepEqual(
+    [2, 7, 61, -600].map(minutes => restoredAfter(minutes)),
+    [
+      [1, 3],
+      [1, 0],
+      [0, 0],
+      [1, 5],
+    ],
+  );
+  for (const damaged of [
+    text.slice(0, -2),
+    'null',
+    text.replace('"K0ZZB"', '7'),
+    text.replace('"version":1', '"version":2'),
+  ])
+    assert.deepEqual(restoredAfter(7, damaged), [0, 0]);
+});

@@ -13,6 +13,8 @@ const MIN_INTERVAL_MS = 5 * MINUTE_MS;
 const INTERVAL_SPREAD_MS = 30000;
 const TEMPLATE_REPEATS = 3;
 
+const STORED_VERSION = 1;
+
 /** Beyond this the oldest reports go. */
 export const MAX_QUEUED_REPORTS = 1000;
 const MAX_REPORT_AGE_MS = HOUR_MS;
@@ -22,6 +24,27 @@ export const batchDelayMs = random => MIN_INTERVAL_MS + Math.round(random() * IN
 
 /** @param {Receiver} receiver */
 const receiverKey = ({ call, grid }) => `${call} ${grid}`;
+
+/** @param {any} entry */
+const isEntry = entry =>
+  [
+    entry?.receiver?.call,
+    entry?.receiver?.grid,
+    entry?.report?.call,
+    entry?.report?.grid ?? '',
+    entry?.report?.mode,
+  ].every(text => typeof text === 'string' && text.length < 20) &&
+  [entry.report.freqHz, entry.report.snrDb, entry.report.timeMs].every(Number.isFinite);
+
+/** Reports are worth little after an hour, so what cannot be read is let go. @param {string} text */
+function readStored(text) {
+  try {
+    const { version, triedMs, waiting } = JSON.parse(text);
+    return version === STORED_VERSION ? { triedMs: Number(triedMs) || 0, waiting: waiting.filter(isEntry) } : null;
+  } catch {
+    return null;
+  }
+}
 
 /**
  * Holds reports until they have been sent, and applies the service's rules on repeats and templates.
@@ -36,6 +59,8 @@ export function createReportQueue({ now, random, software }) {
   let sequence = 0;
   let templatesOwed = TEMPLATE_REPEATS;
   let templatesSentMs = -Infinity;
+  /** When the last batch was sent, or failed. */
+  let triedMs = 0;
 
   /** Once an hour for a call, or after five minutes if something changed. @param {Report} report @param {Report} [last] */
   function isNews(report, last) {
@@ -53,16 +78,32 @@ export function createReportQueue({ now, random, software }) {
     lastSent.forEach((report, key) => nowMs - report.timeMs > HOUR_MS && lastSent.delete(key));
   }
 
+  /** @param {Receiver} receiver @param {Report} report */
+  function add(receiver, report) {
+    const key = `${receiverKey(receiver)} ${report.call}`;
+    const waiting = queued.get(key);
+    if (waiting ? waiting.report.grid || !report.grid : !isNews(report, lastSent.get(key))) return;
+    queued.set(key, { receiver, report });
+    if (queued.size > MAX_QUEUED_REPORTS) queued.delete(/** @type {string} */ (queued.keys().next().value));
+  }
+
   return {
+    add,
     size: () => queued.size,
 
-    /** @param {Receiver} receiver @param {Report} report */
-    add(receiver, report) {
-      const key = `${receiverKey(receiver)} ${report.call}`;
-      const waiting = queued.get(key);
-      if (waiting ? waiting.report.grid || !report.grid : !isNews(report, lastSent.get(key))) return;
-      queued.set(key, { receiver, report });
-      if (queued.size > MAX_QUEUED_REPORTS) queued.delete(/** @type {string} */ (queued.keys().next().value));
+    /** How long the five-minute rule still forbids a batch. The clock may have been set back since the last. */
+    msUntilAllowed: () => Math.max(0, Math.min(MIN_INTERVAL_MS, triedMs + MIN_INTERVAL_MS - now())),
+
+    /** What must outlive the app: the waiting reports, and the time of the last batch. */
+    toText: () => JSON.stringify({ version: STORED_VERSION, triedMs, waiting: [...queued.values()] }),
+
+    /** @param {string} text From `toText`. */
+    restore(text) {
+      const stored = readStored(text);
+      if (!stored) return;
+      triedMs = stored.triedMs;
+      for (const { receiver, report } of stored.waiting) add(receiver, report);
+      forgetOld();
     },
 
     /** The service keeps templates by source address, so a new socket or network is a new start. */
@@ -84,6 +125,7 @@ export function createReportQueue({ now, random, software }) {
       const entries = [...queued].filter(([, entry]) => receiverKey(entry.receiver) === receiverKey(receiver));
       for (let confirmed = true; confirmed && entries.length > 0;) {
         const nowMs = now();
+        triedMs = nowMs;
         // Early enough that the next batch would not come after the hour.
         const withTemplates =
           templatesOwed > 0 || nowMs - templatesSentMs >= HOUR_MS - MIN_INTERVAL_MS - INTERVAL_SPREAD_MS;
