@@ -1,4 +1,4 @@
-import { bandOf, voiceSidebandOf } from '../bands/bands.js';
+import { bandOf } from '../bands/bands.js';
 import { entryForSpot } from '../bands/dialTable.js';
 import { DAY_MS, utcFromDigits } from '../log/record.js';
 import { MIN_OFFSET_HZ, MODE_NAMES } from '../modes.js';
@@ -73,6 +73,8 @@ const VOICE_KHZ = [
 ];
 /** A signal that belongs to no entry of the table is put at least this far into the passband. */
 const LOWEST_PLACE_HZ = 1000;
+/** On a sideband, a carrier that lay on the dial would be silent. */
+const CARRIER_PITCH_HZ = 700;
 
 /** There is no mode field, but skimmers and most people name the mode in the comment. @param {Spot} spot */
 const statedModeOf = ({ comment }) => /\b(FT8|FT4|FT2|CW|SSB|USB|LSB|RTTY)\b/i.exec(comment)?.[1].toUpperCase() ?? null;
@@ -85,11 +87,10 @@ function dialBelow(freqHz) {
 }
 
 /**
- * @typedef {object} SpotTuning
+ * @typedef {object} SpotPlace
  * @property {number} dialHz
  * @property {string | null} mode As the log would have it.
  * @property {import('../modes.js').ModeName} [ourMode]
- * @property {'USB' | 'LSB' | 'CW' | 'RTTY'} [rigMode] For a mode that is not ours.
  * @property {number | null} offsetHz
  */
 
@@ -98,9 +99,10 @@ function dialBelow(freqHz) {
  * passband of a table entry means that entry, unless it names another mode.
  * @param {Spot} spot
  * @param {readonly import('../bands/dialTable.js').BandEntry[]} table
- * @returns {SpotTuning}
+ * @param {string | null} [rigMode] The mode that the radio will be in, if the spot does not change it.
+ * @returns {SpotPlace}
  */
-export function tuningOf(spot, table) {
+export function placeOfSpot(spot, table, rigMode) {
   const { freqHz } = spot;
   const stated = statedModeOf(spot);
   const ours = MODE_NAMES.find(name => name === stated);
@@ -110,9 +112,10 @@ export function tuningOf(spot, table) {
     const dialHz = entry?.dialHz ?? dialBelow(freqHz);
     return { dialHz, mode: ourMode, ourMode, offsetHz: freqHz - dialHz >= MIN_OFFSET_HZ ? freqHz - dialHz : null };
   }
-  const place = { dialHz: freqHz, offsetHz: null };
-  if (stated === 'CW' || stated === 'RTTY') return { ...place, mode: stated, rigMode: stated };
-  if (stated === 'USB' || stated === 'LSB') return { ...place, mode: 'SSB', rigMode: stated };
+  if (stated === 'CW' || stated === 'RTTY') {
+    const side = rigMode?.endsWith('USB') ? 1 : rigMode?.endsWith('LSB') ? -1 : 0;
+    return { dialHz: freqHz - side * CARRIER_PITCH_HZ, mode: stated, offsetHz: side ? CARRIER_PITCH_HZ : null };
+  }
   const isVoice = stated || VOICE_KHZ.some(([low, high]) => freqHz >= 1000 * low && freqHz <= 1000 * high);
-  return isVoice ? { ...place, mode: 'SSB', rigMode: voiceSidebandOf(freqHz) } : { ...place, mode: null };
+  return { dialHz: freqHz, mode: isVoice ? 'SSB' : null, offsetHz: null };
 }

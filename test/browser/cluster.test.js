@@ -11,15 +11,16 @@ import { storedLog } from '../support/log.js';
 import { openTab, press } from '../support/station.js';
 import { startDummyRig } from '../support/rigctld.js';
 import { bindUdp, freeUdpPort } from '../support/udp.js';
+import { startUdpDaemon } from '../support/udpDaemon.js';
 import { waitFor } from '../support/waitFor.js';
 
 const ELEMENTS = fileURLToPath(new URL('fixtures/pskreporter-elements.xml', import.meta.url));
 
-test('a cluster session: login, spots as text with their flags, tuning only with CAT, and a pause offline', async t => {
+test('a cluster session: login, spots as text with their flags, tuning only with CAT, and a pause offline or at Stop', async t => {
   const node = await startNode(t);
   const rig = await startDummyRig();
   t.after(rig.close);
-  const settings = { catKind: 'network', catHost: rig.host, catPort: rig.port };
+  const settings = { catKind: 'network', catHost: rig.host, catPort: rig.port, lanPort: await freeUdpPort() };
   const app = await openApp(t, { cluster: node.port, settings, storage: storedLog([contact()]) });
   const { page } = app;
   const spot = call => page.getByTestId('spot').filter({ hasText: call });
@@ -47,6 +48,16 @@ test('a cluster session: login, spots as text with their flags, tuning only with
   await waitFor(() => node.sockets.size === 0);
   await app.setOnline(true);
   await waitFor(() => node.lines.length === 4);
+
+  await openTab(page, 'Station');
+  await press(page, 'Receive');
+  await press(page, 'Stop');
+  await openTab(page, 'Cluster');
+  await page.getByText('Stop ended the connection to 127.0.0.1').waitFor();
+  await waitFor(() => node.sockets.size === 0);
+  await spot('JA0ZZC').waitFor();
+  await press(page, 'Connect');
+  await waitFor(() => node.lines.length === 6);
   await press(page, 'Disconnect');
   await waitFor(() => node.sockets.size === 0);
 });
@@ -60,7 +71,8 @@ function holdLongWaits() {
   window.endLongWaits = () => held.splice(0).forEach(callback => callback());
 }
 
-test('what a station hears reaches a PSK Reporter socket as IPFIX that ipfixDump parses', async t => {
+test("what a station hears reaches PSK Reporter's socket as IPFIX that ipfixDump parses, and WSJT-X's udp_daemon", async t => {
+  const daemon = await startUdpDaemon(t);
   const service = await bindUdp();
   t.after(() => service.close());
   const lanPort = await freeUdpPort();
@@ -71,6 +83,9 @@ test('what a station hears reaches a PSK Reporter socket as IPFIX that ipfixDump
   const { page } = await openApp(t, { pskReporter: service.address().port, settings });
   await page.evaluate(holdLongWaits);
 
+  await press(page, 'Settings');
+  await page.getByRole('textbox', { name: 'Send WSJT-X messages to' }).fill(`127.0.0.1:${daemon.port}`);
+  await press(page, 'Back');
   await press(page, 'Receive');
   await openTab(page, 'Cluster');
   const toggle = page.getByRole('switch', { name: 'Report to PSK Reporter' });
@@ -97,4 +112,15 @@ test('what a station hears reaches a PSK Reporter socket as IPFIX that ipfixDump
     calls.some((call, index) => decodes.includes(`${call} ${grids[index]}`)),
     `${calls} in\n${decodes}`,
   );
+
+  await daemon.shows(/Dial frequency changed to 14080000\n.*Mode changed to FT4/);
+  await daemon.shows(new RegExp(`Decoded .*${calls[0]}`));
+  await openTab(page, 'Log');
+  await press(page, 'Add');
+  await page.getByRole('textbox', { name: 'Callsign' }).fill('K0ZZB');
+  await press(page, 'Save');
+  await daemon.shows(/Logged K0ZZB .* freq: 14080000 .* my_call: K1ABC/);
+  await openTab(page, 'Station');
+  await press(page, 'Stop');
+  await daemon.shows(/Removed WSJT-X instance/);
 });

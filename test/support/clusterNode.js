@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 
 const SPOTS = [
-  'DX de G4ABC:      7048.5  JA0ZZC       FT4 <script>alert(1)</script>  1200Z',
+  '\x1b[1;32mDX de G4ABC:      7048.5  JA0ZZC       FT4 <script>alert(1)</script>  1200Z\x1b[0m',
   'DX de K1ABC-#:   14074.0  DL1ZZA       FT8 -12dB schöne Grüße         1200Z FN42',
 ];
 

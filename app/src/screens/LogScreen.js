@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { NO_FILTER, searchLog } from 'hamdigi-core/log/search.js';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { NO_FILTER } from 'hamdigi-core/log/search.js';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../components/EmptyState';
 import { ListHeading } from '../components/ListHeading';
 import { LogFilters } from '../components/log/LogFilters';
@@ -14,8 +14,11 @@ import { TextScaleLimit } from '../components/Text';
 import { BAR_TEXT_SCALE, makeStyles, SPACE, useIsLandscape } from '../components/theme';
 import { ROUTES } from '../navigation/routes';
 import { selectChunks, selectLogLoaded, selectLogTotals } from '../redux/log/selectors';
+import { savedDismissed } from '../redux/log/slice';
+import { BandlessNotice, HiddenContactNotice } from './log/ListNotices';
 import { LogActions, TransferState } from './log/LogActions';
 import { MapSection } from './log/MapSection';
+import { useSearch } from './log/useSearch';
 
 /** The tab stays mounted, and must not sort a long log behind the Station screen while a contact is being made. */
 function useChunksWhileFocused() {
@@ -28,32 +31,36 @@ function useChunksWhileFocused() {
 /** @param {import('../navigation/routes').ScreenProps<'Log'>} props */
 export function LogScreen({ navigation }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const styles = useStyles();
   const landscape = useIsLandscape();
   const loaded = useSelector(selectLogLoaded);
   const chunks = useChunksWhileFocused();
   const { count, entityCount, bands, modes } = useSelector(selectLogTotals);
   const [view, setView] = useState(/** @type {'list' | 'map'} */ ('list'));
-  const [typed, setFilter] = useState(NO_FILTER);
-  // The field follows each key at once, and the list when there is time.
-  const filter = useDeferredValue(typed);
+  const [typed, setTyped] = useState(NO_FILTER);
   // The whole log takes the longest to sort, so it is kept for when the search is cleared.
-  const all = useMemo(() => searchLog(chunks, NO_FILTER), [chunks]);
-  const records = useMemo(
-    () => (shallowEqual(filter, NO_FILTER) ? all : searchLog(chunks, filter)),
-    [all, chunks, filter],
-  );
+  const all = useSearch(chunks, loaded ? NO_FILTER : null);
+  const narrowed = useSearch(chunks, typed === NO_FILTER ? null : typed);
+  const found = typed === NO_FILTER ? all : (narrowed ?? all);
   const open = useCallback((/** @type {string} */ id) => navigation.navigate(ROUTES.qso, { id }), [navigation]);
 
-  const heading =
-    records.length < count
-      ? t('log.matches', { n: records.length, total: count })
-      : `${t('log.contacts', { count })} · ${t('log.entities', { count: entityCount })}`;
+  /** @param {import('hamdigi-core/log/search.js').LogFilter} filter */
+  function setFilter(filter) {
+    dispatch(savedDismissed());
+    setTyped(shallowEqual(filter, NO_FILTER) ? NO_FILTER : filter);
+  }
 
   function content() {
-    if (!loaded) return <EmptyState text={t('log.loading')} />;
+    if (!loaded || !found) return <EmptyState text={t('log.loading')} />;
+    const { records, filter } = found;
+    const heading =
+      records.length < count && filter !== NO_FILTER
+        ? t('log.matches', { n: records.length, total: count })
+        : `${t('log.contacts', { count })} · ${t('log.entities', { count: entityCount })}`;
     if (view === 'map') return <MapSection records={records} heading={heading} onOpen={open} />;
     if (count === 0) return <EmptyState icon="log" text={t('log.empty')} />;
+    if (records.length === 0 && filter === NO_FILTER) return <EmptyState text={t('log.loading')} />;
     if (records.length === 0) {
       return (
         <EmptyState
@@ -74,7 +81,7 @@ export function LogScreen({ navigation }) {
       <LogFilters filter={typed} bands={bands} modes={modes} onChange={setFilter} />
     </TextScaleLimit>
   );
-  const actions = <LogActions onAdd={() => navigation.navigate(ROUTES.qso)} />;
+  const actions = <LogActions found={found} onAdd={() => navigation.navigate(ROUTES.qso)} />;
   const views = [
     { value: /** @type {const} */ ('list'), label: t('log.list') },
     { value: /** @type {const} */ ('map'), label: t('log.map.title') },
@@ -97,7 +104,11 @@ export function LogScreen({ navigation }) {
     >
       <View style={[styles.fill, landscape && styles.beside]}>
         {!landscape && filters}
-        <View style={[styles.fill, !landscape && count > 0 && styles.ruled]}>{content()}</View>
+        <View style={[styles.fill, !landscape && count > 0 && styles.ruled]}>
+          {found && <HiddenContactNotice found={found} onFilter={setFilter} />}
+          {found && view === 'list' && <BandlessNotice found={found} onFilter={setFilter} />}
+          {content()}
+        </View>
         {landscape && (
           <ScrollView
             style={styles.side}

@@ -24,9 +24,9 @@ import { useDiscardQuestion } from './useDiscardQuestion';
 /** The contact with this id, or a blank one from the station's state. @param {import('../redux/store').RootState} state @param {string | undefined} id @param {number} nowMs @returns {Contact} */
 function contactToEdit(state, id, nowMs) {
   const found = id ? findRecord(selectChunks(state), id) : null;
-  const { callsign, locator } = selectSettings(state);
+  const { callsign, locator, park } = selectSettings(state);
   const freqHz = selectIsNotLive(state) ? null : selectDialHz(state);
-  return found?.record ?? blankQso({ nowMs, mode: selectMode(state), freqHz, callsign, locator });
+  return found?.record ?? blankQso({ nowMs, mode: selectMode(state), freqHz, callsign, locator, park });
 }
 
 /** @param {import('../navigation/routes').ScreenProps<'Qso'>} props */
@@ -43,8 +43,9 @@ export function QsoScreen({ navigation, route }) {
   const [finished, setFinished] = useState(false);
   const { id } = before;
   const { qso, errors } = applyDraft(before, draft, utcNow());
+  const isEdited = !shallowEqual(draft, toDraft(before));
 
-  usePreventRemove(!finished && !shallowEqual(draft, toDraft(before)), ({ data }) => askToDiscard(data.action));
+  usePreventRemove(!finished && isEdited, ({ data }) => askToDiscard(data.action));
   useEffect(() => {
     if (finished) navigation.goBack();
   }, [finished, navigation]);
@@ -55,7 +56,12 @@ export function QsoScreen({ navigation, route }) {
     setFinished(true);
   }
 
-  const save = () => (qso ? finishWith(id ? qsoEdited({ ...qso, id }) : qsoAdded(qso)) : setSaveTried(true));
+  function save() {
+    if (!qso) setSaveTried(true);
+    else if (!id) finishWith(qsoAdded(qso));
+    else if (isEdited) finishWith(qsoEdited({ ...qso, id }));
+    else setFinished(true);
+  }
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { parseAddress } from 'hamdigi-core/address.js';
 import { parseLocator } from 'hamdigi-core/locator.js';
+import { parsePark } from 'hamdigi-core/log/park.js';
 import { PRODUCT } from 'hamdigi-core/product.js';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { Segmented } from '../components/Segmented';
 import { Select } from '../components/Select';
 import { Text } from '../components/Text';
 import { selectClockProblem } from '../redux/clock/selectors';
+import { selectHasLoggerFailed } from '../redux/logger/selectors';
 import { LANGUAGES } from '../redux/settings/i18n';
 import { selectDevice, selectSettings } from '../redux/settings/selectors';
 import { clearDataConfirmed, settingsChanged } from '../redux/settings/slice';
@@ -25,6 +27,9 @@ import { useDiscardQuestion } from './useDiscardQuestion';
 /** @param {string} text */
 const parseServer = text => (parseAddress(text, 1) ? text.trim().toLowerCase() : null);
 
+/** For a setting that is off while it is empty. @param {(text: string) => string | null} parse */
+const orEmpty = parse => (/** @type {string} */ text) => text.trim() && parse(text);
+
 /** @param {import('../navigation/routes').ScreenProps<'Settings'>} props */
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -32,17 +37,20 @@ export function SettingsScreen({ navigation }) {
   const settings = useSelector(selectSettings);
   const { canLockOrientation } = useSelector(selectDevice);
   const clockProblem = useSelector(selectClockProblem);
+  const loggerFailed = useSelector(selectHasLoggerFailed);
   const [askingToClear, setAskingToClear] = useState(false);
   const [askToDiscard, discardQuestion] = useDiscardQuestion();
   const callsign = useRef(/** @type {Draft | null} */ (null));
   const locator = useRef(/** @type {Draft | null} */ (null));
+  const park = useRef(/** @type {Draft | null} */ (null));
+  const loggerAddress = useRef(/** @type {Draft | null} */ (null));
   const ntpServer = useRef(/** @type {Draft | null} */ (null));
 
   // Back, on a phone, takes the screen away without a blur.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', event => {
-        const saved = [callsign, locator, ntpServer].map(field => field.current?.finish());
+        const saved = [callsign, locator, park, ntpServer, loggerAddress].map(field => field.current?.finish());
         if (!saved.includes(false)) return;
         event.preventDefault();
         askToDiscard(event.data.action);
@@ -92,6 +100,18 @@ export function SettingsScreen({ navigation }) {
             style={{ flex: 2 }}
           />
         </FieldRow>
+        <SettingField
+          mono
+          autoCapitalize="characters"
+          clearButtonMode="always"
+          label={t('log.form.park')}
+          hint={t('log.park.hint')}
+          ref={park}
+          value={settings.park}
+          parse={orEmpty(parsePark)}
+          invalidText={t('log.invalid.park')}
+          onSave={save('park')}
+        />
       </Section>
       <Section title={t('settings.display')}>
         <Select
@@ -116,6 +136,19 @@ export function SettingsScreen({ navigation }) {
           onSave={save('ntpServer')}
         />
         {clockProblem && <Banner tone="warn" text={t(`clock.error.${clockProblem}`)} />}
+      </Section>
+      <Section title={t('logger.title')}>
+        <SettingField
+          inputMode="url"
+          label={t('logger.address')}
+          hint={t('logger.hint')}
+          ref={loggerAddress}
+          value={settings.loggerAddress}
+          parse={orEmpty(parseServer)}
+          invalidText={t('common.invalidHost')}
+          onSave={save('loggerAddress')}
+        />
+        {loggerFailed && <Banner tone="warn" text={t('logger.error.notSent')} />}
       </Section>
       <Section title={t('settings.data')}>
         <Text variant="small" color="muted">

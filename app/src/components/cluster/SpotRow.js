@@ -11,8 +11,8 @@ import { Touchable } from '../Touchable';
 
 /** @typedef {import('hamdigi-core/cluster/spot.js').Spot} Spot */
 
-/** @param {{spot: Spot, newEntity: boolean, newCall: boolean, tuned: boolean, onPress?: (spot: Spot) => void}} props */
-function Row({ spot, newEntity, newCall, tuned, onPress }) {
+/** @param {{spot: Spot, newEntity: boolean, newCall: boolean, isHere: boolean, onPress?: (spot: Spot) => void}} props */
+function Row({ spot, newEntity, newCall, isHere, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const news = (newEntity && t('station.want.dxcc')) || (newCall && t('station.newCall'));
@@ -22,7 +22,7 @@ function Row({ spot, newEntity, newCall, tuned, onPress }) {
       role={onPress && 'button'}
       disabled={!onPress}
       onPress={() => onPress?.(spot)}
-      style={({ pressed }) => [styles.row, tuned && styles.tuned, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, isHere && styles.isHere, pressed && styles.pressed]}
     >
       <View style={styles.line}>
         <Text variant="call" numberOfLines={1} style={styles.shrinking}>
@@ -31,7 +31,7 @@ function Row({ spot, newEntity, newCall, tuned, onPress }) {
         <Text variant="small" color={newEntity ? 'accent' : 'muted'} numberOfLines={1} style={styles.filler}>
           {lookupDxcc(spot.dxCall)?.name}
         </Text>
-        <Text variant={tuned ? 'monoBold' : 'mono'}>{formatMhz(spot.freqHz)}</Text>
+        <Text variant={isHere ? 'monoBold' : 'mono'}>{formatMhz(spot.freqHz)}</Text>
       </View>
       <View style={styles.line}>
         {news && <Tag label={news} color={newEntity ? 'accent' : 'muted'} />}
@@ -65,7 +65,7 @@ const useStyles = makeStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  tuned: { backgroundColor: colors.highlight },
+  isHere: { backgroundColor: colors.highlight },
   pressed: { backgroundColor: colors.pressed },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
   shrinking: { flexShrink: 1 },

@@ -10,12 +10,25 @@ import { SPACE } from '../theme';
 /** @param {{result: Result, onClose: () => void}} props */
 export function ImportResultDialog({ result, onClose }) {
   const { t } = useTranslation();
-  const { addedCount, duplicateCount, recordCount, skipped, error, stopped } = result;
+  const { addedCount, duplicateCount, recordCount, skipped, flawed, error, stopped } = result;
   const counts = {
     added: addedCount,
     duplicates: duplicateCount,
     skipped: skipped.reduce((sum, { count }) => sum + count, 0),
   };
+
+  /** @param {import('hamdigi-core/adif/importer.js').Remark} remark @param {string} text @param {object} [style] */
+  const line = ({ reason, count, first }, text, style) => (
+    <View key={reason} style={[styles.line, style]}>
+      <Text variant="small" color="muted" style={styles.name}>
+        {`${text} (#${first.join(', #')}${count > first.length ? ' …' : ''})`}
+      </Text>
+      <Text variant="mono" color="muted">
+        {count}
+      </Text>
+    </View>
+  );
+
   return (
     <ConfirmDialog
       visible
@@ -31,16 +44,8 @@ export function ImportResultDialog({ result, onClose }) {
             <Text variant="call">{count}</Text>
           </View>
         ))}
-      {skipped.map(({ reason, count, first }) => (
-        <View key={reason} style={[styles.line, styles.reason]}>
-          <Text variant="small" color="muted" style={styles.name}>
-            {`${t(`log.skip.${reason}`)} (#${first.join(', #')}${count > first.length ? ' …' : ''})`}
-          </Text>
-          <Text variant="mono" color="muted">
-            {count}
-          </Text>
-        </View>
-      ))}
+      {skipped.map(remark => line(remark, t(`log.skip.${remark.reason}`), styles.reason))}
+      {flawed && line(flawed, t('log.import.flawed'))}
       {(stopped || !!error) && recordCount > 0 && (
         <Text variant="small" color="muted">
           {t('log.import.resume')}

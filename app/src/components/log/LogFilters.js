@@ -1,3 +1,4 @@
+import { NO_BAND } from 'hamdigi-core/log/search.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../Field';
@@ -16,7 +17,10 @@ export function LogFilters({ filter, bands, modes, onChange }) {
   /** @param {'band' | 'mode'} field @param {string[]} names */
   function choice(field, names) {
     const chosen = filter[field];
-    const options = [...new Set(chosen ? [...names, chosen] : names)].map(name => ({ value: name, label: name }));
+    const options = [...new Set(chosen ? [...names, chosen] : names)].map(name => ({
+      value: name,
+      label: field === 'band' && name === NO_BAND ? t('log.bandless.filter') : name,
+    }));
     return (
       <Select
         label={t(`common.${field}`)}

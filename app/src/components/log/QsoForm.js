@@ -1,7 +1,8 @@
 import { BAND_NAMES } from 'hamdigi-core/bands/bands.js';
 import { lookupDxcc } from 'hamdigi-core/dxcc/lookup.js';
 import { MAX_NOTES_LENGTH } from 'hamdigi-core/log/draft.js';
-import { MODE_NAMES } from 'hamdigi-core/modes.js';
+import { FORM_MODES } from 'hamdigi-core/log/modeNames.js';
+import { canHavePark } from 'hamdigi-core/log/park.js';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Field } from '../Field';
@@ -13,7 +14,6 @@ import { SPACE } from '../theme';
 /** @typedef {import('hamdigi-core/log/draft.js').DraftField} DraftField */
 /** @typedef {Partial<import('../Field').FieldProps>} InputProps */
 
-const MODES = [...MODE_NAMES, 'SSB', 'CW', 'FM', 'AM', 'RTTY'];
 /** @type {Partial<Record<DraftField, string>>} */
 const COMMON_LABELS = { call: 'common.callsign', grid: 'common.locator', band: 'common.band', mode: 'common.mode' };
 /** @type {Partial<Record<import('hamdigi-core/log/draft.js').DraftError, string>>} */
@@ -24,6 +24,9 @@ const CAPITALS = { autoCapitalize: 'characters' };
 /** Digits with a minus and a separator. @type {InputProps} */
 const FIGURES = { keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' }) };
 
+/** @type {InputProps} */
+const PROSE = { mono: false, multiline: true, autoCapitalize: 'sentences', style: undefined };
+
 /**
  * @param {object} props
  * @param {import('hamdigi-core/log/draft.js').Draft} props.draft
@@ -33,6 +36,10 @@ const FIGURES = { keyboardType: Platform.select({ ios: 'numbers-and-punctuation'
  */
 export function QsoForm({ draft, errors, before, onEdit }) {
   const { t } = useTranslation();
+  const hasPark = canHavePark(before.extra);
+  const others = Object.entries(before.extra ?? {}).filter(
+    ([name]) => name !== 'COMMENT' && !(hasPark && ['MY_SIG', 'MY_SIG_INFO'].includes(name)),
+  );
 
   /** @param {DraftField} field */
   function labelled(field) {
@@ -72,7 +79,7 @@ export function QsoForm({ draft, errors, before, onEdit }) {
         </FieldRow>
         <FieldRow>
           {choice('band', BAND_NAMES)}
-          {choice('mode', MODES)}
+          {choice('mode', FORM_MODES)}
         </FieldRow>
         <FieldRow>
           {input('freq', { inputMode: 'decimal' })}
@@ -82,18 +89,22 @@ export function QsoForm({ draft, errors, before, onEdit }) {
           {input('start', FIGURES)}
           {input('end', FIGURES)}
         </FieldRow>
-        {input('notes', { mono: false, multiline: true, autoCapitalize: 'sentences', style: undefined })}
+        {input('notes', PROSE)}
+        {!!before.extra?.COMMENT && input('comment', PROSE)}
       </View>
       <Section title={t('log.form.station')}>
         <FieldRow>
           {input('stationCall', CAPITALS)}
           {input('myGrid', CAPITALS)}
         </FieldRow>
-        {input('operator', { ...CAPITALS, style: undefined })}
+        <FieldRow>
+          {input('operator', CAPITALS)}
+          {hasPark && input('park', CAPITALS)}
+        </FieldRow>
       </Section>
-      {before.extra && (
+      {others.length > 0 && (
         <Section title={t('log.form.extra')}>
-          {Object.entries(before.extra).map(([name, value]) => (
+          {others.map(([name, value]) => (
             <FieldRow key={name}>
               <Text variant="mono" color="muted" style={styles.cell}>
                 {name}

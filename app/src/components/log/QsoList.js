@@ -70,7 +70,7 @@ const QsoRow = memo(function QsoRow(
           {moment.utc(record.startMs).format('YYYY-MM-DD HH:mm')}
         </Text>
         <Text variant="figure" color="muted" style={styles.grid}>
-          {grid}
+          {grid?.slice(0, 6)}
         </Text>
         {!!(rstSent || rstRcvd) && (
           <Text

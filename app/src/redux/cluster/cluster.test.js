@@ -1,10 +1,11 @@
+import { goOnAir, wait } from '../../../test/onAir';
 import { pass, startApp } from '../../../test/startApp';
 import { demoPressed, receivePressed, sessionStarted, stopPressed } from '../connection/slice';
 import { rigRead } from '../rig/slice';
 import { clearDataConfirmed } from '../settings/slice';
-import { selectMode, selectRxOffsetHz } from '../modem/selectors';
-import { selectCluster, selectNetworkPause, selectSpotTuneRefusal } from './selectors';
-import { clusterConnectPressed, clusterDisconnectPressed, spotTapped } from './slice';
+import { selectIsVoice, selectMode, selectRxOffsetHz } from '../modem/selectors';
+import { selectCluster, selectNetworkPause, selectSpotRefusal } from './selectors';
+import { clusterConnectPressed, clusterDisconnectPressed, clusterResumed, spotTapped } from './slice';
 
 const NODE = { host: 'node.test', port: 7300, login: 'G9ZZA' };
 const spotLine = (call, kHz = 14074, time = 1200) => `DX de K1ABC: ${kHz} ${call} FT8 ${time}Z\r\n`;
@@ -91,11 +92,38 @@ test('Stop ends the connection, unless it was the demo that stopped', async () =
   expect([tcp.peers.size, tcp.attempts.length]).toEqual([0, 2]);
 });
 
+test.each([
+  ['Receive', receivePressed()],
+  ['Connect', clusterResumed()],
+])('after Stop the spots stay and the state says why, until %s', async (_, action) => {
+  const { app, node, tcp, state } = await connect();
+  node.say(spotLine('JA0ZZC'));
+  await app.dispatch(receivePressed());
+  await app.dispatch(stopPressed());
+  expect([state().status, state().spots.length, tcp.peers.size]).toEqual(['stopped', 1, 0]);
+  await app.dispatch(action);
+  expect([state().status, state().spots.length, tcp.peers.size]).toEqual(['connected', 1, 1]);
+});
+
+test('a tap puts the radio where the spot can be heard, in its mode', async () => {
+  const app = await goOnAir();
+  async function tap(freqHz, comment) {
+    app.dispatch(spotTapped({ freqHz, comment }));
+    await wait(2000);
+    const { dialHz, rigMode } = app.state().rig.reading;
+    return [dialHz, rigMode, app.select(selectIsVoice)];
+  }
+  expect(await tap(7155000, 'ssb')).toEqual([7155000, 'PKTLSB', true]);
+  expect(await tap(14020000, 'CW')).toEqual([14019300, 'PKTUSB', true]);
+  expect(await tap(14088500, 'FT8')).toEqual([14087000, 'PKTUSB', false]);
+  expect([app.select(selectRxOffsetHz), app.radio.keyings]).toEqual([1500, 0]);
+});
+
 test('a spot is only shown without CAT, and with CAT moves the receiver to it', async () => {
   const { app } = await connect();
   const spot = { freqHz: 14074800, comment: '' };
   await app.dispatch(spotTapped({ freqHz: 7048000, comment: 'FT4' }));
-  expect([app.select(selectSpotTuneRefusal), app.select(selectMode), app.select(selectRxOffsetHz)]).toEqual([
+  expect([app.select(selectSpotRefusal), app.select(selectMode), app.select(selectRxOffsetHz)]).toEqual([
     'noCat',
     'FT8',
     1500,

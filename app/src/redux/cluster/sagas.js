@@ -1,21 +1,22 @@
 import { isDialInRange } from 'hamdigi-core/bands/frequencyText.js';
 import { clusterRetryMs, createClusterSession } from 'hamdigi-core/cluster/session.js';
-import { tuningOf } from 'hamdigi-core/cluster/spot.js';
+import { placeOfSpot } from 'hamdigi-core/cluster/spot.js';
 import { buffers, channel } from 'redux-saga';
-import { call, cancel, fork, flush, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { call, flush, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { selectIsDemo } from '../connection/selectors';
 import { stopPressed } from '../connection/slice';
-import { selectDialTable } from '../rig/selectors';
+import { selectDialTable, selectRightRigMode, selectRigMode } from '../rig/selectors';
 import { dialRequested } from '../rig/slice';
-import { rxOffsetMoved } from '../modem/slice';
-import { waitUntil } from '../effects';
-import { selectActiveNode, selectSpotTuneRefusal } from './selectors';
+import { selectIsVoice } from '../modem/selectors';
+import { rxOffsetMoved, voiceChosen } from '../modem/slice';
+import { follow } from '../effects';
+import { selectActiveNode, selectSpotRefusal } from './selectors';
 import {
   clusterAttempted,
-  clusterDisconnectPressed,
   clusterLoggedIn,
   clusterLost,
   clusterRefused,
+  clusterStopped,
   spotsHeard,
   spotTapped,
 } from './slice';
@@ -105,26 +106,25 @@ function* stayConnected(node) {
 }
 
 /** @param {ReturnType<typeof spotTapped>} action @returns {Saga} */
-function* tuneToSpot({ payload: spot }) {
-  const { dialHz, ourMode, offsetHz } = tuningOf(spot, yield select(selectDialTable));
-  if ((yield select(selectSpotTuneRefusal)) || !isDialInRange(dialHz)) return;
+function* goToSpot({ payload: spot }) {
+  const state = yield select();
+  const rigMode = selectIsVoice(state) ? selectRightRigMode(state, spot.freqHz) : selectRigMode(state);
+  const { dialHz, mode, ourMode, offsetHz } = placeOfSpot(spot, selectDialTable(state), rigMode);
+  if (selectSpotRefusal(state) || !isDialInRange(dialHz)) return;
+  // With Voice chosen, a move of the dial sets the sideband too.
+  if (mode === 'SSB' && !selectIsVoice(state)) yield put(voiceChosen(true));
   yield put(dialRequested({ dialHz, mode: ourMode }));
   if (offsetHz !== null) yield put(rxOffsetMoved(offsetHz));
 }
 
 /** Stop leaves no socket open. Stopping the demo only ends the pause that the demo caused. @returns {Saga} */
-function* disconnectOnStop() {
-  if (!(yield select(selectIsDemo))) yield put(clusterDisconnectPressed());
+function* stopWithStation() {
+  if (!(yield select(selectIsDemo))) yield put(clusterStopped());
 }
 
 /** @returns {Saga} */
 export default function* clusterSaga() {
-  yield takeEvery(spotTapped.match, tuneToSpot);
-  yield takeEvery(stopPressed.match, disconnectOnStop);
-  while (true) {
-    const node = yield select(selectActiveNode);
-    const task = node && (yield fork(stayConnected, node));
-    yield call(waitUntil, state => selectActiveNode(state) !== node);
-    if (task) yield cancel(task);
-  }
+  yield takeEvery(spotTapped.match, goToSpot);
+  yield takeEvery(stopPressed.match, stopWithStation);
+  yield* follow(selectActiveNode, stayConnected);
 }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { tuningOf } from 'hamdigi-core/cluster/spot.js';
+import { placeOfSpot } from 'hamdigi-core/cluster/spot.js';
 import { selectIsDemo, selectIsListenOnly, selectNetwork } from '../connection/selectors';
 import { selectIsKeyed } from '../ptt/selectors';
 import { selectCanMoveDial, selectDialTable } from '../rig/selectors';
@@ -17,10 +17,10 @@ export function selectNetworkPause(/** @type {RootState} */ state) {
 
 /** The node that there should be a connection to right now. */
 export const selectActiveNode = (/** @type {RootState} */ state) =>
-  selectNetworkPause(state) ? null : state.cluster.node;
+  selectNetworkPause(state) || state.cluster.status === 'stopped' ? null : state.cluster.node;
 
-/** Why a tap on a spot does not tune. */
-export function selectSpotTuneRefusal(/** @type {RootState} */ state) {
+/** Why a tap on a spot does not move the dial. */
+export function selectSpotRefusal(/** @type {RootState} */ state) {
   if (selectIsListenOnly(state)) return 'listenOnly';
   if (!selectCanMoveDial(state)) return 'noCat';
   return selectIsKeyed(state) ? 'transmitting' : null;
@@ -28,5 +28,5 @@ export function selectSpotTuneRefusal(/** @type {RootState} */ state) {
 
 export const selectSpotRows = createSelector(
   [(/** @type {RootState} */ state) => state.cluster.spots, selectDialTable],
-  (spots, table) => spots.map(spot => ({ key: spotKey(spot), kind: 'spot', spot, tuning: tuningOf(spot, table) })),
+  (spots, table) => spots.map(spot => ({ key: spotKey(spot), kind: 'spot', spot, place: placeOfSpot(spot, table) })),
 );

@@ -1,5 +1,6 @@
 import { createAction, createSlice, original } from '@reduxjs/toolkit';
 import { bandOf } from 'hamdigi-core/bands/bands.js';
+import { sessionStarted } from '../connection/slice';
 
 /** @typedef {import('hamdigi-core/cluster/spot.js').Spot} Spot */
 /** @typedef {import('hamdigi-core/cluster/session.js').Refusal | 'unknownHost' | 'unreachable' | 'silent' | 'closed'} ClusterProblem */
@@ -17,11 +18,16 @@ export const spotKey = ({ dxCall, freqHz }) => `${dxCall} ${bandOf(freqHz) ?? fr
 const initialState = {
   /** The node that the operator wants to be connected to. */
   node: /** @type {Node | null} */ (null),
-  status: /** @type {'connecting' | 'connected' | 'waiting'} */ ('connecting'),
+  status: /** @type {'connecting' | 'connected' | 'waiting' | 'stopped'} */ ('connecting'),
   problem: /** @type {ClusterProblem | null} */ (null),
   /** Newest first. */
   spots: /** @type {Spot[]} */ ([]),
 };
+
+/** @param {typeof initialState} state */
+function resume(state) {
+  if (state.status === 'stopped') state.status = 'connecting';
+}
 
 const slice = createSlice({
   name: 'cluster',
@@ -30,6 +36,11 @@ const slice = createSlice({
     clusterConnectPressed: (_, /** @type {Action<Node>} */ { payload }) => ({ ...initialState, node: payload }),
     clusterDisconnectPressed: () => initialState,
     clusterRefused: (_, /** @type {Action<ClusterProblem>} */ { payload }) => ({ ...initialState, problem: payload }),
+    /** The node and its spots are kept for the next Receive. */
+    clusterStopped(state) {
+      if (state.node) Object.assign(state, { status: 'stopped', problem: null });
+    },
+    clusterResumed: resume,
     clusterAttempted(state) {
       state.status = 'connecting';
     },
@@ -47,12 +58,16 @@ const slice = createSlice({
       state.spots = all.filter(spot => seen.size < seen.add(spotKey(spot)).size).slice(0, MAX_SPOTS);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(sessionStarted, (state, { payload: type }) => (type === 'demo' ? state : resume(state))),
 });
 
 export const {
   clusterConnectPressed,
   clusterDisconnectPressed,
   clusterRefused,
+  clusterStopped,
+  clusterResumed,
   clusterAttempted,
   clusterLoggedIn,
   clusterLost,

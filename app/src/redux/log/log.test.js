@@ -1,11 +1,15 @@
 import { qsoToAdif } from 'hamdigi-core/adif/writer.js';
 import { encodeChunk } from 'hamdigi-core/log/chunks.js';
 import { contact } from 'hamdigi-core/log/fixtures/contacts.js';
+import released from 'hamdigi-core/log/fixtures/ceee68a/storage.json';
+import { NO_FILTER } from 'hamdigi-core/log/search.js';
 import { createFakeServices } from '../../../test/fakeServices';
 import { pass, startApp } from '../../../test/startApp';
 import { clearDataConfirmed } from '../settings/slice';
 import { selectChunks, selectLog, selectNewFlags } from './selectors';
 import {
+  bandGiven,
+  codePageAnswered,
   demoSaveAnswered,
   exportPressed,
   importPressed,
@@ -13,6 +17,7 @@ import {
   qsoCompleted,
   qsoDeleted,
   qsoEdited,
+  recoveryDismissed,
   saveRetried,
 } from './slice';
 
@@ -100,7 +105,7 @@ test('a failed write is shown, keeps the contact, and is retried by hand and by 
 
 test.each([
   ['unreadable', '{"version":1,"rows":[["cut'],
-  ['newer', '{"version":2,"records":[]}'],
+  ['newer', '{"version":3,"records":[]}'],
 ])('%s data is reported and never written over', async (fault, text) => {
   const app = await startApp({
     services: servicesWith([
@@ -126,9 +131,9 @@ test('a demo contact is saved only if confirmed, and is then neither worked nor 
   expect(recordsOf(await restart(app))).toMatchObject([{ call: 'JA0ZZC', demo: true }]);
   expect(isNew(app, 'JA0ZZC')).toEqual({ newEntity: true, newCall: true });
   await app.dispatch(completed('VK9ZZD'));
-  await app.dispatch(exportPressed());
+  await app.dispatch(exportPressed({ scope: 'all' }));
   const [{ name, text }] = app.services.files.shared;
-  expect([name, text.match(/<CALL:\d+>\w+/g)]).toEqual(['hamdigi-2027-01-05.adi', ['<CALL:6>VK9ZZD']]);
+  expect([name, text.match(/<CALL:\d+>\w+/g)]).toEqual(['G9ZZA-20240610.adi', ['<CALL:6>VK9ZZD']]);
 });
 
 test.each([
@@ -201,7 +206,117 @@ test('a fault in the middle of an import loses nothing, and leaves Import usable
 test('clearing all data removes the copy that an export left', async () => {
   const app = await startApp();
   await app.dispatch(completed('K0ZZB'));
-  await app.dispatch(exportPressed());
+  await app.dispatch(exportPressed({ scope: 'all' }));
   await app.dispatch(clearDataConfirmed());
   expect(app.services.files.shared).toEqual([]);
+});
+
+const servicesWithLog = (...records) => servicesWith([['log.first', encodeChunk(records)]]);
+
+/** Exports, and gives the calls in the file. */
+async function exportedCalls(app, scope, filter) {
+  await app.dispatch(exportPressed({ scope, filter }));
+  return app.services.files.shared.at(-1).text.match(/(?<=<CALL:\d+>)\w+/g) ?? [];
+}
+
+test('"since the last export" holds what was made or changed after it, across a restart and a clock set back', async () => {
+  const app = await startApp({ services: servicesWithLog(contact({ call: 'K1ZZ' }), contact({ call: 'K2ZZ' })) });
+  await app.dispatch(completed('K3ZZ'));
+  expect(await exportedCalls(app, 'all')).toEqual(['K1ZZ', 'K2ZZ', 'K3ZZ']);
+  expect(await exportedCalls(app, 'since')).toEqual([]);
+
+  const again = await restart(app);
+  jest.setSystemTime(Date.now() - 3600_000);
+  await again.dispatch(completed('K4ZZ'));
+  await again.dispatch(qsoEdited({ ...recordsOf(again)[1], notes: 'Grüße' }));
+  pickFileOf(again, 1);
+  await again.dispatch(importPressed());
+  expect(await exportedCalls(again, 'shown', { ...NO_FILTER, text: 'k4' })).toEqual(['K4ZZ']);
+  expect(await exportedCalls(again, 'since')).toEqual(['K2ZZ', 'K4ZZ']);
+  expect(again.select(selectLog).exportResult).toEqual({ name: 'G9ZZA-20240610.adi', count: 2, respeltCount: 1 });
+  expect(await exportedCalls(again, 'since')).toEqual([]);
+});
+
+test('an export that is dismissed or fails is not the last, and a contact made during one is in the next', async () => {
+  const app = await startApp({ services: servicesWithLog(contact()) });
+  const { files, time } = app.services;
+  const share = jest.spyOn(files, 'share').mockImplementationOnce(() => time.sleep(9000));
+  await app.dispatch(exportPressed({ scope: 'all' }));
+  await app.dispatch(completed('K0ZZB'));
+  await pass(9000);
+  share.mockResolvedValueOnce(false).mockRejectedValueOnce(new Error('full'));
+  for (const exporting of ['no', 'failed']) {
+    await app.dispatch(exportPressed({ scope: 'all' }));
+    expect(app.select(selectLog)).toMatchObject({ exporting, exportResult: null });
+  }
+  expect(await exportedCalls(app, 'since')).toEqual(['K0ZZB']);
+});
+
+test.each([
+  ['windows-1251', 1001],
+  [null, 0],
+])('a file that turns out not to be UTF-8 stores nothing until it is answered with %s', async (codePage, count) => {
+  const app = await startApp();
+  const { files } = app.services;
+  pickFileOf(app, 1000);
+  const last = qsoToAdif(contact({ extra: { QTH: 'TVER.' } })).replace('TVER.', '\xd2\xe2\xe5\xf0\xfc');
+  files.toPick.bytes = Uint8Array.from(Buffer.concat([files.toPick.bytes, Buffer.from(last, 'latin1')]));
+  await app.dispatch(importPressed());
+  expect([app.select(selectLog).importSample, logKeys(app.services)]).toEqual([expect.any(String), []]);
+  await app.dispatch(codePageAnswered(codePage));
+  expect([recordsOf(app).length, recordsOf(app).at(-1)?.extra.QTH]).toEqual([count, codePage ? 'Тверь' : undefined]);
+  expect(app.select(selectLog)).toMatchObject({ importSample: null, importProgress: null });
+});
+
+test('a chunk cut short by two bytes gives its 200 contacts, says so until that is seen, and its text is kept', async () => {
+  const text = encodeChunk(Array.from({ length: 200 }, () => contact())).slice(0, -2);
+  const first = await startApp({ services: servicesWith([['log.cut', text]]) });
+  const app = await restart(first);
+  expect([recordsOf(app).length, app.select(selectLog).recoveredCount]).toEqual([200, 200]);
+  await app.dispatch(recoveryDismissed());
+  const again = await restart(app);
+  expect([recordsOf(again).length, again.select(selectLog).recoveredCount]).toEqual([200, 0]);
+  expect([...again.services.storage.data].filter(([, value]) => value === text)).toEqual([
+    [expect.stringMatching(/^damagedLog\./), text],
+  ]);
+});
+
+test('a damaged chunk is not written over until its text has a copy', async () => {
+  const text = encodeChunk([contact(), contact({ call: 'K0ZZB' })]).slice(0, -9);
+  const app = await startApp({ services: servicesWith([['log.cut', text]]) });
+  const { storage } = app.services;
+  jest.spyOn(storage, 'set').mockRejectedValueOnce(new Error('full'));
+  await app.dispatch(qsoDeleted(recordsOf(app)[0].id));
+  expect(storage.data.get('log.cut')).toBe(text);
+  await pass(5000);
+  expect([logKeys(app.services), [...storage.data.values()].includes(text)]).toEqual([[], true]);
+});
+
+test('many contacts are given a band at once, and then count as worked', async () => {
+  const records = [
+    contact({ band: null, freqHz: null }),
+    contact({ band: null, freqHz: 27555000 }),
+    contact({ band: null, freqHz: null }),
+    contact({ band: '40m', freqHz: null }),
+  ];
+  const app = await startApp({
+    services: servicesWith(records.map(record => [`log.${record.id}`, encodeChunk([record])])),
+  });
+  expect(isNew(app, 'DL1ZZA').newCall).toBe(true);
+  await app.dispatch(bandGiven({ ids: [0, 1, 3].map(index => records[index].id), band: '20m' }));
+  expect(isNew(app, 'DL1ZZA').newCall).toBe(false);
+  expect(recordsOf(await restart(app))).toMatchObject([
+    { band: '20m' },
+    { band: '20m', freqHz: null, extra: { APP_HAMDIGI_UNREAD_FREQ: '27.555' } },
+    { band: null },
+    { band: '40m' },
+  ]);
+});
+
+test('opening a log stored by ceee68a writes nothing, and a save keeps all of it', async () => {
+  const app = await startApp({ services: servicesWith(Object.entries(released)) });
+  expect([recordsOf(app).length, app.select(selectLog).readFault]).toEqual([25, null]);
+  expect(Object.fromEntries(app.services.storage.data)).toMatchObject(released);
+  await app.dispatch(completed('K9ZZ'));
+  expect(recordsOf(await restart(app))).toEqual(recordsOf(app));
 });

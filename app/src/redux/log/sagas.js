@@ -1,32 +1,28 @@
-import { summaryOf } from 'hamdigi-core/log/summary.js';
 import { all, call, cancel, fork, getContext, put, race, select, take, takeLeading } from 'redux-saga/effects';
+import { waitUntil } from '../effects';
 import { toServiceError } from '../services/serviceError';
 import { dataCleared } from '../settings/slice';
-import { exportLog, importFile } from './adif';
+import { exportLog } from './exporting';
+import { importFile } from './importing';
 import { selectLog } from './selectors';
 import {
   chunkWritten,
-  demoSaveAnswered,
   exportPressed,
   importPressed,
   logLoaded,
   logNotListed,
-  qsoAdded,
-  qsoCompleted,
-  qsoDeleted,
-  qsoEdited,
+  originalKept,
   saveRetried,
   writeFailed,
 } from './slice';
-import { listChunks, readChunk, writeChunk } from './stored';
+import { keepOriginal, listChunks, readChunk, readExportedMs, writeChunk } from './stored';
 
 /** @typedef {import('redux-saga').SagaIterator} Saga */
 /** @typedef {import('../services/types').Services} Services */
 
-/** Few enough that the screen is drawn between one group and the next. */
+/** Each is decoded as it arrives, and the screen is drawn in between. */
 const CHUNKS_PER_READ = 8;
 const RETRY_MS = 5000;
-const CHANGES = [qsoCompleted, demoSaveAnswered, qsoAdded, qsoEdited, qsoDeleted].map(({ type }) => type);
 
 /** @returns {import('redux-saga').SagaIterator<string[]>} */
 function* listUntilAnswered() {
@@ -51,20 +47,22 @@ function* load() {
   const chunks = {};
   /** @type {import('./slice').ChunkFault | null} */
   let fault = null;
+  const damaged = [];
+  const exportedMs = yield call(readExportedMs, storage);
   for (let at = 0; at < ids.length; at += CHUNKS_PER_READ) {
     const group = ids.slice(at, at + CHUNKS_PER_READ);
     /** @type {Awaited<ReturnType<typeof readChunk>>[]} */
     const read = yield all(group.map(id => call(readChunk, storage, id)));
-    for (const [index, chunk] of read.entries()) {
-      if (typeof chunk === 'string') {
-        fault = fault === 'newer' ? fault : chunk;
+    for (const [index, result] of read.entries()) {
+      if (typeof result === 'string') {
+        fault = fault === 'newer' ? fault : result;
       } else {
-        summaryOf(chunk);
-        chunks[group[index]] = chunk;
+        chunks[group[index]] = result.chunk;
+        if (result.isDamaged) damaged.push(group[index]);
       }
     }
   }
-  yield put(logLoaded({ chunks, fault }));
+  yield put(logLoaded({ chunks, fault, damaged, exportedMs }));
 }
 
 /** Writes every unsaved chunk once; one that fails does not hold up the rest. @returns {import('redux-saga').SagaIterator<boolean>} */
@@ -72,8 +70,12 @@ function* writeUnsaved() {
   const { storage } = yield getContext('services');
   let allWritten = true;
   for (const chunkId of (yield select(selectLog)).unsaved) {
-    const chunk = (yield select(selectLog)).chunks[chunkId];
     try {
+      if ((yield select(selectLog)).damaged.includes(chunkId)) {
+        yield call(keepOriginal, storage, chunkId);
+        yield put(originalKept(chunkId));
+      }
+      const chunk = (yield select(selectLog)).chunks[chunkId];
       yield call(writeChunk, storage, chunkId, chunk);
       yield put(chunkWritten({ chunkId, chunk }));
     } catch (error) {
@@ -88,9 +90,11 @@ function* writeUnsaved() {
 function* keepSaved() {
   const { time } = yield getContext('services');
   while (true) {
-    if ((yield select(selectLog)).unsaved.length === 0) yield take(CHANGES);
-    else if (!(yield call(writeUnsaved)))
-      yield race([take([...CHANGES, saveRetried.type]), call(time.sleep, RETRY_MS)]);
+    yield call(waitUntil, state => selectLog(state).unsaved.length);
+    if (yield call(writeUnsaved)) continue;
+    const { chunks } = yield select(selectLog);
+    const changed = call(waitUntil, state => selectLog(state).chunks !== chunks);
+    yield race([changed, take(saveRetried.match), call(time.sleep, RETRY_MS)]);
   }
 }
 

@@ -1,10 +1,11 @@
 import { stampOf } from 'hamdigi-core/bands/placeHistory.js';
 import { encodeMessage } from 'hamdigi-core/messages/index.js';
+import { createFakeServices } from '../../../test/fakeServices';
 import { pass, startApp } from '../../../test/startApp';
 import { linkOpened, sessionEnded, sessionStarted } from '../connection/slice';
 import { decodesHeard } from '../decodes/slice';
 import { dialStated, rigRead } from '../rig/slice';
-import { settingsChanged } from '../settings/slice';
+import { clearDataConfirmed, settingsChanged } from '../settings/slice';
 import { selectReporter, selectReportObstacle } from './selectors';
 
 const SOURCE = { kind: 'companion', live: true, hasRadio: false, call: 'OH0ZZF', grid: 'JP90', address: null };
@@ -110,8 +111,8 @@ test('a batch is kept while offline and after a failed send', async () => {
   await app.hear('CQ K0ZZB EN34');
   network.set({ online: false, localIp: null });
   await pass(BATCH_MS);
-  network.set({ online: true, localIp: null });
   udp.sendError = 'unreachable';
+  network.set({ online: true, localIp: null });
   await pass(BATCH_MS);
   expect([app.sent(), app.select(selectReporter)]).toEqual([[], { waitingCount: 1, sentCount: 0, sendFailed: true }]);
   udp.sendError = null;
@@ -119,20 +120,66 @@ test('a batch is kept while offline and after a failed send', async () => {
   expect(app.sent()).toEqual([expect.stringContaining('K0ZZB')]);
 });
 
-test('Stop ends the socket and the timer, and what was waiting goes in the next session', async () => {
+/** One batch goes, and a second report comes a minute later. */
+async function withOneWaiting() {
   const app = await listen();
-  const { udp } = app.services;
   await app.hear('CQ K0ZZB EN34');
-  await pass(BATCH_MS);
+  while (app.sent().length === 0) await pass(1000);
+  await pass(60_000);
   await app.hear('CQ JA0ZZC PM97');
+  return app;
+}
+
+test('what waits at Stop goes at once if no batch has gone for five minutes', async () => {
+  const app = await listen();
+  await app.hear('CQ K0ZZB EN34');
   await app.dispatch(sessionEnded({ error: null }));
-  await pass(4 * BATCH_MS);
-  expect([app.sent().length, udp.sockets.size, jest.getTimerCount()]).toEqual([1, 0, 0]);
-  await app.dispatch(sessionStarted('relay'));
-  await pass(299_999);
-  expect(app.sent()).toHaveLength(1);
-  await pass(BATCH_MS);
+  await pass(1);
+  expect(app.sent()).toEqual([expect.stringContaining('K0ZZB')]);
+});
+
+test('otherwise it is shown, and goes five minutes after the last batch; then socket and timer end', async () => {
+  const app = await withOneWaiting();
+  await app.dispatch(sessionEnded({ error: null }));
+  await pass(238_000);
+  expect([app.sent().length, app.select(selectReporter).waitingCount]).toEqual([1, 1]);
+  await pass(2000);
   expect(app.sent()[1]).toContain('JA0ZZC');
+  expect([app.services.udp.sockets.size, jest.getTimerCount()]).toEqual([0, 0]);
+});
+
+test.each([
+  ['Stop', app => app.dispatch(sessionEnded({ error: null }))],
+  ['a kill', () => pass(15_000)],
+])('what waits at %s goes after a restart, once, and no sooner than the rule allows', async (_, end) => {
+  const first = await withOneWaiting();
+  await end(first);
+  async function restart({ services: { storage } }) {
+    const services = createFakeServices();
+    for (const [key, text] of storage.data) services.storage.data.set(key, text);
+    jest.clearAllTimers();
+    return startApp({ services });
+  }
+  const second = await restart(first);
+  await pass(220_000);
+  expect([second.services.udp.sent, second.select(selectReporter).waitingCount]).toEqual([[], 1]);
+  await pass(90_000);
+  expect(second.services.udp.sent.map(({ bytes }) => Buffer.from(bytes).toString())).toEqual([
+    expect.stringMatching(/OH0ZZF.*JA0ZZC/s),
+  ]);
+  const third = await restart(second);
+  await pass(BATCH_MS);
+  expect(third.services.udp.sent).toEqual([]);
+});
+
+test('clearing all data sends nothing and leaves nothing', async () => {
+  const app = await listen();
+  await app.hear('CQ K0ZZB EN34');
+  await pass(20_000);
+  await app.dispatch(clearDataConfirmed());
+  await app.dispatch(sessionEnded({ error: null }));
+  await pass(BATCH_MS);
+  expect([app.sent(), app.services.storage.data.has('reports')]).toEqual([[], false]);
 });
 
 test('switching off drops what was waiting', async () => {

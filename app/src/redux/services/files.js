@@ -1,5 +1,6 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
-import { Buffer } from 'buffer';
+import { encodeUtf8 } from 'hamdigi-core/utf8.js';
 import * as fs from 'react-native-fs';
 import Share from 'react-native-share';
 import { fromBase64 } from './bytes';
@@ -23,8 +24,13 @@ async function share({ name, mimeType, parts }) {
   await clear();
   await fs.mkdir(exportFolder());
   await fs.writeFile(path, '', 'base64');
-  for await (const part of parts) await fs.appendFile(path, Buffer.from(part).toString('base64'), 'base64');
-  await Share.open({ url: `file://${encodeURI(path)}`, type: mimeType, failOnCancel: false });
+  for await (const part of parts) await fs.appendFile(path, toBase64(encodeUtf8(part)), 'base64');
+  const { dismissedAction } = await Share.open({
+    url: `file://${encodeURI(path)}`,
+    type: mimeType,
+    failOnCancel: false,
+  });
+  return !dismissedAction;
 }
 
 /** Android lends a stream that may not seek, so the file is copied. @param {string} uri */

@@ -11,6 +11,7 @@ export const files = {
     const href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
+    return true;
   },
 
   // A download is the user's own file.

@@ -21,6 +21,7 @@ export function ReporterToggle() {
   function hint() {
     if (!on) return t('reporter.about');
     if (sendFailed) return t('reporter.error.notSent');
+    if (waitingCount > 0 && !receiver) return t('reporter.waiting', { waiting: waitingCount });
     if (obstacle) return t(`reporter.error.${obstacle}`);
     return t('reporter.status', { ...receiver, waiting: waitingCount, sent: sentCount });
   }

@@ -1,4 +1,5 @@
 import { isDialInRange } from 'hamdigi-core/bands/frequencyText.js';
+import { MAX_OFFSET_HZ } from 'hamdigi-core/modes.js';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -7,13 +8,8 @@ import { SpotRow } from '../../components/cluster/SpotRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ListHeading } from '../../components/ListHeading';
 import { DecodeList } from '../../components/station/DecodeList';
-import {
-  selectCluster,
-  selectNetworkPause,
-  selectSpotRows,
-  selectSpotTuneRefusal,
-} from '../../redux/cluster/selectors';
-import { spotTapped } from '../../redux/cluster/slice';
+import { selectCluster, selectNetworkPause, selectSpotRows, selectSpotRefusal } from '../../redux/cluster/selectors';
+import { clusterResumed, spotTapped } from '../../redux/cluster/slice';
 import { selectNewFlags } from '../../redux/log/selectors';
 import { selectDialHz, selectMoveProblem } from '../../redux/rig/selectors';
 
@@ -26,11 +22,11 @@ export function Spots() {
   const paused = useSelector(selectNetworkPause);
   const rows = useSelector(selectSpotRows);
   const newFlagsOf = useSelector(selectNewFlags);
-  const refusal = useSelector(selectSpotTuneRefusal);
+  const refusal = useSelector(selectSpotRefusal);
   const dialHz = useSelector(selectDialHz);
   const moveProblem = useSelector(selectMoveProblem);
   const [tapped, setTapped] = useState(/** @type {Spot | null} */ (null));
-  const tune = useCallback(
+  const goTo = useCallback(
     (/** @type {Spot} */ spot) => {
       setTapped(spot);
       dispatch(spotTapped(spot));
@@ -41,7 +37,15 @@ export function Spots() {
 
   return (
     <>
-      <ListHeading text={rows.length > 0 ? `${state}\n${t(`cluster.tune.${refusal ?? 'hint'}`)}` : state} />
+      {status === 'stopped' && !paused ? (
+        <Banner
+          text={state}
+          detail={t('cluster.resumes')}
+          action={{ label: t('common.connect'), onPress: () => dispatch(clusterResumed()) }}
+        />
+      ) : (
+        <ListHeading text={rows.length > 0 ? `${state}\n${t(`cluster.tap.${refusal ?? 'hint'}`)}` : state} />
+      )}
       {tapped && moveProblem && (
         <Banner tone="bad" text={t(`rig.error.${moveProblem}`)} onDismiss={() => setTapped(null)} />
       )}
@@ -49,12 +53,12 @@ export function Spots() {
         rows={rows}
         newRowsLabel={t('cluster.newSpots')}
         empty={<EmptyState icon="cluster" text={t('cluster.empty')} />}
-        renderRow={({ spot, tuning }) => (
+        renderRow={({ spot, place }) => (
           <SpotRow
             spot={spot}
-            {...newFlagsOf({ call: spot.dxCall, freqHz: spot.freqHz, mode: tuning.mode })}
-            tuned={spot.dxCall === tapped?.dxCall && tuning.dialHz === dialHz}
-            onPress={!refusal && isDialInRange(tuning.dialHz) ? tune : undefined}
+            {...newFlagsOf({ call: spot.dxCall, freqHz: spot.freqHz, mode: place.mode })}
+            isHere={spot.dxCall === tapped?.dxCall && Math.abs(spot.freqHz - Number(dialHz)) <= MAX_OFFSET_HZ}
+            onPress={!refusal && isDialInRange(place.dialHz) ? goTo : undefined}
           />
         )}
       />

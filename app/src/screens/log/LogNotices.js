@@ -3,13 +3,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { selectLog } from '../../redux/log/selectors';
-import { demoSaveAnswered, readFaultDismissed, saveRetried } from '../../redux/log/slice';
+import { demoSaveAnswered, readFaultDismissed, recoveryDismissed, saveRetried } from '../../redux/log/slice';
 
 /** What the log has to say whichever screen is open: a contact is not safe, or one from the demo awaits an answer. */
 export function LogNotices() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { writeError, readFault, unconfirmed } = useSelector(selectLog);
+  const { writeError, readFault, recoveredCount, unconfirmed } = useSelector(selectLog);
   const [asked] = unconfirmed;
   const answer = (/** @type {boolean} */ save) => dispatch(demoSaveAnswered({ id: asked.id, save }));
   return (
@@ -24,6 +24,14 @@ export function LogNotices() {
       )}
       {readFault && (
         <Banner tone="warn" text={t(`log.error.${readFault}`)} onDismiss={() => dispatch(readFaultDismissed())} />
+      )}
+      {recoveredCount > 0 && (
+        <Banner
+          tone="warn"
+          text={t('log.recovered.title', { n: recoveredCount })}
+          detail={t('log.recovered.text')}
+          onDismiss={() => dispatch(recoveryDismissed())}
+        />
       )}
       {asked && (
         <ConfirmDialog
