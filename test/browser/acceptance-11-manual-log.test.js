@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApp } from '../support/browser.js';
-import { mapOf } from '../support/log.js';
+import { mapOf, pressAgain } from '../support/log.js';
 import { openTab, press } from '../support/station.js';
 
 test('acceptance 11: a contact is added, edited and deleted, and its map marker comes and goes', async t => {
@@ -25,7 +25,7 @@ test('acceptance 11: a contact is added, edited and deleted, and its map marker 
   await press(page, 'Save');
   await row.getByText('First contact from the park').waitFor();
 
-  await page.getByRole('radio', { name: 'Map' }).click();
+  await pressAgain(page, 'Map', 'radio');
   await marker.click();
   await row.click();
   await press(page, 'Delete');

@@ -7,7 +7,7 @@ import { contact } from '../../core/log/fixtures/contacts.js';
 import { openApp } from '../support/browser.js';
 import { startNode } from '../support/clusterNode.js';
 import { startDecolink } from '../support/decolink.js';
-import { storedLog } from '../support/log.js';
+import { pressAgain, storedLog } from '../support/log.js';
 import { openTab, press } from '../support/station.js';
 import { startDummyRig } from '../support/rigctld.js';
 import { bindUdp, freeUdpPort } from '../support/udp.js';
@@ -51,7 +51,7 @@ test('a cluster session: login, spots as text with their flags, tuning only with
 
   await openTab(page, 'Station');
   await press(page, 'Receive');
-  await press(page, 'Stop');
+  await pressAgain(page, 'Stop');
   await openTab(page, 'Cluster');
   await page.getByText('Stop ended the connection to 127.0.0.1').waitFor();
   await waitFor(() => node.sockets.size === 0);

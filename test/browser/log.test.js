@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { encodeChunk } from '../../core/log/chunks.js';
 import { contact } from '../../core/log/fixtures/contacts.js';
 import { openApp } from '../support/browser.js';
-import { importFile, mapOf, storedLog } from '../support/log.js';
+import { importFile, mapOf, pressAgain, storedLog } from '../support/log.js';
 import { openTab, press } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -165,7 +165,7 @@ test('a damaged chunk is recovered, its contacts get their band at once, and the
   await page.getByText('Contacts recovered from a damaged part of the log: 1801').waitFor();
   await page.getByText('Contacts without a band: 1800').waitFor();
   await press(page, 'Show');
-  await press(page, 'Set band');
+  await pressAgain(page, 'Set band');
   await page.getByRole('dialog').getByRole('combobox').selectOption('20m');
   await inDialog(page, 'Save');
   await page.getByText('Contacts without a band').first().waitFor({ state: 'detached' });

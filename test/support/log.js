@@ -11,3 +11,6 @@ export async function importFile(page, file) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Import')]);
   await chooser.setFiles(file);
 }
+
+/** By the keyboard, for a control that has just taken the place of the last one tapped, and would drop a second tap. */
+export const pressAgain = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).press('Enter');

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { NO_FILTER } from 'hamdigi-core/log/search.js';
-import { useCallback, useState } from 'react';
+import { NO_BAND, NO_FILTER } from 'hamdigi-core/log/search.js';
+import { countBandless } from 'hamdigi-core/log/searchIndex.js';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -43,6 +44,7 @@ export function LogScreen({ navigation }) {
   const all = useSearch(chunks, loaded ? NO_FILTER : null);
   const narrowed = useSearch(chunks, typed === NO_FILTER ? null : typed);
   const found = typed === NO_FILTER ? all : (narrowed ?? all);
+  const bandlessCount = useMemo(() => countBandless(chunks), [chunks]);
   const open = useCallback((/** @type {string} */ id) => navigation.navigate(ROUTES.qso, { id }), [navigation]);
 
   /** @param {import('hamdigi-core/log/search.js').LogFilter} filter */
@@ -78,7 +80,12 @@ export function LogScreen({ navigation }) {
 
   const filters = count > 0 && (
     <TextScaleLimit value={BAR_TEXT_SCALE}>
-      <LogFilters filter={typed} bands={bands} modes={modes} onChange={setFilter} />
+      <LogFilters
+        filter={typed}
+        bands={bandlessCount > 0 ? [...bands, NO_BAND] : bands}
+        modes={modes}
+        onChange={setFilter}
+      />
     </TextScaleLimit>
   );
   const actions = <LogActions found={found} onAdd={() => navigation.navigate(ROUTES.qso)} />;
@@ -106,7 +113,7 @@ export function LogScreen({ navigation }) {
         {!landscape && filters}
         <View style={[styles.fill, !landscape && count > 0 && styles.ruled]}>
           {found && <HiddenContactNotice found={found} onFilter={setFilter} />}
-          {found && view === 'list' && <BandlessNotice found={found} onFilter={setFilter} />}
+          {found && view === 'list' && <BandlessNotice found={found} total={bandlessCount} onFilter={setFilter} />}
           {content()}
         </View>
         {landscape && (

@@ -1,6 +1,5 @@
 import { findRecord } from 'hamdigi-core/log/chunks.js';
 import { NO_BAND, NO_FILTER } from 'hamdigi-core/log/search.js';
-import { countBandless } from 'hamdigi-core/log/searchIndex.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -31,15 +30,15 @@ export function HiddenContactNotice({ found: { records, chunks, filter }, onFilt
   );
 }
 
-/** Leads to the contacts that lack a band, and gives one to all that are shown. @param {Props} props */
-export function BandlessNotice({ found: { records, chunks, filter }, onFilter }) {
+/** Leads to the contacts that lack a band, and gives one to all that are shown. @param {Props & {total: number}} props */
+export function BandlessNotice({ found: { records, filter }, total, onFilter }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
-  const total = useMemo(() => countBandless(chunks), [chunks]);
+  const [dismissed, setDismissed] = useState(false);
   const areShown = filter.band === NO_BAND;
   const count = areShown ? records.length : total;
-  if (count === 0 || (!areShown && filter !== NO_FILTER)) return null;
+  if (count === 0 || (!areShown && (dismissed || filter !== NO_FILTER))) return null;
 
   /** @param {string} band */
   function save(band) {
@@ -53,7 +52,12 @@ export function BandlessNotice({ found: { records, chunks, filter }, onFilter })
     : { label: t('log.bandless.show'), onPress: () => onFilter({ ...NO_FILTER, band: NO_BAND }) };
   return (
     <>
-      <Banner tone="warn" text={t('log.bandless.count', { n: count })} action={action} />
+      <Banner
+        tone="warn"
+        text={t('log.bandless.count', { n: count })}
+        action={action}
+        onDismiss={areShown ? undefined : () => setDismissed(true)}
+      />
       {asking && <BandDialog count={count} onSave={save} onCancel={() => setAsking(false)} />}
     </>
   );
