@@ -4,7 +4,7 @@
  */
 
 /** Well under a frame, since the last step may begin just before it is up. */
-const TURN_MS = 6;
+const TURN_MS = 5;
 
 /** Runs steps for one turn of the JavaScript thread. @template Result @param {Steps<Result>} steps @param {() => number} nowMs */
 export function takeTurn(steps, nowMs) {

@@ -60,7 +60,8 @@ export function decodeChunk(text) {
   const isWhole = Array.isArray(stored?.rows);
   /** @type {unknown[]} */
   const rows = isWhole ? stored.rows : findRows(text);
-  const records = rows.map(readRow).filter(record => record !== null);
+  const read = rows.map(readRow);
+  const records = /** @type {QsoRecord[]} */ (read.includes(null) ? read.filter(Boolean) : read);
   const isDamaged = !isWhole || records.length < rows.length;
   return isDamaged && records.length === 0 ? 'unreadable' : { chunk: sized(records, text.length), isDamaged };
 }

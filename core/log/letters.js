@@ -15,6 +15,7 @@ const SPELLINGS = {
   '\t': ' ',
 };
 
+const ACCENTS_AND_SPELT = new RegExp(`[\\u0300-\\u036f${Object.keys(SPELLINGS).join('')}]`, 'g');
 const NOT_PLAIN = /[^ -~\n]/;
 
 /** Whether it is all printable ASCII and line ends. @param {string} text */
@@ -22,11 +23,7 @@ export const isPlainText = text => !NOT_PLAIN.test(text);
 
 /** Spells Latin letters in ASCII, and leaves other scripts as they are. @param {string} text */
 export const withoutAccents = text =>
-  isPlainText(text)
-    ? text
-    : text
-        .normalize('NFKD')
-        .replace(/[^ -~\n]/g, sign => SPELLINGS[sign] ?? (sign >= '\u0300' && sign <= '\u036f' ? '' : sign));
+  NOT_PLAIN.test(text) ? text.normalize('NFKD').replace(ACCENTS_AND_SPELT, sign => SPELLINGS[sign] ?? '') : text;
 
 /** Half a surrogate pair has no UTF-8 form. @param {string} text */
 export const toWellFormed = text => text.replace(/[\ud800-\udfff]/gu, '\ufffd');

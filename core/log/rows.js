@@ -1,11 +1,10 @@
-import { isBandName, readBand } from './bandNames.js';
-import { UNREAD_PREFIX, withExtras } from './extras.js';
-import { readMode } from './modeNames.js';
-import { FIRST_YEAR, readLocator } from './record.js';
+import { FIRST_YEAR } from './record.js';
+import { upgradeVersion1 } from './version1.js';
 
 /** @typedef {import('./record.js').QsoRecord} QsoRecord */
 
 export const ROWS_VERSION = 2;
+const COLUMNS = 20;
 const VERSION_1_COLUMNS = 18;
 
 /** @param {QsoRecord} r The order of the columns is the stored format. */
@@ -56,24 +55,30 @@ const fromRow = row => ({
   savedMs: row[19] ?? 0,
 });
 
-/** Each column's type, after a `?` if it may be null. */
-const COLUMN_TYPES =
-  'string string ?string ?string string ?string ?number number ?number ?string ?string ?number string ?string ?string ?string boolean ?object boolean number'.split(
-    ' ',
-  );
-const TYPES = COLUMN_TYPES.map(type => type.replace('?', ''));
-const NULLABLE = COLUMN_TYPES.map(type => type.startsWith('?'));
-
-/** @param {unknown} row @returns {row is any[]} */
-function isRow(row) {
-  if (!Array.isArray(row) || (row.length !== TYPES.length && row.length !== VERSION_1_COLUMNS)) return false;
-  for (let column = 0; column < row.length; column++) {
-    if (row[column] === null ? !NULLABLE[column] : typeof row[column] !== TYPES[column]) return false;
-  }
-  return true;
-}
-
 const [EARLIEST_MS, LATEST_MS] = [Date.UTC(FIRST_YEAR, 0), Date.UTC(10001, 0)];
+
+/** Spelt out, since a loop over the columns would be the slowest part of loading a log. @param {QsoRecord} r */
+const hasRightTypes = r =>
+  typeof r.id === 'string' &&
+  typeof r.call === 'string' &&
+  typeof r.mode === 'string' &&
+  typeof r.notes === 'string' &&
+  typeof (r.grid ?? '') === 'string' &&
+  typeof (r.band ?? '') === 'string' &&
+  typeof (r.submode ?? '') === 'string' &&
+  typeof (r.rstSent ?? '') === 'string' &&
+  typeof (r.rstRcvd ?? '') === 'string' &&
+  typeof (r.stationCall ?? '') === 'string' &&
+  typeof (r.operator ?? '') === 'string' &&
+  typeof (r.myGrid ?? '') === 'string' &&
+  typeof r.startMs === 'number' &&
+  typeof r.savedMs === 'number' &&
+  typeof (r.endMs ?? 0) === 'number' &&
+  typeof (r.freqHz ?? 0) === 'number' &&
+  typeof (r.dxccId ?? 0) === 'number' &&
+  typeof r.demo === 'boolean' &&
+  typeof r.toMinute === 'boolean' &&
+  typeof r.extra === 'object';
 
 /** A value of the right type can still break the list or the export of the whole log. @param {QsoRecord} record */
 function isUsable({ startMs, endMs, freqHz, dxccId, extra, savedMs }) {
@@ -86,42 +91,11 @@ function isUsable({ startMs, endMs, freqHz, dxccId, extra, savedMs }) {
   );
 }
 
-/** Version 1 left these among the other fields when it could not read them. */
-const ONCE_UNREAD = ['FREQ', 'GRIDSQUARE', 'MY_GRIDSQUARE', 'TIME_OFF', 'QSO_DATE_OFF'];
-
-/** Version 1 kept modes, bands and frequencies as a file spelt them. They are read as an import now would. @param {QsoRecord} record */
-function upgrade(record) {
-  const { band, freqHz, extra } = record;
-  // It did not note whether a time had seconds either. Where none show, it may have had none.
-  record.toMinute = record.startMs % 60000 === 0 && (record.endMs ?? 0) % 60000 === 0;
-  const { mode, submode } = readMode(record.mode, record.submode);
-  record.mode = mode;
-  record.submode = submode;
-  if (!isBandName(band) || extra?.FREQ)
-    Object.assign(record, readBand(band, freqHz ? String(freqHz / 1e6) : extra?.FREQ));
-  if (freqHz && !record.freqHz) record.extra = withExtras(extra, { [`${UNREAD_PREFIX}FREQ`]: String(freqHz / 1e6) });
-  if (!extra) return;
-  for (const name of ONCE_UNREAD) {
-    if (!extra[name]) continue;
-    /** @type {Record<string, string | undefined>} */
-    const changes = { [name]: '' };
-    const field = name === 'GRIDSQUARE' ? 'grid' : name === 'MY_GRIDSQUARE' ? 'myGrid' : null;
-    const locator = field && record[field] === null ? readLocator(extra[name].toUpperCase()) : null;
-    if (field && locator) {
-      record[field] = locator.grid;
-      if (locator.extension) changes[`${name}_EXT`] = locator.extension;
-    } else if (name !== 'FREQ' || freqHz || !record.freqHz) {
-      changes[UNREAD_PREFIX + name] = extra[name];
-    }
-    record.extra = withExtras(record.extra, changes);
-  }
-}
-
 /** A row of either version. @param {unknown} row @returns {QsoRecord | null} Null if it is damaged. */
 export function readRow(row) {
-  if (!isRow(row)) return null;
+  if (!Array.isArray(row) || (row.length !== COLUMNS && row.length !== VERSION_1_COLUMNS)) return null;
   const record = fromRow(row);
-  if (!isUsable(record)) return null;
-  if (row.length === VERSION_1_COLUMNS) upgrade(record);
+  if (!hasRightTypes(record) || !isUsable(record)) return null;
+  if (row.length === VERSION_1_COLUMNS) upgradeVersion1(record);
   return record;
 }

@@ -1,12 +1,14 @@
 import { locatorToLatLon } from '../locator.js';
 import { finish } from '../steps.js';
 import { isBandName } from './bandNames.js';
-import { newestFirst } from './order.js';
+import { createOrder, secondOf } from './order.js';
 import { utcFromDigits } from './record.js';
 import { searchIndexOf, toSearchText } from './searchIndex.js';
 
 /**
  * @typedef {import('./record.js').QsoRecord} QsoRecord
+ * @typedef {import('./chunks.js').Chunk} Chunk
+ * @typedef {import('./searchIndex.js').SearchIndex} SearchIndex
  * @typedef {import('./chunks.js').Chunks} Chunks
  * @typedef {{text: string, band: string | null, mode: string | null, savedAfterMs?: number}} LogFilter
  * @typedef {{square: string, lat: number, lon: number, count: number}} MapSquare
@@ -17,25 +19,43 @@ export const NO_FILTER = { text: '', band: null, mode: null };
 /** As a filter's band, it finds the contacts that lack one. The names of bands are in lower case. */
 export const NO_BAND = 'NONE';
 
-/** The UTC year, month or day that a word such as 2024-06 names. @param {string} word */
+/** The start and end of the UTC year, month or day that a word such as 2024-06 names. @param {string} word */
 function periodOf(word) {
   const [, year, month, day] = /^(\d{4})(?:-(\d\d?)(?:-(\d\d?))?)?$/.exec(word) ?? [];
   const fromMs = year
     ? utcFromDigits(year + (month ?? '1').padStart(2, '0') + (day ?? '1').padStart(2, '0'), '0000')
     : null;
-  if (fromMs === null) return { fromMs: 0, untilMs: 0 };
+  if (fromMs === null) return null;
   const [y, m, d] = [year, month, day].map(Number);
-  return { fromMs, untilMs: day ? Date.UTC(y, m - 1, d + 1) : month ? Date.UTC(y, m) : Date.UTC(y + 1, 0) };
+  return [fromMs, day ? Date.UTC(y, m - 1, d + 1) : month ? Date.UTC(y, m) : Date.UTC(y + 1, 0)];
 }
 
-/** @param {string} word In upper case. @returns {(record: QsoRecord, text: string) => boolean} */
-function testFor(word) {
+/**
+ * Gives those of some places in a chunk that pass.
+ * @typedef {(places: number[], chunk: Chunk, index: SearchIndex) => number[]} Sieve
+ */
+
+/** @param {(record: QsoRecord) => boolean} holds @returns {Sieve} */
+const sieveBy = holds => (places, chunk) => places.filter(at => holds(chunk[at]));
+
+/** @param {string} word In upper case. @returns {Sieve} */
+function sieveFor(word) {
   const band = word.toLowerCase();
-  // In the text it must begin a word, or 20m would find the locator JO20MA.
-  if (isBandName(band)) return (record, text) => record.band === band || text.includes(` ${word}`);
-  const { fromMs, untilMs } = periodOf(word);
-  if (untilMs > fromMs) return ({ startMs }, text) => (startMs >= fromMs && startMs < untilMs) || text.includes(word);
-  return (record, text) => text.includes(word) || record.mode === word || record.submode === word;
+  // In the text a band must begin a word, or 20m would find the locator JO20MA.
+  if (isBandName(band))
+    return (places, chunk, { texts }) => places.filter(at => chunk[at].band === band || texts[at].includes(` ${word}`));
+  const period = periodOf(word);
+  if (period) {
+    const [from, until] = period.map(secondOf);
+    // A year may also be part of a special call or a park's reference.
+    const isYear = word.length === 4;
+    return (places, _, { texts, seconds }) =>
+      places.filter(at => (seconds[at] >= from && seconds[at] < until) || (isYear && texts[at].includes(word)));
+  }
+  return (places, chunk, { texts, modes }) =>
+    modes.has(word)
+      ? places.filter(at => chunk[at].mode === word || chunk[at].submode === word || texts[at].includes(word))
+      : places.filter(at => texts[at].includes(word));
 }
 
 /**
@@ -45,27 +65,24 @@ function testFor(word) {
  * @returns {import('../steps.js').Steps<QsoRecord[]>}
  */
 export function* searchInSteps(chunks, { text, band, mode, savedAfterMs }) {
-  const tests = toSearchText(text).split(/\s+/).filter(Boolean).map(testFor);
+  const sieves = toSearchText(text).split(/\s+/).filter(Boolean).map(sieveFor);
   const wantedBand = band === NO_BAND ? null : band;
-  if (band) tests.unshift(record => record.band === wantedBand);
-  if (mode) tests.unshift(record => record.mode === mode);
-  if (savedAfterMs !== undefined) tests.unshift(record => record.savedMs > savedAfterMs);
-  /** @type {QsoRecord[]} */
-  const found = [];
-
-  /** @param {import('./chunks.js').Chunk} chunk */
-  function look(chunk) {
-    const { texts } = searchIndexOf(chunk);
-    const testCount = tests.length;
-    for (let at = 0; at < chunk.length; at++) {
-      let passed = 0;
-      while (passed < testCount && tests[passed](chunk[at], texts[at])) passed++;
-      if (passed === testCount) found.push(chunk[at]);
-    }
+  if (band) sieves.unshift(sieveBy(record => record.band === wantedBand));
+  if (mode) sieves.unshift(sieveBy(record => record.mode === mode));
+  if (savedAfterMs !== undefined) sieves.unshift(sieveBy(record => record.savedMs > savedAfterMs));
+  const order = createOrder();
+  /** @type {number[]} */
+  let everyPlace = [];
+  for (const chunk of Object.values(chunks)) {
+    const index = searchIndexOf(chunk);
+    if (everyPlace.length !== chunk.length) everyPlace = chunk.map((_, at) => at);
+    yield order.add(
+      chunk,
+      index.seconds,
+      sieves.reduce((places, sieve) => sieve(places, chunk, index), everyPlace),
+    );
   }
-
-  for (const chunk of Object.values(chunks)) yield look(chunk);
-  return yield* newestFirst(found);
+  return yield* order.newestFirst();
 }
 
 /** @param {Chunks} chunks @param {LogFilter} filter */

@@ -1,5 +1,6 @@
 import { dxccById } from '../dxcc/lookup.js';
 import { withoutAccents } from './letters.js';
+import { secondOf } from './order.js';
 import { parkOf } from './park.js';
 import { DAY_MS } from './record.js';
 
@@ -8,6 +9,8 @@ import { DAY_MS } from './record.js';
  * @typedef {import('./chunks.js').Chunks} Chunks
  * @typedef {object} SearchIndex
  * @property {string[]} texts What a search looks at, for each record. Every word has a space before it.
+ * @property {Float64Array} seconds When each began.
+ * @property {Set<string | null>} modes And submodes.
  * @property {number} bandlessCount
  * @property {number} lastSavedMs
  * @property {boolean} hasPark
@@ -17,34 +20,46 @@ import { DAY_MS } from './record.js';
 const indexes = new WeakMap();
 
 /** @type {Map<number | null, string>} */
-const entityNames = new Map([[null, '']]);
+const entityNames = new Map();
 
 /** @param {string} text */
 export const toSearchText = text => withoutAccents(text).toUpperCase();
 
 /** @param {number | null} dxccId */
 function entityName(dxccId) {
-  if (dxccId !== null && !entityNames.has(dxccId)) entityNames.set(dxccId, toSearchText(dxccById(dxccId)?.name ?? ''));
-  return entityNames.get(dxccId);
+  const name = toSearchText(dxccById(dxccId ?? 0)?.name ?? '');
+  entityNames.set(dxccId, name);
+  return name;
 }
 
-/** @param {Record<string, string>} extra */
-const extraText = ({ COMMENT = '', NAME = '', QTH = '', MY_SIG_INFO = '', SIG_INFO = '', POTA_REF = '' }) =>
-  `${COMMENT} ${NAME} ${QTH} ${MY_SIG_INFO} ${SIG_INFO} ${POTA_REF}`;
-
-/** @param {import('./record.js').QsoRecord} record */
-function searchText({ call, grid, dxccId, notes, extra }) {
-  const free = extra ? `${notes} ${extraText(extra)}` : notes;
-  return ` ${call} ${grid ?? ''} ${entityName(dxccId)} ${free && toSearchText(free)}`;
+/** @param {string} notes @param {Record<string, string>} extra */
+function freeText(notes, { COMMENT, NAME, QTH, MY_SIG_INFO, SIG_INFO, POTA_REF }) {
+  const words = `${notes} ${COMMENT ?? ''} ${NAME ?? ''} ${QTH ?? ''}`;
+  return MY_SIG_INFO || SIG_INFO || POTA_REF ? [words, MY_SIG_INFO, SIG_INFO, POTA_REF].join(' ') : words;
 }
 
 /** Computed once for a chunk. Loading asks for it early, to spread the cost. @param {Chunk} chunk */
 export function searchIndexOf(chunk) {
-  let index = indexes.get(chunk);
-  if (index) return index;
-  index = { texts: chunk.map(searchText), bandlessCount: 0, lastSavedMs: 0, hasPark: false };
+  const known = indexes.get(chunk);
+  if (known) return known;
+  /** @type {SearchIndex} */
+  const index = {
+    texts: [],
+    seconds: new Float64Array(chunk.length),
+    modes: new Set(),
+    bandlessCount: 0,
+    lastSavedMs: 0,
+    hasPark: false,
+  };
   for (let at = 0; at < chunk.length; at++) {
-    const { band, savedMs, extra } = chunk[at];
+    const { call, grid, band, mode, submode, startMs, dxccId, notes, extra, savedMs } = chunk[at];
+    const free = extra ? freeText(notes, extra) : notes;
+    index.texts.push(
+      ` ${call} ${grid ?? ''} ${entityNames.get(dxccId) ?? entityName(dxccId)} ${free && toSearchText(free)}`,
+    );
+    index.seconds[at] = secondOf(startMs);
+    index.modes.add(mode);
+    if (submode) index.modes.add(submode);
     if (band === null) index.bandlessCount++;
     if (savedMs > index.lastSavedMs) index.lastSavedMs = savedMs;
     if (extra?.MY_SIG_INFO) index.hasPark = true;

@@ -21,14 +21,15 @@ export function* exportLog({ payload: { scope, filter = NO_FILTER } }) {
   const beganMs = time.now();
   const wanted = { shown: filter, since: { ...NO_FILTER, savedAfterMs: exportedMs }, all: NO_FILTER }[scope];
   const records = yield call(paced, searchInSteps(chunks, wanted));
-  const { parts, lastSavedMs, ...result } = yield call(paced, exportAdif(records, own));
+  const file = yield call(paced, exportAdif(records, own));
   let isShared;
   try {
     // With a text type, browsers and mail programs add ".txt" to the name.
-    isShared = yield call(files.share, { name: result.name, mimeType: 'application/octet-stream', parts });
+    isShared = yield call(files.share, { name: file.name, mimeType: 'application/octet-stream', parts: file.parts });
   } catch {
     return yield put(exportFailed());
   }
+  const { parts: _parts, lastSavedMs, ...result } = file;
   const latestMs = isShared && scope !== 'shown' ? Math.max(exportedMs, lastSavedMs, beganMs - 1) : exportedMs;
   if (latestMs !== exportedMs) yield call(writeExportedMs, storage, latestMs);
   yield put(exportEnded({ result: isShared ? result : null, exportedMs: latestMs }));

@@ -15,7 +15,7 @@ import { prepareChunk, writeChunk } from './stored';
  * @property {Record<string, Chunk>} stored
  */
 
-const PIECE_BYTES = 48 * 1024;
+const PIECE_BYTES = 32 * 1024;
 /** Of the progress bar. The rest is for storing. */
 const READING_SHARE = 0.8;
 

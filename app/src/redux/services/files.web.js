@@ -7,7 +7,8 @@ const KEEP_DOWNLOAD_MS = 5 * 60_000;
 export const files = {
   async share({ name, mimeType, parts }) {
     const blobs = [];
-    for await (const part of parts) blobs.push(new Blob([part]));
+    // Unlike `new Blob`, this takes a turn of the event loop, in which timers and sockets are served.
+    for await (const part of parts) blobs.push(await new Response(part).blob());
     const href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
