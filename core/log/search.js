@@ -3,7 +3,7 @@ import { finish } from '../steps.js';
 import { isBandName } from './bandNames.js';
 import { createOrder, secondOf } from './order.js';
 import { utcFromDigits } from './record.js';
-import { searchIndexOf, toSearchText } from './searchIndex.js';
+import { searchIndexOf, searchTextsOf, toSearchText } from './searchIndex.js';
 
 /**
  * @typedef {import('./record.js').QsoRecord} QsoRecord
@@ -32,7 +32,7 @@ function periodOf(word) {
 
 /**
  * Gives those of some places in a chunk that pass.
- * @typedef {(places: number[], chunk: Chunk, index: SearchIndex) => number[]} Sieve
+ * @typedef {(places: number[], chunk: Chunk, index: SearchIndex & {texts: string[]}) => number[]} Sieve
  */
 
 /** @param {(record: QsoRecord) => boolean} holds @returns {Sieve} */
@@ -65,7 +65,8 @@ function sieveFor(word) {
  * @returns {import('../steps.js').Steps<QsoRecord[]>}
  */
 export function* searchInSteps(chunks, { text, band, mode, savedAfterMs }) {
-  const sieves = toSearchText(text).split(/\s+/).filter(Boolean).map(sieveFor);
+  const words = toSearchText(text).split(/\s+/).filter(Boolean);
+  const sieves = words.map(sieveFor);
   const wantedBand = band === NO_BAND ? null : band;
   if (band) sieves.unshift(sieveBy(record => record.band === wantedBand));
   if (mode) sieves.unshift(sieveBy(record => record.mode === mode));
@@ -74,7 +75,7 @@ export function* searchInSteps(chunks, { text, band, mode, savedAfterMs }) {
   /** @type {number[]} */
   let everyPlace = [];
   for (const chunk of Object.values(chunks)) {
-    const index = searchIndexOf(chunk);
+    const index = { ...searchIndexOf(chunk), texts: words.length > 0 ? searchTextsOf(chunk) : [] };
     if (everyPlace.length !== chunk.length) everyPlace = chunk.map((_, at) => at);
     yield order.add(
       chunk,

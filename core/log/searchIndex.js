@@ -8,7 +8,7 @@ import { DAY_MS } from './record.js';
  * @typedef {import('./chunks.js').Chunk} Chunk
  * @typedef {import('./chunks.js').Chunks} Chunks
  * @typedef {object} SearchIndex
- * @property {string[]} texts What a search looks at, for each record. Every word has a space before it.
+ * @property {string[] | null} texts See `searchTextsOf`.
  * @property {Float64Array} seconds When each began.
  * @property {Set<string | null>} modes And submodes.
  * @property {number} bandlessCount
@@ -44,7 +44,7 @@ export function searchIndexOf(chunk) {
   if (known) return known;
   /** @type {SearchIndex} */
   const index = {
-    texts: [],
+    texts: null,
     seconds: new Float64Array(chunk.length),
     modes: new Set(),
     bandlessCount: 0,
@@ -52,11 +52,7 @@ export function searchIndexOf(chunk) {
     hasPark: false,
   };
   for (let at = 0; at < chunk.length; at++) {
-    const { call, grid, band, mode, submode, startMs, dxccId, notes, extra, savedMs } = chunk[at];
-    const free = extra ? freeText(notes, extra) : notes;
-    index.texts.push(
-      ` ${call} ${grid ?? ''} ${entityNames.get(dxccId) ?? entityName(dxccId)} ${free && toSearchText(free)}`,
-    );
+    const { band, mode, submode, startMs, extra, savedMs } = chunk[at];
     index.seconds[at] = secondOf(startMs);
     index.modes.add(mode);
     if (submode) index.modes.add(submode);
@@ -66,6 +62,20 @@ export function searchIndexOf(chunk) {
   }
   indexes.set(chunk, index);
   return index;
+}
+
+/** @param {import('./record.js').QsoRecord} record */
+function searchText({ call, grid, dxccId, notes, extra }) {
+  const free = extra ? freeText(notes, extra) : notes;
+  return ` ${call} ${grid ?? ''} ${entityNames.get(dxccId) ?? entityName(dxccId)} ${free && toSearchText(free)}`;
+}
+
+/** What a search looks at, for each record. Every word has a space before it. @param {Chunk} chunk */
+export const searchTextsOf = chunk => (searchIndexOf(chunk).texts ??= chunk.map(searchText));
+
+/** Nothing else needs the texts, so they can be made once the log is in use. @param {Chunks} chunks @returns {import('../steps.js').Steps<void>} */
+export function* prepareSearch(chunks) {
+  for (const chunk of Object.values(chunks)) yield void searchTextsOf(chunk);
 }
 
 /** @param {Chunks} chunks */
