@@ -1,6 +1,6 @@
 import { searchInSteps } from 'hamdigi-core/log/search.js';
 import { takeTurn } from 'hamdigi-core/steps.js';
-import { useLayoutEffect, useState } from 'react';
+import { startTransition, useLayoutEffect, useState } from 'react';
 
 /**
  * @typedef {object} Found
@@ -17,7 +17,7 @@ import { useLayoutEffect, useState } from 'react';
 export function useSearch(chunks, filter) {
   const [found, setFound] = useState(/** @type {Found | null} */ (null));
   useLayoutEffect(() => {
-    if (!filter) return setFound(null);
+    if (!filter) return startTransition(() => setFound(null));
     const steps = searchInSteps(chunks, filter);
     /** @type {ReturnType<typeof setTimeout>} */
     let timer;
