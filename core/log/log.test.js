@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { contact, logOf } from './fixtures/contacts.js';
 import { qsoFromCompleted } from './record.js';
-import { groupBySquare, NO_BAND, NO_FILTER, recordsInSquares, searchLog } from './search.js';
+import { amendSearch, groupBySquare, NO_BAND, NO_FILTER, recordsInSquares, searchLog } from './search.js';
 import { countBandless, countFromPark, countSavedSince } from './searchIndex.js';
 import { createStandings, totalsOf } from './summary.js';
 
@@ -149,6 +149,28 @@ test('results come newest first, whatever order the log has', () => {
     }),
     SEED,
   );
+});
+
+test('a search that is amended after one change finds what a new one would', () => {
+  const made = fc
+    .record({ startMs: fc.nat(5).map(second => 1000 * second), band: fc.constantFrom('20m', '40m') })
+    .map(contact);
+  const filter = { ...NO_FILTER, band: '20m' };
+  fc.assert(
+    fc.property(fc.array(made), fc.nat(12), fc.nat(1), fc.array(made, { maxLength: 1 }), (only, at, count, come) => {
+      const after = [...only];
+      after.splice(at, count, ...come);
+      const amended = amendSearch({ records: searchLog({ only }, filter), chunks: { only }, filter }, { only: after });
+      const fresh = searchLog({ after }, filter);
+      assert.deepEqual(
+        amended.map(({ startMs }) => startMs),
+        fresh.map(({ startMs }) => startMs),
+      );
+      assert.ok(fresh.every(record => amended.includes(record)));
+    }),
+    SEED,
+  );
+  assert.equal(amendSearch({ records: [], chunks: {}, filter }, LOG), null);
 });
 
 test('totals list the bands in order of frequency', () => {

@@ -89,6 +89,30 @@ export function* searchInSteps(chunks, { text, band, mode, savedAfterMs }) {
 /** @param {Chunks} chunks @param {LogFilter} filter */
 export const searchLog = (chunks, filter) => finish(searchInSteps(chunks, filter));
 
+/**
+ * What a search finds once one contact has been added, changed or deleted, without sorting the log again.
+ * @param {{records: QsoRecord[], chunks: Chunks, filter: LogFilter}} before @param {Chunks} chunks
+ * @returns {QsoRecord[] | null} Null if more has changed.
+ */
+export function amendSearch(before, chunks) {
+  const changed = Object.keys({ ...before.chunks, ...chunks }).filter(id => before.chunks[id] !== chunks[id]);
+  if (changed.length !== 1) return null;
+  const [was, is] = [before.chunks, chunks].map(log => log[changed[0]] ?? []);
+  const [gone, come] = [was.filter(record => !is.includes(record)), is.filter(record => !was.includes(record))];
+  if (gone.length > 1 || come.length > 1) return null;
+  const records = before.records.slice();
+  const goneAt = records.indexOf(gone[0]);
+  if (goneAt >= 0) records.splice(goneAt, 1);
+  for (const record of searchLog({ come }, before.filter)) {
+    const at =
+      record.startMs === gone[0]?.startMs && goneAt >= 0
+        ? goneAt
+        : records.findIndex(({ startMs }) => startMs <= record.startMs);
+    records.splice(at < 0 ? records.length : at, 0, record);
+  }
+  return records;
+}
+
 /** @param {QsoRecord} record */
 const squareOf = ({ grid }) => (grid && grid.length >= 4 ? grid.slice(0, 4) : null);
 

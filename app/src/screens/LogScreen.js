@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { NO_BAND, NO_FILTER } from 'hamdigi-core/log/search.js';
 import { countBandless } from 'hamdigi-core/log/searchIndex.js';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -40,10 +40,12 @@ export function LogScreen({ navigation }) {
   const { count, entityCount, bands, modes } = useSelector(selectLogTotals);
   const [view, setView] = useState(/** @type {'list' | 'map'} */ ('list'));
   const [typed, setTyped] = useState(NO_FILTER);
+  // The field follows each key at once, and the list when there is time.
+  const wanted = useDeferredValue(typed);
   // The whole log takes the longest to sort, so it is kept for when the search is cleared.
   const all = useSearch(chunks, loaded ? NO_FILTER : null);
-  const narrowed = useSearch(chunks, typed === NO_FILTER ? null : typed);
-  const found = typed === NO_FILTER ? all : (narrowed ?? all);
+  const narrowed = useSearch(chunks, wanted === NO_FILTER ? null : wanted);
+  const found = wanted === NO_FILTER ? all : (narrowed ?? all);
   const bandlessCount = useMemo(() => countBandless(chunks), [chunks]);
   const open = useCallback((/** @type {string} */ id) => navigation.navigate(ROUTES.qso, { id }), [navigation]);
 

@@ -1,6 +1,6 @@
-import { searchInSteps } from 'hamdigi-core/log/search.js';
+import { amendSearch, searchInSteps } from 'hamdigi-core/log/search.js';
 import { takeTurn } from 'hamdigi-core/steps.js';
-import { startTransition, useLayoutEffect, useState } from 'react';
+import { startTransition, useLayoutEffect, useRef, useState } from 'react';
 
 /**
  * @typedef {object} Found
@@ -16,14 +16,18 @@ import { startTransition, useLayoutEffect, useState } from 'react';
  */
 export function useSearch(chunks, filter) {
   const [found, setFound] = useState(/** @type {Found | null} */ (null));
+  const last = useRef(found);
   useLayoutEffect(() => {
     if (!filter) return startTransition(() => setFound(null));
+    const show = (/** @type {Found['records']} */ records) => setFound((last.current = { records, chunks, filter }));
+    const amended = last.current?.filter === filter && amendSearch(last.current, chunks);
+    if (amended) return show(amended);
     const steps = searchInSteps(chunks, filter);
     /** @type {ReturnType<typeof setTimeout>} */
     let timer;
     const run = () => {
       const step = takeTurn(steps, Date.now);
-      if (step.done) setFound({ records: step.value, chunks, filter });
+      if (step.done) show(step.value);
       else timer = setTimeout(run, 0);
     };
     run();
