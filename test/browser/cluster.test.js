@@ -40,6 +40,8 @@ test('a cluster session: login, spots as text with their flags, tuning only with
   await press(page, 'Connect');
   await openTab(page, 'Cluster');
   await page.getByText('Tap a spot to tune.').waitFor();
+  // A row that has only just come takes no tap.
+  await page.waitForTimeout(600);
   await spot('JA0ZZC').click();
   await waitFor(async () => (await rig.ask('f')) === '7047500');
 
