@@ -46,7 +46,7 @@ const DOMAIN_LAYERS = [
   'transmit',
   'contact cluster voice',
   'activity',
-  'receiver reporter background demo data',
+  'receiver reporter logger background demo data',
 ];
 const REDUX = 'app/src/redux';
 const DOMAINS = readdirSync(new URL(REDUX, import.meta.url)).filter(name => !name.endsWith('.js'));

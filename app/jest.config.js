@@ -11,7 +11,7 @@ const common = {
   modulePaths: ['<rootDir>/node_modules'],
   transform: { ...transform, '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify|@sayem314|react-redux|immer|@reduxjs))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@exodus|@shopify|@sayem314|react-redux|immer|@reduxjs))',
   ],
 };
 

@@ -266,6 +266,7 @@ function createFiles() {
       let text = '';
       for await (const part of parts) text += part;
       files.shared.push({ name, mimeType, text });
+      return true;
     },
     async pick() {
       if (!files.toPick) return null;

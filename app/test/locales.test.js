@@ -8,7 +8,7 @@ const PLURAL = /_(zero|one|two|few|many|other)$/;
 
 /** A text that sends the operator to a control, and the keys of the labels that it must quote. */
 const MENTIONS = {
-  'cluster.tune.noCat': ['tabs.transmit'],
+  'cluster.tap.noCat': ['tabs.transmit'],
   'contact.noPartner': ['tabs.station'],
   'relay.error.noCredentials': ['tabs.setup'],
   'relay.error.noStation': ['tabs.setup'],

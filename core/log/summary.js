@@ -1,6 +1,6 @@
 import { BAND_NAMES, bandOf } from '../bands/bands.js';
-import { baseCall, isSameStation, toPlainUpperCase } from '../callsign.js';
-import { dxccById, lookupDxcc } from '../dxcc/lookup.js';
+import { baseCall, isSameStation } from '../callsign.js';
+import { lookupDxcc } from '../dxcc/lookup.js';
 
 /**
  * @typedef {import('./chunks.js').Chunk} Chunk
@@ -13,7 +13,7 @@ import { dxccById, lookupDxcc } from '../dxcc/lookup.js';
  * @typedef {(heard: {call: string | null, grid?: string | null, freqHz: number | null, mode: string | null}) => Standing} StandingOf
  *
  * @typedef {object} Summary
- * @property {string[]} texts What a search looks at, for each record.
+ * @property {number} count
  * @property {Set<string>} worked Calls with their band and mode; entities, alone and with their band; squares.
  * @property {string} calls All in one text, which is quick to look through.
  * @property {Set<number | null>} entities
@@ -25,21 +25,6 @@ import { dxccById, lookupDxcc } from '../dxcc/lookup.js';
 /** @type {WeakMap<Chunk, Summary>} */
 const summaries = new WeakMap();
 
-/** @type {Map<number | null, string>} */
-const entityNames = new Map([[null, '']]);
-
-/** @param {number | null} dxccId */
-function entityName(dxccId) {
-  if (dxccId !== null && !entityNames.has(dxccId)) entityNames.set(dxccId, dxccById(dxccId)?.name.toUpperCase() ?? '');
-  return entityNames.get(dxccId);
-}
-
-/** @param {import('./record.js').QsoRecord} record */
-function searchText({ call, grid, dxccId, notes, extra }) {
-  const free = extra ? `${notes} ${extra.COMMENT ?? ''} ${extra.NAME ?? ''} ${extra.QTH ?? ''}` : notes;
-  return `${call} ${grid ?? ''} ${entityName(dxccId)} ${free && toPlainUpperCase(free)}`;
-}
-
 /** @param {string} grid */
 const squareKey = grid => grid.slice(0, 4);
 
@@ -48,7 +33,7 @@ export function summaryOf(chunk) {
   let summary = summaries.get(chunk);
   if (summary) return summary;
   summary = {
-    texts: chunk.map(searchText),
+    count: chunk.length,
     calls: chunk.map(({ call }) => call).join(),
     worked: new Set(),
     entities: new Set(),
@@ -145,7 +130,7 @@ export function totalsOf(chunks) {
   let count = 0;
   let demoCount = 0;
   for (const summary of Object.values(chunks).map(summaryOf)) {
-    count += summary.texts.length;
+    count += summary.count;
     demoCount += summary.demoCount;
     summary.entities.forEach(id => id && entities.add(id));
     summary.bands.forEach(band => band && bands.add(band));

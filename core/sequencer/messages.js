@@ -12,6 +12,7 @@ import { formatReport, joinWords } from '../messages/fields.js';
  * @property {number} [txOffsetHz]
  * @property {number} [repeats] How often a message is sent again when nothing is heard.
  * @property {boolean} [hound]
+ * @property {string} [park]
  */
 
 /** `place` is where the partner was heard; a CQ has none. @typedef {{ step: Step, text: string, offsetHz: number, dxCall: string | null, place: import('./exchange.js').Place | null }} Due */
@@ -23,13 +24,13 @@ export const STEPS = ['grid', 'report', 'rReport', 'rr73', '73', 'cq'];
 /**
  * The six standard messages. A call that does not fit is hashed, never shortened, and each side's call is spelt out
  * at least once. Without a partner only the CQ has a text.
- * @param {{ myCall: string, myGrid?: string | null, dxCall?: string | null, reportDb?: number }} contact
+ * @param {{ myCall: string, myGrid?: string | null, dxCall?: string | null, reportDb?: number, park?: string }} contact
  * @returns {Record<Step, string>}
  */
-export function standardMessages({ myCall, myGrid, dxCall, reportDb = 0 }) {
+export function standardMessages({ myCall, myGrid, dxCall, reportDb = 0, park }) {
   const mineFits = fitsInFull(myCall);
   const square = mineFits ? (myGrid ?? '').slice(0, 4) : '';
-  const cq = myCall && joinWords(['CQ', myCall, square]);
+  const cq = myCall && joinWords(['CQ', park && mineFits ? 'POTA' : '', myCall, square]);
   if (!dxCall || !myCall) return { grid: '', report: '', rReport: '', rr73: '', 73: '', cq };
 
   // One message cannot hold both /P and /R.

@@ -9,7 +9,7 @@ import { createRigctldRig } from '../../core/cat/rigctldClient.js';
 import { createRigctldSession } from '../../core/cat/rigctldServer.js';
 import { createSerialRig } from '../../core/cat/serialRig.js';
 import { createClusterSession } from '../../core/cluster/session.js';
-import { tuningOf } from '../../core/cluster/spot.js';
+import { placeOfSpot } from '../../core/cluster/spot.js';
 import { createSimulatedRig } from '../../core/link/simulatedRig.js';
 import { buildRequest, readReply } from '../../core/sntp/packet.js';
 import { bytesToLatin1 } from '../../core/utf8.js';
@@ -92,7 +92,7 @@ export const LINE_TARGETS = {
     ),
     check(bytes) {
       const { spots } = createClusterSession({ login: 'G9ZZA', now: () => NOW_MS }).receive(bytes);
-      for (const spot of spots) assertSound([spot, tuningOf(spot, dialTable()), new Date(spot.timeMs).getTime()]);
+      for (const spot of spots) assertSound([spot, placeOfSpot(spot, dialTable()), new Date(spot.timeMs).getTime()]);
       return spots.length > 0;
     },
   }),

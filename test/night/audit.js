@@ -65,7 +65,9 @@ export function createAudit(myCall) {
 
     /** `stored` maps the keys of the app's storage to their texts. */
     conclude(stored) {
-      const records = [...stored].filter(([key]) => key.startsWith('log.')).flatMap(([, text]) => decodeChunk(text));
+      const records = [...stored]
+        .filter(([key]) => key.startsWith('log.'))
+        .flatMap(([, text]) => decodeChunk(text).chunk);
       const logged = records.map(({ call }) => call);
       const callsWhere = holds => [...exchanges].filter(([, exchange]) => holds(exchange)).map(([call]) => call);
       const lost = callsWhere(({ isComplete }) => isComplete).filter(call => !logged.includes(call));

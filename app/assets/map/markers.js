@@ -12,7 +12,7 @@ const TILE_PX = 256;
 const RADIUS_PX = 38;
 
 /** @param {number} count */
-const shortCount = count => (count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`);
+const shortCount = count => (count < 10_000 ? String(count) : `${Math.round(count / 1000)}k`);
 
 /**
  * One button for each group of squares that would overlap on the screen.

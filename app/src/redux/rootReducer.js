@@ -6,6 +6,7 @@ import connection from './connection/slice';
 import contact from './contact/slice';
 import decodes from './decodes/slice';
 import log from './log/slice';
+import logger from './logger/slice';
 import modem from './modem/slice';
 import place from './place/slice';
 import ptt from './ptt/slice';
@@ -25,6 +26,7 @@ const reduceDomains = combineReducers({
   contact,
   decodes,
   log,
+  logger,
   modem,
   place,
   ptt,

@@ -8,6 +8,7 @@ import contact from './contact/sagas';
 import data from './data/sagas';
 import demo from './demo/sagas';
 import log from './log/sagas';
+import logger from './logger/sagas';
 import place from './place/sagas';
 import { txStopped } from './ptt/slice';
 import receiver from './receiver/sagas';
@@ -32,6 +33,7 @@ const DOMAINS = [
   voice,
   cluster,
   reporter,
+  logger,
   background,
   demo,
   data,

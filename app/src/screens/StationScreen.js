@@ -13,6 +13,7 @@ import { CallersSection } from './station/CallersSection';
 import { ContactSection } from './station/ContactSection';
 import { DecodesSection } from './station/DecodesSection';
 import { NoticesSection } from './station/NoticesSection';
+import { ParkSection } from './station/ParkSection';
 import { StationDialog } from './station/StationDialog';
 import { ToolbarSection } from './station/ToolbarSection';
 import { TopSection } from './station/TopSection';
@@ -51,6 +52,7 @@ export function StationScreen({ navigation }) {
   return (
     <View style={styles.screen}>
       {!hasOneBar && status}
+      <ParkSection />
       <Split
         share={share}
         onShare={next => dispatch(settingsChanged({ [shareKey]: next }))}

@@ -4,6 +4,7 @@ import { MODES } from 'hamdigi-core/modes.js';
 import { call, put, select } from 'redux-saga/effects';
 import { waitUntil } from '../effects';
 import { selectStandingOf } from '../log/selectors';
+import { selectMyPark } from '../log/park';
 import { qsoCompleted } from '../log/slice';
 import { feed } from './feed';
 import { selectSequencer } from './selectors';
@@ -34,7 +35,7 @@ export function* logCompleted() {
     const [exchange] = completed;
     const record = recordOf(exchange);
     const isNewEntity = !record.demo && (yield select(selectStandingOf))(record).want === 'dxcc';
-    yield put(qsoCompleted(record));
+    yield put(qsoCompleted({ ...record, park: yield select(selectMyPark) }));
     yield call(feed, { type: 'filed', exchange });
     if (!isNewEntity && isSameStation(record.call, attempt?.dxCall)) continue;
     yield put(

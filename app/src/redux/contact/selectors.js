@@ -3,6 +3,7 @@ import { isSameStation } from 'hamdigi-core/callsign.js';
 import { MODES } from 'hamdigi-core/modes.js';
 import { dueMessage, messagesOf, stepSequencer } from 'hamdigi-core/sequencer/sequencer.js';
 import { nextTurnMs } from 'hamdigi-core/sequencer/turns.js';
+import { selectMyPark } from '../log/park';
 import { selectMode, selectTxOffsetHz } from '../modem/selectors';
 import { selectMyCall, selectMyGrid } from '../operator/selectors';
 import { selectSentSlotMs } from '../ptt/selectors';
@@ -21,8 +22,8 @@ export const selectIsHound = (/** @type {RootState} */ state) => state.contact.i
 
 /** Our own side of a contact. @type {(state: RootState) => import('hamdigi-core/sequencer/messages.js').Operator} */
 export const selectOperator = createSelector(
-  [selectMyCall, selectMyGrid, selectTxOffsetHz, state => selectSettings(state).repeats, selectIsHound],
-  (myCall, myGrid, txOffsetHz, repeats, hound) => ({ myCall, myGrid, txOffsetHz, repeats, hound }),
+  [selectMyCall, selectMyGrid, selectTxOffsetHz, state => selectSettings(state).repeats, selectIsHound, selectMyPark],
+  (myCall, myGrid, txOffsetHz, repeats, hound, park) => ({ myCall, myGrid, txOffsetHz, repeats, hound, park }),
   { memoize: lruMemoize },
 );
 

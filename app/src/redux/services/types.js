@@ -122,8 +122,8 @@
  * @property {() => void} close
  *
  * @typedef {object} Files
- * @property {(file: {name: string, mimeType: string, parts: Iterable<string> | AsyncIterable<string>}) => Promise<void>} share
- *   Writes the parts as UTF-8 and opens the share sheet, or downloads the file. Dismissing the sheet is no failure.
+ * @property {(file: {name: string, mimeType: string, parts: Iterable<string> | AsyncIterable<string>}) => Promise<boolean>} share
+ *   Writes the parts as UTF-8 and opens the share sheet, or downloads the file. False if the sheet was dismissed.
  * @property {() => Promise<PickedFile | null>} pick Null when the user cancels.
  * @property {() => Promise<void>} clear Removes the app's own copy of what was last shared.
  */

@@ -42,6 +42,10 @@ export const DEFAULTS = {
   clusterPort: 7300,
   clusterLogin: '',
   pskReportEnabled: false,
+  /** A POTA reference, or empty. */
+  park: '',
+  /** Where WSJT-X's UDP messages go. Empty is off. */
+  loggerAddress: '',
 };
 
 /** @typedef {typeof DEFAULTS} Settings */
