@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from './Button';
@@ -29,6 +29,8 @@ export function Screen({ title, onBack, actions, banner, footer, form, secondCol
   const styles = useStyles();
   const isTyping = useIsTyping();
   const isShort = useIsShort();
+  // A form is built in slices after its frame, so that opening it does not hold up the link or a tap on Halt TX.
+  const isBuilt = useDeferredValue(true, false);
   return (
     <View style={styles.screen}>
       <View style={[styles.bar, isTyping && isShort && styles.hidden]}>
@@ -41,7 +43,7 @@ export function Screen({ title, onBack, actions, banner, footer, form, secondCol
         </TextScaleLimit>
       </View>
       {banner}
-      {form ? <Form secondColumn={secondColumn}>{children}</Form> : children}
+      {form ? <Form secondColumn={isBuilt && secondColumn}>{isBuilt && children}</Form> : children}
       {footer && !isTyping && (
         <View style={styles.footer}>
           <View style={styles.centred}>{footer}</View>

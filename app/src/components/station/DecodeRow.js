@@ -20,6 +20,8 @@ const WIDTHS = { snr: 24, dt: 36, hz: 38, time: 62 };
 
 /** At this size a standard message still fits one line of a small phone. */
 const MESSAGE_SCALE = 1.7;
+/** Two messages in one are longer, and take the room of DT rather than a second line. */
+const LONG_MESSAGE = 28;
 
 export const clockTime = (/** @type {number} */ utcMs) => moment.utc(utcMs).format('HH:mm:ss');
 
@@ -128,7 +130,7 @@ function Row({ kind, decode, standing: { want, isWorked }, myGrid, isNarrow, onP
             )}
             {kind === 'decode' ? (
               <View style={styles.figures}>
-                {!isNarrow && <Figure column="dt">{formatSigned(dtSec, 1)}</Figure>}
+                {!isNarrow && text.length <= LONG_MESSAGE && <Figure column="dt">{formatSigned(dtSec, 1)}</Figure>}
                 <Figure column="hz">{String(offsetHz)}</Figure>
               </View>
             ) : (

@@ -36,14 +36,15 @@ export function FilterTabs({ value, onChange }) {
 }
 
 const useStyles = makeStyles(colors => ({
-  row: { flexDirection: 'row', flexShrink: 1 },
+  row: { flex: 1, maxWidth: 6 * TARGET, flexDirection: 'row' },
   tab: {
+    flexGrow: 1,
     flexShrink: 1,
     minWidth: TARGET,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs + 2,
+    paddingHorizontal: SPACE.xs / 2,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',

@@ -56,7 +56,7 @@ export function TopBar({ isRuled, clock, connection, dial, dialStale, mode, onMo
           </Text>
           <LampLine testID="connection-state" {...connection} />
         </Touchable>
-        {clock}
+        <View style={styles.clock}>{clock}</View>
         <Select hideLabel mono label={t('common.mode')} value={mode} options={MODE_OPTIONS} onChange={onMode} />
         <IconButton icon="settings" label={t('settings.title')} onPress={onSettings} />
       </View>
@@ -74,6 +74,7 @@ const useStyles = makeStyles(colors => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.rule },
   cell: { minHeight: TARGET, justifyContent: 'center', paddingLeft: SPACE.s },
   dial: { flexGrow: 1, flexShrink: 1 },
+  clock: { marginRight: SPACE.xs },
   pressed: { backgroundColor: colors.pressed },
   lampLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   lamp: { width: 8, height: 8, borderRadius: 1 },
