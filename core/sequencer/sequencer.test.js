@@ -1,37 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { encodeMessage } from '../messages/index.js';
+import { afterMyRr73, afterMyRReport, callingCq, sends } from './fixtures/openings.js';
 import { createOperator } from './fixtures/operator.js';
 import { standardMessages } from './messages.js';
 import { nextTurnMs } from './turns.js';
-
-const sends = (me, count) => Array.from({ length: count }, me.send);
-
-function callingCq(myCall = 'G9ZZA') {
-  const me = createOperator(myCall);
-  me.act('cq');
-  me.send();
-  return me;
-}
-
-function afterMyRr73() {
-  const me = callingCq();
-  me.hear('G9ZZA K0ZZB EN34');
-  me.send();
-  me.hear('G9ZZA K0ZZB R-08');
-  assert.deepEqual(me.log, []);
-  assert.equal(me.send(), 'K0ZZB G9ZZA RR73');
-  return me;
-}
-
-function afterMyRReport() {
-  const me = createOperator('G9ZZA');
-  me.tap('CQ K0ZZB EN34');
-  assert.equal(me.send(), 'K0ZZB G9ZZA IO91');
-  me.hear('G9ZZA K0ZZB -05');
-  assert.equal(me.send(), 'K0ZZB G9ZZA R-10');
-  return me;
-}
 
 test('answering a CQ passes through the states, logs once and leaves TX off', () => {
   const me = afterMyRReport();
@@ -322,72 +295,6 @@ test('a dismissed partner is not called again, and is not logged again if he com
   assert.equal(me.send(), 'CQ G9ZZA IO91');
 });
 
-const LEAVINGS = {
-  Halt: me => me.act('halt'),
-  'a tap on another CQ': me => me.tap('CQ JA0ZZC PM95'),
-  'a tap on a newer line of his': me => me.tap('CQ K0ZZB EN34'),
-  'running out of repeats': me => sends(me, 6),
-  CQ: me => me.act('cq'),
-  Dismiss: me => me.act('dismiss'),
-  Stop: me => me.act('stop'),
-  'a change of mode': me => me.act({ type: 'moved', place: { mode: 'FT4' } }),
-};
-
-for (const [name, leave] of Object.entries(LEAVINGS)) {
-  test(`a sign-off after ${name} is logged once, and nothing is sent for it`, () => {
-    for (const signOff of ['RR73', 'RRR', '73']) {
-      const me = afterMyRReport();
-      leave(me);
-      for (let times = 0; times < 2; times++) {
-        me.hear(`G9ZZA K0ZZB ${signOff}`);
-        assert.doesNotMatch(me.send() ?? '', /K0ZZB/);
-      }
-      assert.deepEqual(me.logged(), [['K0ZZB', 'EN34', -10, -5]]);
-    }
-  });
-}
-
-test('a report that came after Halt counts, for Resume and for a later sign-off', () => {
-  const me = callingCq();
-  me.hear('G9ZZA K0ZZB EN34');
-  me.send();
-  me.act('halt');
-  me.hear('G9ZZA K0ZZB R-08');
-  me.act('enable');
-  assert.deepEqual([me.send(), me.send(), me.log.length], ['K0ZZB G9ZZA RR73', 'CQ G9ZZA IO91', 1]);
-});
-
-test('a late sign-off without both reports logs nothing', () => {
-  const me = callingCq();
-  me.hear('G9ZZA K0ZZB EN34');
-  me.send();
-  me.act('halt');
-  me.hear('G9ZZA K0ZZB RR73');
-  assert.deepEqual(me.log, []);
-});
-
-test('what was heard on another dial can complete a contact, and is never answered', () => {
-  const me = afterMyRReport();
-  me.act('cq');
-  for (const text of ['G9ZZA K0ZZB RR73', 'G9ZZA JA0ZZC PM95'])
-    me.act({ type: 'heardElsewhere', heard: me.decode(text) });
-  assert.deepEqual([me.send(), me.log.length, me.state.waiting], ['CQ G9ZZA IO91', 1, []]);
-});
-
-test('the same station on another band is another contact, each with its own frequency', () => {
-  const me = createOperator('G9ZZA');
-  for (const dialHz of [14_074_000, 7_074_000]) {
-    me.act({ type: 'moved', place: { mode: 'FT8', dialHz } });
-    me.tap('G9ZZA K0ZZB -05', { dialHz });
-    me.send();
-    me.hear('G9ZZA K0ZZB RR73', { dialHz });
-  }
-  assert.deepEqual(
-    me.log.map(({ sentAs }) => sentAs.freqHz),
-    [14_075_850, 7_075_850],
-  );
-});
-
 test('an edited message follows a change of locator, and gives way to a change of call', () => {
   const me = callingCq();
   me.act({ type: 'edit', step: 'cq', text: 'CQ POTA G9ZZA IO91' });
@@ -401,68 +308,4 @@ test('the number of repeats is the operator’s', () => {
   const me = createOperator('G9ZZA', 'IO91', { repeats: 1 });
   me.tap('CQ K0ZZB EN34');
   assert.deepEqual(sends(me, 3), ['K0ZZB G9ZZA IO91', 'K0ZZB G9ZZA IO91', null]);
-});
-
-test('a pile-up is worked by priority and then by strength, with no CQ between', () => {
-  const me = callingCq();
-  let callers = [
-    ['K0ZZB', 0, 20],
-    ['K1ZZB', 1, -3],
-    ['K2ZZB', 2, -19],
-    ['K3ZZB', 1, 4],
-    ['K4ZZB', 2, -11],
-  ];
-  const call = () => callers.forEach(([from, priority, snrDb]) => me.hear(`G9ZZA ${from} EN34`, { priority, snrDb }));
-  while (callers.length > 0) {
-    call();
-    const [partner] = me.send().split(' ');
-    callers = callers.filter(([from]) => from !== partner);
-    call();
-    me.hear(`G9ZZA ${partner} R-08`);
-    me.send();
-  }
-  assert.deepEqual(
-    me.log.map(({ dxCall }) => dxCall),
-    ['K4ZZB', 'K2ZZB', 'K3ZZB', 'K1ZZB', 'K0ZZB'],
-  );
-});
-
-test('after a contact I go on to a caller who stood by, but not to one who has gone', () => {
-  const me = callingCq();
-  me.hear('G9ZZA K0ZZB EN34', { snrDb: 20 });
-  me.hear('G9ZZA VK9ZZD QH29', { snrDb: 9 });
-  me.hear('G9ZZA DL0ZZE JO62', { snrDb: 8 });
-  me.send();
-  me.hear('G9ZZA K0ZZB R-08');
-  me.hear('G9ZZA JA0ZZC PM95');
-  me.hear('G9ZZA DL0ZZE JO62', { snrDb: 8 });
-  me.send();
-  me.hear('CQ DL0ZZE JO62');
-  assert.equal(me.send(), 'JA0ZZC G9ZZA -10');
-});
-
-test('a caller who cannot hear me does not keep the others waiting for ever', () => {
-  const me = callingCq();
-  const replies = Array.from({ length: 7 }, () => {
-    me.hear('G9ZZA K0ZZB EN34', { snrDb: 20 });
-    me.hear('G9ZZA JA0ZZC PM95');
-    return me.send();
-  });
-  assert.deepEqual(replies.slice(5), ['K0ZZB G9ZZA +20', 'JA0ZZC G9ZZA -10']);
-});
-
-test('a Hound calls above 1000 Hz while the Fox works others, reports on his frequency, and sends no 73', () => {
-  const me = createOperator('G9ZZA', 'IO91', { hound: true, txOffsetHz: 700 });
-  me.slot = 1000;
-  me.tap('CQ KH1/KH7Z', { offsetHz: 300 });
-  for (let period = 0; period < 9; period++) {
-    assert.equal(me.send(), 'KH7Z G9ZZA IO91');
-    me.hear('JA0ZZC KH7Z -03', { offsetHz: 1700 });
-  }
-  me.hear('JA0ZZC RR73; G9ZZA <KH1/KH7Z> -08', { offsetHz: 420 });
-  me.hear('VK9ZZD KH7Z -03', { offsetHz: 480 });
-  assert.deepEqual(sends(me, 3), Array(3).fill('KH7Z G9ZZA R-10'));
-  me.hear('G9ZZA KH7Z RR73', { offsetHz: 300 });
-  assert.deepEqual([me.send(), me.state.armed, me.logged()], [null, false, [['KH1/KH7Z', null, -10, -8]]]);
-  assert.deepEqual(me.offsetsHz, [...Array(9).fill(1700), 420, 720, 720]);
 });

@@ -26,7 +26,7 @@ import { dialRequested, rigModeRequested } from '../../redux/rig/slice';
 import { selectSettings } from '../../redux/settings/selectors';
 import { settingsChanged } from '../../redux/settings/slice';
 
-/** The dial, what is amiss with the radio, and the two ways to tune it. */
+/** The dial, what is amiss with the radio, and the two ways to move it. */
 export function FrequencySection() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
