@@ -113,7 +113,9 @@ test('while nothing can be stored a reload asks first, and all is stored once it
   const { page, dataDir } = await openApp(t);
   // A folder in the place of the draft makes every write fail, as a full disk would.
   const storage = join(dataDir, 'storage');
-  await mkdir(join(storage, 'unfinished.tmp'));
+  const drafts = (await readdir(dataDir)).find(name => name.startsWith('drafts-'));
+  const obstacle = join(dataDir, drafts, 'storage.tmp');
+  await mkdir(obstacle);
   await openTab(page, 'Log');
   await press(page, 'Add');
   await page.getByRole('textbox', { name: 'Callsign' }).fill('DL1ZZA');
@@ -127,7 +129,7 @@ test('while nothing can be stored a reload asks first, and all is stored once it
   assert.equal((await asked).type(), 'beforeunload');
   await (await asked).dismiss();
 
-  await rmdir(join(storage, 'unfinished.tmp'));
+  await rmdir(obstacle);
   const stored = async () => {
     const names = (await readdir(storage)).filter(name => name.endsWith('.txt'));
     return (await Promise.all(names.map(name => readFile(join(storage, name), 'utf8')))).join();
