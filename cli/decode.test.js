@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import { chunksOf, createListener } from '../core/receiver/fixtures/listener.js';
 import { buildWav, chunk } from '../core/wav/fixtures/build.js';
 import { writeWav } from '../core/wav/write.js';
@@ -69,6 +72,9 @@ test('reads WAV files as people have them', async t => {
       encoding: 'f32',
       before: [chunk('JUNK', Buffer.alloc(28))],
     }),
+    'low.wav': buildWav({ channels: [audio(6000)], rateHz: 6000 }),
+    'sdr.wav': buildWav({ channels: [audio(384000)], rateHz: 384000 }),
+    'stale-header.wav': buildWav({ channels: [audio(12000)], dataSize: 4096 }),
     'short.wav': buildWav({ channels: [audio(12000, 5500)] }),
     'a-little-long.wav': buildWav({ channels: [audio(11025, 7900)], rateHz: 11025 }),
   };
@@ -94,6 +100,38 @@ test('reads standard input', async () => {
     jsonLines(stdout).map(line => line.message),
     [CQ],
   );
+});
+
+test('standard input is decoded as it comes, on whichever channel the radio turns up', async t => {
+  const signals = [1, 3].map(slot => ({ ...ONE[0], dtSec: 0.2 + 7.5 * slot }));
+  const radio = makeAudio({ mode: 'FT4', signals, durationMs: 30_000 }).fill(0, 0, 90_000);
+  const bytes = buildWav({ channels: [radio.map(() => 0), radio], dataSize: 360_000 });
+  const bin = fileURLToPath(new URL('../bin/hamdigi.js', import.meta.url));
+  const child = spawn(process.execPath, [bin, 'decode', '--mode', 'ft4', '--json', '-']);
+  t.after(() => child.kill());
+  let stdout = '';
+  child.stdout.on('data', text => (stdout += text));
+  child.stdin.write(bytes.subarray(0, -300_000));
+  await once(child.stdout, 'data');
+  child.stdin.end(bytes.subarray(-300_000));
+  assert.deepEqual(await once(child, 'close'), [0, null]);
+  assert.deepEqual(
+    jsonLines(stdout).map(({ slot, message }) => [slot, message]),
+    [1, 3].map(slot => [slot, CQ]),
+  );
+});
+
+test('standard input that is empty, short or cut off is treated as a file is', async () => {
+  const good = wavOf({ mode: 'FT4', signals: ONE });
+  for (const [length, status, line, slots] of [
+    [0, 1, /- is empty/, []],
+    [2044, 1, /- is cut off after 0.1 s of audio/, []],
+    [150_045, 0, /- is cut off after 6.3 s; decoding/, [undefined]],
+  ]) {
+    const result = await runHamdigi(['decode', '--mode', 'ft4', '--json', '-'], { input: good.subarray(0, length) });
+    assert.match(result.stderr, line);
+    assert.deepEqual([result.status, jsonLines(result.stdout).map(({ slot }) => slot)], [status, slots]);
+  }
 });
 
 test('FT2 bursts that straddle slots, and files, are each printed once', async t => {

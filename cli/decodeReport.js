@@ -3,7 +3,7 @@ import { formatSigned } from '../core/signedText.js';
 
 /** @import { Decode } from '../core/decoding/session.js' */
 /** @import { RecordedSlot } from './decode.js' */
-/** @typedef {{add(slot: RecordedSlot, decodes: Decode[]): void, end(): void}} Report */
+/** @typedef {{add(slot: RecordedSlot & {isAlone: boolean}, decodes: Decode[]): void, end(): void}} Report */
 
 /** Once a reader such as `head` has had enough, there is no point in decoding on. */
 function openOutput() {
@@ -18,8 +18,8 @@ function openOutput() {
 export function createJsonReport() {
   const print = openOutput();
   return {
-    add({ recording: { file }, index, count }, decodes) {
-      const slot = count > 1 ? index : undefined;
+    add({ recording: { file }, index, isAlone }, decodes) {
+      const slot = isAlone ? undefined : index;
       print(
         decodes.map(({ snrDb, dtSec, offsetHz, text }) =>
           JSON.stringify({ file, slot, snrDb, dtSec, offsetHz, message: text }),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { ENCODINGS, buildWav, chunk } from './fixtures/build.js';
-import { WavError, readWav } from './read.js';
+import { WavError, openWav, readWav } from './read.js';
 import { writeWav } from './write.js';
 
 const TONE = Array.from({ length: 200 }, (_, index) => 0.8 * Math.sin(index));
@@ -41,6 +41,53 @@ test('takes the rest of the file when the recorder never filled in the size', ()
   }
 });
 
+test('reads on where the header stops short of the audio', () => {
+  for (const dataSize of [2, 100, 391]) assertHolds(buildWav({ channels: [TONE], dataSize }));
+  const likeAChunk = [...TONE.slice(0, 50), ...new Int16Array(Uint8Array.from(chunk('LIST', Buffer.alloc(4))).buffer)]
+    .map((value, index) => (index < 50 ? value : value / 32767))
+    .concat(TONE);
+  assertHolds(buildWav({ channels: [likeAChunk], dataSize: 100 }), likeAChunk);
+});
+
+test('reads a file past 4 GB, whose size has wrapped around', () => {
+  const header = buildWav({ channels: [[]], dataSize: 24_000_000 });
+  const sizeBytes = header.length + 2 ** 32 + 24_000_000;
+  const readBytes = (offset, length) =>
+    offset < header.length ? header.subarray(offset, offset + length) : new Uint8Array(length).fill(1);
+  const wav = openWav(readBytes, sizeBytes);
+  assert.equal(wav.frameCount, 2 ** 31 + 12_000_000);
+  assert.deepEqual([...wav.read(wav.frameCount - 2, 5, 0)], [257, 257]);
+});
+
+test('tags after the audio are not read as audio', () => {
+  const id3v2 = Buffer.concat([Buffer.from('ID3\x03\0\0'), Buffer.alloc(900, 7)]);
+  const id3v1 = Buffer.from('TAG'.padEnd(128));
+  const cue = chunk('cue ', Buffer.alloc(4));
+  const unpadded = chunk('LIST', Buffer.from('INFO1')).subarray(0, -1);
+  for (const after of [[id3v2], [id3v1], [unpadded], [unpadded, cue], [cue, id3v1]]) {
+    assertHolds(buildWav({ channels: [TONE], after }));
+  }
+});
+
+test('a stream gives what a file gives, in pieces of any length', () => {
+  const file = fc.record({
+    encoding: fc.constantFrom(...ENCODINGS),
+    dataSize: fc.constantFrom(undefined, 0, 24, 100_000, 0xffffffff),
+    after: fc.constantFrom([], [chunk('LIST', Buffer.from('INFO1'))]),
+  });
+  fc.assert(
+    fc.property(file, fc.integer({ min: 1, max: 300 }), (options, count) => {
+      const bytes = buildWav({ channels: [TONE, TONE], ...options });
+      const stream = openWav((offset, length) => bytes.subarray(offset, offset + length), Infinity);
+      const samples = [];
+      while (samples.length < stream.frameCount) samples.push(...stream.read(samples.length, count, 0));
+      const whole = readWav(bytes);
+      assert.deepEqual([samples, stream.truncated], [[...whole.samples], whole.truncated]);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
 test('a truncated file gives its whole samples, and says that it is truncated', () => {
   const bytes = buildWav({ channels: [TONE] }).subarray(0, 44 + 101);
   assertHolds(bytes, TONE.slice(0, 50));
@@ -56,7 +103,8 @@ test('what cannot be read is refused with its cause', () => {
     [good.subarray(0, 30), /cut off/],
     [good.subarray(0, 44), /no audio/],
     [buildWav({ channels: [TONE], code: 0x55 }), /compressed/],
-    [buildWav({ channels: [TONE], rateHz: 192000 }), /192000 Hz/],
+    [buildWav({ channels: [TONE], rateHz: 768000 }), /768000 Hz.*6000 and 384000/],
+    [buildWav({ channels: [TONE], rateHz: 4000 }), /4000 Hz/],
   ]) {
     assert.throws(() => readWav(bytes), cause);
   }

@@ -36,7 +36,7 @@ test('the noise floor has the same byte at any audio level, and silence is black
   assert.ok((await measure(t, new Float32Array(12000))).bins.every(bin => bin === 0));
 });
 
-for (const rateHz of [8000, 11025, 12000, 22050, 44100, 44101, 48000, 96000]) {
+for (const rateHz of [8000, 11025, 12000, 22050, 44100, 44101, 48000, 96000, 192000, 384000]) {
   test(`a tone sampled at ${rateHz} Hz shows at its frequency, with no alias or image`, async t => {
     const outOfBand = sine(10_500, rateHz, rateHz > 22000 ? 0.1 : 0);
     const { bins, maxHz } = await measure(t, sum(sine(3000, rateHz, 0.1), outOfBand), rateHz);

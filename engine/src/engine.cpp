@@ -28,9 +28,12 @@ std::vector<float> samples_of(const Message& message) {
     for (float& sample : samples) sample = std::abs(sample) <= 0x1p31f ? sample : 0;
     return samples;
   }
-  const auto pcm = message.values<std::int16_t>();
-  std::vector<float> samples(pcm.size());
-  std::transform(pcm.begin(), pcm.end(), samples.begin(), [](float sample) { return sample / 32768; });
+  std::vector<float> samples(message.bytes.size() / sizeof(std::int16_t));
+  for (std::size_t i = 0; i < samples.size(); i++) {
+    std::int16_t pcm;
+    std::memcpy(&pcm, &message.bytes[i * sizeof pcm], sizeof pcm);
+    samples[i] = pcm / 32768.0f;
+  }
   return samples;
 }
 
@@ -75,7 +78,7 @@ class Engine::Handlers {
   explicit Handlers(Post post) : post_(std::move(post)) {}
 
   void write_audio(const Message& message) {
-    const audio::Stream stream{message.whole("origin"), static_cast<int>(message.whole("rateHz", 8000, 96000))};
+    const audio::Stream stream{message.whole("origin"), static_cast<int>(message.whole("rateHz", 6000, 384000))};
     const std::int64_t first_sample = message.whole("firstSample", 0);
     auto samples = samples_of(message);
     if (message.has("noiseRms")) audio::add_noise(samples, first_sample, 0, message.real("noiseRms", 0, 1));
