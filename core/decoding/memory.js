@@ -1,5 +1,6 @@
 // Who was heard in earlier slots, where, and what each is likely to send next.
 import { MODES, parityOf } from '../modes.js';
+import { packForms } from './priorsCodec.js';
 import { CALL_BITS, CQ, TO_ANYONE, TO_HEARD, anyGrid, anySignal, exactEnding, exactly, typeOf } from './traffic.js';
 
 /** @typedef {import('./priorsCodec.js').Form} Form */
@@ -70,7 +71,7 @@ function setLatest(map, key, value, maxSize) {
 export function createMemory() {
   /** @type {Map<number, { heardMs: number, grid?: number }>} By call field. */
   const calls = new Map();
-  /** @type {Map<string, Heard>} Each sender's latest message in each parity. */
+  /** @type {Map<string, Slot & { words: Uint32Array }>} What each sender may send next, in each parity. */
   const stations = new Map();
   const heardShare = { to: 0.1, from: 0.1 };
 
@@ -86,11 +87,23 @@ export function createMemory() {
 
     /** @param {Heard} heard */
     note(heard) {
-      const [to, from, ending] = heard.thirds;
-      setLatest(stations, `${parityOf(heard.mode, heard.slotStartMs)}/${from}`, heard, MAX_STATIONS);
-      if (!isStandard(heard)) return;
-      if (!heard.isCq) noteCall('to', to, heard.slotStartMs);
-      noteCall('from', from, heard.slotStartMs, heard.hasGrid ? ending : undefined);
+      const {
+        mode,
+        slotStartMs,
+        thirds: [to, from, ending],
+      } = heard;
+      if (isStandard(heard)) {
+        if (!heard.isCq) noteCall('to', to, slotStartMs);
+        noteCall('from', from, slotStartMs, heard.hasGrid ? ending : undefined);
+      }
+      const place = { offsetHz: heard.offsetHz, dtSec: heard.dtSec, ...reachIn(mode) };
+      const forms = nextMessages(heard, calls.get(from)?.grid).map(({ weight, thirds }) => ({ weight, thirds, place }));
+      setLatest(
+        stations,
+        `${parityOf(mode, slotStartMs)}/${from}`,
+        { mode, slotStartMs, words: packForms(forms) },
+        MAX_STATIONS,
+      );
     },
 
     /** The weight of each call field heard lately. @param {Slot} slot */
@@ -104,16 +117,14 @@ export function createMemory() {
       return weights;
     },
 
-    /** @param {Slot} slot @returns {Form[]} */
-    formsAt({ mode, slotStartMs }) {
-      return [...stations.values()].flatMap(heard => {
-        const odds =
-          heard.mode === mode && ODDS_BY_AGE[Math.round((slotStartMs - heard.slotStartMs) / MODES[mode].slotMs)];
-        if (!odds) return [];
-        const place = { offsetHz: heard.offsetHz, dtSec: heard.dtSec, ...reachIn(mode) };
-        const forms = nextMessages(heard, calls.get(heard.thirds[1])?.grid);
-        return forms.map(({ weight, thirds }) => ({ weight: weight * odds, thirds, place }));
-      });
-    },
+    /** @param {Slot} slot @returns {import('./priorsCodec.js').PackedForms[]} */
+    formsAt: ({ mode, slotStartMs }) =>
+      [...stations.values()]
+        .filter(station => station.mode === mode)
+        .map(({ words, slotStartMs: heardMs }) => ({
+          words,
+          scale: ODDS_BY_AGE[Math.round((slotStartMs - heardMs) / MODES[mode].slotMs)],
+        }))
+        .filter(forms => forms.scale > 0),
   };
 }

@@ -10,15 +10,16 @@
 //   u sequels, each: u slotsLater, u firstBit, u width, f weight
 
 const VERSION = 2;
-const FORM_BYTES = 52;
-const KNOWN_BYTES = 20;
-const SEQUEL_BYTES = 16;
+const FORM_WORDS = 13;
+const KNOWN_WORDS = 5;
+const SEQUEL_WORDS = 4;
 
 /** @typedef {[number, number, number]} Thirds A payload cut where standard messages are: 29, 29 and 19 bits. */
 /** @typedef {{ firstBit: number, width: number, values: Uint32Array, probabilities: Float32Array }} Field */
 /** @typedef {{ mask: number, bits: number, field?: number }} Third Fixed bits, and the index of a field that others follow. */
 /** @typedef {{ offsetHz: number, dtSec: number, reachHz: number, reachSec: number }} Place */
 /** @typedef {{ weight: number, caution?: number, thirds: Third[], place?: Place }} Form A family of payloads: see priors.h. */
+/** @typedef {{ words: Uint32Array, scale: number }} PackedForms From `packForms`, and a factor for their weights. */
 /** @typedef {{ thirds: Thirds, offsetHz: number, dtSec: number }} KnownSignal */
 /** @typedef {{ slotsLater: number, firstBit: number, width: number, weight: number }} Sequel See priors.h. */
 /** @typedef {{ slot: number, reachHz: number, reachSec: number, kinds: Sequel[] }} Sequels */
@@ -48,20 +49,38 @@ export function createField(firstBit, width, weights) {
   };
 }
 
-/** @param {{ fields: Field[], forms: Form[], known: KnownSignal[], sequels: Sequels }} priors */
+/** @param {DataView} view @param {number} at In words. @param {number} first @param {number} second @param {number} third */
+function writePayload(view, at, first, second, third) {
+  view.setUint32(4 * at, (first << 3) | (second >>> 26));
+  view.setUint32(4 * at + 4, (second << 6) | (third >>> 13));
+  view.setUint32(4 * at + 8, third << 19);
+}
+
+/** Forms last for many requests, so they are packed once. @param {Form[]} forms @returns {Uint32Array} */
+export function packForms(forms) {
+  const words = new Uint32Array(FORM_WORDS * forms.length);
+  const [floats, view] = [new Float32Array(words.buffer), new DataView(words.buffer)];
+  forms.forEach(({ weight, caution = 0, place, thirds }, index) => {
+    const at = FORM_WORDS * index;
+    floats.set(
+      place ? [weight, caution, place.offsetHz, place.dtSec, place.reachHz, place.reachSec] : [weight, caution],
+      at,
+    );
+    writePayload(view, at + 6, thirds[0].mask, thirds[1].mask, thirds[2].mask);
+    writePayload(view, at + 9, thirds[0].bits, thirds[1].bits, thirds[2].bits);
+    words[at + 12] = thirds.reduce((used, { field }) => (field === undefined ? used : used | (1 << field)), 0);
+  });
+  return words;
+}
+
+/** @param {{ fields: Field[], forms: PackedForms[], known: KnownSignal[], sequels: Sequels }} priors */
 export function encodePriors({ fields, forms, known, sequels }) {
-  const fieldBytes = fields.reduce((sum, field) => sum + 12 + 8 * field.values.length, 0);
-  const listBytes = FORM_BYTES * forms.length + KNOWN_BYTES * known.length + SEQUEL_BYTES * sequels.kinds.length;
-  const buffer = new ArrayBuffer(32 + fieldBytes + listBytes);
+  const fieldWords = fields.reduce((sum, field) => sum + 3 + 2 * field.values.length, 0);
+  const formWords = forms.reduce((sum, { words }) => sum + words.length, 0);
+  const listWords = KNOWN_WORDS * known.length + SEQUEL_WORDS * sequels.kinds.length;
+  const buffer = new ArrayBuffer(4 * (8 + fieldWords + formWords + listWords));
   const [integers, floats, view] = [new Uint32Array(buffer), new Float32Array(buffer), new DataView(buffer)];
   let at = 0;
-
-  /** @param {number} first @param {number} second @param {number} third */
-  const writePayload = (first, second, third) => {
-    view.setUint32(4 * at++, (first << 3) | (second >>> 26));
-    view.setUint32(4 * at++, (second << 6) | (third >>> 13));
-    view.setUint32(4 * at++, third << 19);
-  };
 
   integers[at++] = VERSION;
   integers[at++] = fields.length;
@@ -72,21 +91,16 @@ export function encodePriors({ fields, forms, known, sequels }) {
     at += 3 + 2 * values.length;
   }
 
-  integers[at++] = forms.length;
-  for (const { weight, caution = 0, place, thirds } of forms) {
-    floats[at++] = weight;
-    floats[at++] = caution;
-    if (place) floats.set([place.offsetHz, place.dtSec, place.reachHz, place.reachSec], at);
-    at += 4;
-    writePayload(thirds[0].mask, thirds[1].mask, thirds[2].mask);
-    writePayload(thirds[0].bits, thirds[1].bits, thirds[2].bits);
-    for (const { field } of thirds) if (field !== undefined) integers[at] |= 1 << field;
-    at += 1;
-  }
+  integers[at++] = formWords / FORM_WORDS;
+  forms.forEach(({ words, scale }) => {
+    integers.set(words, at);
+    for (const end = at + words.length; at < end; at += FORM_WORDS) floats[at] *= scale;
+  });
 
   integers[at++] = known.length;
   for (const { thirds, offsetHz, dtSec } of known) {
-    writePayload(...thirds);
+    writePayload(view, at, ...thirds);
+    at += 3;
     floats[at++] = offsetHz;
     floats[at++] = dtSec;
   }

@@ -2,7 +2,7 @@ import { createCallTable, unpackMessage } from '../messages/index.js';
 import { MODES } from '../modes.js';
 import { contactForms } from './contactForms.js';
 import { createMemory, sequelsAt } from './memory.js';
-import { encodePriors, thirdsOf } from './priorsCodec.js';
+import { encodePriors, packForms, thirdsOf } from './priorsCodec.js';
 import { trafficFields, trafficForms } from './traffic.js';
 
 /** @typedef {import('../modes.js').ModeName} ModeName */
@@ -36,15 +36,18 @@ export function createDecodeSession() {
   /** The decodes that a window of this slot can hold: its own, and bursts that run into it. @param {Slot} slot */
   const knownIn = ({ mode, slotStartMs }) =>
     recent
-      .map(heard => ({ ...heard, dtSec: (heard.startMs - slotStartMs) / 1000 }))
-      .filter(heard => heard.mode === mode && [0, MODES[mode].slotMs].includes(slotStartMs - heard.slotStartMs));
+      .filter(heard => heard.mode === mode && [0, MODES[mode].slotMs].includes(slotStartMs - heard.slotStartMs))
+      .map(({ thirds, offsetHz, startMs }) => ({ thirds, offsetHz, dtSec: (startMs - slotStartMs) / 1000 }));
 
   return {
     /** The bytes for a decode request. Ask anew for each request. @param {Slot} slot @param {Hints} [hints] */
     priorsFor: (slot, hints = {}) =>
       encodePriors({
         fields: trafficFields(memory.callsAt(slot)),
-        forms: [...trafficForms(memory.heardShare), ...formsOfContact(slot.mode, hints), ...memory.formsAt(slot)],
+        forms: [
+          { words: packForms([...trafficForms(memory.heardShare), ...formsOfContact(slot.mode, hints)]), scale: 1 },
+          ...memory.formsAt(slot),
+        ],
         known: knownIn(slot),
         sequels: sequelsAt(slot),
       }),
