@@ -8,17 +8,15 @@ import { openSlotDecoder } from '../../core/receiver/slotDecoder.js';
 import { makeAudio } from '../../test/support/signals.js';
 import { openEngine } from '../node/index.js';
 
-/** Gives a function that decodes a slot by its number, after putting `signals` into it if there are any. */
+/** Gives a function that decodes a slot by its number, after putting `signals` or `samples` into it if there are any. */
 async function openListener(t, mode) {
   const decoder = await openSlotDecoder(openEngine);
   t.after(() => decoder.engine.close());
-  return async (number, signals, { hints, slots = 1 } = {}) => {
+  return async (number, signals, { hints, slots = 1, samples } = {}) => {
     const slotStartMs = number * MODES[mode].slotMs;
     const position = slotStartMs * SAMPLES_PER_MS;
-    if (signals) {
-      const samples = makeAudio({ mode, signals, seed: number + 1, durationMs: slots * MODES[mode].slotMs });
-      decoder.engine.writeAudio({ origin: 0, rateHz: 12000, firstSample: position, samples });
-    }
+    if (signals) samples = makeAudio({ mode, signals, seed: number + 1, durationMs: slots * MODES[mode].slotMs });
+    if (samples) decoder.engine.writeAudio({ origin: 0, rateHz: 12000, firstSample: position, samples });
     const texts = [];
     const job = { slot: { mode, slotStartMs }, position, search: wholeSearch(mode), depth: 'deep', hints };
     await decoder.run(job, decode => texts.push(decode.text));
@@ -86,6 +84,21 @@ test('a message that was nearly decoded is not read into the silence or the mess
     assert.ok((await listen(0, turn('JO22', -25.9))).length < CALLS.length / 2);
     assert.ok((await listen(2, next)).every(isAmong(next)));
   }
+});
+
+test('a CQ whose transmitter is keyed halfway through decodes, and so does the signal under it', async t => {
+  const [late, other] = ['CQ K0ZZB EN34', 'G9ZZA JA0ZZC -05'];
+  const samples = makeAudio({ mode: 'FT8', signals: [{ text: other, offsetHz: 1525, dtSec: 0.3, snrDb: -8 }] });
+  const withLate = makeAudio({
+    mode: 'FT8',
+    signals: [
+      { text: other, offsetHz: 1525, dtSec: 0.3, snrDb: -8 },
+      { text: late, snrDb: 5 },
+    ],
+  });
+  samples.set(withLate.subarray(7.8 * 12000), 7.8 * 12000);
+  const listen = await openListener(t, 'FT8');
+  assert.deepEqual(await listen(0, null, { samples }), [late, other]);
 });
 
 test('rare types of message decode, and a second search of the slot reports nothing again', async t => {

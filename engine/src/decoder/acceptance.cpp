@@ -21,6 +21,16 @@ constexpr float kMaxDisturbanceMargin = 3.5f;
 constexpr float kPredictedMargin = 2.0f;
 constexpr float kPredictedLogPrior = -20.0f;
 
+/// A signal that lies one Costas array away matches two arrays, and the 87 bits between them are nearly enough for a
+/// word. Only the frame's other end tells it apart. With less support than this there, a word must pass by a further
+/// margin, on the soft symbols alone.
+constexpr float kMinEndSupport = 10.0f;
+constexpr float kOneEndedMargin = 7.0f;
+/// A strong signal shows its outer arrays. Where it does not, the data symbols beside them may be another signal's,
+/// and count for no more than this.
+constexpr float kStrongEvidence = 100.0f;
+constexpr float kMaxDataSupport = 8.0f;
+
 /// The soft symbols settle it if they pass by this much, or by a little where the cells are not clean.
 constexpr float kClearPass = 6.0f;
 constexpr float kDisturbedPass = 1.0f;
@@ -29,6 +39,18 @@ constexpr float kCleanDisturbance = 0.02f;
 constexpr float kMaxTrackingGain = 20.0f;
 /// They also rescue a tracker that was lost, and then favour any word with the right calls, whatever its ending.
 constexpr float kMaxPredictedTrackingGain = 5.5f;
+
+/// The log-odds for the word's tones against random ones, at whichever end of the frame they are lower. An end is an
+/// outer Costas array and the data symbols up to the next.
+float weaker_end_support(const ModeSpec& mode, const Demodulator& signal, const Codeword& word) {
+  const int count = mode.data_symbols() / (mode.sync_blocks - 1), last = mode.data_symbols() - count;
+  const auto support = [&](int block, int first) {
+    const float fit = log_fit(mode, signal.symbols(), word, first, count);
+    const float array = signal.array_log_odds()[block];
+    return signal.evidence() > kStrongEvidence ? std::max(array, 0.0f) + std::min(fit, kMaxDataSupport) : array + fit;
+  };
+  return std::min(support(0, 0), support(mode.sync_blocks - 1, last));
+}
 
 }  // namespace
 
@@ -42,7 +64,7 @@ bool is_convincing(const ModeSpec& mode, const Demodulator& signal, const Expect
   if (word == Codeword{}) return false;  // A steady carrier reads as this word, whose CRC is right.
   const auto [log_prior, log_gain] = expected.standing_of(word);
   const bool is_predicted = log_prior > kPredictedLogPrior, is_tracked = signal.reading() == Reading::gaussian;
-  const float required = kAcceptLogOdds + (is_tracked ? 0 : kRereadMargin) +
+  const float required = kAcceptLogOdds + (signal.is_reread() ? kRereadMargin : 0) +
                          std::min(kDisturbanceMargin * signal.disturbance(), kMaxDisturbanceMargin) +
                          (is_predicted ? kPredictedMargin + expected.caution(word) : 0);
   const float fit_needed = required - log_prior + log_gain + placement_penalty(signal, log_gain);
@@ -50,6 +72,9 @@ bool is_convincing(const ModeSpec& mode, const Demodulator& signal, const Expect
   // The soft symbols give odds that hold under any interference. Tracking with the word's tones known gives sharper
   // ones where the channel model holds.
   const float surplus = log_fit(mode, signal.symbols(), word) - fit_needed;
+  const float support = weaker_end_support(mode, signal, word);
+  if (support < kMinEndSupport && surplus + std::max(log_gain, 0.0f) + std::max(support, 0.0f) < kOneEndedMargin)
+    return false;
   if (surplus > (is_tracked && signal.disturbance() < kCleanDisturbance ? kClearPass : kDisturbedPass)) return true;
   return is_tracked && -surplus < (is_predicted ? kMaxPredictedTrackingGain : kMaxTrackingGain) &&
          signal.evidence_of(tones_of(mode, word)) - signal.evidence() > fit_needed;

@@ -8,10 +8,14 @@ namespace hamdigi {
 
 namespace {
 
+/// How much lower the gates are, in log-odds, for a candidate that is vouched for.
 constexpr float kLeniency = 4.0f;
+/// A reading whose Costas arrays are less certain than this is not searched for a word.
 constexpr float kMinSyncLogOdds = 3.0f;
 /// Below this evidence the data symbols are too faint to say where a candidate lies.
 constexpr float kMinRealignEvidence = 8.0f;
+/// With this much, the screening's reading is tried as it is. That is the end of most signals.
+constexpr float kClearEvidence = 150.0f;
 /// A candidate with this much evidence that still fails is likelier to be disturbed than weak.
 constexpr float kDisturbedEvidence = 60.0f;
 
@@ -25,40 +29,81 @@ constexpr float kTimingStepSymbols = 0.012f;
 constexpr float kNearMissPromise = -8.0f;
 constexpr float kNearMissDisturbance = 0.05f;
 
+// Handicaps, fitted together with those in word_finder.cpp.
+constexpr float kTimingHandicap = 16.0f;
+constexpr float kTimingHandicapPerStep = 6.0f;
+constexpr float kRereadHandicap = 15.0f;
+constexpr float kHandicapPerDisturbance = 50.0f;
+constexpr float kMaxDisturbanceHandicap = 5.0f;
+
+/// Under others of like strength a signal is read as if it stood no further out of the noise than this. The tracker
+/// then holds its course when a cell is hit, and does not follow the other signal.
+constexpr float kCrowdedSignalPower = 3.0f;
+constexpr float kMinCrowdedEvidence = 30.0f;
+/// The same for a part of a transmission, in which one wrong symbol is too many.
+constexpr float kKeyedSignalPower = 10.0f;
+
+/// A candidate that fails with this much evidence and certainty may be one of a pile-up.
+constexpr float kStuckEvidence = 40.0f;
+constexpr float kStuckLogOdds = 10.0f;
+/// Those within this many tone spacings belong to the same pile-up.
+constexpr float kStuckReachTones = 3.0f;
+
 }  // namespace
 
 CandidateDecoder::CandidateDecoder(const Window& window, const Axes& axes, const Priors& priors, const Effort& effort,
                                    Traces& traces)
-    : axes_(axes),
+    : mode_(window.mode()),
+      axes_(axes),
       effort_(effort),
-      sync_pilots_(sync_pilots(window.mode())),
+      sync_pilots_(sync_pilots(mode_)),
       demodulator_(window),
-      finder_(window.mode(), priors, effort, traces) {}
+      finder_(mode_, priors, effort, traces) {}
 
 std::optional<Codeword> CandidateDecoder::decode(const Candidate& candidate, bool is_vouched_for) {
   leniency_ = is_vouched_for ? kLeniency : 0;
-  const float evidence = demodulate(candidate.at, LoudCells::interference);
+  const float screened = screen(candidate, {});
+  if (const auto word = screened > kClearEvidence ? read_plainly() : std::nullopt) return word;
+  const float evidence = demodulate(screened, LoudCells::interference);
   if (evidence > 0) {
     const WordFinder::Finding first = read(Reading::gaussian);
     if (first.word) return first.word;
+    if (evidence > kStuckEvidence) attempts_.back().stuck_log_odds = demodulator_.sync_log_odds();
     const bool is_near_miss = first.promise > kNearMissPromise && demodulator_.disturbance() < kNearMissDisturbance;
     if (const auto word = is_near_miss ? read_at_other_times() : std::nullopt) return word;
   }
-  if (evidence > kDisturbedEvidence) {
-    if (const auto word = read(Reading::heavy_tailed).word) return word;
-    if (const auto word = read(Reading::incoherent).word) return word;
-  }
-  if (candidate.sync < effort_.retry_sync || demodulate(candidate.at, LoudCells::signal) <= kDisturbedEvidence) {
-    return std::nullopt;
-  }
-  return read(Reading::heavy_tailed).word;
+  if (const auto word = evidence > kDisturbedEvidence ? read_as_disturbed(candidate.drift) : std::nullopt) return word;
+  if (candidate.sync < effort_.retry_sync) return std::nullopt;
+  const float crowded = demodulate(screen(candidate, {LoudCells::signal, kCrowdedSignalPower}), LoudCells::signal);
+  return crowded > kMinCrowdedEvidence ? read(Reading::gaussian, kRereadHandicap).word : std::nullopt;
 }
 
 std::optional<Codeword> CandidateDecoder::decode(Position at, const Pilots& pilots) {
   leniency_ = std::numeric_limits<float>::infinity();
-  demodulator_.screen(at, pilots, LoudCells::interference);
+  demodulator_.screen(at, 0, pilots, {});
   demodulator_.demodulate();
   return read(Reading::gaussian).word;
+}
+
+std::optional<Codeword> CandidateDecoder::decode_among(Position at, const ToneTable& leftover) {
+  leniency_ = 0;
+  demodulator_.screen(at, 0, sync_pilots_, {LoudCells::signal, kCrowdedSignalPower, {}, &leftover});
+  demodulator_.demodulate();
+  return read(Reading::gaussian, kRereadHandicap).word;
+}
+
+std::optional<Position> CandidateDecoder::take_stuck(const Region& region) {
+  const Attempt* best = nullptr;
+  for (const Attempt& attempt : attempts_) {
+    if (attempt.stuck_log_odds > (best ? best->stuck_log_odds : kStuckLogOdds) && region.contains(attempt.at)) {
+      best = &attempt;
+    }
+  }
+  if (!best) return std::nullopt;
+  for (Attempt& attempt : attempts_) {
+    if (std::abs(attempt.at.tone0 - best->at.tone0) < kStuckReachTones) attempt.stuck_log_odds = 0;
+  }
+  return best->at;
 }
 
 void CandidateDecoder::forget_attempts(float low_tone, float high_tone) {
@@ -66,11 +111,15 @@ void CandidateDecoder::forget_attempts(float low_tone, float high_tone) {
   attempts_.erase(std::remove_if(attempts_.begin(), attempts_.end(), is_stale), attempts_.end());
 }
 
-float CandidateDecoder::demodulate(Position at, LoudCells loud) {
-  float evidence = demodulator_.screen(at, sync_pilots_, loud, effort_.min_sync_log_odds - leniency_);
-  if (evidence > kMinRealignEvidence) evidence = demodulator_.realign();
-  if (evidence < effort_.min_evidence - 2 * leniency_) return 0;
-  evidence = demodulator_.demodulate();
+float CandidateDecoder::screen(const Candidate& candidate, const Surroundings& surroundings) {
+  const float evidence = demodulator_.screen(candidate.at, candidate.drift, sync_pilots_, surroundings,
+                                             effort_.min_sync_log_odds - leniency_);
+  return evidence > kMinRealignEvidence ? demodulator_.realign() : evidence;
+}
+
+float CandidateDecoder::demodulate(float screened, LoudCells loud) {
+  if (screened < effort_.min_evidence - 2 * leniency_) return 0;
+  const float evidence = demodulator_.demodulate();
   const Attempt attempt{demodulator_.position(), loud};
   if (!is_new(attempt)) return 0;
   attempts_.push_back(attempt);
@@ -84,13 +133,20 @@ bool CandidateDecoder::is_new(const Attempt& attempt) const {
   });
 }
 
-WordFinder::Finding CandidateDecoder::read(Reading reading) {
+std::optional<Codeword> CandidateDecoder::read_plainly() {
+  demodulator_.read(Reading::gaussian);
+  const Position at = demodulator_.position();
+  return finder_.find_plainly(demodulator_, axes_.offset_hz_of(at), axes_.dt_s_of(at));
+}
+
+WordFinder::Finding CandidateDecoder::read(Reading reading, float handicap) {
   demodulator_.read(reading);
   if (demodulator_.sync_log_odds() < kMinSyncLogOdds - leniency_) {
     return {std::nullopt, -std::numeric_limits<float>::infinity()};
   }
+  handicap += std::min(kHandicapPerDisturbance * demodulator_.disturbance(), kMaxDisturbanceHandicap);
   const Position at = demodulator_.position();
-  return finder_.find(demodulator_, axes_.offset_hz_of(at), axes_.dt_s_of(at));
+  return finder_.find(demodulator_, axes_.offset_hz_of(at), axes_.dt_s_of(at), handicap);
 }
 
 std::optional<Codeword> CandidateDecoder::read_at_other_times() {
@@ -99,11 +155,23 @@ std::optional<Codeword> CandidateDecoder::read_at_other_times() {
   for (int steps = 1; steps <= effort_.timing_steps; steps++) {
     for (const int side : {1, -1}) {
       demodulator_.track_from(start + side * steps * kTimingStepSymbols);
-      if (const auto word = read(Reading::gaussian).word) return word;
+      if (const auto word = read(Reading::gaussian, kTimingHandicap + steps * kTimingHandicapPerStep).word) return word;
     }
   }
   demodulator_.track_from(start);
   return std::nullopt;
+}
+
+std::optional<Codeword> CandidateDecoder::read_as_disturbed(float drift) {
+  const Position at = demodulator_.position();
+  const std::optional<Span> span = keyed_span(mode_, demodulator_.cells());
+  for (const Reading reading : {Reading::heavy_tailed, Reading::incoherent}) {
+    if (const auto word = read(reading, kRereadHandicap).word) return word;
+  }
+  if (!span) return std::nullopt;
+  demodulator_.screen(at, drift, sync_pilots_, {LoudCells::signal, kKeyedSignalPower, *span});
+  demodulator_.demodulate();
+  return read(Reading::gaussian).word;
 }
 
 }  // namespace hamdigi

@@ -4,6 +4,7 @@
 #include <vector>
 
 #include "axes.h"
+#include "search.h"
 #include "word_finder.h"
 
 namespace hamdigi {
@@ -17,9 +18,13 @@ class CandidateDecoder {
   [[nodiscard]] std::optional<Codeword> decode(const Candidate& candidate, bool is_vouched_for);
   /// For a place that a search by these pilots has found. There are no gates.
   [[nodiscard]] std::optional<Codeword> decode(Position at, const Pilots& pilots);
+  /// For one signal of a pile-up, with `leftover` as in `Surroundings`.
+  [[nodiscard]] std::optional<Codeword> decode_among(Position at, const ToneTable& leftover);
 
-  /// Describes the signal that was decoded last.
+  /// Describes the signal that was read last.
   [[nodiscard]] const Demodulator& signal() const { return demodulator_; }
+  /// The clearest place in the region that is surely a signal and gave no word. It and its neighbours are given once.
+  [[nodiscard]] std::optional<Position> take_stuck(const Region& region);
   /// A place is tried only once, until the spectrum changes between these frequencies.
   void forget_attempts(float low_tone, float high_tone);
 
@@ -27,14 +32,19 @@ class CandidateDecoder {
   struct Attempt {
     Position at;
     LoudCells loud;
+    float stuck_log_odds = 0;  // Its sync's, if it is one for `take_stuck`.
   };
 
-  /// The evidence of a signal, or 0 for a candidate that is not worth reading.
-  [[nodiscard]] float demodulate(Position at, LoudCells loud);
+  [[nodiscard]] float screen(const Candidate& candidate, const Surroundings& surroundings);
+  /// Goes on from the screening. Returns the evidence of a signal, or 0 for a candidate that is not worth reading.
+  [[nodiscard]] float demodulate(float screened, LoudCells loud);
   [[nodiscard]] bool is_new(const Attempt& attempt) const;
-  [[nodiscard]] WordFinder::Finding read(Reading reading);
+  [[nodiscard]] std::optional<Codeword> read_plainly();
+  [[nodiscard]] WordFinder::Finding read(Reading reading, float handicap = 0);
   [[nodiscard]] std::optional<Codeword> read_at_other_times();
+  [[nodiscard]] std::optional<Codeword> read_as_disturbed(float drift);
 
+  const ModeSpec& mode_;
   const Axes& axes_;
   const Effort& effort_;
   const Pilots sync_pilots_;

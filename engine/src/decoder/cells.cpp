@@ -9,9 +9,6 @@ namespace hamdigi {
 
 namespace {
 
-constexpr int kSamplesPerSymbol = 16;
-/// The rounded corners of the waveform spill into the other tones, which caps the SNR that a cell can show.
-constexpr float kMaxSignalPower = 50.0f;
 constexpr float kMinSignalPower = 1.6f;
 /// The noise's share of the typical level, which a signal in one cell of eight, or of four, raises.
 constexpr float kNoiseBias8 = 0.88f;
@@ -26,34 +23,48 @@ constexpr float kErrorFloor = 0.1f;
 /// A cell is loud by what it has beyond this many times the signal's power, and this much noise.
 constexpr float kLoudFactor = 3.0f;
 constexpr float kLoudAllowance = 12.0f;
+/// A signal must be this loud for each symbol to show whether it is on, which it is at this share of its power.
+constexpr float kMinKeyedPower = 10.0f;
+constexpr float kKeyedShare = 0.3f;
+/// A span that comes this near to an end of the frame reaches it.
+constexpr int kKeyedEdgeSymbols = 4;
 
-/// One Fourier transform per symbol, with the tones in the lanes.
+/// The Fourier transform of four values, in each lane.
+std::array<ComplexVec, 4> transform_four(ComplexVec a, ComplexVec b, ComplexVec c, ComplexVec d) {
+  const ComplexVec even = a - c, odd = b - d, turned{odd.im, -odd.re};
+  return {a + c + b + d, even + turned, a + c - b - d, even - turned};
+}
+
+/// One Fourier transform per symbol, as four transforms of every fourth sample and four across those.
 void transform_symbols(const Window& window, const Baseband& band, Position at, Cells& cells) {
   const ModeSpec& mode = window.mode();
   const int size = static_cast<int>(band.samples.size());
-  const int first_sample = static_cast<int>(std::ceil(at.start * kSamplesPerSymbol));
-  const float lead = first_sample - at.start * kSamplesPerSymbol;
+  const int first_sample = static_cast<int>(std::ceil(at.start * kCellSamples));
+  const float lead = first_sample - at.start * kCellSamples;
   const float residual_tones = at.tone0 - window.zero_tone_of(band);
 
-  for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
-    // Half a symbol on, odd tones have changed sign, so the halves are added or subtracted first.
-    constexpr int kHalf = kSamplesPerSymbol / 2;
-    ComplexVec kernel[kHalf];
-    for (int i = 0; i < kHalf; i++) kernel[i] = phasor(count_from(tone) * (-(i + lead) / kSamplesPerSymbol));
-    const Vec sign{1, -1, 1, -1};
-    const Complex step = std::polar(1.0f, -kTwoPi * residual_tones);
-    Complex turn = 1.0f / kSamplesPerSymbol;
-    for (int n = 0; n < mode.symbol_count; n++, turn = times(turn, step)) {
-      const int first = first_sample + n * kSamplesPerSymbol;
-      ComplexVec sum{};
-      if (first >= 0 && first + kSamplesPerSymbol <= size) {
-        const Complex* x = &band.samples[first];
-        for (int i = 0; i < kHalf; i++) sum = sum + (splat(x[i]) + splat(x[i + kHalf]) * sign) * kernel[i];
-      }
-      sum = sum * splat(turn);
-      store(&cells.re[n][tone], sum.re);
-      store(&cells.im[n][tone], sum.im);
+  ComplexVec tuning[kLanes], twiddle[kLanes];
+  for (int i = 0; i < kLanes; i++) {
+    tuning[i] = phasor(count_from(i * kLanes) * (-residual_tones / kCellSamples));
+    twiddle[i] = phasor((count_from(0) + lead) * (-1.0f * i / kCellSamples)) * splat(1.0f / kCellSamples);
+  }
+  const ComplexVec upper_lead = splat(std::polar(1.0f, -kTwoPi * lead * kLanes / kCellSamples));
+  const Complex step = std::polar(1.0f, -kTwoPi * residual_tones);
+  Complex turn = 1;
+  for (int n = 0; n < mode.symbol_count; n++, turn = times(turn, step)) {
+    const int first = first_sample + n * kCellSamples;
+    std::array<ComplexVec, 4> x{};
+    if (first >= 0 && first + kCellSamples <= size) {
+      for (int i = 0; i < kLanes; i++) x[i] = load(&band.samples[first + i * kLanes]) * tuning[i];
+      x = transform_four(x[0], x[1], x[2], x[3]);
+      for (int i = 0; i < kLanes; i++) x[i] = x[i] * twiddle[i];
+      transpose(x[0].re, x[1].re, x[2].re, x[3].re);
+      transpose(x[0].im, x[1].im, x[2].im, x[3].im);
+      x = transform_four(x[0], x[1], x[2], x[3]);
     }
+    const ComplexVec lower = x[0] * splat(turn), upper = x[1] * upper_lead * splat(turn);
+    store(&cells.re[n][0], lower.re), store(&cells.re[n][kLanes], upper.re);
+    store(&cells.im[n][0], lower.im), store(&cells.im[n][kLanes], upper.im);
   }
 }
 
@@ -75,6 +86,10 @@ std::array<float, kMaxTones> tone_levels(const ModeSpec& mode, const ToneTable& 
 
 /// How far a burst of noise has raised a symbol, judged by all but its two strongest cells.
 float symbol_level(const ModeSpec& mode, const float* power, const float* inverse_level) {
+  const float margin = mode.tone_count == 8 ? kSymbolLevelMargin8 : kSymbolLevelMargin4;
+  const Vec low = load(power) * load(inverse_level);
+  const Vec high = mode.tone_count > kLanes ? load(power + kLanes) * load(inverse_level + kLanes) : Vec{};
+  if (sum_of(low + high) - max_of(vmax(low, high)) < margin) return 1;
   float sum = 0, first = 0, second = 0;
   for (int tone = 0; tone < mode.tone_count; tone++) {
     const float p = power[tone] * inverse_level[tone];
@@ -82,7 +97,7 @@ float symbol_level(const ModeSpec& mode, const float* power, const float* invers
     second = std::max(second, std::min(first, p));
     first = std::max(first, p);
   }
-  return std::max(1.0f, (sum - first - second) / (mode.tone_count == 8 ? kSymbolLevelMargin8 : kSymbolLevelMargin4));
+  return std::max(1.0f, (sum - first - second) / margin);
 }
 
 float sync_power(const ModeSpec& mode, const ToneTable& power, const ToneTable& weight, float limit) {
@@ -110,11 +125,18 @@ void tone_probabilities(const ModeSpec& mode, const Cells& cells, int n, float* 
 
 }  // namespace
 
-void extract_candidate(const Window& window, Position at, Baseband& out) {
-  window.extract(at.tone0, 0.5f * kSamplesPerSymbol - window.mode().middle_tone(), kSamplesPerSymbol, out);
+void extract_candidate(const Window& window, Position at, float drift, Baseband& out) {
+  const ModeSpec& mode = window.mode();
+  window.extract(at.tone0, 0.5f * kCellSamples - mode.middle_tone(), kCellSamples, out);
+  if (drift == 0) return;
+  for (int i = 0; i < static_cast<int>(out.samples.size()); i += kLanes) {
+    const Vec time = count_from(i) / static_cast<float>(kCellSamples) - (at.start + 0.5f * mode.symbol_count);
+    store(&out.samples[i], load(&out.samples[i]) * phasor(-0.5f * drift * time * time));
+  }
 }
 
-void measure_cells(const Window& window, const Baseband& band, Position at, LoudCells loud, Cells& cells) {
+void measure_cells(const Window& window, const Baseband& band, Position at, const Surroundings& surroundings,
+                   Cells& cells) {
   const ModeSpec& mode = window.mode();
   transform_symbols(window, band, at, cells);
 
@@ -122,7 +144,8 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
   std::vector<int> heard;
   heard.reserve(mode.symbol_count);
   for (int n = 0; n < mode.symbol_count; n++) {
-    if (window.heard(at.start + n) > 0.6f) heard.push_back(n);
+    if (n >= surroundings.span.first && n < surroundings.span.end && window.heard(at.start + n) > 0.6f)
+      heard.push_back(n);
     for (int tone = 0; tone < mode.tone_count; tone += kLanes) store(&power[n][tone], norm(cells.from(n, tone)));
   }
 
@@ -135,21 +158,32 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
 
   cells.weight = {};
   for (const int n : heard) {
-    for (int tone = 0; tone < mode.tone_count; tone++) power[n][tone] *= 1 / noise;
+    for (int tone = 0; tone < mode.tone_count; tone += kLanes)
+      store(&power[n][tone], load(&power[n][tone]) * (1 / noise));
     const float burst = symbol_level(mode, power[n].data(), inverse_level.data());
     for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
       store(&cells.weight[n][tone], load(&inverse_level[tone]) / burst);
+    }
+  }
+  if (surroundings.leftover) {
+    for (const int n : heard) {
+      for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
+        const Vec leftover = load(&(*surroundings.leftover)[n][tone]) * (1 / noise);
+        store(&cells.weight[n][tone], 1.0f / (1.0f + leftover));
+      }
     }
   }
   // A few sync cells may be hit by a neighbour, so none counts for much more than the rest.
   float signal = sync_power(mode, power, cells.weight, 1e9f);
   for (int round = 0; round < 2; round++) signal = sync_power(mode, power, cells.weight, 3 * signal + 4);
 
-  const float extra_noise = std::max(1.0f, signal / kMaxSignalPower);
+  const float extra_noise = std::max(1.0f, signal / surroundings.max_signal_power);
   cells.signal_power = signal / extra_noise;
+  cells.unit = std::sqrt(noise * extra_noise);
   Vec total_weight{};
-  const float amplitude_scale = 1 / std::sqrt(noise * extra_noise);
-  const float loud_power = loud == LoudCells::interference ? kLoudFactor * cells.signal_power + kLoudAllowance : 1e30f;
+  const float amplitude_scale = 1 / cells.unit;
+  const float loud_power =
+      surroundings.loud == LoudCells::interference ? kLoudFactor * cells.signal_power + kLoudAllowance : 1e30f;
   for (int n = 0; n < mode.symbol_count; n++) {
     for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
       const ComplexVec y = cells.from(n, tone) * splat(amplitude_scale);
@@ -161,6 +195,29 @@ void measure_cells(const Window& window, const Baseband& band, Position at, Loud
     }
   }
   cells.disturbance = 1 - sum_of(total_weight) / std::max<float>(heard.size() * mode.tone_count, 1);
+}
+
+std::optional<Span> keyed_span(const ModeSpec& mode, const Cells& cells) {
+  Vec amplitudes{};  // An array in each lane.
+  for (int i = 0; i < mode.sync_symbols(); i++) {
+    amplitudes[i / mode.sync_length] +=
+        std::abs(cells.at(mode.sync_position(i), mode.sync_tones[i])) / mode.sync_length;
+  }
+  const float power = max_of(amplitudes * amplitudes);
+  if (power < kMinKeyedPower) return std::nullopt;
+  Span best{0, 0}, run{0, 0};
+  for (int n = 0, lead = 0, best_lead = 0; n < mode.symbol_count; n++) {
+    Vec loudest{};
+    for (int tone = 0; tone < mode.tone_count; tone += kLanes) loudest = vmax(loudest, norm(cells.from(n, tone)));
+    if (lead <= 0) lead = 0, run.first = n;
+    lead += max_of(loudest) > kKeyedShare * power ? 1 : -1;
+    run.end = n + 1;
+    if (lead > best_lead) best_lead = lead, best = run;
+  }
+  const int length = best.end - best.first;
+  const bool is_late = best.first > kKeyedEdgeSymbols, is_halted = best.end < mode.symbol_count - kKeyedEdgeSymbols;
+  const bool is_part = 3 * length > mode.symbol_count && 4 * length < 3 * mode.symbol_count;
+  return is_late != is_halted && is_part ? std::optional(best) : std::nullopt;
 }
 
 void guess_tones(const ModeSpec& mode, const Cells& cells, const Pilots& pilots, ToneTable& probability) {

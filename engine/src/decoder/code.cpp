@@ -32,7 +32,13 @@ Codeword row_of(int payload_bit) {
   return row;
 }
 
-unsigned scrambling_bit(const ModeSpec& mode, int bit) { return mode.scrambled && tables::kScrambling[bit] == '1'; }
+/// Scrambling undoes itself.
+Payload scramble(const ModeSpec& mode, Payload payload) {
+  for (int bit = 0; mode.scrambled && bit < kPayloadBits; bit++) {
+    payload[bit / 8] ^= (tables::kScrambling[bit] == '1') << (7 - bit % 8);
+  }
+  return payload;
+}
 
 }  // namespace
 
@@ -54,25 +60,29 @@ bool is_codeword(const Codeword& word) {
 }
 
 Codeword encode(const ModeSpec& mode, const Payload& payload) {
+  const Payload sent = scramble(mode, payload);
   Codeword word;
   for (int bit = 0; bit < kPayloadBits; bit++) {
-    if (payload_bits(payload, bit, 1) != scrambling_bit(mode, bit)) word = word ^ generator_rows()[bit];
+    if (payload_bits(sent, bit, 1)) word = word ^ generator_rows()[bit];
   }
   return word;
 }
 
 Payload payload_of(const ModeSpec& mode, const Codeword& word) {
   Payload payload{};
-  for (int bit = 0; bit < kPayloadBits; bit++) {
-    payload[bit / 8] |= (word.bits(bit, 1) ^ scrambling_bit(mode, bit)) << (7 - bit % 8);
-  }
-  return payload;
+  for (int bit = 0; bit < kPayloadBits; bit += 2) payload[bit / 8] |= word.bits(bit, 2) << (6 - bit % 8);
+  payload.back() &= 0xf8;
+  return scramble(mode, payload);
 }
 
 float log_fit(const ModeSpec& mode, const SymbolTable& symbols, const Codeword& word) {
+  return log_fit(mode, symbols, word, 0, mode.data_symbols());
+}
+
+float log_fit(const ModeSpec& mode, const SymbolTable& symbols, const Codeword& word, int first, int count) {
   double fit = 1;
   const int bits = mode.bits_per_symbol;
-  for (int n = 0; n < mode.data_symbols(); n++) fit *= mode.tone_count * symbols[n][word.bits(n * bits, bits)];
+  for (int n = first; n < first + count; n++) fit *= mode.tone_count * symbols[n][word.bits(n * bits, bits)];
   return static_cast<float>(std::log(fit + 1e-300));
 }
 
@@ -83,12 +93,6 @@ Tones tones_of(const ModeSpec& mode, const Codeword& word) {
     tones[mode.data_position(i)] = mode.gray[word.bits(i * mode.bits_per_symbol, mode.bits_per_symbol)];
   }
   return tones;
-}
-
-std::uint32_t payload_bits(const Payload& payload, int first, int count) {
-  std::uint32_t value = 0;
-  for (int bit = first; bit < first + count; bit++) value = value << 1 | (payload[bit / 8] >> (7 - bit % 8) & 1);
-  return value;
 }
 
 }  // namespace hamdigi

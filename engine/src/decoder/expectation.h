@@ -30,6 +30,10 @@ class Expectation {
 
   /// Best first.
   [[nodiscard]] const std::vector<Fit>& fits() const { return fits_; }
+  /// Whether the best fit comes from a trace, or from a form that is tied to this place.
+  [[nodiscard]] bool leans_on_place() const {
+    return !fits_.empty() && (fits_[0].guess > 0 || !fits_[0].form->place.is_everywhere());
+  }
   /// ln of how much likelier the symbols are under all guesses than for random bits.
   [[nodiscard]] float log_gain() const { return log_gain_; }
   [[nodiscard]] SymbolTable symbols_given(const Fit& fit);

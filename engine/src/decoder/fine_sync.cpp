@@ -20,10 +20,6 @@ constexpr float kGrossTones = 0.07f;
 constexpr float kGrossSymbols = 0.04f;
 constexpr float kGrossSignificance = 3.0f;
 
-float peak_shift(float before, float peak, float after) {
-  return std::clamp(0.5f * (after - before) / std::max(2 * peak - before - after, 1e-9f), -0.5f, 0.5f);
-}
-
 void keep_strongest(std::array<Track, 2>& best, const Track& track) {
   if (track.power > best[1].power) best[1] = track;
   if (best[1].power > best[0].power) std::swap(best[0], best[1]);
@@ -54,28 +50,18 @@ std::optional<Position> gross_error(const ModeSpec& mode, const Cells& cells, co
 }
 
 FineSync::FineSync(const ModeSpec& mode, FftPlans& plans, const Cells& cells, const ToneTable& tone_probability)
-    : mode_(mode), fft_(plans.complex(kBins)), reach_bins_(static_cast<int>(kReach * kBins / mode.sync_length)) {
+    : mode_(mode), plans_(plans), reach_bins_(static_cast<int>(kReach * kBins / mode.sync_length)) {
   for (int n = 0; n < mode.symbol_count; n++) {
     ComplexVec sum{};
     for (int tone = 0; tone < mode.tone_count; tone += kLanes) {
       sum = sum + cells.from(n, tone) * (load(&tone_probability[n][tone]) * load(&cells.weight[n][tone]));
     }
-    // Alternating signs move offset 0 to the middle of the transform.
-    carrier_[n] = n % 2 ? -sum_of(sum) : sum_of(sum);
+    carrier_[n] = sum_of(sum);
   }
-  steady_ = periodogram(0);
-}
-
-FineSync::Periodogram FineSync::periodogram(float drift) const {
   alignas(Vec) Complex buffer[kBins] = {};
-  for (int n = 0; n < mode_.symbol_count; n += kLanes) {
-    const Vec time = count_from(n) - mode_.middle_symbol();
-    store(buffer + n, load(&carrier_[n]) * phasor(-0.5f * drift * time * time));
-  }
-  fft_.forward(buffer, buffer);
-  Periodogram power;
-  for (int bin = 0; bin < kBins; bin += kLanes) store(&power[bin], norm(load(buffer + bin)));
-  return power;
+  std::copy_n(carrier_.begin(), mode.symbol_count, buffer);
+  plans.complex(kBins).forward(buffer, buffer);
+  for (int bin = 0; bin < kBins; bin += kLanes) store(&steady_[bin ^ kBins / 2], norm(load(buffer + bin)));
 }
 
 Vec FineSync::offsets(const Fading& fading) const {
@@ -105,25 +91,55 @@ Vec FineSync::offsets(const Fading& fading) const {
   return offset;
 }
 
-std::array<Track, 2> FineSync::strongest_lines(const Periodogram& power, float drift) const {
+Track FineSync::line_at(const float* power, int bin) {
+  const float shift = peak_shift(power[-1], power[0], power[1]);
+  return {(bin + shift) / kBins, 0, power[0] + 0.25f * shift * (power[1] - power[-1])};
+}
+
+std::array<Track, 2> FineSync::steady_tracks() const {
   std::array<Track, 2> best;
-  for (int bin = kBins / 2 - reach_bins_; bin <= kBins / 2 + reach_bins_; bin++) {
-    if (power[bin] <= best[1].power || power[bin] < power[bin - 1] || power[bin] < power[bin + 1]) continue;
-    const float shift = peak_shift(power[bin - 1], power[bin], power[bin + 1]);
-    keep_strongest(best, {(bin - kBins / 2 + shift) / kBins, drift,
-                          power[bin] + 0.25f * shift * (power[bin + 1] - power[bin - 1])});
+  for (int bin = -reach_bins_; bin <= reach_bins_; bin++) {
+    const float* power = &steady_[kBins / 2 + bin];
+    if (*power > best[1].power && *power >= power[-1] && *power >= power[1]) keep_strongest(best, line_at(power, bin));
   }
   return best;
 }
 
-std::array<Track, 2> FineSync::steady_tracks() const { return strongest_lines(steady_, 0); }
+template <int kRun>
+Track FineSync::strongest_track(const Carrier& straightened) const {
+  constexpr int kSize = kBins / kRun;
+  alignas(Vec) Complex buffer[kSize] = {};
+  for (int n = 0; n < mode_.symbol_count; n += kRun) {
+    for (int i = 0; i < kRun; i++) buffer[n / kRun] += straightened[n + i];
+  }
+  plans_.complex(kSize).forward(buffer, buffer);
+  float power[kSize];
+  for (int bin = 0; bin < kSize; bin += kLanes) store(&power[bin ^ kSize / 2], norm(load(buffer + bin)));
+  // The lowest bits of a power carry its bin.
+  Vec top{};
+  for (int bin = kSize / 2 - reach_bins_; bin < kSize / 2 + reach_bins_; bin += kLanes) {
+    top = vmax(top, from_bits((bits_of(load(power + bin)) & -kSize) | (IntVec{0, 1, 2, 3} + bin)));
+  }
+  const int bin = bits_of(splat(max_of(top)))[0] & (kSize - 1);
+  return bin > 0 ? line_at(power + bin, bin - kSize / 2) : Track{};
+}
 
 std::array<Track, 2> FineSync::drifting_tracks(float max_drift) const {
   const float step = 2 * kDriftStepTurns / (mode_.middle_symbol() * mode_.middle_symbol());
   const int steps = static_cast<int>(std::ceil(max_drift / step));
-  std::vector<Track> tracks;
-  for (int i = -steps; i <= steps; i++) {
-    tracks.push_back(strongest_lines(i ? periodogram(i * step) : steady_, i * step)[0]);
+  Carrier straightened{}, turn;
+  for (int n = 0; n < mode_.symbol_count; n += kLanes) {
+    const Vec time = count_from(n) - mode_.middle_symbol(), turns = -0.5f * step * time * time;
+    store(&turn[n], phasor(turns));
+    store(&straightened[n], load(&carrier_[n]) * phasor(turns * static_cast<float>(-steps)));
+  }
+  std::vector<Track> tracks(2 * steps + 1);
+  for (int i = 0; i <= 2 * steps; i++) {
+    // A run must be short against a cycle of the greatest offset.
+    tracks[i] = 8 * reach_bins_ < kBins ? strongest_track<4>(straightened) : strongest_track<2>(straightened);
+    tracks[i].drift = (i - steps) * step;
+    for (int n = 0; n < mode_.symbol_count; n += kLanes)
+      store(&straightened[n], load(&straightened[n]) * load(&turn[n]));
   }
 
   std::array<Track, 2> best;

@@ -37,13 +37,18 @@ class FineSync {
   /// Power by frequency, with offset 0 in the middle.
   using Periodogram = std::array<float, kBins>;
 
-  [[nodiscard]] Periodogram periodogram(float drift) const;
-  [[nodiscard]] std::array<Track, 2> strongest_lines(const Periodogram& power, float drift) const;
+  using Carrier = std::array<Complex, kMaxSymbols + 1>;
+
+  /// `power` points at a peak that lies `bin` bins from offset 0.
+  [[nodiscard]] static Track line_at(const float* power, int bin);
+  /// Of the carrier with a drift taken out, of which only the sums over runs of `kRun` symbols are transformed.
+  template <int kRun>
+  [[nodiscard]] Track strongest_track(const Carrier& straightened) const;
 
   const ModeSpec& mode_;
-  Fft& fft_;
+  FftPlans& plans_;
   int reach_bins_;  // How far the search can have been off.
-  std::array<Complex, kMaxSymbols + 1> carrier_{};
+  Carrier carrier_{};
   Periodogram steady_;
 };
 

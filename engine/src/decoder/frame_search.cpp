@@ -26,46 +26,49 @@ class EvidenceMap {
   void measure(int step) {
     std::vector<const float*> heard;
     SymbolTransform transform(window_);
+    StripSpectrum spectrum;
     for (int m = 0; m < window_.symbols(); m++) {
       if (!is_heard(m, step)) continue;
-      const Complex* spectrum =
-          transform.spectrum_at(band_, (m * kStepsPerSymbol + step) * kStripTones / kStepsPerSymbol);
-      for (int bin = 0; bin < kStripBins; bin += kLanes) store(&cell_[m][bin], norm(load(spectrum + bin)));
+      transform.run(band_, (m * kStepsPerSymbol + step) * kStripTones / kStepsPerSymbol, spectrum);
+      for (int bin = 0; bin < kStripBins; bin += kLanes) store(&cell_[m][bin], norm(load(spectrum.bins + bin)));
       heard.push_back(cell_[m].data());
     }
     if (step == 0) level_ = noise_level(heard);
     for (int m = 0; m < window_.symbols(); m++) {
-      before_[m + 1] = before_[m];
       if (is_heard(m, step)) {
         weigh_symbol(m);
       } else {
         cell_[m] = {};
+        before_[m + 1] = before_[m];
       }
     }
   }
 
   /// For four neighbouring bins, the evidence of random tones in `count` symbols from `first` on.
   [[nodiscard]] Vec of_any_tones(int first, int count, int bin) const {
-    const auto before = [&](int m) { return load(&before_[std::clamp(m, 0, window_.symbols())][bin]); };
-    return before(first + count) - before(first);
+    return load(&before(first + count)[bin]) - load(&before(first)[bin]);
   }
 
-  /// The log-odds that a frame's sync symbols hold the Costas arrays and not random tones.
-  [[nodiscard]] Vec array_log_odds(int start, int bin) const {
+  /// For each bin, the log-odds that a frame's sync symbols hold the Costas arrays and not random tones.
+  [[nodiscard]] StripRow array_log_odds(int start) const {
     const ModeSpec& mode = window_.mode();
-    Vec sum{};
+    StripRow sum{};
     for (int block = 0; block < mode.sync_blocks; block++) {
       const int first = start + mode.sync_starts[block];
       const std::uint8_t* tones = mode.sync_tones + block * mode.sync_length;
       for (int m = std::max(first, 0); m < std::min(first + mode.sync_length, window_.symbols()); m++) {
-        sum += load(&cell_[m][bin + 2 * tones[m - first]]);
+        const float* cells = &cell_[m][2 * tones[m - first]];
+        for (int bin = 0; bin < kSearchedBins; bin++) sum[bin] += cells[bin];
       }
-      sum -= of_any_tones(first, mode.sync_length, bin);
+      const StripRow &from = before(first), &to = before(first + mode.sync_length);
+      for (int bin = 0; bin < kSearchedBins; bin++) sum[bin] -= to[bin] - from[bin];
     }
     return sum;
   }
 
  private:
+  [[nodiscard]] const StripRow& before(int m) const { return before_[std::clamp(m, 0, window_.symbols())]; }
+
   [[nodiscard]] bool is_heard(int m, int step) const {
     return m + 1 < window_.symbols() && window_.heard(m + static_cast<float>(step) / kStepsPerSymbol) > 0.9f;
   }
@@ -80,10 +83,15 @@ class EvidenceMap {
       store(&likelihood[bin], vexp(evidence));
     }
     const int tones = window_.mode().tone_count;
-    for (int bin = 0; bin < kSearchedBins; bin += kLanes) {
-      Vec sum{};
-      for (int tone = 0; tone < tones; tone++) sum += load(&likelihood[bin + 2 * tone]);
-      store(&before_[m + 1][bin], load(&before_[m][bin]) + vlog(sum / static_cast<float>(tones)));
+    // The sums over four tones, of which eight tones are two.
+    Vec fours[kSearchedBins / kLanes + 2];
+    for (int v = 0; v < kSearchedBins / kLanes + 2; v++) {
+      const float* from = &likelihood[v * kLanes];
+      fours[v] = (load(from) + load(from + 2)) + (load(from + 4) + load(from + 6));
+    }
+    for (int v = 0; v < kSearchedBins / kLanes; v++) {
+      const Vec mean = tones == 8 ? (fours[v] + fours[v + 2]) * 0.125f : fours[v] * 0.25f;
+      store(&before_[m + 1][v * kLanes], load(&before_[m][v * kLanes]) + vlog(mean));
     }
   }
 
@@ -117,8 +125,9 @@ void search_frames(const Window& window, int first_tone, const Region& region, s
     // A stretch of samples reaches half a sample before its first.
     const float lead = static_cast<float>(step) / kStepsPerSymbol - 0.5f / kStripTones;
     for (int start = static_cast<int>(std::floor(region.low.start)); start <= region.high.start; start++) {
+      const StripRow array_odds = map.array_log_odds(start);
       for (int bin = 0; bin < kSearchedBins; bin += kLanes) {
-        const Vec odds = map.array_log_odds(start, bin);
+        const Vec odds = load(&array_odds[bin]);
         if (max_of(odds) < kMinArrayLogOdds) continue;
         const Vec evidence = odds + map.of_any_tones(start, window.mode().symbol_count, bin);
         for (int lane = 0; lane < kLanes; lane++) {

@@ -27,16 +27,4 @@ Fading::Fading(const ModeSpec& mode, Vec spread_hz) : spread_tones(spread_hz * m
   }
 }
 
-void interpolate_gains(const Fading& fading, Vec power, const Observations& seen, int count, Gains& out) {
-  std::array<GainFilter, kMaxSymbols> before, after;
-  GainFilter forward(power), backward(power);
-  for (int n = 0, back = count - 1; n < count; n++, back--) {
-    before[n] = forward;
-    after[back] = backward;
-    forward.advance(seen[n], fading, power);
-    backward.advance(seen[back], fading, power);
-  }
-  for (int n = 0; n < count; n++) out[n] = gain_between(before[n], after[n], power);
-}
-
 }  // namespace hamdigi

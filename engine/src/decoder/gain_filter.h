@@ -17,6 +17,9 @@ struct Fading {
   Vec q00, q01, q11;       // What one symbol adds to its covariance, at a power of 1.
 };
 
+/// Keeps the filters within what single precision can resolve.
+constexpr float kMaxFilterSnr = 3000.0f;
+
 /// A belief about the gain in one symbol.
 struct Gain {
   ComplexVec mean;
@@ -86,6 +89,18 @@ using Observations = std::array<Observation, kMaxSymbols>;
 using Gains = std::array<Gain, kMaxSymbols>;
 
 /// The gain in each of `count` symbols, given all the others.
-void interpolate_gains(const Fading& fading, Vec power, const Observations& seen, int count, Gains& out);
+template <std::size_t kSize>
+void interpolate_gains(const Fading& fading, Vec power, const std::array<Observation, kSize>& seen, int count,
+                       std::array<Gain, kSize>& out) {
+  std::array<GainFilter, kSize> before, after;
+  GainFilter forward(power), backward(power);
+  for (int n = 0, back = count - 1; n < count; n++, back--) {
+    before[n] = forward;
+    after[back] = backward;
+    forward.advance(seen[n], fading, power);
+    backward.advance(seen[back], fading, power);
+  }
+  for (int n = 0; n < count; n++) out[n] = gain_between(before[n], after[n], power);
+}
 
 }  // namespace hamdigi

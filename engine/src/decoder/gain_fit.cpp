@@ -15,7 +15,11 @@ constexpr float kMinTiltSnr = 0.05f;
 
 /// A gross error must fit this much better than none.
 constexpr float kGrossErrorMargin = 1.3f;
+/// Drifts are tried in steps that move a frame's end this far from its start. The fine correction reaches further.
+constexpr float kDriftStepTones = 0.25f;
 constexpr float kMaxFineErrorSymbols = 0.05f;
+/// The two halves of a frame show its drift if the weaker has this share of the other's weight.
+constexpr float kMinHalfShare = 0.3f;
 
 }  // namespace
 
@@ -67,29 +71,49 @@ GainFitter::Smoothed GainFitter::smooth_gain(const MeasuredGains& values) const 
   return best;
 }
 
-std::optional<Position> GainFitter::gross_error(const Tones& tones, const MeasuredGains& measured) const {
+std::optional<Correction> GainFitter::gross_error(const Tones& tones, const MeasuredGains& measured) const {
   PhaseSteps steps;
+  std::array<Complex, kMaxSymbols + 1> products{};
   for (int n = 1; n < mode_.symbol_count; n++) {
     const float weight = std::min(measured.weight[n], measured.weight[n - 1]);
-    steps.add(tones[n] - tones[n - 1], times(measured.gain[n], std::conj(measured.gain[n - 1])) * weight);
+    products[n] = times(measured.gain[n], std::conj(measured.gain[n - 1])) * weight;
+    steps.add(tones[n] - tones[n - 1], products[n]);
   }
-  const PhaseSteps::Fit best = steps.best_fit();
-  return best.power > kGrossErrorMargin * steps.fit_if_late(0).power ? std::optional(best.error) : std::nullopt;
+  const PhaseSteps::Fit placed = steps.best_fit();
+  Correction best{placed.error};
+  float best_power = placed.power;
+  const float drift_step = kDriftStepTones / mode_.symbol_count;
+  const int count = static_cast<int>(mode_.max_drift() / drift_step + 0.5f);
+  for (int step = -count; step <= count; step++) {
+    ComplexVec sum{};
+    for (int n = 0; n < mode_.symbol_count; n += kLanes) {
+      sum = sum + load(&products[n]) * phasor((mode_.middle_symbol() - count_from(n)) * (step * drift_step));
+    }
+    if (power_of(sum_of(sum)) <= best_power) continue;
+    best_power = power_of(sum_of(sum));
+    best = {{std::arg(sum_of(sum)) / kTwoPi, 0}, step * drift_step};
+  }
+  return best_power > kGrossErrorMargin * steps.fit_if_late(0).power ? std::optional(best) : std::nullopt;
 }
 
-Position GainFitter::fine_error(const Tones& tones, const MeasuredGains& measured) const {
+Correction GainFitter::fine_error(const Tones& tones, const MeasuredGains& measured) const {
   const Smoothed smoothed = smooth_gain(measured);
   float slope = 0, curvature = 0;
-  Complex rotation = 1e-20f;
+  Complex rotation[2] = {1e-20f, 1e-20f};  // In each half of the frame.
   for (int n = 0; n < mode_.symbol_count; n++) {
     const Complex match = times(measured.gain[n], std::conj(smoothed.predicted[n])) * measured.weight[n];
     const float lever = tones[n] - mode_.middle_tone();
     slope += lever * match.imag();
     curvature += lever * lever * match.real();
-    if (n > 0) rotation += times(smoothed.gain[n], std::conj(smoothed.gain[n - 1])) * measured.weight[n];
+    if (n > 0)
+      rotation[n > mode_.middle_symbol()] +=
+          times(smoothed.gain[n], std::conj(smoothed.gain[n - 1])) * measured.weight[n];
   }
   const float late = -slope / (kTwoPi * std::max(curvature, 1e-20f));
-  return {std::arg(rotation) / kTwoPi, std::clamp(late, -kMaxFineErrorSymbols, kMaxFineErrorSymbols)};
+  const float rise = std::arg(times(rotation[1], std::conj(rotation[0]))) / kTwoPi;
+  const auto [weaker, stronger] = std::minmax({std::abs(rotation[0]), std::abs(rotation[1])});
+  return {{std::arg(rotation[0] + rotation[1]) / kTwoPi, std::clamp(late, -kMaxFineErrorSymbols, kMaxFineErrorSymbols)},
+          weaker > kMinHalfShare * stronger ? rise / mode_.middle_symbol() : 0};
 }
 
 FittedGains GainFitter::fit(const Tones& tones, const MeasuredGains& measured) const {

@@ -8,12 +8,11 @@
 
 namespace hamdigi {
 
-using PerSymbol = std::array<Complex, kMaxSymbols>;
-
 /// The complex gain that each symbol of a decoded signal shows.
 struct MeasuredGains {
   PerSymbol gain{};
-  std::array<float, kMaxSymbols> weight{};  // One over its noise; 0 where there is no audio.
+  std::array<float, kMaxSymbols> weight{};          // One over its noise; 0 where there is no audio.
+  std::array<float, kMaxSymbols> below{}, above{};  // The powers of the cells one tone spacing away.
   float power = 0;
   float beside_power = 0;  // Typical of the cell one tone above or below.
 };
@@ -25,15 +24,22 @@ struct FittedGains {
   float power;
 };
 
+/// What to add to a signal's position and drift.
+struct Correction {
+  Position shift;
+  float drift = 0;
+};
+
 /// Finds the smooth channel behind a decoded signal's noisy gains.
 class GainFitter {
  public:
   explicit GainFitter(const ModeSpec& mode);
 
-  /// A strong signal can decode from a candidate well off its true place. If so, what to add to its position.
-  [[nodiscard]] std::optional<Position> gross_error(const Tones& tones, const MeasuredGains& measured) const;
-  /// What to add to a position that is nearly right.
-  [[nodiscard]] Position fine_error(const Tones& tones, const MeasuredGains& measured) const;
+  /// A strong signal can decode from a candidate well off its true place, and the drift of one that an earlier request
+  /// decoded is not known at all. If the gains show either, the correction.
+  [[nodiscard]] std::optional<Correction> gross_error(const Tones& tones, const MeasuredGains& measured) const;
+  /// For a signal that is nearly in place.
+  [[nodiscard]] Correction fine_error(const Tones& tones, const MeasuredGains& measured) const;
   [[nodiscard]] FittedGains fit(const Tones& tones, const MeasuredGains& measured) const;
 
  private:

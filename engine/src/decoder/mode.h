@@ -10,8 +10,13 @@ enum class Mode { ft8, ft4, ft2 };
 constexpr int kSampleRateHz = 12000;
 constexpr int kMaxTones = 8;
 constexpr int kMaxSymbols = 103;
+constexpr int kMaxSyncBlocks = 4;
+constexpr int kMaxSyncSymbols = 21;
 /// DT is zero when the first sync symbol begins this far into the slot.
 constexpr float kFirstSyncS = 0.5f;
+
+/// The steepest drift of one signal that is followed, as on 6 m and 2 m.
+constexpr float kMaxDriftHzPerS = 1.0f;
 
 /// The 77 bits of a message, first bit highest, unscrambled. The last three bits of the last byte are zero.
 using Payload = std::array<std::uint8_t, 10>;
@@ -41,6 +46,8 @@ struct ModeSpec {
   [[nodiscard]] int data_symbols() const { return symbol_count - sync_symbols(); }
   [[nodiscard]] float middle_symbol() const { return 0.5f * static_cast<float>(symbol_count - 1); }
   [[nodiscard]] float middle_tone() const { return 0.5f * static_cast<float>(tone_count - 1); }
+  /// `kMaxDriftHzPerS` in tone spacings per symbol.
+  [[nodiscard]] float max_drift() const { return kMaxDriftHzPerS * symbol_s() * symbol_s(); }
   /// Where in the frame `sync_tones[index]` is sent.
   [[nodiscard]] int sync_position(int index) const { return sync_starts[index / sync_length] + index % sync_length; }
   /// Where in the frame data symbol `index` is sent: a Costas array precedes every 29 of them.

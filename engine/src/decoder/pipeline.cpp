@@ -2,8 +2,12 @@
 
 #include <algorithm>
 #include <cmath>
+#include <limits>
 
+#include "carriers.h"
 #include "frame_search.h"
+#include "wander_fit.h"
+#include "wander_search.h"
 
 namespace hamdigi {
 
@@ -23,6 +27,10 @@ constexpr float kNoSync = 0;
 constexpr float kResidueShare = 0.4f;
 constexpr float kResidueReach = 0.7f;
 
+/// The decoded signals are asked about the tuning this often at most, and no more once this many have called it right.
+constexpr int kMaxTuningFits = 3;
+constexpr std::size_t kSureWitnesses = 5;
+
 void keep_best(std::vector<Candidate>& candidates, std::size_t count) {
   sort_best_first(candidates);
   candidates.resize(std::min(candidates.size(), count));
@@ -41,28 +49,70 @@ Pipeline::Pipeline(Window& window, const DecodeRequest& request, Traces& traces,
       priors_(parse_priors(request.priors)),
       decoder_(window, axes_, priors_, effort_, traces),
       subtractor_(window),
-      noise_(mode_) {}
+      noise_(mode_),
+      search_(window),
+      fits_left_(kMaxTuningFits) {}
 
 bool Pipeline::run() {
   if (!std::isfinite(request_.start_s)) return true;
   traces_.open_slot(request_.mode, priors_.sequels);
   expected_places_ = traces_.places();
   expected_places_.insert(expected_places_.end(), priors_.places.begin(), priors_.places.end());
+
+  // A signal on the very edge of the band may be measured just outside it.
+  const float margin_hz = 0.5f * mode_.tone_spacing_hz();
+  const Region band = region_of({request_.offset_hz.min - margin_hz, request_.offset_hz.max + margin_hz});
+  if (band.is_empty()) return true;
+  const auto wander = find_wander(window_, band.low.tone0, band.high.tone0);
+  if (wander && wander->is_certain) retune(wander->error);
+  remove_carriers(window_, band.low.tone0, band.high.tone0 + mode_.tone_count);
   subtract_known();
+  follow_tuning();
+  decode_all(band);
+  // If what is loud has not decoded as it is, a wander that only a few signals showed gets its turn.
+  if (wander && !is_retuned_ && signals_.size() <= wander->witnesses && !should_stop()) {
+    retune(wander->error);
+    decode_all(band);
+  }
+  return !stopped_;
+}
+
+void Pipeline::decode_all(const Region& band) {
   const std::optional<float> priority_hz = request_.priority_hz;
   if (priority_hz) {
     decode_region(region_of({*priority_hz - kPriorityReachHz, *priority_hz + kPriorityReachHz}));
     match_replies();
   }
-  if (request_.priority_only) return !stopped_;
+  if (request_.priority_only) return;
 
   const std::size_t first_elsewhere = signals_.size();
-  // A signal on the very edge of the band may be measured just outside it.
-  const float margin_hz = 0.5f * mode_.tone_spacing_hz();
-  decode_region(region_of({request_.offset_hz.min - margin_hz, request_.offset_hz.max + margin_hz}));
+  decode_region(band);
   const float priority_tone = axes_.position_of(priority_hz.value_or(0), 0).tone0;
   if (priority_hz && changed_near(priority_tone, priority_tone, first_elsewhere)) match_replies();
-  return !stopped_;
+}
+
+bool Pipeline::follow_tuning() {
+  if (fits_left_ == 0 || signals_.size() < 2) return false;
+  const auto error = fit_wander(window_, signals_);
+  fits_left_ = error || signals_.size() < kSureWitnesses ? fits_left_ - 1 : 0;
+  if (error) retune(*error);
+  return error.has_value();
+}
+
+void Pipeline::retune(TuningError error) {
+  // Offsets count from the mean tuning during a punctual signal, on which all requests for a slot agree.
+  const float length = mode_.symbol_count, zero = mean_error(error, axes_.position_of(0, 0).start, length);
+  for (float& tones : error) tones -= zero;
+  for (Signal& signal : signals_) subtractor_.put_back(signal);
+  window_.retune(error);
+  is_retuned_ = true;
+  for (Signal& signal : signals_) {
+    const float early = mean_error(error, signal.at.start, length / 2),
+                late = mean_error(error, signal.at.start + length / 2, length / 2);
+    signal.at.tone0 -= (early + late) / 2, signal.drift -= (late - early) / (length / 2);
+    subtractor_.subtract(signal);
+  }
+  decoder_.forget_attempts(-std::numeric_limits<float>::infinity(), std::numeric_limits<float>::infinity());
 }
 
 bool Pipeline::should_stop() { return stopped_ = stopped_ || (request_.should_stop && request_.should_stop()); }
@@ -99,6 +149,19 @@ void Pipeline::decode_region(const Region& region) {
   if (region.is_empty()) return;
   decode_in_passes(region, search(region, std::nullopt));
   if (effort_.faded_frames > 0) decode_in_passes(region, look_again(region));
+  split_pileups(region);
+}
+
+void Pipeline::split_pileups(const Region& region) {
+  Pileup pileup(window_, decoder_, search_);
+  for (int tries = 0; tries < effort_.pileups && !should_stop(); tries++) {
+    const auto stuck = decoder_.take_stuck(region);
+    if (!stuck) return;
+    const auto word = pileup.split(*stuck);
+    if (!word || !take(*word)) continue;
+    refit_neighbours(signals_.size() - 1);
+    decode_in_passes(region, search(region, signals_.size() - 1));
+  }
 }
 
 void Pipeline::decode_in_passes(const Region& region, std::vector<Candidate> candidates) {
@@ -108,13 +171,16 @@ void Pipeline::decode_in_passes(const Region& region, std::vector<Candidate> can
     for (const Candidate& candidate : candidates) {
       if (should_stop()) return;
       // Beside a signal that has just gone, the next pass's search will know better.
-      if (!is_last && changed_near(candidate.at.tone0, candidate.at.tone0, first_new)) continue;
+      if (!is_last && candidate.sync < effort_.prompt_sync &&
+          changed_near(candidate.at.tone0, candidate.at.tone0, first_new))
+        continue;
       const bool is_vouched_for = candidate.sync == kNoSync || is_expected(candidate.at);
       if (const auto word = decoder_.decode(candidate, is_vouched_for)) take(*word);
     }
     if (is_last || signals_.size() == first_new) return;
-    refit_neighbours(first_new);
-    candidates = search(region, first_new);
+    const bool is_retuned = follow_tuning();
+    if (!is_retuned) refit_neighbours(first_new);
+    candidates = search(region, is_retuned ? std::nullopt : std::optional(first_new));
   }
 }
 
@@ -129,15 +195,12 @@ std::vector<Candidate> Pipeline::search(const Region& region, std::optional<std:
   for (int tone = std::max(0, static_cast<int>(region.low.tone0) - 16); tone <= region.high.tone0;
        tone += kSearchedTones) {
     if (should_stop()) return {};
-    WantedTones wanted;
-    for (int i = 0; i < kSearchedTones; i++) {
-      const float low = tone + i - 0.25f, high = low + 1;
-      wanted[i] = high >= region.low.tone0 && low <= region.high.tone0 && is_wanted(low, high);
-    }
+    WantedTones wanted = tones_within(region, tone);
+    for (int i = 0; i < kSearchedTones; i++) wanted[i] = wanted[i] && is_wanted(tone + i - 0.25f, tone + i + 0.75f);
     if (first_change && wanted.none()) continue;
     whiten_strip(window_, tone, strip_);
     noise_.update(tone, strip_);
-    search_strip(window_, strip_, region, wanted, effort_.grid, min_expected_sync, found);
+    search_.run(strip_, region, wanted, {effort_.min_excess, min_expected_sync}, found);
   }
   for (Candidate candidate : found) {
     if (!is_wanted(candidate.at.tone0, candidate.at.tone0)) continue;
@@ -193,15 +256,15 @@ void Pipeline::match_replies() {
     };
     if (region.is_empty() || should_stop() || std::any_of(signals_.begin(), signals_.end(), is_reply)) continue;
     for (const Position at : search_by_pilots(window_, reply.pilots, region)) {
-      if (const auto word = decoder_.decode(at, reply.pilots)) return take(*word);
+      if (const auto word = decoder_.decode(at, reply.pilots); word && take(*word)) return;
     }
   }
 }
 
-void Pipeline::take(const Codeword& word) {
+bool Pipeline::take(const Codeword& word) {
   const Demodulator& heard = decoder_.signal();
   Signal signal{payload_of(mode_, word), tones_of(mode_, word), heard.position(), heard.drift(), 0, {}};
-  if (is_residue(signal)) return;
+  if (is_residue(signal)) return false;
   // The same message elsewhere in the band, such as a transmitter's hum sideband, is subtracted but not reported.
   const bool is_repeat = std::any_of(signals_.begin(), signals_.end(), [&](const Signal& other) {
     return other.payload == signal.payload && std::abs(other.at.start - signal.at.start) < mode_.middle_symbol();
@@ -213,6 +276,7 @@ void Pipeline::take(const Codeword& word) {
   traces_.forget(offset_hz, dt_s);
   decoder_.forget_attempts(signal.at.tone0 - neighbour_reach(), signal.at.tone0 + neighbour_reach());
   signals_.push_back(std::move(signal));
+  return true;
 }
 
 bool Pipeline::is_residue(const Signal& signal) const {

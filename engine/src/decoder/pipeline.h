@@ -5,6 +5,7 @@
 
 #include "candidate_decoder.h"
 #include "noise_floor.h"
+#include "pileup.h"
 #include "subtraction.h"
 
 namespace hamdigi {
@@ -23,8 +24,14 @@ class Pipeline {
   [[nodiscard]] bool is_expected(Position at) const;
   [[nodiscard]] bool should_stop();
 
+  /// Takes the error out of the window, and fits the signals so far again.
+  void retune(TuningError error);
+  /// Takes out the error in tuning that the signals so far share, if there is one.
+  bool follow_tuning();
   void subtract_known();
+  void decode_all(const Region& band);
   void decode_region(const Region& region);
+  void split_pileups(const Region& region);
   void decode_in_passes(const Region& region, std::vector<Candidate> candidates);
   /// Best first. With `first_change`, only near the signals from that index on.
   [[nodiscard]] std::vector<Candidate> search(const Region& region, std::optional<std::size_t> first_change);
@@ -36,7 +43,8 @@ class Pipeline {
   void refit_neighbours(std::size_t first_new);
 
   void match_replies();
-  void take(const Codeword& word);
+  /// Subtracts and reports the word of the signal that was read last. False for a residue.
+  bool take(const Codeword& word);
   [[nodiscard]] bool is_residue(const Signal& signal) const;
 
   Window& window_;
@@ -51,9 +59,11 @@ class Pipeline {
   Subtractor subtractor_;
   NoiseFloor noise_;
   Strip strip_;
+  Search search_;
   std::vector<Place> expected_places_;
   std::vector<Signal> signals_;
-  bool stopped_ = false;
+  int fits_left_;
+  bool is_retuned_ = false, stopped_ = false;
 };
 
 }  // namespace hamdigi

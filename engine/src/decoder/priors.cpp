@@ -114,6 +114,7 @@ Priors parse_priors(const std::vector<std::uint8_t>& bytes) {
   priors.sequels = read_sequels(in);
 
   if (!in.succeeded()) priors = {};
+  for (const Field& field : priors.fields) priors.tables.emplace_back(field);
   if (priors.forms.empty()) priors.forms.emplace_back();
   for (const Form& form : priors.forms) {
     const bool is_repeat =

@@ -4,16 +4,9 @@
 #include <cstdint>
 #include <vector>
 
-#include "mode.h"
+#include "field_model.h"
 
 namespace hamdigi {
-
-/// A run of payload bits with the values that it can take.
-struct Field {
-  int first_bit = 0, width = 0;
-  std::vector<std::uint32_t> values;  // Ascending.
-  std::vector<float> probabilities;
-};
 
 struct Place {
   float offset_hz = 0, dt_s = 0;
@@ -62,6 +55,7 @@ struct Sequels {
 /// What is likely to be on the air. core/decoding/priorsCodec.js writes it and documents the bytes.
 struct Priors {
   std::vector<Field> fields;
+  std::vector<FieldTable> tables;  // One for each field.
   std::vector<Form> forms;
   std::vector<KnownSignal> known;
   Sequels sequels;

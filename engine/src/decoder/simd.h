@@ -1,5 +1,6 @@
 #pragma once
 
+#include <algorithm>
 #include <cmath>
 #include <complex>
 #include <cstdint>
@@ -22,6 +23,13 @@ Vec shuffle(Vec a, Vec b) {
 #else
   return __builtin_shuffle(a, b, IntVec{kPicks...});
 #endif
+}
+
+inline void transpose(Vec& a, Vec& b, Vec& c, Vec& d) {
+  const Vec ab_low = shuffle<0, 4, 1, 5>(a, b), ab_high = shuffle<2, 6, 3, 7>(a, b);
+  const Vec cd_low = shuffle<0, 4, 1, 5>(c, d), cd_high = shuffle<2, 6, 3, 7>(c, d);
+  a = shuffle<0, 1, 4, 5>(ab_low, cd_low), b = shuffle<2, 3, 6, 7>(ab_low, cd_low);
+  c = shuffle<0, 1, 4, 5>(ab_high, cd_high), d = shuffle<2, 3, 6, 7>(ab_high, cd_high);
 }
 
 inline Vec splat(float x) { return Vec{x, x, x, x}; }
@@ -64,6 +72,11 @@ inline Vec vlog(Vec x) {
   const Vec mantissa = from_bits(bits_of(x) - octaves * (1 << 23));
   const Vec t = (mantissa - 1.0f) / (mantissa + 1.0f);
   return __builtin_convertvector(octaves, Vec) * 0.69314718f + t * (2.0f + t * t * 0.6764f);
+}
+
+/// Where a parabola through three values peaks, in steps from the middle one.
+inline float peak_shift(float before, float peak, float after) {
+  return std::clamp(0.5f * (after - before) / std::max(2 * peak - before - after, 1e-9f), -0.5f, 0.5f);
 }
 
 /// ln(exp(a) + exp(b)).

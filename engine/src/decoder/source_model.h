@@ -1,6 +1,5 @@
 #pragma once
 
-#include <optional>
 #include <vector>
 
 #include "code.h"
@@ -33,32 +32,17 @@ class SourceModel {
   [[nodiscard]] float caution(const Payload& payload) const;
 
  private:
-  /// The part of a field that falls into one chunk of the codeword.
-  struct Piece {
-    int first_bit, width, shift;
-    std::array<float, 1 << kChunkBits> likelihood;  // Per value of the piece, relative to random bits.
-  };
-  struct FieldState {
-    std::vector<Piece> pieces;
-    std::vector<float> posterior;        // Per value; its sum is `gain`.
-    std::optional<SymbolTable> factors;  // What the field does to the symbols' probabilities, once it is worked out.
-    double gain = -1;                    // Negative until it is worked out for this candidate.
-  };
-
   [[nodiscard]] unsigned symbol_bits(const Payload& payload, int symbol) const;
+  [[nodiscard]] SymbolTable scrambled(const SymbolTable& symbols) const;
   [[nodiscard]] double fixed_bits_gain(const Form& form) const;
   [[nodiscard]] double prior_under(const Form& form, const Payload& payload) const;
-  void fill_likelihoods(Piece& piece) const;
-  double field_gain(int index);
-  const SymbolTable& field_factors(int index);
-  void apply_piece(const Piece& piece, const Field& field, const FieldState& state, SymbolTable& symbols) const;
 
   const ModeSpec& mode_;
   const Priors& priors_;
   const int payload_symbols_;
   std::array<std::uint8_t, kMaxDataSymbols> scrambling_{};
-  SymbolTable sent_, plain_;  // As sent, and with the scrambling taken off.
-  std::vector<FieldState> fields_;
+  SymbolTable plain_;  // With the scrambling taken off.
+  std::vector<FieldModel> fields_;
   std::vector<Fit> fits_;
   float log_gain_ = 0;
 };

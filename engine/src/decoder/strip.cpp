@@ -68,10 +68,9 @@ StripRow smooth_over_frequency(const StripRow& level) {
 
 StripRow noise_level(const std::vector<const float*>& rows) { return smooth_over_frequency(measure_level(rows)); }
 
-const Complex* SymbolTransform::spectrum_at(const Baseband& band, int first_sample) {
-  std::copy_n(&band.samples[first_sample], kStripTones, padded_);
-  fft_.forward(padded_, spectrum_);
-  return spectrum_;
+void SymbolTransform::run(const Baseband& band, int first_sample, StripSpectrum& out) {
+  std::copy_n(&band.samples[first_sample], kStripTones, padded_.bins);
+  fft_.forward(padded_.bins, out.bins);
 }
 
 void whiten_strip(const Window& window, int first_tone, Strip& strip) {
@@ -82,11 +81,11 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
   const auto& taper = sine_window();
   const auto half_frame = [&](int m, int half) { return &samples[(m + half) % frames * kStripTones]; };
 
-  AlignedVector<Complex> spectra(frames * kStripBins);
+  strip.spectra.resize(frames);
   strip.power.resize(frames);
   Vec total_power{};
   for (int m = 0; m < frames; m++) {
-    Complex* frame = &spectra[m * kStripBins];
+    Complex* frame = strip.spectra[m].bins;
     for (int half = 0; half < 2; half++) {
       const Complex* from = half_frame(m, half);
       const int first = half * kStripTones;
@@ -106,7 +105,7 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
   const float least_level = kLeastLevelShare * sum_of(total_power) / (frames * kStripBins);
   std::fill(samples.begin(), samples.end(), 0);
   for (int m = 0; m < frames; m++) {
-    Complex* frame = &spectra[m * kStripBins];
+    Complex* frame = strip.spectra[m].bins;
     for (int bin = 0; bin < kStripBins; bin++) {
       const float power = strip.power[m][bin];
       const float gain_squared = 1 / std::max({level[bin], least_level, power / kCellLimit});
@@ -117,7 +116,7 @@ void whiten_strip(const Window& window, int first_tone, Strip& strip) {
     for (int half = 0; half < 2; half++) {
       Complex* to = half_frame(m, half);
       const int first = half * kStripTones;
-      for (int i = 0; i < kStripTones; i++) to[i] += frame[first + i] * (taper[first + i] * kStripTones / kStripBins);
+      for (int i = 0; i < kStripTones; i++) to[i] += frame[first + i] * (taper[first + i] / kStripBins);
     }
   }
 }

@@ -11,8 +11,6 @@ namespace hamdigi {
 namespace {
 
 constexpr int kSamplesPerSymbol = 32;
-/// Keeps the filters within what single precision can resolve.
-constexpr float kMaxSnr = 3000.0f;
 /// A symbol counts for less once the cells beside it hold twice the usual noise.
 constexpr float kLocalNoiseShare = 0.5f;
 /// So does one that is this many times louder than most: another signal shares its cell.
@@ -71,7 +69,10 @@ MeasuredGains measure(const Window& window, const Baseband& band, const Signal& 
       odd = odd + x * next_tone[i / kLanes].im;
     }
     out.gain[n] = sum_of(centre) / static_cast<float>(kSamplesPerSymbol);
-    beside[n] = (power_of(sum_of(even)) + power_of(sum_of(odd))) / (kSamplesPerSymbol * kSamplesPerSymbol);
+    const Complex cosine = sum_of(even) / static_cast<float>(kSamplesPerSymbol),
+                  sine = times(sum_of(odd), {0, 1.0f / kSamplesPerSymbol});
+    out.below[n] = power_of(cosine + sine), out.above[n] = power_of(cosine - sine);
+    beside[n] = 0.5f * (out.below[n] + out.above[n]);
     heard.push_back(n);
   }
 
@@ -89,7 +90,7 @@ MeasuredGains measure(const Window& window, const Baseband& band, const Signal& 
     weights += noise * out.weight[n];
   }
   out.power = std::max(out.power / weights, 0.3f * noise);
-  for (const int n : heard) out.weight[n] = std::min(out.weight[n], kMaxSnr / out.power);
+  for (const int n : heard) out.weight[n] = std::min(out.weight[n], kMaxFilterSnr / out.power);
   return out;
 }
 
@@ -138,15 +139,20 @@ void rebuild(const Window& window, const Signal& signal, const Reference& refere
 
 }  // namespace
 
+void Subtractor::put_back(Signal& signal) {
+  if (!signal.removed.samples.empty()) window_.add(signal.removed, 1);
+  signal.removed.samples.clear();
+}
+
 void Subtractor::subtract(Signal& signal) {
   const ModeSpec& mode = window_.mode();
-  if (!signal.removed.samples.empty()) window_.add(signal.removed, 1);
+  put_back(signal);
   window_.extract(signal.at.tone0, 0.5f * kSamplesPerSymbol - mode.middle_tone(), kSamplesPerSymbol, band_);
 
   Reference reference = make_reference(window_, band_, signal);
   MeasuredGains measured = measure(window_, band_, signal, reference);
-  const auto move_by = [&](Position error) {
-    signal.at = signal.at + error;
+  const auto move_by = [&](const Correction& error) {
+    signal.at = signal.at + error.shift, signal.drift += error.drift;
     reference = make_reference(window_, band_, signal);
     measured = measure(window_, band_, signal, reference);
   };
@@ -156,6 +162,7 @@ void Subtractor::subtract(Signal& signal) {
   const FittedGains fit = fitter_.fit(signal.tones, measured);
   signal.power = fit.power;
   signal.spread_power = measured.power + 3 * measured.beside_power;
+  signal.measured = measured;
   rebuild(window_, signal, reference, fit, band_);
   window_.to_spectrum(band_);
   window_.add(band_, -1);

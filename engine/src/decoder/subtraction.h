@@ -13,6 +13,7 @@ struct Signal {
   float power = 0;  // Of one tone cell, on the scale of `Strip::patches`.
   Baseband removed;
   float spread_power = 0;  // Of that cell and those on either side, over which flutter spreads a signal.
+  MeasuredGains measured{};
 };
 
 /// Rebuilds decoded signals as they arrived, fading included, and takes them out of the window.
@@ -23,6 +24,7 @@ class Subtractor {
   /// Also refines the signal's position and measures its power. A signal that was subtracted before is put back and
   /// fitted afresh, which pays once its neighbours are gone.
   void subtract(Signal& signal);
+  void put_back(Signal& signal);
 
  private:
   Window& window_;

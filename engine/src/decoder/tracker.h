@@ -33,6 +33,8 @@ class Tracker {
   /// The same for one known sequence of tones.
   [[nodiscard]] Vec evidence_of(const Tones& tones) const;
 
+  /// In symbol `n`, given the others, as its cells show it.
+  [[nodiscard]] Gain gain(int n) const { return {gains_[n].mean * turn_[n], gains_[n].variance}; }
   /// How likely each tone of each symbol is, sync symbols included, judged as if it were unknown.
   void tone_probabilities(int lane, Noise noise, ToneTable& out) const;
   /// By how many symbols the signal starts later than the cells were measured.

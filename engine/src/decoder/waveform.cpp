@@ -9,10 +9,11 @@ namespace {
 constexpr double kPi = 3.14159265358979323846;
 
 /// How far a symbol's phase advance has come, from 0 to 1, at `t` symbols after its middle.
-double phase_pulse(float bt, double t) {
+double phase_advance(float bt, double t) {
   // The frequency pulse is a difference of two error functions, so its integral has a closed form.
   const double c = kPi * std::sqrt(2 / std::log(2.0)) * bt;
   const auto erf_integral = [c](double x) {
+    if (std::abs(c * x) > 4) return std::abs(x);  // To within single precision.
     return x * std::erf(c * x) + std::exp(-c * c * x * x) / (c * std::sqrt(kPi));
   };
   return 0.5 + 0.5 * (erf_integral(t + 0.5) - erf_integral(t - 0.5));
@@ -20,12 +21,17 @@ double phase_pulse(float bt, double t) {
 
 }  // namespace
 
+std::vector<float> phase_pulse(const ModeSpec& mode, int samples_per_symbol, float lead_samples) {
+  std::vector<float> pulse(3 * samples_per_symbol);
+  for (int i = 0; i < 3 * samples_per_symbol; i++) {
+    pulse[i] = static_cast<float>(phase_advance(mode.bt, (i + double{lead_samples}) / samples_per_symbol - 1.5));
+  }
+  return pulse;
+}
+
 Waveform make_waveform(const ModeSpec& mode, const std::uint8_t* tones, int samples_per_symbol, float lead_samples) {
   const int per_symbol = samples_per_symbol;
-  std::vector<float> pulse(3 * per_symbol);
-  for (int i = 0; i < 3 * per_symbol; i++) {
-    pulse[i] = static_cast<float>(phase_pulse(mode.bt, (i + double{lead_samples}) / per_symbol - 1.5));
-  }
+  const std::vector<float> pulse = phase_pulse(mode, per_symbol, lead_samples);
 
   // Ramp symbols sit at tone 0; without them the first and last tones are held.
   const auto tone_at = [&](int symbol) -> float {

@@ -7,7 +7,6 @@ namespace hamdigi {
 
 namespace {
 
-constexpr int kBlocksPerSymbol = 8;
 /// No mixture of signals and noise peaks this far above its RMS level; a static crash does.
 constexpr float kClipLevel = 6.0f;
 
@@ -17,7 +16,7 @@ int padded_symbols(std::size_t count, const ModeSpec& mode) {
   for (const int size : {96, 128, 160, 192, 288}) {
     if (size >= needed) return size;
   }
-  return 320;
+  return kMaxWindowSymbols;
 }
 
 /// Scales the audio to an RMS level of 1 and clips impulses, until clipping no longer lowers the level.
@@ -37,6 +36,15 @@ void normalise(AlignedVector<float>& audio, std::size_t heard_count) {
 }
 
 }  // namespace
+
+float mean_error(const TuningError& error, float start, float symbols) {
+  const int count = static_cast<int>(symbols * kTuningSteps);
+  float sum = 0;
+  for (int i = 0; i < count; i++) {
+    sum += error[static_cast<std::size_t>(std::clamp(start * kTuningSteps + i, 0.0f, error.size() - 1.0f))];
+  }
+  return sum / count;
+}
 
 Window::Window(const ModeSpec& mode, const float* samples, std::size_t count, FftPlans& plans)
     : mode_(mode), plans_(plans), symbols_(padded_symbols(count, mode)) {
@@ -60,12 +68,6 @@ Window::Window(const ModeSpec& mode, const float* samples, std::size_t count, Ff
   for (Complex& bin : spectrum_) bin *= scale;
 }
 
-float Window::heard(float start) const {
-  const int first = static_cast<int>(std::floor(start * kBlocksPerSymbol + 0.5f));
-  const auto before = [&](int block) { return heard_before_[std::clamp(block, 0, symbols_ * kBlocksPerSymbol)]; };
-  return static_cast<float>(before(first + kBlocksPerSymbol) - before(first)) / kBlocksPerSymbol;
-}
-
 namespace {
 
 /// Visits the band's bins in two runs, those below 0 Hz and the rest, as (bin of the window, index in the band, count).
@@ -86,10 +88,51 @@ void Window::extract(float zero_tone, float below, int width, Baseband& out) con
   out.samples_per_symbol = width;
   out.zero_bin = static_cast<int>(std::lround(zero_tone * symbols_));
   out.first_bin = out.zero_bin - static_cast<int>(below * symbols_);
-  out.samples.assign(static_cast<std::size_t>(width) * symbols_, 0);
+  const int size = width * symbols_;
+  out.samples.resize(size);
+  if (out.first_bin < 0 || out.first_bin + size > static_cast<int>(spectrum_.size())) out.samples.assign(size, 0);
   for_each_run(out, static_cast<int>(spectrum_.size()),
                [&](int bin, int index, int count) { std::copy_n(&spectrum_[bin], count, &out.samples[index]); });
-  plans_.complex(width * symbols_).inverse(out.samples.data(), out.samples.data());
+  plans_.complex(size).inverse(out.samples.data(), out.samples.data());
+}
+
+float Window::power_of_bins(int first, int count) const {
+  const int end = std::min(first + count, static_cast<int>(spectrum_.size()));
+  int bin = std::max(first, 0);
+  Vec sum{};
+  for (; bin + kLanes <= end; bin += kLanes) sum += norm(load(&spectrum_[bin]));
+  for (; bin < end; bin++) sum[0] += power_of(spectrum_[bin]);
+  return sum_of(sum);
+}
+
+int Window::loudest_bin(int first, int count) const {
+  const int end = std::min(first + count, static_cast<int>(spectrum_.size()));
+  Vec top{};
+  IntVec top_bin{};
+  for (int bin = std::max(first, 0); bin + kLanes <= end; bin += kLanes) {
+    const Vec power = norm(load(&spectrum_[bin]));
+    top_bin = power > top ? IntVec{0, 1, 2, 3} + bin : top_bin;
+    top = vmax(power, top);
+  }
+  return top_bin[best_lane(top)];
+}
+
+void Window::retune(const TuningError& error) {
+  // The spectrum has positive frequencies only, so its inverse is a complex signal that can be turned.
+  const int size = static_cast<int>(spectrum_.size()), step_samples = mode_.symbol_samples / (2 * kTuningSteps);
+  Fft& fft = plans_.complex(size);
+  fft.inverse(spectrum_.data(), spectrum_.data());
+  const Vec scale = splat(1.0f / size);
+  Complex* sample = spectrum_.data();
+  float turns = 0;
+  for (const float tones : error) {
+    const float rate = -tones / (kTuningSteps * step_samples);
+    for (int i = 0; i < step_samples; i += kLanes, sample += kLanes) {
+      store(sample, load(sample) * phasor(turns + rate * count_from(i)) * scale);
+    }
+    turns = std::fmod(turns + rate * step_samples, 1.0f);
+  }
+  fft.forward(spectrum_.data(), spectrum_.data());
 }
 
 void Window::to_spectrum(Baseband& band) const {

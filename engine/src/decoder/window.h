@@ -16,6 +16,8 @@ struct Position {
 
 inline Position operator+(Position a, Position b) { return {a.tone0 + b.tone0, a.start + b.start}; }
 
+using PerSymbol = std::array<Complex, kMaxSymbols>;
+
 /// A rectangle of time and frequency.
 struct Region {
   Position low, high;
@@ -35,6 +37,16 @@ struct Baseband {
   int first_bin = 0;  // The lowest bin of the band.
 };
 
+/// How far a receiver's tuning has raised all frequencies, in tone spacings, in each step of the window.
+using TuningError = std::vector<float>;
+constexpr int kTuningSteps = 4;  // In a symbol.
+
+/// The mean error over `symbols` from `start` on. Beyond the window's ends it stays as it is there.
+[[nodiscard]] float mean_error(const TuningError& error, float start, float symbols);
+
+/// Two slots of FT4, with their padding.
+constexpr int kMaxWindowSymbols = 320;
+
 /// The front end: one window of audio, held as a single spectrum that subtraction edits in place.
 class Window {
  public:
@@ -46,7 +58,20 @@ class Window {
   [[nodiscard]] int symbols() const { return symbols_; }
   [[nodiscard]] bool is_silent() const { return spectrum_.empty(); }
   /// The share, from 0 to 1, of the symbol beginning at `start` for which there is audio.
-  [[nodiscard]] float heard(float start) const;
+  [[nodiscard]] float heard(float start) const {
+    // Rounds down, for any start that does not lie wholly before the window.
+    const int end = static_cast<int>((start + 1) * kBlocksPerSymbol + 0.5f);
+    const auto before = [&](int block) { return heard_before_[std::clamp(block, 0, symbols_ * kBlocksPerSymbol)]; };
+    return static_cast<float>(before(end) - before(end - kBlocksPerSymbol)) / kBlocksPerSymbol;
+  }
+
+  [[nodiscard]] bool is_heard_at(float time) const {
+    const int block = static_cast<int>(time * kBlocksPerSymbol);
+    return heard_before_[block + 1] > heard_before_[block];
+  }
+  /// Of a run of the spectrum's bins, which may reach beyond its ends.
+  [[nodiscard]] float power_of_bins(int first, int count) const;
+  [[nodiscard]] int loudest_bin(int first, int count) const;
 
   /// Cuts out `width` tone spacings, `below` of them under `zero_tone`, which goes to 0 Hz as nearly as the bins allow.
   void extract(float zero_tone, float below, int width, Baseband& out) const;
@@ -54,8 +79,12 @@ class Window {
   /// Turns a band's samples into their spectrum, as `add` takes it.
   void to_spectrum(Baseband& band) const;
   void add(const Baseband& spectrum, float factor);
+  /// Takes the error out of all frequencies.
+  void retune(const TuningError& error);
 
  private:
+  static constexpr int kBlocksPerSymbol = 8;
+
   const ModeSpec& mode_;
   FftPlans& plans_;
   int symbols_;

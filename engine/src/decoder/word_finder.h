@@ -10,6 +10,9 @@
 namespace hamdigi {
 
 /// Looks for the codeword in a demodulated candidate, form by form. A signal that yields none leaves a trace.
+///
+/// The lists are the costly part. Whether they are run, and how long they are, follows from an attempt's *prospect*:
+/// its promise less a handicap for each sign that it will fail.
 class WordFinder {
  public:
   struct Finding {
@@ -20,11 +23,15 @@ class WordFinder {
   WordFinder(const ModeSpec& mode, const Priors& priors, const Effort& effort, Traces& traces)
       : mode_(mode), effort_(effort), traces_(traces), expected_(mode, priors) {}
 
-  [[nodiscard]] Finding find(const Demodulator& signal, float offset_hz, float dt_s);
+  /// By belief propagation alone, which is enough for most signals.
+  [[nodiscard]] std::optional<Codeword> find_plainly(const Demodulator& signal, float offset_hz, float dt_s);
+  /// `handicap` is what earlier failures on the same signal take off its prospect.
+  [[nodiscard]] Finding find(const Demodulator& signal, float offset_hz, float dt_s, float handicap);
 
  private:
   [[nodiscard]] float promise_of(const SymbolTable& symbols) const;
-  [[nodiscard]] std::optional<Codeword> try_form(const Demodulator& signal, const SymbolTable& symbols, float promise);
+  [[nodiscard]] Finding try_forms(const Demodulator& signal, float handicap);
+  [[nodiscard]] std::optional<Codeword> try_form(const Demodulator& signal, const SymbolTable& symbols, float prospect);
 
   const ModeSpec& mode_;
   const Effort& effort_;

@@ -5,6 +5,7 @@
 #include "../../src/decoder/code.h"
 #include "../../src/decoder/simd.h"
 #include "../../src/decoder/waveform.h"
+#include "check.h"
 
 namespace hamdigi::test {
 
@@ -57,18 +58,34 @@ void Air::send_tones(const Transmission& transmission, const Tones& tones) {
   const float amplitude = std::sqrt(2 * 2500.0f / 6000 * std::pow(10.0f, transmission.snr_db / 10) / power);
   const int first =
       static_cast<int>((kFirstSyncS + transmission.dt_s) * kSampleRateHz) - mode.ramp_symbols * mode.symbol_samples;
+  double mistuned_turns = 0;
   for (int n = std::max(0, -first); n < length && first + n < static_cast<int>(audio.size()); n++) {
     const double s = (n - 0.5 * length) / kSampleRateHz;
-    const double turns = wave.phase_turns[n] + s * (transmission.offset_hz + 0.5 * transmission.drift_hz_per_s * s);
+    if (tuning_error_hz)
+      mistuned_turns += tuning_error_hz(static_cast<float>(first + n) / kSampleRateHz) / kSampleRateHz;
+    const double turns =
+        wave.phase_turns[n] + mistuned_turns + s * (transmission.offset_hz + 0.5 * transmission.drift_hz_per_s * s);
     const Complex carrier = std::polar(1.0f, kTwoPi * static_cast<float>(turns - std::floor(turns)));
     audio[first + n] += amplitude * wave.envelope[n] * times(carrier, gain[n / kHop]).real();
   }
+}
+
+void Air::add_carrier(double hz, float amplitude) {
+  for (std::size_t n = 0; n < audio.size(); n++)
+    audio[n] += amplitude * std::sin(6.283185307179586 * hz * n / kSampleRateHz);
 }
 
 std::vector<Decode> Air::decode() const {
   std::vector<Decode> decodes;
   Decoder().decode(audio.data(), audio.size(), request, [&](const Decode& decode) { decodes.push_back(decode); });
   return decodes;
+}
+
+std::size_t count_found(const std::vector<Decode>& decodes, const std::vector<Payload>& payloads) {
+  std::size_t count = 0;
+  for (const Payload& payload : payloads) count += find(decodes, payload) != nullptr;
+  CHECK(count == decodes.size());
+  return count;
 }
 
 const Decode* find(const std::vector<Decode>& decodes, const Payload& payload) {

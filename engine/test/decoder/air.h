@@ -1,5 +1,6 @@
 #pragma once
 
+#include <functional>
 #include <random>
 #include <vector>
 
@@ -25,6 +26,7 @@ class Air {
   /// Adds a transmission of 77 random bits, and returns them.
   Payload send(const Transmission& transmission);
   void send_tones(const Transmission& transmission, const Tones& tones);
+  void add_carrier(double hz, float amplitude);
   Payload random_payload();
   float uniform(float low, float high);
   float normal();
@@ -34,10 +36,15 @@ class Air {
   const ModeSpec& mode;
   std::vector<float> audio;
   DecodeRequest request;
+  /// What the receiver adds to the frequency of whatever is sent, by the time in the slot.
+  std::function<float(float)> tuning_error_hz;
 
  private:
   std::mt19937 random_;  // Its output is the same everywhere; that of the standard distributions is not.
 };
+
+/// How many of these were decoded. Nothing else may be.
+std::size_t count_found(const std::vector<Decode>& decodes, const std::vector<Payload>& payloads);
 
 const Decode* find(const std::vector<Decode>& decodes, const Payload& payload);
 

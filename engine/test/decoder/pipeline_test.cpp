@@ -32,11 +32,7 @@ static std::size_t decoded_of_ten(Mode name, Transmission each) {
     each.offset_hz = 300 + 260 * i + air.uniform(0, 20), each.dt_s = air.uniform(-0.3f, 0.5f);
     payloads.push_back(air.send(each));
   }
-  const auto decodes = air.decode();
-  std::size_t right = 0;
-  for (const Payload& payload : payloads) right += find(decodes, payload) != nullptr;
-  CHECK(right == decodes.size());
-  return right;
+  return count_found(air.decode(), payloads);
 }
 
 TEST(weak_signals_decode_without_priors) {
@@ -46,6 +42,10 @@ TEST(fading_signals_decode) {
   for (const Mode name : kModes) CHECK(decoded_of_ten(name, {0, 0, -19 + penalty_db(name), 1}) >= 8);
 }
 TEST(drifting_signals_decode) { CHECK(decoded_of_ten(Mode::ft8, {0, 0, -22.5f, 0, 0.1f}) >= 8); }
+TEST(steeply_drifting_signals_decode) {
+  CHECK(decoded_of_ten(Mode::ft8, {0, 0, -20, 0, -0.95f}) >= 9);
+  CHECK(decoded_of_ten(Mode::ft4, {0, 0, -17.5f, 0, 0.95f}) >= 8);
+}
 TEST(fluttering_signals_decode) { CHECK(decoded_of_ten(Mode::ft8, {0, 0, -6, 8}) >= 7); }
 
 TEST(the_snr_of_a_fluttering_signal_counts_its_spill) {

@@ -26,12 +26,6 @@ static void check_survives(const std::function<void(Air&)>& spoil, float noise_r
   }
 }
 
-static void add_carrier(Air& air, double hz, float amplitude) {
-  for (std::size_t n = 0; n < air.audio.size(); n++) {
-    air.audio[n] += amplitude * std::sin(6.283185307179586 * hz * n / kSampleRateHz);
-  }
-}
-
 TEST(survives_silence) {
   check_survives([](Air&) {}, 0);
 }
@@ -43,13 +37,13 @@ TEST(survives_clipping) {
 }
 
 TEST(survives_a_steady_carrier_on_its_tones) {
-  check_survives([](Air& air) { add_carrier(air, 1100 + air.mode.tone_spacing_hz(), 1); });
+  check_survives([](Air& air) { air.add_carrier(1100 + air.mode.tone_spacing_hz(), 1); });
 }
 
 TEST(survives_a_clean_carrier_and_a_dc_offset) {
   check_survives(
       [](Air& air) {
-        add_carrier(air, 2000, 5);
+        air.add_carrier(2000, 5);
         for (float& sample : air.audio) sample += 2;
       },
       0);

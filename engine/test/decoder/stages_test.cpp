@@ -78,6 +78,7 @@ TEST(the_source_model_picks_the_value_that_was_sent_and_prices_it) {
     priors.forms.resize(2);
     std::sort(priors.fields[0].values.begin(), priors.fields[0].values.end());
     priors.forms[1].fields = 1;
+    priors.tables.emplace_back(priors.fields[0]);
 
     SourceModel source(air.mode, priors);
     const Codeword word = encode(air.mode, payload);
@@ -87,6 +88,39 @@ TEST(the_source_model_picks_the_value_that_was_sent_and_prices_it) {
     const SymbolTable sharpened = source.symbols_given(priors.forms[1]);
     const int bits = air.mode.bits_per_symbol;
     for (int n = 30 / bits; n < 57 / bits; n++) CHECK(sharpened[n][word.bits(n * bits, bits)] > 0.99f);
+  }
+}
+
+TEST(a_field_s_gain_and_factors_are_those_of_a_sum_over_its_values) {
+  for (const Mode name : {Mode::ft8, Mode::ft4}) {
+    Air air(name, 8);
+    const int bits = air.mode.bits_per_symbol;
+    for (int trial = 0; trial < 40; trial++) {
+      // Whole symbols, so that the sum is exact. Every other field is full enough to be a matrix.
+      Field field{bits * (trial % 7), bits * (1 + trial % (12 / bits)), {}, {}};
+      for (std::uint32_t value = 0; value < 1u << field.width; value++) {
+        if (value > 0 && air.uniform(0, 1) > (trial / 2 % 2 ? 0.5f : 0.03f)) continue;
+        field.values.push_back(value), field.probabilities.push_back(air.uniform(0.1f, 1));
+      }
+      const SymbolTable symbols = noisy_symbols(air, encode(air.mode, air.random_payload()), 0.3f);
+      const int first = field.first_bit / bits, count = field.width / bits;
+      double gain = 0, with_first_zero = 0;
+      for (std::size_t i = 0; i < field.values.size(); i++) {
+        double term = field.probabilities[i];
+        for (int n = 0; n < count; n++) {
+          term *= air.mode.tone_count *
+                  symbols[first + n][field.values[i] >> (count - 1 - n) * bits & (air.mode.tone_count - 1)];
+        }
+        gain += term, with_first_zero += field.values[i] >> (count - 1) * bits == 0 ? term : 0;
+      }
+      const FieldTable table(field);
+      FieldModel model(air.mode, table);
+      model.weigh(symbols);
+      CHECK_NEAR(model.gain() / gain, 1, 1e-3);
+      SymbolTable sharpened = symbols;
+      model.sharpen(sharpened);
+      CHECK_NEAR(sharpened[first][0], with_first_zero / gain, 5e-3);
+    }
   }
 }
 
@@ -100,7 +134,7 @@ TEST(the_search_puts_a_weak_signal_first_and_the_demodulator_settles_its_place) 
     Strip strip;
     whiten_strip(window, static_cast<int>(truth.tone0) - 20, strip);
     std::vector<Candidate> found;
-    search_strip(window, strip, {{truth.tone0 - 20, 0}, {truth.tone0 + 30, 40}}, ~WantedTones{}, {12, 12}, 12, found);
+    Search(window).run(strip, {{truth.tone0 - 20, 0}, {truth.tone0 + 30, 40}}, ~WantedTones{}, {1, 12}, found);
     CHECK(!found.empty());
     const Position best =
         std::max_element(found.begin(), found.end(), [](auto a, auto b) { return a.sync < b.sync; })->at;
@@ -108,9 +142,8 @@ TEST(the_search_puts_a_weak_signal_first_and_the_demodulator_settles_its_place) 
     CHECK_NEAR(best.start, truth.start, 0.06);
 
     Demodulator demodulator(window);
-    CHECK(demodulator.screen({truth.tone0 + 9, 3}, sync_pilots(air.mode), LoudCells::interference) < 10);
-    CHECK(demodulator.screen(best, sync_pilots(air.mode), LoudCells::interference, 0) > 100 &&
-          demodulator.demodulate() > 100);
+    CHECK(demodulator.screen({truth.tone0 + 9, 3}, 0, sync_pilots(air.mode), {}) < 10);
+    CHECK(demodulator.screen(best, 0, sync_pilots(air.mode), {}, 0) > 100 && demodulator.demodulate() > 100);
     CHECK_NEAR(demodulator.position().tone0, truth.tone0, 0.003);
     CHECK_NEAR(demodulator.position().start, truth.start, 0.02);
   }
@@ -125,7 +158,7 @@ TEST(the_whole_frame_moves_a_misplaced_candidate_home) {
     const Window window(air.mode, air.audio.data(), air.audio.size(), plans);
     Demodulator demodulator(window);
     for (const Position error : {Position{0.35f, -0.12f}, Position{-0.3f, 0.15f}}) {
-      const float misplaced = demodulator.screen(truth + error, sync_pilots(air.mode), LoudCells::interference);
+      const float misplaced = demodulator.screen(truth + error, 0, sync_pilots(air.mode), {});
       CHECK(demodulator.realign() > misplaced + 50);
       demodulator.demodulate();
       CHECK_NEAR(demodulator.position().tone0, truth.tone0, 0.05);
@@ -152,7 +185,7 @@ TEST(a_reply_s_calls_find_and_track_a_signal_below_the_search_s_reach) {
     CHECK_NEAR(best.start, position_of(air.mode, 1503, 0.2f).start, 0.15);
 
     Demodulator demodulator(window);
-    demodulator.screen(best, replies[0].pilots, LoudCells::interference);
+    demodulator.screen(best, 0, replies[0].pilots, {});
     demodulator.demodulate();
     demodulator.read(Reading::gaussian);
     CHECK(demodulator.evidence_of(tones_of(air.mode, encode(air.mode, payload))) > demodulator.evidence() + 20);
