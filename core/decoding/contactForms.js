@@ -18,10 +18,13 @@ import {
 
 /** @typedef {import('./priorsCodec.js').Form} Form */
 
-/** The odds that a signal at the receive offset is the partner's. */
+/** The odds that a signal at the receive offset is the partner's. Swept: flat. */
 const PARTNER_ODDS = 10;
 const ANY_DT_SEC = 30;
-/** A message to us may key the transmitter, so one that was all but expected needs this much more proof, in log-odds. */
+/**
+ * A message to us may key the transmitter, so one that was all but expected needs this much more proof, in log-odds.
+ * Swept: at 1.5, FT4 contact +7; at 6, -15. It stands for twenty times fewer false replies.
+ */
 const CAUTION = 3;
 
 /** Null for what cannot be sent: hints are as the operator typed them. @param {string} text */

@@ -11,7 +11,7 @@ const MAX_CALLS = 400;
 const CALL_LIFE_MS = 15 * 60_000;
 const MAX_STATIONS = 200;
 
-/** By slots since a station was heard: the odds that a signal in its place is its own. Few stations change parity. */
+/** By slots since a station was heard: the odds that a signal in its place is its own. Few stations change parity. Swept: flat. */
 const ODDS_BY_AGE = [0, 0, 40, 0, 15, 0, 8];
 
 /** What a station's next message has in common with its last: all, both calls, or its own call. Counted off the air. */
@@ -22,7 +22,7 @@ const KEPT_BITS = [
   { share: SHARE.sender, firstBit: CALL_BITS, width: CALL_BITS },
 ];
 
-/** How fast the shares of known calls follow the band: the weight of one message. */
+/** How fast the shares of known calls follow the band: the weight of one message. Swept: flat. */
 const LEARNING_RATE = 0.01;
 
 /** How far a station strays from turn to turn. @param {Slot['mode']} mode */

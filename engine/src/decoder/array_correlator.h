@@ -7,7 +7,7 @@
 namespace hamdigi {
 
 /// The search's spectra lie a quarter of a symbol and half a tone spacing apart. Each such step and bin is divided
-/// into four timings and six offsets, at which an array loses at most 2 dB and on average half a dB.
+/// into four timings and six offsets, between which an array loses at most 2 dB.
 constexpr int kSearchSteps = 4;
 constexpr int kBinOffsets = 6;
 

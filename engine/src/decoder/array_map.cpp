@@ -7,9 +7,9 @@ namespace hamdigi {
 namespace {
 
 /// A stretch must be this much louder than its frequency's mean before its own level counts.
-constexpr float kLocalLevelMargin = 1.4f;
+constexpr float kLocalLevelMargin = 1.4f;  // Flat.
 /// Whitened noise has a power near 1. Less is silence, in which nothing should stand out.
-constexpr float kLeastWhitenedPower = 0.6f;
+constexpr float kLeastWhitenedPower = 0.6f;  // At 1.2: weak -20, CPU -31 %.
 
 /// The mean of each run of `2 * kTones - 1` bins: those that a signal covers.
 template <int kTones>

@@ -10,7 +10,7 @@ namespace {
 
 constexpr int kChecks = 83;
 constexpr int kSlots = BeliefPropagation::kCheckSlots, kWidth = BeliefPropagation::kCheckWidth;
-constexpr float kCheckTrust = 0.6f;
+constexpr float kCheckTrust = 0.6f;  // Flat.
 constexpr float kMaxCertainty = 0.9999f;
 
 /// Edge `place * kSlots + check` joins a check to the bit at that place of its row.

@@ -9,45 +9,45 @@ namespace hamdigi {
 namespace {
 
 /// How much lower the gates are, in log-odds, for a candidate that is vouched for.
-constexpr float kLeniency = 4.0f;
+constexpr float kLeniency = 4.0f;  // At 8: CPU +10 %.
 /// A reading whose Costas arrays are less certain than this is not searched for a word.
-constexpr float kMinSyncLogOdds = 3.0f;
+constexpr float kMinSyncLogOdds = 3.0f;  // Flat.
 /// Below this evidence the data symbols are too faint to say where a candidate lies.
-constexpr float kMinRealignEvidence = 8.0f;
+constexpr float kMinRealignEvidence = 8.0f;  // Flat.
 /// With this much, the screening's reading is tried as it is. That is the end of most signals.
-constexpr float kClearEvidence = 150.0f;
+constexpr float kClearEvidence = 150.0f;  // Flat.
 /// A candidate with this much evidence that still fails is likelier to be disturbed than weak.
-constexpr float kDisturbedEvidence = 60.0f;
+constexpr float kDisturbedEvidence = 60.0f;  // Flat.
 
 /// Two candidates that settle this close together are one.
-constexpr float kSameTones = 0.05f;
-constexpr float kSameSymbols = 0.02f;
+constexpr float kSameTones = 0.05f;    // Flat.
+constexpr float kSameSymbols = 0.02f;  // Flat.
 
 /// A weak signal's timing is uncertain by a step or two of this size, which is enough to hide its word.
-constexpr float kTimingStepSymbols = 0.012f;
+constexpr float kTimingStepSymbols = 0.012f;  // Flat.
 /// Other timings pay where the word was nearly in reach, and interference is not what hid it.
-constexpr float kNearMissPromise = -8.0f;
-constexpr float kNearMissDisturbance = 0.05f;
+constexpr float kNearMissPromise = -8.0f;      // Flat.
+constexpr float kNearMissDisturbance = 0.05f;  // Flat.
 
-// Handicaps, fitted together with those in word_finder.cpp.
-constexpr float kTimingHandicap = 16.0f;
-constexpr float kTimingHandicapPerStep = 6.0f;
-constexpr float kRereadHandicap = 15.0f;
-constexpr float kHandicapPerDisturbance = 50.0f;
-constexpr float kMaxDisturbanceHandicap = 5.0f;
+// Handicaps, as in word_finder.cpp.
+constexpr float kTimingHandicap = 12.0f;           // Flat.
+constexpr float kTimingHandicapPerStep = 6.0f;     // At 3: weak +5.
+constexpr float kRereadHandicap = 15.0f;           // At 30: off-air -14.
+constexpr float kHandicapPerDisturbance = 150.0f;  // Flat.
+constexpr float kMaxDisturbanceHandicap = 10.0f;   // Flat.
 
 /// Under others of like strength a signal is read as if it stood no further out of the noise than this. The tracker
 /// then holds its course when a cell is hit, and does not follow the other signal.
-constexpr float kCrowdedSignalPower = 3.0f;
-constexpr float kMinCrowdedEvidence = 30.0f;
+constexpr float kCrowdedSignalPower = 3.0f;   // At 1.5: pile-ups -34. At 6: pile-ups -24.
+constexpr float kMinCrowdedEvidence = 30.0f;  // Flat.
 /// The same for a part of a transmission, in which one wrong symbol is too many.
-constexpr float kKeyedSignalPower = 10.0f;
+constexpr float kKeyedSignalPower = 10.0f;  // At 5: off-air -9.
 
 /// A candidate that fails with this much evidence and certainty may be one of a pile-up.
-constexpr float kStuckEvidence = 40.0f;
-constexpr float kStuckLogOdds = 10.0f;
+constexpr float kStuckEvidence = 40.0f;  // Flat.
+constexpr float kStuckLogOdds = 10.0f;   // Flat.
 /// Those within this many tone spacings belong to the same pile-up.
-constexpr float kStuckReachTones = 3.0f;
+constexpr float kStuckReachTones = 3.0f;  // Flat.
 
 }  // namespace
 
@@ -72,7 +72,15 @@ std::optional<Codeword> CandidateDecoder::decode(const Candidate& candidate, boo
     const bool is_near_miss = first.promise > kNearMissPromise && demodulator_.disturbance() < kNearMissDisturbance;
     if (const auto word = is_near_miss ? read_at_other_times() : std::nullopt) return word;
   }
-  if (const auto word = evidence > kDisturbedEvidence ? read_as_disturbed(candidate.drift) : std::nullopt) return word;
+  // The gates go by all Costas arrays, so a part of a transmission may not have passed them.
+  const auto span =
+      evidence > kDisturbedEvidence || is_vouched_for ? keyed_span(mode_, demodulator_.cells()) : std::nullopt;
+  const Position at = evidence > 0 ? demodulator_.position() : candidate.at;
+  for (const Reading reading : {Reading::heavy_tailed, Reading::incoherent}) {
+    if (const auto word = evidence > kDisturbedEvidence ? read(reading, kRereadHandicap).word : std::nullopt)
+      return word;
+  }
+  if (const auto word = span ? read_part({at, candidate.sync, candidate.drift}, *span) : std::nullopt) return word;
   if (candidate.sync < effort_.retry_sync) return std::nullopt;
   const float crowded = demodulate(screen(candidate, {LoudCells::signal, kCrowdedSignalPower}), LoudCells::signal);
   return crowded > kMinCrowdedEvidence ? read(Reading::gaussian, kRereadHandicap).word : std::nullopt;
@@ -162,14 +170,8 @@ std::optional<Codeword> CandidateDecoder::read_at_other_times() {
   return std::nullopt;
 }
 
-std::optional<Codeword> CandidateDecoder::read_as_disturbed(float drift) {
-  const Position at = demodulator_.position();
-  const std::optional<Span> span = keyed_span(mode_, demodulator_.cells());
-  for (const Reading reading : {Reading::heavy_tailed, Reading::incoherent}) {
-    if (const auto word = read(reading, kRereadHandicap).word) return word;
-  }
-  if (!span) return std::nullopt;
-  demodulator_.screen(at, drift, sync_pilots_, {LoudCells::signal, kKeyedSignalPower, *span});
+std::optional<Codeword> CandidateDecoder::read_part(const Candidate& candidate, Span span) {
+  if (screen(candidate, {LoudCells::signal, kKeyedSignalPower, span}) < kDisturbedEvidence) return std::nullopt;
   demodulator_.demodulate();
   return read(Reading::gaussian).word;
 }

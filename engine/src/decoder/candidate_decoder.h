@@ -42,7 +42,7 @@ class CandidateDecoder {
   [[nodiscard]] std::optional<Codeword> read_plainly();
   [[nodiscard]] WordFinder::Finding read(Reading reading, float handicap = 0);
   [[nodiscard]] std::optional<Codeword> read_at_other_times();
-  [[nodiscard]] std::optional<Codeword> read_as_disturbed(float drift);
+  [[nodiscard]] std::optional<Codeword> read_part(const Candidate& candidate, Span span);
 
   const ModeSpec& mode_;
   const Axes& axes_;

@@ -12,10 +12,10 @@ namespace hamdigi {
 namespace {
 
 constexpr int kSamplesPerSymbol = 16;
-/// A carrier has this share of the power within a tone spacing in a twentieth of that width. A steady signal has a
-/// quarter there in FT4, and a third in FT8 if it is a CQ.
-constexpr float kCarrierShare = 0.7f;
-constexpr int kLinesPerTone = 20;
+/// A carrier has this share of the power within a tone spacing in a twentieth of that width. A steady signal has about
+/// a quarter there in FT4, and a third in FT8 if it is a CQ.
+constexpr float kCarrierShare = 0.7f;  // At 0.85: carriers -5.
+constexpr int kLinesPerTone = 20;      // The narrowest that holds a fading of 1 Hz in FT4.
 /// Bounds the work on a band full of them.
 constexpr std::size_t kMaxCarriers = 16;
 
@@ -37,18 +37,19 @@ std::optional<Line> carrier_near(const Window& window, int tone) {
 /// The smooth course of a carrier's gain, by the model that predicts each symbol from the others best.
 std::vector<Complex> smooth(const Window& window, const std::vector<Complex>& gains, float power) {
   const int count = window.symbols();
-  const auto is_heard = [&](int m) { return window.heard(m) == 1; };
   float noise = 0;
   for (int m = 1; m < count; m++) {
-    if (is_heard(m) && is_heard(m - 1)) noise += power_of(gains[m] - gains[m - 1]) / (2 * count);
+    if (window.is_wholly_heard(m) && window.is_wholly_heard(m - 1))
+      noise += power_of(gains[m] - gains[m - 1]) / (2 * count);
   }
   const float unit = std::sqrt(power), snr = std::min(power / (noise + 1e-20f), kMaxFilterSnr);
 
   std::array<Observation, kMaxWindowSymbols> seen{};
   std::array<Gain, kMaxWindowSymbols> predicted;
   for (int m = 0; m < count; m++) {
-    if (is_heard(m)) seen[m] = {splat(gains[m] * (snr / unit)), splat(snr)};
+    if (window.is_wholly_heard(m)) seen[m] = {splat(gains[m] * (snr / unit)), splat(snr)};
   }
+  // Doppler spreads in Hz, from a steady carrier to a disturbed path. Flat.
   interpolate_gains(Fading(window.mode(), Vec{0.02f, 0.1f, 0.3f, 1.0f}), splat(1), seen, count, predicted);
   Vec error{};
   for (int m = 0; m < count; m++) error += seen[m].precision * norm(splat(gains[m] / unit) - predicted[m].mean);

@@ -9,25 +9,31 @@ namespace hamdigi {
 
 namespace {
 
-constexpr float kMinSignalPower = 1.6f;
+constexpr float kMinSignalPower = 1.6f;  // At 3.2: fading +5.
 /// The noise's share of the typical level, which a signal in one cell of eight, or of four, raises.
-constexpr float kNoiseBias8 = 0.88f;
-constexpr float kNoiseBias4 = 0.85f;
+constexpr float kNoiseBias8 = 0.88f;  // At 0.76: off-air -12, CPU +33 %. At 0.94: fading -7.
+constexpr float kNoiseBias4 = 0.85f;  // At 0.7: FT4 -6, CPU +25 %. At 0.925: FT4 -9.
 /// Tones' levels that differ by less than this factor differ by chance.
-constexpr float kToneLevelSpread = 2.2f;
+constexpr float kToneLevelSpread = 2.2f;  // Flat.
 /// With eight tones and with four: what a symbol's weaker cells may add up to before it counts as hit by a burst.
-constexpr float kSymbolLevelMargin8 = 10.0f;
-constexpr float kSymbolLevelMargin4 = 4.0f;
+constexpr float kSymbolLevelMargin8 = 10.0f;  // At 5: fading -18, CPU -11 %. At 20: off-air -33.
+constexpr float kSymbolLevelMargin4 = 4.0f;   // At 2: FT4 -7.
 /// The share of sync symbols that interference may have spoilt.
-constexpr float kErrorFloor = 0.1f;
+constexpr float kErrorFloor = 0.1f;  // Flat.
 /// A cell is loud by what it has beyond this many times the signal's power, and this much noise.
-constexpr float kLoudFactor = 3.0f;
-constexpr float kLoudAllowance = 12.0f;
+constexpr float kLoudFactor = 3.0f;      // At 1.5: pile-ups +8. At 6: off-air -18.
+constexpr float kLoudAllowance = 12.0f;  // At 6: fading -5. At 24: off-air -15.
+/// A few sync cells may be hit by a neighbour, so none counts for more than this many times the signal's power, and
+/// this much noise.
+constexpr float kSyncCellFactor = 3.0f;     // At 1.5: off-air -9.
+constexpr float kSyncCellAllowance = 4.0f;  // Flat.
+/// A symbol with less of its audio than this is left out. Not tuned: it is a little over half.
+constexpr float kLeastHeardShare = 0.6f;  // Flat.
 /// A signal must be this loud for each symbol to show whether it is on, which it is at this share of its power.
-constexpr float kMinKeyedPower = 10.0f;
-constexpr float kKeyedShare = 0.3f;
+constexpr float kMinKeyedPower = 10.0f;  // Flat.
+constexpr float kKeyedShare = 0.3f;      // At 0.6: off-air -13.
 /// A span that comes this near to an end of the frame reaches it.
-constexpr int kKeyedEdgeSymbols = 4;
+constexpr int kKeyedEdgeSymbols = 4;  // Flat.
 
 /// The Fourier transform of four values, in each lane.
 std::array<ComplexVec, 4> transform_four(ComplexVec a, ComplexVec b, ComplexVec c, ComplexVec d) {
@@ -144,7 +150,7 @@ void measure_cells(const Window& window, const Baseband& band, Position at, cons
   std::vector<int> heard;
   heard.reserve(mode.symbol_count);
   for (int n = 0; n < mode.symbol_count; n++) {
-    if (n >= surroundings.span.first && n < surroundings.span.end && window.heard(at.start + n) > 0.6f)
+    if (n >= surroundings.span.first && n < surroundings.span.end && window.heard(at.start + n) > kLeastHeardShare)
       heard.push_back(n);
     for (int tone = 0; tone < mode.tone_count; tone += kLanes) store(&power[n][tone], norm(cells.from(n, tone)));
   }
@@ -173,9 +179,9 @@ void measure_cells(const Window& window, const Baseband& band, Position at, cons
       }
     }
   }
-  // A few sync cells may be hit by a neighbour, so none counts for much more than the rest.
   float signal = sync_power(mode, power, cells.weight, 1e9f);
-  for (int round = 0; round < 2; round++) signal = sync_power(mode, power, cells.weight, 3 * signal + 4);
+  for (int round = 0; round < 2; round++)
+    signal = sync_power(mode, power, cells.weight, kSyncCellFactor * signal + kSyncCellAllowance);
 
   const float extra_noise = std::max(1.0f, signal / surroundings.max_signal_power);
   cells.signal_power = signal / extra_noise;
@@ -216,6 +222,7 @@ std::optional<Span> keyed_span(const ModeSpec& mode, const Cells& cells) {
   }
   const int length = best.end - best.first;
   const bool is_late = best.first > kKeyedEdgeSymbols, is_halted = best.end < mode.symbol_count - kKeyedEdgeSymbols;
+  // Under a third of a frame holds too few bits for any word, and over three quarters decode as they are.
   const bool is_part = 3 * length > mode.symbol_count && 4 * length < 3 * mode.symbol_count;
   return is_late != is_halted && is_part ? std::optional(best) : std::nullopt;
 }

@@ -40,7 +40,7 @@ struct Span {
 };
 
 /// The rounded corners of the waveform spill into the other tones, which caps the SNR that a cell can show.
-constexpr float kMaxSignalPower = 50.0f;
+constexpr float kMaxSignalPower = 50.0f;  // Flat.
 
 /// What is assumed about all else in a candidate's cells.
 struct Surroundings {

@@ -44,7 +44,7 @@ using SymbolTable = std::array<std::array<float, kMaxTones>, kMaxDataSymbols>;
 
 /// No symbol is trusted further than this: interference that went unnoticed must not veto the right word.
 [[nodiscard]] inline float with_error_floor(const ModeSpec& mode, float probability) {
-  constexpr float kFloor = 0.01f;
+  constexpr float kFloor = 0.01f;  // Flat.
   return (1 - kFloor) * probability + kFloor / static_cast<float>(mode.tone_count);
 }
 

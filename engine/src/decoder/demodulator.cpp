@@ -12,18 +12,18 @@ namespace {
 
 constexpr float kNoEvidence = -1e30f;
 /// In tone spacings per symbol. It is 0.2 Hz a second in FT8, which is about where the search for drift takes over.
-constexpr float kMaxDrift = 0.005f;
+constexpr float kMaxDrift = 0.005f;  // Flat.
 /// A group of channels is not tracked if the screening's evidence for it is this far behind the best, and not tracked
 /// again if its own is this far behind.
-constexpr float kScreenedReach = 20.0f;
-constexpr float kTrackedReach = 8.0f;
+constexpr float kScreenedReach = 10.0f;  // At 5: drift -5.
+constexpr float kTrackedReach = 8.0f;    // Flat.
 /// Beyond this spread the search's frequency is a chance peak, not the signal's centre.
-constexpr float kFlutterSpreadTones = 0.3f;
+constexpr float kFlutterSpreadTones = 0.3f;  // At 0.6: flutter +4.
 /// The timing is corrected a second time, for a signal with this much evidence that is still this far off.
-constexpr float kFineTimingEvidence = 20.0f;
-constexpr float kFineTimingSymbols = 0.005f;
+constexpr float kFineTimingEvidence = 20.0f;  // At 40: drift -4.
+constexpr float kFineTimingSymbols = 0.005f;  // Flat.
 /// A channel that is less likely than this, against the best, has no say in the tones.
-constexpr float kMinChannelOdds = 0.05f;
+constexpr float kMinChannelOdds = 0.05f;  // Flat.
 
 template <std::size_t kCount>
 float log_sum_exp(const std::array<Vec, kCount>& groups) {
@@ -38,7 +38,8 @@ float log_sum_exp(const std::array<Vec, kCount>& groups) {
 Demodulator::Demodulator(const Window& window)
     : window_(window),
       mode_(window.mode()),
-      // Doppler spreads in Hz. The last two steady lanes and the last fast one also drift.
+      // Doppler spreads in Hz. The last two steady lanes and the last fast one also drift. They run from a steady path
+      // to flutter in about equal ratios. All doubled: drift -4.
       screening_(mode_, Vec{0, 0.2f, 0.6f, 2.0f}),
       steady_(mode_, Vec{0, 0, 0.02f, 0.02f}),
       slow_(mode_, Vec{0.08f, 0.2f, 0.4f, 0.75f}),
@@ -101,7 +102,8 @@ void Demodulator::track_channels(float start) {
       is_tracked_[0] || is_tracked_[2] ? sync.drifting_tracks(std::min(kMaxDrift, mode_.max_drift())) : steady;
   Vec fast_offsets = is_tracked_[2] ? sync.offsets(fast_) : Vec{};
   fast_offsets[3] = drifting[0].offset;
-  // A narrow model had more frequencies and drifts to choose from, and pays for that in its prior.
+  // A narrow model had more frequencies and drifts to choose from, and pays for that in its prior. The priors all
+  // doubled: drift -7.
   const Channels groups[kGroups] = {
       {&steady_, Vec{steady[0].offset, steady[1].offset, drifting[0].offset, drifting[1].offset},
        Vec{0, 0, drifting[0].drift, drifting[1].drift}, Vec{-3, -3, -6, -6}},
@@ -147,8 +149,8 @@ void Demodulator::read(Reading reading) {
   reading_ = reading;
   if (reading == Reading::incoherent) {
     if (trackers_[best_].channels().fading->spread_tones[lane_] > kFlutterSpreadTones) {
-      is_smeared_ = true;
       screen(centre_on_sync_power(window_, band_, at_), drift_, pilots_, {LoudCells::signal});
+      is_smeared_ = true;
     }
     read_incoherently(mode_, cells_, probability_);
   } else if (reading == Reading::heavy_tailed) {

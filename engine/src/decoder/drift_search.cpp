@@ -7,13 +7,13 @@ namespace hamdigi {
 namespace {
 
 /// What the arrays' cells must hold beyond the noise, all together and in the middle array.
-constexpr float kMinExcess = 27.0f;
-constexpr float kMinMiddleExcess = 5.0f;
+constexpr float kMinExcess = 22.0f;       // At 11: steep +14. At 44: steep -154.
+constexpr float kMinMiddleExcess = 5.0f;  // At 2.5: steep +6. At 10: steep -48.
 /// Any two arrays lie on a line, so the three count for no more than this many times the weakest.
-constexpr float kExcessOverWeakest = 10.0f;
-constexpr float kSyncOverWeakest = 7.0f;
+constexpr float kExcessOverWeakest = 10.0f;  // At 5: steep -6.
+constexpr float kSyncOverWeakest = 7.0f;     // At 3.5: steep -40. At 14: steep +4.
 /// There are two dozen drifts for each place, and few signals have any.
-constexpr float kDriftCost = 10.0f;
+constexpr float kDriftCost = 8.0f;  // At 4: steep +16. At 16: steep -54.
 
 Vec sum_of_three(Vec a, Vec b, Vec c, float over_weakest) {
   return vmin(a + b + c, vmin(vmin(a, b), c) * over_weakest);

@@ -23,6 +23,10 @@ struct Effort {
   int list_size;
 };
 
+/// The last row was swept. A lower `min_evidence`, `retry_sync` or `min_prospect` costs over a fifth more CPU and gains
+/// nothing. `min_sync` 14: weak -8. `min_excess` 2: weak -10. 200 candidates: weak -7. `min_evidence` 28: weak -19.
+/// `min_prospect` -18: off-air -37. Two forms: off-air -15. Lists of 1750: weak -6. The rest is flat. The first row is
+/// cut down until the off-air recordings take a seventieth of the CPU that WSJT-X needs, and the second lies between.
 [[nodiscard]] inline Effort effort_of(Depth depth) {
   // clang-format off
   static constexpr Effort kEfforts[] = {

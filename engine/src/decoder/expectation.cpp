@@ -9,7 +9,7 @@ namespace hamdigi {
 
 namespace {
 /// A sequel is dropped if the two signals' symbols alone give it lower log-odds than this.
-constexpr float kMinSequelLogOdds = -6.0f;
+constexpr float kMinSequelLogOdds = -6.0f;  // Flat.
 }  // namespace
 
 Expectation::Guess& Expectation::add_guess() {

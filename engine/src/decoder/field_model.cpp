@@ -13,7 +13,7 @@ constexpr int kSparsestMatrix = 8;
 /// Keeps the products clear of slow denormal numbers.
 constexpr float kLeastLikelihood = 1e-22f;
 /// A share of the posterior that is not worth adding up, and that no value of a symbol falls below.
-constexpr float kNegligibleShare = 1e-5f;
+constexpr float kNegligibleShare = 1e-5f;  // Flat.
 
 /// Visits the symbols that a piece has bits in, as (symbol, the number of those bits, how many of its bits follow
 /// them).

@@ -10,15 +10,18 @@ namespace hamdigi {
 namespace {
 
 /// In widths of one Costas array's spectral peak.
-constexpr float kReach = 0.7f;
+constexpr float kReach = 0.7f;  // Flat.
 /// Drifts are tried in steps that bend the phase at the frame's ends by this many cycles.
-constexpr float kDriftStepTurns = 0.25f;
+constexpr float kDriftStepTurns = 0.25f;  // At 0.5: drift -8.
+/// Offsets are judged for a signal near the limit of decoding, since a strong one shows its own anyway.
+constexpr float kAssumedSymbolSnr = 2.0f;  // Flat.
+/// As far as the transform leaves room beside the greatest offset.
 constexpr int kSmoothingBins = 32;
 
 /// A gross error is at least this large, and its fit this many times stronger than chance.
-constexpr float kGrossTones = 0.07f;
-constexpr float kGrossSymbols = 0.04f;
-constexpr float kGrossSignificance = 3.0f;
+constexpr float kGrossTones = 0.07f;        // Flat.
+constexpr float kGrossSymbols = 0.04f;      // Flat.
+constexpr float kGrossSignificance = 3.0f;  // Flat.
 
 void keep_strongest(std::array<Track, 2>& best, const Track& track) {
   if (track.power > best[1].power) best[1] = track;
@@ -66,11 +69,13 @@ FineSync::FineSync(const ModeSpec& mode, FftPlans& plans, const Cells& cells, co
 
 Vec FineSync::offsets(const Fading& fading) const {
   // The likelihood of an offset is the periodogram weighted by S / (S + 1), S being the model's Doppler spectrum.
-  const Vec width_bins = vmax(fading.spread_tones * (0.55f * kBins), splat(0.05f));
-  const Vec peak_snr = 2.0f * kBins / (2.0f * width_bins);
+  // That of a damped oscillator has this shape, about its natural frequency. A steady model's is a single line.
+  const float shape = 4 * Fading::kDamping * Fading::kDamping - 2;
+  const Vec width_bins = vmax(fading.spread_tones * (Fading::kRadiansPerSpread / kTwoPi * kBins), splat(0.05f));
+  const Vec peak_snr = kAssumedSymbolSnr * kBins / (2.0f * width_bins);
   Vec kernel[kSmoothingBins + 1];
   for (int i = 0; i <= kSmoothingBins; i++) {
-    const Vec x = static_cast<float>(i) / width_bins, spectrum = peak_snr / (1.0f + x * x * (0.56f + x * x));
+    const Vec x = static_cast<float>(i) / width_bins, spectrum = peak_snr / (1.0f + x * x * (shape + x * x));
     kernel[i] = spectrum / (spectrum + 1.0f);
   }
 

@@ -7,15 +7,16 @@ namespace hamdigi {
 
 namespace {
 
+/// A cell then loses at most 1.2 dB to its timing.
 constexpr int kStepsPerSymbol = 4;
 /// The signal that is looked for, in units of a cell's noise, and the most that a cell may count for.
-constexpr float kSoughtPower = 1.5f;
-constexpr float kMaxCellPower = 10.0f;
-constexpr float kMinEvidence = 6.0f;
-constexpr float kMinArrayLogOdds = -1.0f;
+constexpr float kSoughtPower = 1.5f;       // At 3: fading -7.
+constexpr float kMaxCellPower = 10.0f;     // At 5: fading -13.
+constexpr float kMinEvidence = 6.0f;       // Flat.
+constexpr float kMinArrayLogOdds = -1.0f;  // Flat.
 /// The data symbols fit nearly as well a few symbols or tones away, so only the best places near a frequency are kept.
-constexpr float kRivalReachTones = 3.0f;
-constexpr int kMaxRivals = 3;
+constexpr float kRivalReachTones = 3.0f;  // Flat.
+constexpr int kMaxRivals = 3;             // Flat.
 
 /// The evidence in a strip's cells, for symbols that begin at one step. Symbols without audio have none.
 class EvidenceMap {
@@ -70,14 +71,24 @@ class EvidenceMap {
   [[nodiscard]] const StripRow& before(int m) const { return before_[std::clamp(m, 0, window_.symbols())]; }
 
   [[nodiscard]] bool is_heard(int m, int step) const {
-    return m + 1 < window_.symbols() && window_.heard(m + static_cast<float>(step) / kStepsPerSymbol) > 0.9f;
+    return m + 1 < window_.symbols() && window_.is_wholly_heard(m + static_cast<float>(step) / kStepsPerSymbol);
   }
 
   /// Turns a row of powers into evidence.
   void weigh_symbol(int m) {
+    // The cells around a loud one are scaled down with it. Cut off, its spill would look like the tone itself.
+    constexpr int kReach = 2;  // In vectors: four tone spacings to either side.
+    float loudest[kStripBins / kLanes + 2 * kReach] = {};
+    for (int bin = 0; bin < kStripBins; bin += kLanes) {
+      const Vec power = load(&cell_[m][bin]) / load(&level_[bin]);
+      store(&cell_[m][bin], power);
+      loudest[kReach + bin / kLanes] = max_of(power);
+    }
     StripRow likelihood;
     for (int bin = 0; bin < kStripBins; bin += kLanes) {
-      const Vec power = vmin(load(&cell_[m][bin]) / load(&level_[bin]), splat(kMaxCellPower));
+      const float* near = &loudest[bin / kLanes];
+      const float top = std::max(max_of(load(near)), std::max(near[2 * kReach], kMaxCellPower));
+      const Vec power = load(&cell_[m][bin]) * (kMaxCellPower / top);
       const Vec evidence = power * (kSoughtPower / (1 + kSoughtPower)) - std::log(1 + kSoughtPower);
       store(&cell_[m][bin], evidence);
       store(&likelihood[bin], vexp(evidence));

@@ -4,12 +4,6 @@
 
 namespace hamdigi {
 
-namespace {
-/// These two make the oscillator's spectrum a fair copy of the ionosphere's Gaussian one.
-constexpr float kDamping = 0.8f;
-constexpr float kRadiansPerSpread = 3.456f;
-}  // namespace
-
 Fading::Fading(const ModeSpec& mode, Vec spread_hz) : spread_tones(spread_hz * mode.symbol_s()) {
   for (int lane = 0; lane < kLanes; lane++) {
     const double radians = kRadiansPerSpread * spread_tones[lane], ringing = std::sqrt(1.0 - kDamping * kDamping);

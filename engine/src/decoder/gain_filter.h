@@ -10,6 +10,10 @@ namespace hamdigi {
 /// Four models of a fading channel, one per lane. The complex gain and its slope wander as a damped oscillator
 /// driven by noise; the slope is scaled so that both have the same variance.
 struct Fading {
+  /// These two make the oscillator's spectrum a fair copy of the ionosphere's Gaussian one.
+  static constexpr float kDamping = 0.8f;             // Flat.
+  static constexpr float kRadiansPerSpread = 3.456f;  // At 1.728: fading -8. At 6.912: off-air -12.
+
   Fading(const ModeSpec& mode, Vec spread_hz);
 
   Vec spread_tones;        // Doppler spread, in tone spacings.

@@ -10,16 +10,16 @@ namespace hamdigi {
 namespace {
 
 /// A typical delay between two ionospheric paths, and the SNR below which the tilt from it is not worth fitting.
-constexpr float kEchoDelayS = 0.0007f;
-constexpr float kMinTiltSnr = 0.05f;
+constexpr float kEchoDelayS = 0.0007f;  // Flat.
+constexpr float kMinTiltSnr = 0.05f;    // Flat.
 
 /// A gross error must fit this much better than none.
-constexpr float kGrossErrorMargin = 1.3f;
+constexpr float kGrossErrorMargin = 1.3f;  // Flat.
 /// Drifts are tried in steps that move a frame's end this far from its start. The fine correction reaches further.
-constexpr float kDriftStepTones = 0.25f;
-constexpr float kMaxFineErrorSymbols = 0.05f;
+constexpr float kDriftStepTones = 0.25f;       // Flat.
+constexpr float kMaxFineErrorSymbols = 0.05f;  // Flat.
 /// The two halves of a frame show its drift if the weaker has this share of the other's weight.
-constexpr float kMinHalfShare = 0.3f;
+constexpr float kMinHalfShare = 0.3f;  // Flat.
 
 }  // namespace
 
@@ -32,6 +32,7 @@ struct GainFitter::Smoothed {
 
 GainFitter::GainFitter(const ModeSpec& mode)
     : mode_(mode),
+      // Doppler spreads in Hz, in about equal ratios. All halved: off-air -8.
       fadings_{Fading(mode, Vec{0.01f, 0.05f, 0.12f, 0.25f}), Fading(mode, Vec{0.5f, 1.0f, 2.0f, 5.0f})},
       tilt_fading_(mode, Vec{0.05f, 0.2f, 0.5f, 1.2f}) {}
 

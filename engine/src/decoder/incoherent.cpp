@@ -7,13 +7,14 @@ namespace hamdigi {
 
 namespace {
 
+/// With the step, they reach a little over one tone spacing to either side.
 constexpr int kOffsetVectors = 3;
-constexpr float kOffsetStepTones = 0.2f;
-constexpr int kMaxShiftSamples = 4;
+constexpr float kOffsetStepTones = 0.2f;  // Flat.
+constexpr int kMaxShiftSamples = 4;       // At 2: flutter +4.
 /// Cells this many tones or more from the one sent hold noise alone.
 constexpr int kSpillTones = 3;
 /// The smaller, the more a cell may stray from its expected power.
-constexpr float kTailShape = 4.0f;
+constexpr float kTailShape = 4.0f;  // At 2: flutter -5.
 
 float offset_of(int vector, int lane) {
   return (vector * kLanes + lane - 0.5f * (kOffsetVectors * kLanes - 1)) * kOffsetStepTones;

@@ -8,13 +8,13 @@ namespace hamdigi {
 namespace {
 
 constexpr int kColumnTones = kPatchSize / 2;
-constexpr float kLeastReachHz = 300.0f;
-constexpr float kReachTones = 20.0f;
+constexpr float kLeastReachHz = 300.0f;  // At 150: SNR error +0.1 dB.
+constexpr float kReachTones = 20.0f;     // Flat.
 /// Outside this a radio's filter may have removed the noise.
 constexpr float kPassbandLowHz = 300.0f, kPassbandHighHz = 2700.0f;
 /// On a full band only the quietest patches show the noise. By chance they hold less than its mean.
-constexpr float kQuietShare = 0.05f;
-constexpr float kQuietOverMean = 0.8f;
+constexpr float kQuietShare = 0.05f;    // At 0.1: SNR error +0.3 dB.
+constexpr float kQuietOverMean = 0.8f;  // At 0.6: SNR error +1.1 dB.
 
 constexpr float kReferenceBandwidthHz = 2500.0f;
 /// The range of a report.

@@ -12,10 +12,10 @@ namespace hamdigi {
 namespace {
 
 /// Costs of patterns are whole numbers, so that a list's length can be counted before it is made.
-constexpr float kStepsPerNat = 8.0f;
+constexpr float kStepsPerNat = 8.0f;  // At 16: weak -12.
 constexpr int kMaxCost = 112;
 /// About one is usual, but keys that depend on few pivots are far from even.
-constexpr std::size_t kMaxMatchesPerPattern = 12;
+constexpr std::size_t kMaxMatchesPerPattern = 12;  // Flat.
 
 /// Deals the symbols out so that both halves hold about as much doubt.
 std::array<std::vector<int>, 2> split_symbols(const ModeSpec& mode, const ReliableBasis& basis) {

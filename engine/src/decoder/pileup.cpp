@@ -6,15 +6,15 @@ namespace hamdigi {
 
 namespace {
 
-constexpr std::size_t kMaxMembers = 3;
+constexpr std::size_t kMaxMembers = 3;  // At 1: FT4 pile-ups -62.
 /// How often each member is read again.
-constexpr std::size_t kRounds = 2;
+constexpr std::size_t kRounds = 2;  // Flat.
 /// Where further members are looked for, to either side of the first.
-constexpr float kReachTones = 1.5f;
-constexpr float kReachSymbols = 2.0f;
-constexpr float kMinMemberSync = 16.0f;
+constexpr float kReachTones = 1.5f;      // Flat.
+constexpr float kReachS = 0.3f;          // At 0.15: pile-ups -12.
+constexpr float kMinMemberSync = 16.0f;  // At 32: FT4 pile-ups -45.
 /// A member whose Costas arrays are less certain than this is a ghost of the others, and would draw them off.
-constexpr float kMinMemberLogOdds = 2.0f;
+constexpr float kMinMemberLogOdds = 2.0f;  // Flat.
 
 }  // namespace
 
@@ -48,7 +48,8 @@ bool Pileup::join(Position at) {
 
 std::optional<Position> Pileup::find_another(Position near) {
   const int first_tone = std::max(0, static_cast<int>(near.tone0) - kSearchedTones / 2);
-  const Region region{near + Position{-kReachTones, -kReachSymbols}, near + Position{kReachTones, kReachSymbols}};
+  const float symbols = kReachS / window_.mode().symbol_s();
+  const Region region{near + Position{-kReachTones, -symbols}, near + Position{kReachTones, symbols}};
   Strip strip;
   whiten_strip(window_, first_tone, strip);
   std::vector<Candidate> found;

@@ -16,10 +16,13 @@ constexpr int kBins = 256;
 /// Cells are measured at frequencies this many bins apart, a third of a tone; a transform resolves those between.
 constexpr int kBinsPerStep = 84;
 /// The pilots' spectrum is summed this far to either side, to allow for slow fading.
-constexpr float kSpreadHz = 0.1f;
+constexpr float kSpreadHz = 0.1f;  // Flat.
 /// A cell counts with at most this many times the noise power.
-constexpr float kCellLimit = 5.0f;
-constexpr std::size_t kPeaks = 3;
+constexpr float kCellLimit = 5.0f;  // Flat.
+constexpr std::size_t kPeaks = 3;   // Flat.
+/// Two peaks this close together are one.
+constexpr float kSameSymbols = 0.3f;  // Flat.
+constexpr float kSameTones = 0.1f;    // Flat.
 
 struct Peak {
   Position at;
@@ -46,7 +49,7 @@ std::vector<std::vector<Complex>> sliding_cells(const ModeSpec& mode, const Base
 void whiten(const Window& window, std::vector<Complex>& cells) {
   std::vector<float> powers;
   for (int n = 0; n * kSamplesPerSymbol < static_cast<int>(cells.size()); n++) {
-    if (window.heard(n) > 0.9f) powers.push_back(power_of(cells[n * kSamplesPerSymbol]));
+    if (window.is_wholly_heard(n)) powers.push_back(power_of(cells[n * kSamplesPerSymbol]));
   }
   const float level = typical_level(static_cast<int>(powers.size()), [&](int i) { return splat(powers[i]); })[0];
   for (Complex& cell : cells) cell /= std::sqrt(std::max(level, power_of(cell) / kCellLimit));
@@ -55,7 +58,8 @@ void whiten(const Window& window, std::vector<Complex>& cells) {
 /// Keeps the strongest peaks, and of two close ones the stronger.
 void offer(std::vector<Peak>& peaks, const Peak& peak) {
   const auto close = std::find_if(peaks.begin(), peaks.end(), [&](const Peak& other) {
-    return std::abs(other.at.start - peak.at.start) < 0.3f && std::abs(other.at.tone0 - peak.at.tone0) < 0.1f;
+    return std::abs(other.at.start - peak.at.start) < kSameSymbols &&
+           std::abs(other.at.tone0 - peak.at.tone0) < kSameTones;
   });
   Peak& rival = close != peaks.end() ? *close : peaks.back();
   if (peak.power <= rival.power) return;

@@ -13,23 +13,23 @@ namespace hamdigi {
 
 namespace {
 
-constexpr float kPriorityReachHz = 25.0f;
+constexpr float kPriorityReachHz = 25.0f;  // Flat.
 constexpr float kMaxOffsetHz = 5500.0f;
 /// A subtraction changes the cells of candidates up to this many tone spacings beyond its own tones.
-constexpr float kNeighbourMargin = 0.5f;
+constexpr float kNeighbourMargin = 0.5f;  // Flat.
 
 /// How much lower the search goes where a station is expected.
-constexpr float kExpectedSyncBonus = 3.0f;
+constexpr float kExpectedSyncBonus = 3.0f;  // Flat.
 /// The `sync` of a candidate that was not found by its Costas arrays.
 constexpr float kNoSync = 0;
 
 /// A word at a decode's place that shares this much more than chance of its data tones is that signal's residue.
-constexpr float kResidueShare = 0.4f;
-constexpr float kResidueReach = 0.7f;
+constexpr float kResidueShare = 0.4f;  // At 0.2: off-air -15.
+constexpr float kResidueReach = 0.7f;  // Flat.
 
 /// The decoded signals are asked about the tuning this often at most, and no more once this many have called it right.
-constexpr int kMaxTuningFits = 3;
-constexpr std::size_t kSureWitnesses = 5;
+constexpr int kMaxTuningFits = 3;          // Flat.
+constexpr std::size_t kSureWitnesses = 5;  // Flat.
 
 void keep_best(std::vector<Candidate>& candidates, std::size_t count) {
   sort_best_first(candidates);

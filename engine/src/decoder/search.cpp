@@ -9,13 +9,15 @@ namespace hamdigi {
 
 namespace {
 
-/// One loud array alone is a fragment of another signal: it may count for this much more than twice the others.
-constexpr float kLoneArrayAllowance = 6.0f;
+/// One loud array alone is a fragment of another signal: it may count for this many times the others, and this much
+/// more.
+constexpr float kLoneArrayFactor = 2.0f;     // Flat.
+constexpr float kLoneArrayAllowance = 6.0f;  // Flat.
 /// A peak can lie this far above the best of its steps.
-constexpr float kPeakOverStep = 1.1f;
+constexpr float kPeakOverStep = 1.1f;  // Flat.
 /// A drifting candidate is dropped if a better one lies within a bin or two and a step or two.
-constexpr float kRivalTones = 0.75f;
-constexpr float kRivalSymbols = 0.4f;
+constexpr float kRivalTones = 0.75f;   // Flat.
+constexpr float kRivalSymbols = 0.4f;  // Flat.
 
 }  // namespace
 
@@ -118,7 +120,7 @@ void Search::score(int frame, int step, int bin) {
   }
   Scored best{{}, {}, frame * kSearchSteps + step, bin};
   for (int offset = 0; offset < kBinOffsets; offset++) {
-    const Vec sync = vmin(sum[offset], 3.0f * (sum[offset] - loudest[offset]) + kLoneArrayAllowance);
+    const Vec sync = vmin(sum[offset], (1 + kLoneArrayFactor) * (sum[offset] - loudest[offset]) + kLoneArrayAllowance);
     best.offset = sync > best.sync ? IntVec{} + offset : best.offset;
     best.sync = vmax(sync, best.sync);
   }

@@ -9,7 +9,7 @@ namespace hamdigi {
 
 namespace {
 /// Leaving out tones that are less likely than this changes the mean by 40 dB less than the signal.
-constexpr float kNegligible = 0.005f;
+constexpr float kNegligible = 0.005f;  // Flat.
 }  // namespace
 
 void draw_mean(const Window& window, const SoftSignal& signal, Baseband& band) {

@@ -10,10 +10,10 @@ namespace hamdigi {
 namespace {
 
 /// A cell with more than this many times its frequency's level is scaled down to it.
-constexpr float kCellLimit = 4.0f;
-constexpr int kLevelHalfWidthBins = 2;
+constexpr float kCellLimit = 4.0f;      // Flat.
+constexpr int kLevelHalfWidthBins = 2;  // Flat.
 /// The level is held to this share of the strip's mean, or the skirts of a clean signal would be raised to its height.
-constexpr float kLeastLevelShare = 0.003f;
+constexpr float kLeastLevelShare = 0.003f;  // Flat.
 
 /// Two symbols long. Applied before and after the transform, its overlapping squares add up to 1.
 const std::array<float, kStripBins>& sine_window() {
@@ -28,7 +28,7 @@ const std::array<float, kStripBins>& sine_window() {
 std::vector<const float*> heard_rows(const Window& window, const Strip& strip) {
   std::vector<const float*> rows;
   for (int m = 0; m < window.symbols(); m++) {
-    if (window.heard(m + 0.5f) > 0.9f) rows.push_back(strip.power[m].data());
+    if (window.is_wholly_heard(m + 0.5f)) rows.push_back(strip.power[m].data());
   }
   return rows;
 }

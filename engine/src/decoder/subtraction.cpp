@@ -10,12 +10,15 @@ namespace hamdigi {
 
 namespace {
 
+/// Twice what the cells need, so that a strong signal's skirts are subtracted too.
 constexpr int kSamplesPerSymbol = 32;
 /// A symbol counts for less once the cells beside it hold twice the usual noise.
-constexpr float kLocalNoiseShare = 0.5f;
+constexpr float kLocalNoiseShare = 0.5f;  // At 1: off-air -9.
 /// So does one that is this many times louder than most: another signal shares its cell.
-constexpr float kUsualShare = 0.65f;
-constexpr float kLoudFactor = 8.0f;
+constexpr float kUsualShare = 0.65f;  // At 0.3: off-air -59.
+constexpr float kLoudFactor = 8.0f;   // Flat.
+/// A signal that has been decoded has at least this SNR in a symbol, whatever its noisy cells say.
+constexpr float kLeastSnr = 0.3f;  // Flat.
 
 /// The signal's waveform at a gain of 1, on the samples of a baseband.
 struct Reference {
@@ -60,7 +63,7 @@ MeasuredGains measure(const Window& window, const Baseband& band, const Signal& 
   for (int n = 0; n < mode.symbol_count; n++) {
     const int own = (n + mode.ramp_symbols) * kSamplesPerSymbol, first = reference.first_sample + own;
     const bool inside = first >= 0 && first + kSamplesPerSymbol <= static_cast<int>(band.samples.size());
-    if (!inside || window.heard(signal.at.start + n) < 0.9f) continue;
+    if (!inside || !window.is_wholly_heard(signal.at.start + n)) continue;
     ComplexVec centre{}, even{}, odd{};
     for (int i = 0; i < kSamplesPerSymbol; i += kLanes) {
       const ComplexVec x = load(&band.samples[first + i]) * conj(load(&reference.samples[own + i]));
@@ -89,7 +92,7 @@ MeasuredGains measure(const Window& window, const Baseband& band, const Signal& 
     out.power += noise * out.weight[n] * (power_of(out.gain[n]) - 1 / out.weight[n]);
     weights += noise * out.weight[n];
   }
-  out.power = std::max(out.power / weights, 0.3f * noise);
+  out.power = std::max(out.power / weights, kLeastSnr * noise);
   for (const int n : heard) out.weight[n] = std::min(out.weight[n], kMaxFilterSnr / out.power);
   return out;
 }
@@ -161,6 +164,7 @@ void Subtractor::subtract(Signal& signal) {
 
   const FittedGains fit = fitter_.fit(signal.tones, measured);
   signal.power = fit.power;
+  // Its own cell's noise was taken off `power`, and flutter has spilt into that too.
   signal.spread_power = measured.power + 3 * measured.beside_power;
   signal.measured = measured;
   rebuild(window_, signal, reference, fit, band_);

@@ -10,14 +10,16 @@ namespace hamdigi {
 
 namespace {
 
+/// Room for eight tones and `ToneMap::kReachTones` on either side.
 constexpr int kSamplesPerSymbol = 32;
+/// The fewest that give the phase of a cycle without its second harmonic.
 constexpr int kTimings = 4;
 /// A place stands out if a signal there has this SNR in a symbol, against the quietest quarter of the band.
-constexpr float kLeastSymbolSnr = 4.0f;
+constexpr float kLeastSymbolSnr = 4.0f;  // At 8: sparse wander -7.
 /// However strong a signal is, its neighbours and its rounded corners limit what a symbol can say.
-constexpr float kMaxSymbolWeight = 8.0f;
+constexpr float kMaxSymbolWeight = 8.0f;  // At 4: sparse wander -6.
 /// A signal changes its tone in three symbols of four, or in seven of eight, and a carrier in none.
-constexpr float kLeastChangeShare = 0.4f;
+constexpr float kLeastChangeShare = 0.4f;  // At 0.8: wander off-air -9.
 
 /// Power by frequency for stretches of one symbol, with the band's 0 Hz in the middle.
 template <int kSize>
@@ -110,7 +112,7 @@ std::optional<ToneMap> map_tones(const Window& window, float tone0) {
   std::vector<float> peaks(symbols), noise;
   int last_peak_bin = 0, changes = 0;
   for (int m = 0; m < symbols; m++) {
-    if (window.heard(m) < 0.9f) continue;
+    if (!window.is_wholly_heard(m)) continue;
     const Fine::Row& row = spectrogram.at(m * kSamplesPerSymbol + timing);
     const float* lowest = &row[row.size() / 2 - ToneMap::kBins / 2 - (tones - 1) * kPerTone / 2];
     for (int bin = 0; bin < ToneMap::kBins; bin += kLanes) {

@@ -9,9 +9,9 @@ namespace {
 /// For all slots together. A full band leaves a few dozen in each.
 constexpr std::size_t kMaxTraces = 400;
 /// A trace that is this likely to be a signal makes its place worth a closer look.
-constexpr float kExpectedLogPresence = -1.0f;
+constexpr float kExpectedLogPresence = -1.0f;  // Flat.
 /// For each slot. A later trace holds what the earlier ones at its place knew.
-constexpr float kAgePenalty = 0.5f;
+constexpr float kAgePenalty = 0.5f;  // Flat.
 
 template <typename Predicate>
 void erase_where(std::vector<Trace>& traces, Predicate predicate) {

@@ -7,8 +7,8 @@ namespace hamdigi {
 
 namespace {
 /// The shape of heavy-tailed noise, a Student distribution.
-constexpr float kTailPower = 2.5f;
-constexpr float kTailScale = 3.0f;
+constexpr float kTailPower = 2.5f;  // At 5: off-air -10.
+constexpr float kTailScale = 3.0f;  // Flat.
 }  // namespace
 
 void Tracker::start(const ModeSpec& mode, const Cells& cells, const Pilots& pilots, const Channels& channels) {

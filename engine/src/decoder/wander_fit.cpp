@@ -7,30 +7,30 @@ namespace hamdigi {
 
 namespace {
 
-constexpr std::size_t kMaxWitnesses = 10;
+constexpr std::size_t kMaxWitnesses = 10;  // Flat.
 /// A step counts in full until its noise is this share of the signal's power above the least.
-constexpr float kTrustedNoiseShare = 0.1f;
+constexpr float kTrustedNoiseShare = 0.1f;  // Flat.
 /// Fading leaves every signal this much variance, so that no single one decides.
-constexpr float kLeastVariance = 0.02f;
+constexpr float kLeastVariance = 0.02f;  // Flat.
 /// In log-odds: what a drift of its own costs a signal, and the most that it can count against a shared one.
-constexpr float kOwnDriftCost = 6.0f;
-constexpr float kMaxDissent = 8.0f;
+constexpr float kOwnDriftCost = 6.0f;  // Flat.
+constexpr float kMaxDissent = 8.0f;    // Flat.
 
-/// In tuning steps. Of these the one is taken that predicts each signal from the others best: a quarter of a second
-/// suits a receiver that steps, and a second one that slides.
+/// In tuning steps. Of these the one is taken that predicts each signal from the others best: a short one
+/// for a receiver that steps, a long one for one that slides. They span the useful range in equal ratios.
 constexpr float kWidths[] = {1.5f, 4.0f, 10.0f, 25.0f};
 /// One round at one width is enough to see that a receiver is steady.
-constexpr float kGlanceWidth = 6.0f;
-constexpr float kLeastGlanceLogOdds = 3.0f;
-constexpr float kLeastLogOdds = 12.0f;
+constexpr float kGlanceWidth = 6.0f;         // Flat.
+constexpr float kLeastGlanceLogOdds = 3.0f;  // Flat.
+constexpr float kLeastLogOdds = 12.0f;       // Flat.
 /// Where less than this share of the usual weight is heard, the curve keeps near its mean.
-constexpr float kPullToMean = 0.02f;
+constexpr float kPullToMean = 0.02f;  // Flat.
 
 /// A slip needs this much of one signal's whole vote, over this many steps to either side.
-constexpr float kLeastSlipVote = 0.5f;
-constexpr float kSlipWidth = 2.0f;
+constexpr float kLeastSlipVote = 0.5f;  // Flat.
+constexpr float kSlipWidth = 2.0f;      // At 1: wander off-air +9.
 /// Fewer slipped steps than this are not worth a correction by themselves.
-constexpr int kLeastSlipped = 12;
+constexpr int kLeastSlipped = 12;  // Flat.
 
 /// A complex number for each of the window's tuning steps. Its angle is a frequency, and its size a weight.
 using Curve = std::vector<Complex>;

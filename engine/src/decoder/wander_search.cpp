@@ -17,20 +17,20 @@ constexpr int kShifts = ToneMap::kBins - kStates;
 constexpr int kMaxSlide = kPerTone / 4;
 constexpr int kMaxStep = 2 * kPerTone;
 /// In log-odds: of a slide by one state, and of a step.
-constexpr float kSlideCost = 1.0f;
-constexpr float kStepCost = 20.0f;
-constexpr float kSmoothingS = 0.4f;
+constexpr float kSlideCost = 1.0f;   // At 0.5: sparse wander +5. At 2: sparse wander -8.
+constexpr float kStepCost = 20.0f;   // At 10: wander off-air -22.
+constexpr float kSmoothingS = 0.4f;  // Flat.
 
-constexpr std::size_t kMaxWitnesses = 8;
+constexpr std::size_t kMaxWitnesses = 8;  // At 4: wander off-air -20.
 /// As shares of a witness's full score. One that gains less than the first by a path of its own is steady. One that
 /// gains the second by the others' path confirms it.
-constexpr float kSteadyGain = 0.05f;
-constexpr float kConfirmingGain = 0.1f;
+constexpr float kSteadyGain = 0.05f;     // Flat.
+constexpr float kConfirmingGain = 0.1f;  // At 0.05: steep -6. At 0.2: wander off-air -20, CPU +14 %.
 /// Transmitters that drift do so each in its own way, but a few may agree by chance.
-constexpr int kLeastConfirmations = 3;
-constexpr float kLeastConfirmingShare = 0.6f;
+constexpr int kLeastConfirmations = 3;         // Flat.
+constexpr float kLeastConfirmingShare = 0.6f;  // At 0.8: wander off-air -11, CPU +10 %.
 /// Below this, a path that is not confirmed is not worth a second search.
-constexpr float kLeastLogOdds = 20.0f;
+constexpr float kLeastLogOdds = 20.0f;  // At 40: sparse wander -4.
 
 /// For each symbol, the tuning as a state from 0 to `kStates`.
 using Path = std::vector<int>;

@@ -8,7 +8,7 @@ namespace hamdigi {
 namespace {
 
 /// No mixture of signals and noise peaks this far above its RMS level; a static crash does.
-constexpr float kClipLevel = 6.0f;
+constexpr float kClipLevel = 6.0f;  // At 3: off-air -8.
 
 /// Leaves room for a ramp, so that a signal at one end does not wrap into the other. Few sizes mean few FFT plans.
 int padded_symbols(std::size_t count, const ModeSpec& mode) {

@@ -65,6 +65,7 @@ class Window {
     return static_cast<float>(before(end) - before(end - kBlocksPerSymbol)) / kBlocksPerSymbol;
   }
 
+  [[nodiscard]] bool is_wholly_heard(float start) const { return heard(start) == 1; }
   [[nodiscard]] bool is_heard_at(float time) const {
     const int block = static_cast<int>(time * kBlocksPerSymbol);
     return heard_before_[block + 1] > heard_before_[block];

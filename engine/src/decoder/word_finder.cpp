@@ -13,31 +13,31 @@ namespace {
 constexpr float kLn2 = 0.693147f;
 
 /// Above this promise a candidate is first tried without any form.
-constexpr float kClearPromise = 10.0f;
-constexpr float kMinFormLogPosterior = -5.5f;
+constexpr float kClearPromise = 10.0f;         // Flat.
+constexpr float kMinFormLogPosterior = -5.5f;  // Flat.
 /// Noise that passes for a signal has sharp symbols too, but weak Costas arrays. Their shortfall counts against it.
-constexpr float kSureSyncLogOdds = 20.0f;
-constexpr float kSyncShortfallShare = 0.7f;
+constexpr float kSureSyncLogOdds = 20.0f;    // At 40: off-air -23.
+constexpr float kSyncShortfallShare = 0.7f;  // Flat.
 /// Beyond this they speak for it.
-constexpr float kCertainSyncLogOdds = 25.0f;
+constexpr float kCertainSyncLogOdds = 25.0f;  // Flat.
 
-// The handicaps are rounded from a logistic regression of success on 41,000 runs of the lists, on off-air recordings,
+// The handicaps began as a logistic regression of success on 41,000 runs of the lists, on off-air recordings,
 // weak and fading signals and pile-ups. Eight points of prospect are a factor of e in the odds of success.
-constexpr float kMaxProspect = 15.0f;
-constexpr float kFormProspectPerLogOdds = 6.0f;
-constexpr float kLaterFormHandicap = 5.0f;
-constexpr float kFurtherRunHandicap = 23.0f;
+constexpr float kMaxProspect = 15.0f;            // Flat.
+constexpr float kFormProspectPerLogOdds = 6.0f;  // At 12: off-air -10.
+constexpr float kLaterFormHandicap = 5.0f;       // Flat.
+constexpr float kFurtherRunHandicap = 23.0f;     // Flat.
 /// Below this prospect the lists shrink, by this share for each point.
-constexpr float kFullListProspect = -20.0f;
-constexpr float kListShrinkPerProspect = 0.08f;
-constexpr int kLeastListSize = 100;
+constexpr float kFullListProspect = -17.0f;      // Flat.
+constexpr float kListShrinkPerProspect = 0.08f;  // Flat.
+constexpr int kLeastListSize = 100;              // Flat.
 
 /// With this much evidence a signal that memory has not helped is tried without it.
-constexpr float kStrongEvidence = 60.0f;
-constexpr int kRoundsPerGuide = 2;
-constexpr int kLastRounds = 12;
+constexpr float kStrongEvidence = 60.0f;  // Flat.
+constexpr int kRoundsPerGuide = 2;        // Flat.
+constexpr int kLastRounds = 12;           // Flat.
 /// With a greater placement penalty, a candidate is too likely to be noise to leave a trace.
-constexpr float kMaxTracePenalty = 3.0f;
+constexpr float kMaxTracePenalty = 3.0f;  // Flat.
 
 /// No form's place reaches this offset.
 constexpr float kNowhereHz = -1e6f;
