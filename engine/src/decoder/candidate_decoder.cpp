@@ -97,7 +97,8 @@ std::optional<Codeword> CandidateDecoder::decode_among(Position at, const ToneTa
   leniency_ = 0;
   demodulator_.screen(at, 0, sync_pilots_, {LoudCells::signal, kCrowdedSignalPower, {}, &leftover});
   demodulator_.demodulate();
-  return read(Reading::gaussian, kRereadHandicap).word;
+  // With the others taken out this is a new view of the signal, not one more of the same, so it has no handicap.
+  return read(Reading::gaussian).word;
 }
 
 std::optional<Position> CandidateDecoder::take_stuck(const Region& region) {

@@ -27,7 +27,7 @@ constexpr float kLoudAllowance = 12.0f;  // At 6: fading -5. At 24: off-air -15.
 /// this much noise.
 constexpr float kSyncCellFactor = 3.0f;     // At 1.5: off-air -9.
 constexpr float kSyncCellAllowance = 4.0f;  // Flat.
-/// A symbol with less of its audio than this is left out. Not tuned: it is a little over half.
+/// A symbol with less of its audio than this is left out.
 constexpr float kLeastHeardShare = 0.6f;  // Flat.
 /// A signal must be this loud for each symbol to show whether it is on, which it is at this share of its power.
 constexpr float kMinKeyedPower = 10.0f;  // Flat.

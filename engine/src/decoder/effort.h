@@ -31,7 +31,7 @@ struct Effort {
   // clang-format off
   static constexpr Effort kEfforts[] = {
       // passes excess sync   count prompt odds evidence retry faded pileups steps prospect forms runs list
-      {2,       2.6f,  15.0f, 150,  35,    5,   24,      40,   0,    0,      0,    -18,     2,    1,   400},
+      {2,       2.6f,  16.5f, 150,  35,    5,   24,      40,   0,    0,      0,    -18,     2,    1,   400},
       {4,       1.5f,  13.0f, 300,  999,   2,   18,      24,   10,   4,      1,    -22,     3,    1,   1000},
       {10,      1.0f,  12.5f, 400,  999,   0,   14,      22,   20,   12,     2,    -36,     5,    2,   3500},
   };
