@@ -24,7 +24,7 @@ import { BASE_RATE_HZ } from '../modes.js';
 /**
  * @typedef {object} AudioWrite
  * @property {number} origin The position of the stream's sample 0. Another origin or rate begins another stream.
- * @property {number} rateHz From 8000 to 96000.
+ * @property {number} rateHz From 6000 to 384000.
  * @property {number} firstSample Counted from the stream's start, at its own rate.
  * @property {Int16Array | Float32Array} samples Floats have a full scale of 1.
  * @property {number} [noiseRms] Adds white noise, as the path to a simulated station would.
