@@ -11,7 +11,9 @@ export const runHamdigi = (args, { input, ...options } = {}) =>
   new Promise(resolve => {
     const done = (error, stdout, stderr) =>
       resolve({ status: error ? (error.code ?? error.signal) : 0, stdout, stderr });
-    execFile(process.execPath, [BIN, ...args], options, done).stdin.end(input);
+    const { stdin } = execFile(process.execPath, [BIN, ...args], options, done);
+    stdin.on('error', () => {}); // A command that fails need not read all of its input.
+    stdin.end(input);
   });
 
 export const jsonLines = text =>
