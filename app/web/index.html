@@ -11,7 +11,7 @@
       #root { display: flex; min-height: 0; }
       #ended { position: fixed; inset: 0; margin: 0; padding: 32px; display: grid; place-items: center; text-align: center;
         font: 18px/1.5 system-ui, sans-serif; background: #fff; color: #111; }
-      #root:not([inert]) + #ended { position: static; padding: 8px 12px; font-size: 14px; text-align: start; background: #961400; color: #fff; }
+      #root:not(:empty) + #ended { position: static; padding: 8px 12px; font-size: 14px; text-align: start; background: #961400; color: #fff; }
       #ended:empty { display: none; }
       @media (prefers-color-scheme: dark) { html, #ended { background: #000; color: #d8c3a5; } }
     </style>

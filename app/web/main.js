@@ -17,18 +17,19 @@ async function loadFonts() {
   for (const face of await Promise.all(faces.map(face => face.load()))) document.fonts.add(face);
 }
 
-/** @param {import('../src/redux/services/bridge.web').BridgeEnd} cause */
+/** The app stays usable, so that what is not stored can be exported. @param {import('../src/redux/services/bridge.web').BridgeEnd} cause */
 function showEnd(cause) {
-  // Without its data folder the app must stay usable, so that the log can be exported.
-  element('root').inert = cause !== 'folderTaken';
   element('ended').textContent = createI18n().t(`desktop.${cause}`, { lng: chooseLanguage([...navigator.languages]) });
 }
 
-Promise.all([createServices(showEnd), loadFonts()]).then(([services]) =>
-  createRoot(element('root')).render(
-    <>
-      <App services={services} />
-      <SpeakerPage speaker={services.speaker} />
-    </>,
-  ),
+Promise.all([createServices(showEnd), loadFonts()]).then(
+  ([services]) =>
+    createRoot(element('root')).render(
+      <>
+        <App services={services} />
+        <SpeakerPage speaker={services.speaker} />
+      </>,
+    ),
+  // A tab that the host has turned away says so already.
+  error => (element('ended').textContent ? undefined : Promise.reject(error)),
 );

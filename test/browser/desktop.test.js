@@ -8,6 +8,18 @@ import { launchChromium, openApp, PORTRAIT } from '../support/browser.js';
 import { openTab, press, waitForState } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
+async function addContact(page, call) {
+  await press(page, 'Add');
+  await page.getByRole('textbox', { name: 'Callsign' }).fill(call);
+  await page.getByRole('textbox', { name: 'Frequency (MHz)' }).fill('14.074');
+  await press(page, 'Save');
+}
+
+async function exportedText(page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export')]);
+  return readFileSync(await download.path(), 'utf8');
+}
+
 test('with --simulate the app decodes a band at once, and again after a reload', async t => {
   const { page } = await openApp(t, { args: ['--simulate'], settings: { mode: 'FT2' } });
   for (const reload of [false, true]) {
@@ -39,6 +51,20 @@ test('a setting outlives a killed host, and a page without its host says so', as
   assert.equal(await port().inputValue(), '6001');
 });
 
+test('a contact that a killed host never stored can be exported', async t => {
+  const app = await openApp(t, { args: ['--simulate'], settings: { mode: 'FT2' } });
+  const { page } = app;
+  await page.getByTestId('decode').first().waitFor({ timeout: 60_000 });
+  await app.killHost();
+  await page.getByRole('alert').getByText('has stopped').waitFor();
+  await app.screenshot('host-gone');
+  await openTab(page, 'Log');
+  await addContact(page, 'G9ZZB');
+  await page.getByText('Writing failed.').waitFor();
+  await app.screenshot('host-gone-log');
+  assert.match(await exportedText(page), /G9ZZB/);
+});
+
 test('a host that wakes without its folder says so, overwrites nothing, and its new contact can be exported', async t => {
   const browser = await launchChromium();
   t.after(() => browser.close());
@@ -56,13 +82,7 @@ test('a host that wakes without its folder says so, overwrites nothing, and its 
     const page = await browser.newPage({ locale: 'en-US', viewport: PORTRAIT });
     await page.goto((await waitFor(() => /again: (\S+)\n/.exec(host.output())))[1]);
     await openTab(page, 'Log');
-    async function add(call) {
-      await press(page, 'Add');
-      await page.getByRole('textbox', { name: 'Callsign' }).fill(call);
-      await page.getByRole('textbox', { name: 'Frequency (MHz)' }).fill('14.074');
-      await press(page, 'Save');
-    }
-    return { ...host, page, add };
+    return { ...host, page, add: call => addContact(page, call) };
   }
 
   const first = await open();
@@ -79,7 +99,6 @@ test('a host that wakes without its folder says so, overwrites nothing, and its 
   await first.page.getByRole('alert').getByText('Another Hamdigi has taken over').waitFor();
   await first.page.getByText('Writing failed.').waitFor();
   await first.page.screenshot({ path: join(process.env.HAMDIGI_SCREENSHOTS ?? 'out/screenshots', 'folder-taken.png') });
-  const [download] = await Promise.all([first.page.waitForEvent('download'), press(first.page, 'Export')]);
-  assert.match(readFileSync(await download.path(), 'utf8'), /G9ZZB/);
+  assert.match(await exportedText(first.page), /G9ZZB/);
   assert.equal(stored(), before);
 });

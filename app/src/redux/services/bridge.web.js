@@ -47,9 +47,9 @@ export async function connectBridge(onEnd) {
     socket.onclose = ({ code }) => onEnd(code === CLOSE_OTHER_TAB ? 'otherTab' : 'hostGone');
   });
   socket.addEventListener('close', () => {
-    // What the app was waiting for is left unanswered: the page now shows only why it stopped.
-    waiting.clear();
     for (const target of [...borrowed.keys()]) end(target, gone());
+    for (const { reject } of waiting.values()) reject(gone());
+    waiting.clear();
   });
 
   /**
@@ -61,6 +61,7 @@ export async function connectBridge(onEnd) {
    */
   function call(target, method, ...args) {
     return new Promise((resolve, reject) => {
+      if (socket.readyState === WebSocket.CLOSED) return reject(gone());
       waiting.set(++lastId, { resolve, reject });
       send({ target, method, args, reply: lastId });
     });

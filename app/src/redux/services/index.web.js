@@ -11,7 +11,7 @@ import { createWatched } from './watched';
 /** @typedef {import('./types').Services} Services */
 
 /**
- * The desktop version's services. Never resolves if the host turns this tab away.
+ * The desktop version's services. Fails if the host turns this tab away.
  * @param {(cause: import('./bridge.web').BridgeEnd) => void} onEnd
  * @returns {Promise<Services & {speaker: ReturnType<typeof createSpeaker>}>}
  */
