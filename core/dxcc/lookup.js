@@ -23,21 +23,26 @@ export function dxccById(id) {
   return { id, name, continent, cqZone, lat, lon };
 }
 
-/**
- * Searches the data as text, so that starting the app builds no index of 28 000 entries.
- * @param {'' | '='} mark @param {string} key @returns {DxccEntity | null}
- */
+/** A page is indexed when it is first needed, so that starting the app builds no index of 28 000 entries. @type {Map<string, Map<string, string>>} */
+const indexes = new Map();
+
+/** @param {string} name */
+function indexPage(name) {
+  const words = PAGES[name].split(/[ :]/);
+  const index = new Map();
+  for (let at = 1; at < words.length; at += 2) index.set(words[at], words[at + 1]);
+  indexes.set(name, index);
+  return index;
+}
+
+/** @param {'' | '='} mark @param {string} key @returns {DxccEntity | null} */
 function findEntry(mark, key) {
-  const page = PAGES[key.slice(0, 2)] ?? '';
-  const label = ` ${mark}${key}:`;
-  const at = page.indexOf(label);
-  if (at < 0) return null;
-  const [id, cqZone] = page
-    .slice(at + label.length, at + label.length + 7)
-    .split(/[, ]/, 2)
-    .map(Number);
-  const entity = dxccById(id);
-  return entity && { ...entity, cqZone };
+  const name = key.slice(0, 2);
+  const entry = PAGES[name] && (indexes.get(name) ?? indexPage(name)).get(mark + key);
+  if (!entry) return null;
+  const [id, cqZone] = entry.split(',');
+  const entity = dxccById(Number(id));
+  return entity && { ...entity, cqZone: Number(cqZone) };
 }
 
 /** @param {string} call @returns {DxccEntity | null} */

@@ -3,7 +3,7 @@ import { finish } from '../steps.js';
 import { isBandName } from './bandNames.js';
 import { createOrder, secondOf } from './order.js';
 import { utcFromDigits } from './record.js';
-import { searchIndexOf, searchTextsOf, toSearchText } from './searchIndex.js';
+import { searchIndexOf, toSearchText } from './searchIndex.js';
 
 /**
  * @typedef {import('./record.js').QsoRecord} QsoRecord
@@ -32,7 +32,7 @@ function periodOf(word) {
 
 /**
  * Gives those of some places in a chunk that pass.
- * @typedef {(places: number[], chunk: Chunk, index: SearchIndex & {texts: string[]}) => number[]} Sieve
+ * @typedef {(places: number[], chunk: Chunk, index: SearchIndex) => number[]} Sieve
  */
 
 /** @param {(record: QsoRecord) => boolean} holds @returns {Sieve} */
@@ -75,7 +75,7 @@ export function* searchInSteps(chunks, { text, band, mode, savedAfterMs }) {
   /** @type {number[]} */
   let everyPlace = [];
   for (const chunk of Object.values(chunks)) {
-    const index = { ...searchIndexOf(chunk), texts: words.length > 0 ? searchTextsOf(chunk) : [] };
+    const index = searchIndexOf(chunk);
     if (everyPlace.length !== chunk.length) everyPlace = chunk.map((_, at) => at);
     yield order.add(
       chunk,

@@ -8,7 +8,7 @@ import { DAY_MS } from './record.js';
  * @typedef {import('./chunks.js').Chunk} Chunk
  * @typedef {import('./chunks.js').Chunks} Chunks
  * @typedef {object} SearchIndex
- * @property {string[] | null} texts See `searchTextsOf`.
+ * @property {string[]} texts What a search looks at, for each record. Every word has a space before it.
  * @property {Float64Array} seconds When each began.
  * @property {Set<string | null>} modes And submodes.
  * @property {number} bandlessCount
@@ -38,13 +38,19 @@ function freeText(notes, { COMMENT, NAME, QTH, MY_SIG_INFO, SIG_INFO, POTA_REF }
   return MY_SIG_INFO || SIG_INFO || POTA_REF ? [words, MY_SIG_INFO, SIG_INFO, POTA_REF].join(' ') : words;
 }
 
+/** @param {import('./record.js').QsoRecord} record */
+function searchText({ call, grid, dxccId, notes, extra }) {
+  const free = extra ? freeText(notes, extra) : notes;
+  return ` ${call} ${grid ?? ''} ${entityNames.get(dxccId) ?? entityName(dxccId)} ${free && toSearchText(free)}`;
+}
+
 /** Computed once for a chunk. Loading asks for it early, to spread the cost. @param {Chunk} chunk */
 export function searchIndexOf(chunk) {
   const known = indexes.get(chunk);
   if (known) return known;
   /** @type {SearchIndex} */
   const index = {
-    texts: null,
+    texts: chunk.map(searchText),
     seconds: new Float64Array(chunk.length),
     modes: new Set(),
     bandlessCount: 0,
@@ -62,20 +68,6 @@ export function searchIndexOf(chunk) {
   }
   indexes.set(chunk, index);
   return index;
-}
-
-/** @param {import('./record.js').QsoRecord} record */
-function searchText({ call, grid, dxccId, notes, extra }) {
-  const free = extra ? freeText(notes, extra) : notes;
-  return ` ${call} ${grid ?? ''} ${entityNames.get(dxccId) ?? entityName(dxccId)} ${free && toSearchText(free)}`;
-}
-
-/** What a search looks at, for each record. Every word has a space before it. @param {Chunk} chunk */
-export const searchTextsOf = chunk => (searchIndexOf(chunk).texts ??= chunk.map(searchText));
-
-/** Nothing else needs the texts, so they can be made once the log is in use. @param {Chunks} chunks @returns {import('../steps.js').Steps<void>} */
-export function* prepareSearch(chunks) {
-  for (const chunk of Object.values(chunks)) yield void searchTextsOf(chunk);
 }
 
 /** @param {Chunks} chunks */

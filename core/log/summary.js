@@ -13,12 +13,14 @@ import { lookupDxcc } from '../dxcc/lookup.js';
  * @typedef {(heard: {call: string | null, grid?: string | null, freqHz: number | null, mode: string | null}) => Standing} StandingOf
  *
  * @typedef {object} Summary
- * @property {number} count
- * @property {Set<string>} worked Calls with their band and mode; entities, alone and with their band; squares.
- * @property {string} calls All in one text, which is quick to look through.
- * @property {Set<number | null>} entities
+ * @property {Chunk} chunk
  * @property {Set<string | null>} bands
  * @property {Set<string>} modes
+ * @property {string} callText All calls in one text, which is quick to look through for a part of one.
+ * @property {Set<string>} calls This and the next three leave out the demo's contacts.
+ * @property {Set<string>} squares
+ * @property {Set<number | null>} entities
+ * @property {Map<string | null, Set<number | null>>} entitiesByBand
  * @property {number} demoCount
  */
 
@@ -33,23 +35,27 @@ export function summaryOf(chunk) {
   let summary = summaries.get(chunk);
   if (summary) return summary;
   summary = {
-    count: chunk.length,
-    calls: chunk.map(({ call }) => call).join(),
-    worked: new Set(),
-    entities: new Set(),
+    chunk,
     bands: new Set(),
     modes: new Set(),
+    callText: chunk.map(record => record.call).join(),
+    calls: new Set(),
+    squares: new Set(),
+    entities: new Set(),
+    entitiesByBand: new Map(),
     demoCount: 0,
   };
+  const { bands, modes, calls, squares, entities, entitiesByBand } = summary;
   for (const { call, grid, band, mode, dxccId, demo } of chunk) {
-    summary.bands.add(band);
-    summary.modes.add(mode);
+    bands.add(band);
+    modes.add(mode);
     if (demo) {
       summary.demoCount++;
     } else {
-      summary.worked.add(`${call} ${band} ${mode}`).add(`#${dxccId}`).add(`#${dxccId} ${band}`);
-      if (grid) summary.worked.add(squareKey(grid));
-      summary.entities.add(dxccId);
+      calls.add(call);
+      if (grid) squares.add(squareKey(grid));
+      entities.add(dxccId);
+      if (!entitiesByBand.get(band)?.add(dxccId)) entitiesByBand.set(band, new Set([dxccId]));
     }
   }
   summaries.set(chunk, summary);
@@ -83,33 +89,41 @@ export function createStandings(chunks) {
   /** A long log has hundreds of chunks to ask, and the same stations are heard slot after slot. @type {Map<string, boolean>} */
   const answers = new Map();
 
-  /** @param {string} key */
-  function isLogged(key) {
+  /** @param {string} question @param {(summary: Summary) => boolean | undefined} holds */
+  function ask(question, holds) {
     if (answers.size > MAX_ANSWERS) answers.clear();
-    if (!answers.has(key))
-      answers.set(
-        key,
-        all.some(({ worked }) => worked.has(key)),
-      );
-    return /** @type {boolean} */ (answers.get(key));
+    if (!answers.has(question)) answers.set(question, all.some(holds));
+    return /** @type {boolean} */ (answers.get(question));
   }
+
+  /** @param {number} id @param {string | null} band Null for any. */
+  const hasEntity = (id, band) =>
+    ask(`#${id} ${band}`, ({ entities, entitiesByBand }) => (band ? entitiesByBand.get(band) : entities)?.has(id));
+
+  /** @param {string} square */
+  const hasSquare = square => ask(square, ({ squares }) => squares.has(square));
+
+  /** @param {string} call @param {string} band @param {string | null} mode */
+  const hasCall = (call, band, mode) =>
+    ask(
+      `${call} ${band} ${mode}`,
+      ({ calls, chunk }) =>
+        calls.has(call) &&
+        chunk.some(r => r.call === call && r.band === band && r.mode === (mode ?? r.mode) && !r.demo),
+    );
 
   /** @param {string} call @param {string | null | undefined} grid @param {string | null} band @returns {Standing['want']} */
   function wantOf(call, grid, band) {
     const entity = lookupDxcc(call);
-    if (entity && !isLogged(`#${entity.id}`)) return 'dxcc';
-    if (entity && band && !isLogged(`#${entity.id} ${band}`)) return 'dxccOnBand';
-    return grid && !isLogged(squareKey(grid)) ? 'square' : null;
+    if (entity && !hasEntity(entity.id, null)) return 'dxcc';
+    if (entity && !hasEntity(entity.id, band)) return 'dxccOnBand';
+    return grid && !hasSquare(squareKey(grid)) ? 'square' : null;
   }
 
-  /** @type {string[] | undefined} */
-  let everyMode;
   return ({ call, grid, freqHz, mode }) => {
     if (!call) return UNKNOWN_STANDING;
     const band = bandOf(freqHz);
-    const modes = mode === null ? (everyMode ??= totalsOf(chunks).modes) : [mode];
-    const isWorked = band !== null && modes.some(one => isLogged(`${call} ${band} ${one}`));
-    return standing(wantOf(call, grid, band), isWorked);
+    return standing(wantOf(call, grid, band), band !== null && hasCall(call, band, mode));
   };
 }
 
@@ -117,7 +131,7 @@ export function createStandings(chunks) {
 export function contactsWith(chunks, call) {
   const base = baseCall(call);
   return Object.values(chunks)
-    .filter(chunk => summaryOf(chunk).calls.includes(base))
+    .filter(chunk => summaryOf(chunk).callText.includes(base))
     .flatMap(chunk => chunk.filter(record => !record.demo && isSameStation(record.call, call)))
     .sort((a, b) => b.startMs - a.startMs);
 }
@@ -130,7 +144,7 @@ export function totalsOf(chunks) {
   let count = 0;
   let demoCount = 0;
   for (const summary of Object.values(chunks).map(summaryOf)) {
-    count += summary.count;
+    count += summary.chunk.length;
     demoCount += summary.demoCount;
     summary.entities.forEach(id => id && entities.add(id));
     summary.bands.forEach(band => band && bands.add(band));

@@ -1,11 +1,9 @@
-import { prepareSearch } from 'hamdigi-core/log/searchIndex.js';
 import { all, call, cancel, fork, getContext, put, race, select, take, takeLeading } from 'redux-saga/effects';
 import { waitUntil } from '../effects';
 import { toServiceError } from '../services/serviceError';
 import { dataCleared } from '../settings/slice';
 import { exportLog } from './exporting';
 import { importFile } from './importing';
-import { paced } from './paced';
 import { selectLog } from './selectors';
 import {
   chunkWritten,
@@ -106,7 +104,6 @@ function* runLog() {
   yield call(load);
   yield takeLeading(importPressed.match, importFile);
   yield takeLeading(exportPressed.match, exportLog);
-  yield call(paced, prepareSearch((yield select(selectLog)).chunks));
 }
 
 /** A write of ours may have been queued behind the clearing of the storage. @returns {Saga} */
