@@ -21,7 +21,7 @@ import { keepOriginal, listChunks, readChunk, readExportedMs, writeChunk } from 
 /** @typedef {import('../services/types').Services} Services */
 
 /** Each is decoded as it arrives, and the screen is drawn in between. */
-const CHUNKS_PER_READ = 8;
+const READS_AT_ONCE = 8;
 const RETRY_MS = 5000;
 
 /** @returns {import('redux-saga').SagaIterator<string[]>} */
@@ -49,17 +49,20 @@ function* load() {
   let fault = null;
   const damaged = [];
   const exportedMs = yield call(readExportedMs, storage);
-  for (let at = 0; at < ids.length; at += CHUNKS_PER_READ) {
-    const group = ids.slice(at, at + CHUNKS_PER_READ);
-    /** @type {Awaited<ReturnType<typeof readChunk>>[]} */
-    const read = yield all(group.map(id => call(readChunk, storage, id)));
-    for (const [index, result] of read.entries()) {
-      if (typeof result === 'string') {
-        fault = fault === 'newer' ? fault : result;
-      } else {
-        chunks[group[index]] = result.chunk;
-        if (result.isDamaged) damaged.push(group[index]);
-      }
+  const [unread, results] = [ids.values(), new Map()];
+  /** @returns {Saga} */
+  function* readOn() {
+    for (const id of unread) results.set(id, yield call(readChunk, storage, id));
+  }
+  yield all(Array.from({ length: READS_AT_ONCE }, () => call(readOn)));
+  for (const id of ids) {
+    /** @type {Awaited<ReturnType<typeof readChunk>>} */
+    const result = results.get(id);
+    if (typeof result === 'string') {
+      fault = fault === 'newer' ? fault : result;
+    } else {
+      chunks[id] = result.chunk;
+      if (result.isDamaged) damaged.push(id);
     }
   }
   yield put(logLoaded({ chunks, fault, damaged, exportedMs }));
