@@ -23,15 +23,13 @@ constexpr float kDisturbedEvidence = 60.0f;  // Flat.
 constexpr float kSameTones = 0.05f;    // Flat.
 constexpr float kSameSymbols = 0.02f;  // Flat.
 
-/// A weak signal's timing is uncertain by a step or two of this size, which is enough to hide its word.
-constexpr float kTimingStepSymbols = 0.012f;  // Flat.
+/// A weak signal's timing is uncertain by several steps of this size, and one is enough to hide its word.
+constexpr float kTimingStepSymbols = 0.006f;  // At 0.012, with two steps: weak -20 of 3000.
 /// Other timings pay where the word was nearly in reach, and interference is not what hid it.
 constexpr float kNearMissPromise = -8.0f;      // Flat.
-constexpr float kNearMissDisturbance = 0.05f;  // Flat.
+constexpr float kNearMissDisturbance = 0.01f;  // Flat.
 
 // Handicaps, as in word_finder.cpp.
-constexpr float kTimingHandicap = 12.0f;           // Flat.
-constexpr float kTimingHandicapPerStep = 6.0f;     // At 3: weak +5.
 constexpr float kRereadHandicap = 15.0f;           // At 30: off-air -14.
 constexpr float kHandicapPerDisturbance = 150.0f;  // Flat.
 constexpr float kMaxDisturbanceHandicap = 10.0f;   // Flat.
@@ -69,7 +67,8 @@ std::optional<Codeword> CandidateDecoder::decode(const Candidate& candidate, boo
     const WordFinder::Finding first = read(Reading::gaussian);
     if (first.word) return first.word;
     if (evidence > kStuckEvidence) attempts_.back().stuck_log_odds = demodulator_.sync_log_odds();
-    const bool is_near_miss = first.promise > kNearMissPromise && demodulator_.disturbance() < kNearMissDisturbance;
+    const bool is_near_miss = evidence < kClearEvidence && first.promise > kNearMissPromise &&
+                              demodulator_.disturbance() < kNearMissDisturbance;
     if (const auto word = is_near_miss ? read_at_other_times() : std::nullopt) return word;
   }
   // The gates go by all Costas arrays, so a part of a transmission may not have passed them.
@@ -164,7 +163,7 @@ std::optional<Codeword> CandidateDecoder::read_at_other_times() {
   for (int steps = 1; steps <= effort_.timing_steps; steps++) {
     for (const int side : {1, -1}) {
       demodulator_.track_from(start + side * steps * kTimingStepSymbols);
-      if (const auto word = read(Reading::gaussian, kTimingHandicap + steps * kTimingHandicapPerStep).word) return word;
+      if (const auto word = read(Reading::gaussian).word) return word;
     }
   }
   demodulator_.track_from(start);

@@ -32,8 +32,8 @@ struct Effort {
   static constexpr Effort kEfforts[] = {
       // passes excess sync   count prompt odds evidence retry faded pileups steps prospect forms runs list
       {2,       2.6f,  16.5f, 150,  35,    5,   24,      40,   0,    0,      0,    -18,     2,    1,   400},
-      {4,       1.5f,  13.0f, 300,  999,   2,   18,      24,   10,   4,      1,    -22,     3,    1,   1000},
-      {10,      1.0f,  12.5f, 400,  999,   0,   14,      22,   20,   12,     2,    -36,     5,    2,   3500},
+      {4,       1.5f,  13.0f, 300,  999,   2,   18,      24,   10,   4,      2,    -22,     3,    1,   1000},
+      {10,      1.0f,  12.5f, 400,  999,   0,   14,      22,   20,   12,     5,    -36,     5,    2,   3500},
   };
   // clang-format on
   return kEfforts[static_cast<int>(depth)];
