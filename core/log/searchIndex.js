@@ -19,6 +19,9 @@ import { DAY_MS } from './record.js';
 /** @type {WeakMap<Chunk, SearchIndex>} */
 const indexes = new WeakMap();
 
+/** @type {Record<string, string>} */
+const NO_EXTRA = {};
+
 /** @type {Map<number | null, string>} */
 const entityNames = new Map();
 
@@ -32,16 +35,11 @@ function entityName(dxccId) {
   return name;
 }
 
-/** @param {string} notes @param {Record<string, string>} extra */
-function freeText(notes, { COMMENT, NAME, QTH, MY_SIG_INFO, SIG_INFO, POTA_REF }) {
-  const words = `${notes} ${COMMENT ?? ''} ${NAME ?? ''} ${QTH ?? ''}`;
-  return MY_SIG_INFO || SIG_INFO || POTA_REF ? [words, MY_SIG_INFO, SIG_INFO, POTA_REF].join(' ') : words;
-}
-
-/** @param {import('./record.js').QsoRecord} record */
+/** Joining gives one flat text, where a template would keep all its parts. @param {import('./record.js').QsoRecord} record */
 function searchText({ call, grid, dxccId, notes, extra }) {
-  const free = extra ? freeText(notes, extra) : notes;
-  return ` ${call} ${grid ?? ''} ${entityNames.get(dxccId) ?? entityName(dxccId)} ${free && toSearchText(free)}`;
+  const { COMMENT, NAME, QTH, MY_SIG_INFO, SIG_INFO, POTA_REF } = extra ?? NO_EXTRA;
+  const free = toSearchText([notes, COMMENT, NAME, QTH, MY_SIG_INFO, SIG_INFO, POTA_REF].join(' '));
+  return ['', call, grid, entityNames.get(dxccId) ?? entityName(dxccId), free].join(' ');
 }
 
 /** Computed once for a chunk. Loading asks for it early, to spread the cost. @param {Chunk} chunk */

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../components/EmptyState';
-import { ListHeading } from '../components/ListHeading';
 import { LogFilters } from '../components/log/LogFilters';
 import { QsoList } from '../components/log/QsoList';
 import { Screen } from '../components/Screen';
@@ -40,12 +39,11 @@ export function LogScreen({ navigation }) {
   const { count, entityCount, bands, modes } = useSelector(selectLogTotals);
   const [view, setView] = useState(/** @type {'list' | 'map'} */ ('list'));
   const [typed, setTyped] = useState(NO_FILTER);
-  // The field follows each key at once, and the list when there is time.
-  const wanted = useDeferredValue(typed);
   // The whole log takes the longest to sort, so it is kept for when the search is cleared.
   const all = useSearch(chunks, loaded ? NO_FILTER : null);
-  const narrowed = useSearch(chunks, wanted === NO_FILTER ? null : wanted);
-  const found = wanted === NO_FILTER ? all : (narrowed ?? all);
+  const narrowed = useSearch(chunks, typed === NO_FILTER ? null : typed);
+  // The field follows each key at once, and the list when there is time.
+  const found = useDeferredValue(typed === NO_FILTER ? all : (narrowed ?? all));
   const bandlessCount = useMemo(() => countBandless(chunks), [chunks]);
   const open = useCallback((/** @type {string} */ id) => navigation.navigate(ROUTES.qso, { id }), [navigation]);
 
@@ -75,9 +73,7 @@ export function LogScreen({ navigation }) {
         />
       );
     }
-    return (
-      <QsoList key={JSON.stringify(filter)} records={records} onOpen={open} header={<ListHeading text={heading} />} />
-    );
+    return <QsoList key={JSON.stringify(filter)} records={records} onOpen={open} heading={heading} />;
   }
 
   const filters = count > 0 && (

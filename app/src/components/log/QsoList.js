@@ -4,6 +4,7 @@ import moment from 'moment';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ListHeading } from '../ListHeading';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { makeStyles, SPACE, TARGET } from '../theme';
@@ -18,8 +19,9 @@ const GROWTH = 4;
 /** @param {QsoRecord} record */
 const remarkOf = ({ notes, extra }) => notes || extra?.COMMENT;
 
-/** @param {{records: QsoRecord[], onOpen: (id: string) => void, header?: import('react').ReactElement}} props */
-export function QsoList({ records, onOpen, header }) {
+export const QsoList = memo(function QsoList(
+  /** @type {{records: QsoRecord[], onOpen: (id: string) => void, heading?: string}} */ { records, onOpen, heading },
+) {
   const [limit, setLimit] = useState(FIRST_ROWS);
   const data = useMemo(() => records.slice(0, limit), [records, limit]);
   return (
@@ -30,14 +32,14 @@ export function QsoList({ records, onOpen, header }) {
       keyExtractor={record => record.id}
       getItemType={record => (remarkOf(record) ? 'remark' : 'plain')}
       renderItem={({ item }) => <QsoRow record={item} onOpen={onOpen} />}
-      ListHeaderComponent={header}
+      ListHeaderComponent={heading ? <ListHeading text={heading} /> : null}
       // A contact that has just been saved must come into view at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
   );
-}
+});
 
 const QsoRow = memo(function QsoRow(
   /** @type {{record: QsoRecord, onOpen: (id: string) => void}} */ { record, onOpen },

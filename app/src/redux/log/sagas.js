@@ -48,13 +48,13 @@ function* load() {
   /** @type {import('./slice').ChunkFault | null} */
   let fault = null;
   const damaged = [];
-  const exportedMs = yield call(readExportedMs, storage);
   const [unread, results] = [ids.values(), new Map()];
   /** @returns {Saga} */
   function* readOn() {
     for (const id of unread) results.set(id, yield call(readChunk, storage, id));
   }
-  yield all(Array.from({ length: READS_AT_ONCE }, () => call(readOn)));
+  const readers = Array.from({ length: READS_AT_ONCE }, () => call(readOn));
+  const [exportedMs] = yield all([call(readExportedMs, storage), ...readers]);
   for (const id of ids) {
     /** @type {Awaited<ReturnType<typeof readChunk>>} */
     const result = results.get(id);
