@@ -5,6 +5,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Hamdigi</title>
     <link rel="icon" href="./icon.svg" />
+    <link rel="preload" href="../assets/fonts/AtkinsonHyperlegibleMono-Bold.ttf" as="font" crossorigin />
+    <link rel="preload" href="../assets/fonts/AtkinsonHyperlegibleMono-Medium.ttf" as="font" crossorigin />
     <style>
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; display: flex; flex-direction: column-reverse; }

@@ -13,7 +13,7 @@ import { Touchable } from '../Touchable';
 /** @typedef {import('hamdigi-core/log/record.js').QsoRecord} QsoRecord */
 
 /** FlashList lays out every row that it is given, drawn or not. So it gets more of a long log only near its end. */
-const FIRST_ROWS = 1000;
+const FIRST_ROWS = 250;
 const GROWTH = 4;
 
 /** @param {QsoRecord} record */
