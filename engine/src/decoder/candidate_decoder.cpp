@@ -14,7 +14,7 @@ constexpr float kLeniency = 4.0f;  // At 8: CPU +10 %.
 constexpr float kMinSyncLogOdds = 3.0f;  // Flat.
 /// Below this evidence the data symbols are too faint to say where a candidate lies.
 constexpr float kMinRealignEvidence = 8.0f;  // Flat.
-/// With this much, the screening's reading is tried as it is. That is the end of most signals.
+/// With this much, the screening's reading is tried as it is, which is the end of most signals, and no other timing is.
 constexpr float kClearEvidence = 150.0f;  // Flat.
 /// A candidate with this much evidence that still fails is likelier to be disturbed than weak.
 constexpr float kDisturbedEvidence = 60.0f;  // Flat.
@@ -27,7 +27,7 @@ constexpr float kSameSymbols = 0.02f;  // Flat.
 constexpr float kTimingStepSymbols = 0.006f;  // At 0.012, with two steps: weak -20 of 3000.
 /// Other timings pay where the word was nearly in reach, and interference is not what hid it.
 constexpr float kNearMissPromise = -8.0f;      // Flat.
-constexpr float kNearMissDisturbance = 0.01f;  // Flat.
+constexpr float kNearMissDisturbance = 0.01f;  // At 0.02: the same decodes, CPU +3 %.
 
 // Handicaps, as in word_finder.cpp.
 constexpr float kRereadHandicap = 15.0f;           // At 30: off-air -14.
