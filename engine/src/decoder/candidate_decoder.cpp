@@ -14,7 +14,7 @@ constexpr float kLeniency = 4.0f;  // At 8: CPU +10 %.
 constexpr float kMinSyncLogOdds = 3.0f;  // Flat.
 /// Below this evidence the data symbols are too faint to say where a candidate lies.
 constexpr float kMinRealignEvidence = 8.0f;  // Flat.
-/// With this much, the screening's reading is tried as it is, which is the end of most signals, and no other timing is.
+/// With this much, the screening's reading is tried as it is, and no other timing. That is the end of most signals.
 constexpr float kClearEvidence = 150.0f;  // Flat.
 /// A candidate with this much evidence that still fails is likelier to be disturbed than weak.
 constexpr float kDisturbedEvidence = 60.0f;  // Flat.
