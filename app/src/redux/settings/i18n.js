@@ -5,12 +5,16 @@ import { LOCALES } from '../../../assets/locales';
 
 export const LANGUAGES = Object.entries(LOCALES).map(([value, { name }]) => ({ value, label: name }));
 
-/** i18next reads `translation` only of a language that it is asked for. @param {() => object} load */
-const onDemand = load => ({
-  get translation() {
-    return load();
-  },
-});
+/** i18next reads `translation` for every text, but only of a language that it is asked for. @param {() => object} load */
+function onDemand(load) {
+  /** @type {object | undefined} */
+  let texts;
+  return {
+    get translation() {
+      return (texts ??= load());
+    },
+  };
+}
 
 export function createI18n() {
   const i18n = createInstance();
