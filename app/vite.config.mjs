@@ -34,6 +34,12 @@ const jsxInJs = {
 /** "use client" means nothing here, and the stack navigator copes without react-native-web's InteractionManager. */
 const isHarmless = ({ code, message }) => code === 'MODULE_LEVEL_DIRECTIVE' || message.includes('`InteractionManager`');
 
+/** A browser parses separate files side by side. All load at the start, so the page stays whole if its host ends. */
+const PARTS = [
+  { name: 'data', test: /\.(json|generated\.js)$/ },
+  { name: 'libraries', test: /node_modules/ },
+];
+
 export default defineConfig({
   root: resolve(APP, 'web'),
   base: './',
@@ -48,10 +54,10 @@ export default defineConfig({
     outDir: process.env.HAMDIGI_WEB_DIR ?? resolve(APP, '../desktop/dist'),
     emptyOutDir: true,
     reportCompressedSize: false,
-    // One file, read from this computer's own disk.
+    // The files come from this computer's own disk.
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
-      output: { keepNames: true },
+      output: { keepNames: true, codeSplitting: { groups: PARTS } },
       onLog: (level, log, report) => isHarmless(log) || report(level, log),
     },
   },
