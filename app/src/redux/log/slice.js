@@ -59,7 +59,8 @@ const markUnsaved = (state, chunkIds) => void (state.unsaved = [...new Set([...s
 
 /** @param {State} state @param {string[]} chunkIds @param {(records: Chunk) => QsoRecord[]} change */
 function changeChunks(state, chunkIds, change) {
-  const chunks = { ...chunksOf(state) };
+  // A spread of hundreds of keys would make more garbage than all the rest of a save.
+  const chunks = Object.assign(Object.create(null), chunksOf(state));
   for (const chunkId of chunkIds) chunks[chunkId] = toChunk(change(chunks[chunkId] ?? []));
   setChunks(state, chunks);
   markUnsaved(state, chunkIds);
