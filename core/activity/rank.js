@@ -2,7 +2,7 @@
 import { isSameStation } from '../callsign.js';
 
 /** @typedef {import('../messages/index.js').Message} Message */
-/** @typedef {import('../log/summary.js').Standing} Standing */
+/** @typedef {import('../log/standings.js').Standing} Standing */
 
 /** Best first. */
 const RANKS = /** @type {const} */ (['toMe', 'partner', 'dxcc', 'dxccOnBand', 'square', 'cq', 'workedCq', 'rest']);

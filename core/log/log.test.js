@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { finish } from '../steps.js';
 import { contact, logOf } from './fixtures/contacts.js';
 import { qsoFromCompleted } from './record.js';
 import { amendSearch, groupBySquare, NO_BAND, NO_FILTER, recordsInSquares, searchLog } from './search.js';
-import { countBandless, countFromPark, countSavedSince } from './searchIndex.js';
-import { createStandings, totalsOf } from './summary.js';
+import { createStandings, prepareStandings } from './standings.js';
+import { countBandless, countFromPark, countSavedSince, totalsOf } from './summary.js';
 
 const SEED = { seed: 73 };
 
@@ -100,6 +101,27 @@ test('a search finds a year, a band, a mode, a park and a name without its accen
   };
   for (const [text, calls] of Object.entries(searches))
     assert.equal(String(searchLog(log, { ...NO_FILTER, text }).map(({ call }) => call)), calls, text);
+});
+
+test('a search looks in each text by itself, and a missing one holds no word', () => {
+  for (const name of ['COMMENT', 'NAME', 'QTH', 'MY_SIG_INFO', 'SIG_INFO', 'POTA_REF']) {
+    const log = logOf(contact({ grid: null, notes: 'first', extra: { [name]: 'second' } }));
+    const counts = ['second', 'firstsecond', 'null', 'undefined'].map(
+      text => searchLog(log, { ...NO_FILTER, text }).length,
+    );
+    assert.deepEqual(counts, [1, 0, 0, 0], name);
+  }
+});
+
+test('the standings go through the log when they are prepared, and neither before nor after', () => {
+  let reads = 0;
+  const log = logOf(Object.defineProperty(contact(), 'grid', { get: () => (reads++, 'JO62') }));
+  const standingOf = createStandings(log);
+  assert.equal(reads, 0);
+  finish(prepareStandings(log));
+  assert.equal(reads, 1);
+  assert.equal(standingOf({ call: 'DL2ZZZ', grid: 'JO62', freqHz: 14074000, mode: 'FT8' }).want, null);
+  assert.equal(reads, 1);
 });
 
 test('contacts without a band, and those saved since a time, are counted and found', () => {

@@ -37,7 +37,7 @@ export function createOrder() {
   /** @param {number[]} keys */
   function emit(keys) {
     const rising = new Float64Array(keys).sort();
-    for (let at = rising.length - 1; at >= 0; at--) sorted.push(added[rising[at] % PLACES]);
+    for (let at = rising.length - 1; at >= 0; at--) sorted.push(added[rising[at] & (PLACES - 1)]);
   }
 
   /** @param {number[]} keys @param {number} depth @returns {Steps} */

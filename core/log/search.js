@@ -4,6 +4,7 @@ import { isBandName } from './bandNames.js';
 import { createOrder, secondOf } from './order.js';
 import { utcFromDigits } from './record.js';
 import { searchIndexOf, toSearchText } from './searchIndex.js';
+import { summaryOf } from './summary.js';
 
 /**
  * @typedef {import('./record.js').QsoRecord} QsoRecord
@@ -52,8 +53,8 @@ function sieveFor(word) {
     return (places, _, { texts, seconds }) =>
       places.filter(at => (seconds[at] >= from && seconds[at] < until) || (isYear && texts[at].includes(word)));
   }
-  return (places, chunk, { texts, modes }) =>
-    modes.has(word)
+  return (places, chunk, { texts }) =>
+    summaryOf(chunk).modes.has(word) || summaryOf(chunk).submodes.has(word)
       ? places.filter(at => chunk[at].mode === word || chunk[at].submode === word || texts[at].includes(word))
       : places.filter(at => texts[at].includes(word));
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { NO_BAND, NO_FILTER } from 'hamdigi-core/log/search.js';
-import { countBandless } from 'hamdigi-core/log/searchIndex.js';
+import { countBandless } from 'hamdigi-core/log/summary.js';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

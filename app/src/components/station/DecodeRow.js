@@ -83,7 +83,7 @@ function StationLine({ decode }) {
  * @param {object} props
  * @param {'decode' | 'line' | 'station'} props.kind
  * @param {D} props.decode
- * @param {import('hamdigi-core/log/summary.js').Standing} props.standing
+ * @param {import('hamdigi-core/log/standings.js').Standing} props.standing
  * @param {string | null} props.myGrid
  * @param {boolean} props.isNarrow DT gives way, and so does the distance where there is a tag.
  * @param {(decode: D) => void} [props.onPress]

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { createImporter, MAX_IMPORT_BYTES } from 'hamdigi-core/adif/importer.js';
+import { workedIn } from 'hamdigi-core/log/standings.js';
 import { actionChannel, call, flush, getContext, put, select, take } from 'redux-saga/effects';
 import { paced } from './paced';
 import { selectChunks, selectLog } from './selectors';
@@ -49,6 +50,7 @@ function* store(run, chunks) {
       return { error: 'notStored' };
     }
     prepareChunk(chunk);
+    workedIn(chunk);
     run.stored[chunk[0].id] = chunk;
   }
   return {};

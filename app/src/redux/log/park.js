@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { countFromPark } from 'hamdigi-core/log/searchIndex.js';
+import { countFromPark } from 'hamdigi-core/log/summary.js';
 import { selectSettings } from '../settings/selectors';
 import { selectChunks } from './selectors';
 

@@ -1,10 +1,12 @@
+import { prepareStandings } from 'hamdigi-core/log/standings.js';
 import { all, call, cancel, fork, getContext, put, race, select, take, takeLeading } from 'redux-saga/effects';
 import { waitUntil } from '../effects';
 import { toServiceError } from '../services/serviceError';
 import { dataCleared } from '../settings/slice';
 import { exportLog } from './exporting';
 import { importFile } from './importing';
-import { selectLog } from './selectors';
+import { paced } from './paced';
+import { selectChunks, selectLog } from './selectors';
 import {
   chunkWritten,
   exportPressed,
@@ -23,6 +25,8 @@ import { keepOriginal, listChunks, readChunk, readExportedMs, writeChunk } from 
 /** Each is decoded as it arrives, and the screen is drawn in between. */
 const READS_AT_ONCE = 8;
 const RETRY_MS = 5000;
+/** The first decode is seconds away, and drawing the list comes before it. */
+const STANDINGS_REST_MS = 50;
 
 /** @returns {import('redux-saga').SagaIterator<string[]>} */
 function* listUntilAnswered() {
@@ -105,6 +109,7 @@ function* keepSaved() {
 function* runLog() {
   yield fork(keepSaved);
   yield call(load);
+  yield fork(paced, prepareStandings(yield select(selectChunks)), STANDINGS_REST_MS);
   yield takeLeading(importPressed.match, importFile);
   yield takeLeading(exportPressed.match, exportLog);
 }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { bandOf } from 'hamdigi-core/bands/bands.js';
-import { createStandings, totalsOf, UNKNOWN_STANDING } from 'hamdigi-core/log/summary.js';
+import { createStandings, UNKNOWN_STANDING } from 'hamdigi-core/log/standings.js';
+import { totalsOf } from 'hamdigi-core/log/summary.js';
 
 /** @typedef {import('../store').RootState} RootState */
 
@@ -14,7 +15,7 @@ export const selectIsLogEmpty = (/** @type {RootState} */ state) => Object.keys(
 /**
  * The function that says how a station stands with the log, which is replaced whenever the log changes.
  * Until the log is loaded nothing is wanted.
- * @type {(state: RootState) => import('hamdigi-core/log/summary.js').StandingOf}
+ * @type {(state: RootState) => import('hamdigi-core/log/standings.js').StandingOf}
  */
 export const selectStandingOf = createSelector([selectChunks, selectLogLoaded], (chunks, loaded) =>
   loaded ? createStandings(chunks) : () => UNKNOWN_STANDING,

@@ -1,5 +1,5 @@
 import { NO_FILTER } from 'hamdigi-core/log/search.js';
-import { countSavedSince } from 'hamdigi-core/log/searchIndex.js';
+import { countSavedSince } from 'hamdigi-core/log/summary.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

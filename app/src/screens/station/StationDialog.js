@@ -1,5 +1,5 @@
 import { describePath } from 'hamdigi-core/activity/whereabouts.js';
-import { contactsWith } from 'hamdigi-core/log/summary.js';
+import { contactsWith } from 'hamdigi-core/log/standings.js';
 import { formatSigned } from 'hamdigi-core/signedText.js';
 import moment from 'moment';
 import { useMemo } from 'react';
