@@ -48,7 +48,11 @@ test('among sixty signals the new DXCC is on screen, with ten rows while idle, e
   await expectRows(10, rows => rows.some(({ name }) => /^CQ VP8ZZO.*New DXCC.* km \d+°/.test(name)));
   await app.screenshot('busy-band');
 
-  await page.getByTestId('decode').first().click({ delay: 900 });
+  // Rows are recycled, so the page's first may lie below the window, and reaching it would scroll the list.
+  await page
+    .getByRole('button', { name: /^CQ VP8ZZO/ })
+    .first()
+    .click({ delay: 900 });
   await page.getByRole('dialog').getByText('Not in the log').waitFor();
   await press(page, 'Done');
   assert.equal(await page.getByTestId('contact-panel').count(), 0, 'a long press starts nothing');

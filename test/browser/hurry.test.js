@@ -11,9 +11,16 @@ import { dispatchIn } from '../support/store.js';
 import { freeUdpPort } from '../support/udp.js';
 import { waitFor } from '../support/waitFor.js';
 
+/** Playwright's mouse waits for a busy page between the taps, which a finger does not. So each event states its time. */
 async function doubleTap(page, name) {
   const { x, y, width, height } = await page.getByRole('button', { name, exact: true }).boundingBox();
-  for (let tap = 0; tap < 2; tap++) await page.mouse.click(x + width / 2, y + height / 2, { delay: 20 });
+  const input = await page.context().newCDPSession(page);
+  const spot = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+  const startMs = Date.now();
+  for (const [step, type] of ['mousePressed', 'mouseReleased', 'mousePressed', 'mouseReleased'].entries()) {
+    await input.send('Input.dispatchMouseEvent', { ...spot, type, timestamp: (startMs + 40 * step) / 1000 });
+    await page.waitForTimeout(40);
+  }
   await page.waitForTimeout(600);
 }
 
