@@ -8,7 +8,6 @@ export const EXACT_TEXT_PREFIX = 'APP_HAMDIGI_UTF8_';
 /** Earlier exports are restored only while this gives what it gave them. @param {string} text */
 export const toPlainText = text =>
   withoutAccents(text)
-    .replaceAll('\t', ' ')
     .replace(/[^ -~\n]/gu, '?')
     .trim() || '?';
 

@@ -113,6 +113,11 @@ test('a search looks in each text by itself, and a missing one holds no word', (
   }
 });
 
+test('a tab in a note parts words as a space does', () => {
+  const log = logOf(contact({ band: '20m', notes: 'also\t40m' }));
+  assert.equal(searchLog(log, { ...NO_FILTER, text: '40m' }).length, 1);
+});
+
 test('the standings go through the log when they are prepared, and neither before nor after', () => {
   let reads = 0;
   const log = logOf(Object.defineProperty(contact(), 'grid', { get: () => (reads++, 'JO62') }));
