@@ -6,23 +6,10 @@ import { openApp } from '../support/browser.js';
 import { openStation, waitForTxBar } from '../support/contact.js';
 import { startDecolink } from '../support/decolink.js';
 import { openOnBand } from '../support/scriptedBand.js';
-import { openTab, press, waitForState } from '../support/station.js';
+import { doubleTap, openTab, press, waitForState } from '../support/station.js';
 import { dispatchIn } from '../support/store.js';
 import { freeUdpPort } from '../support/udp.js';
 import { waitFor } from '../support/waitFor.js';
-
-/** Playwright's mouse waits for a busy page between the taps, which a finger does not. So each event states its time. */
-async function doubleTap(page, name) {
-  const { x, y, width, height } = await page.getByRole('button', { name, exact: true }).boundingBox();
-  const input = await page.context().newCDPSession(page);
-  const spot = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
-  const startMs = Date.now();
-  for (const [step, type] of ['mousePressed', 'mouseReleased', 'mousePressed', 'mouseReleased'].entries()) {
-    await input.send('Input.dispatchMouseEvent', { ...spot, type, timestamp: (startMs + 40 * step) / 1000 });
-    await page.waitForTimeout(40);
-  }
-  await page.waitForTimeout(600);
-}
 
 test('the button that replaces Demo or Receive does not take the second tap, and Halt TX always does', async t => {
   const { page } = await openApp(t, { settings: { lanPort: await freeUdpPort() } });

@@ -7,7 +7,7 @@ import { encodeChunk } from '../../core/log/chunks.js';
 import { contact } from '../../core/log/fixtures/contacts.js';
 import { openApp } from '../support/browser.js';
 import { importFile, mapOf, pressAgain, storedLog } from '../support/log.js';
-import { openTab, press } from '../support/station.js';
+import { doubleTap, openTab, press } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
 const SCRIPT = '<script>throw new Error("ran")</script><img src=x onerror=alert(1)>';
@@ -144,8 +144,7 @@ test('a contact that a filter hides is said to be saved, a double tap on Save op
   await field(page, 'Callsign').fill('K0ZZB');
   await field(page, 'Frequency (MHz)').fill('7.074');
   await page.getByRole('button', { name: 'Save' }).click({ trial: true });
-  const { x, y, width, height } = await page.getByRole('button', { name: 'Save' }).boundingBox();
-  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 40 });
+  await doubleTap(page, 'Save');
   await page.getByText('Saved: K0ZZB').waitFor();
   assert.ok(await page.getByRole('radio', { name: 'List' }).isChecked());
   await press(page, 'Show all');
