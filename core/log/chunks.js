@@ -23,17 +23,6 @@ function sized(records, characters) {
   return Object.freeze(records);
 }
 
-/** @template {object} Derived @param {(chunk: Chunk) => Derived} derive @returns {(chunk: Chunk) => Derived} */
-export function oncePerChunk(derive) {
-  /** @type {WeakMap<Chunk, Derived>} */
-  const known = new WeakMap();
-  return chunk => {
-    let derived = known.get(chunk);
-    if (!derived) known.set(chunk, (derived = derive(chunk)));
-    return derived;
-  };
-}
-
 /** @param {Chunk} chunk */
 export const encodeChunk = chunk => JSON.stringify({ version: ROWS_VERSION, rows: chunk.map(toRow) });
 

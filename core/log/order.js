@@ -7,6 +7,7 @@ import { FIRST_YEAR } from './record.js';
 /** @typedef {import('../steps.js').Steps<void>} Steps */
 
 const EPOCH_MS = Date.UTC(FIRST_YEAR, 0);
+/** A power of two below 2 ** 32, so that a mask takes the place out of a key. */
 const PLACES = 2 ** 30;
 /** As many as an interpreter sorts in a millisecond or two. */
 const STEP_KEYS = 1000;

@@ -1,5 +1,5 @@
 import { dxccById } from '../dxcc/lookup.js';
-import { oncePerChunk } from './chunks.js';
+import { oncePer } from '../oncePer.js';
 import { withoutAccents } from './letters.js';
 import { secondOf } from './order.js';
 
@@ -43,7 +43,7 @@ function searchText({ call, grid, dxccId, notes, extra }) {
 }
 
 /** Loading asks for it early, to spread the cost. */
-export const searchIndexOf = oncePerChunk(chunk => {
+export const searchIndexOf = oncePer((/** @type {import('./chunks.js').Chunk} */ chunk) => {
   /** @type {SearchIndex} */
   const index = { texts: chunk.map(searchText), seconds: new Float64Array(chunk.length) };
   for (let at = 0; at < chunk.length; at++) index.seconds[at] = secondOf(chunk[at].startMs);

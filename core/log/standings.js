@@ -1,7 +1,7 @@
 import { bandOf } from '../bands/bands.js';
 import { baseCall, isSameStation } from '../callsign.js';
 import { lookupDxcc } from '../dxcc/lookup.js';
-import { oncePerChunk } from './chunks.js';
+import { oncePer } from '../oncePer.js';
 import { summaryOf } from './summary.js';
 
 /**
@@ -25,7 +25,7 @@ import { summaryOf } from './summary.js';
 /** A set takes a number faster than a text. @param {string} grid */
 const squareKey = grid => parseInt(grid.slice(0, 4), 36);
 
-export const workedIn = oncePerChunk(chunk => {
+export const workedIn = oncePer((/** @type {Chunk} */ chunk) => {
   const callText = chunk.map(record => record.call).join();
   /** @type {Worked} */
   const worked = { chunk, callText, calls: new Set(), squares: new Set(), entitiesByBand: new Map() };

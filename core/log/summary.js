@@ -1,12 +1,12 @@
 import { BAND_NAMES } from '../bands/bands.js';
-import { oncePerChunk } from './chunks.js';
+import { oncePer } from '../oncePer.js';
 import { parkOf } from './park.js';
 import { DAY_MS } from './record.js';
 
 /** @typedef {import('./chunks.js').Chunks} Chunks */
 
 /** What a chunk holds. Loading asks for it early, to spread the cost. */
-export const summaryOf = oncePerChunk(chunk => {
+export const summaryOf = oncePer((/** @type {import('./chunks.js').Chunk} */ chunk) => {
   const summary = {
     count: chunk.length,
     demoCount: 0,

@@ -1,3 +1,4 @@
+import { oncePer } from 'hamdigi-core/oncePer.js';
 import { selectConnection } from '../connection/selectors';
 
 /** @typedef {import('../store').RootState} RootState */
@@ -9,14 +10,14 @@ export const selectLastEndMs = (/** @type {RootState} */ state) => state.decodes
 export const selectCutDepth = (/** @type {RootState} */ { decodes: { lastEnd } }) =>
   lastEnd?.depthCut ? lastEnd.depth : null;
 
-/** @type {WeakMap<import('./slice').Slot, Map<string | null, string | null>>} */
-const gridsInSlots = new WeakMap();
+const gridsIn = oncePer(
+  (/** @type {import('./slice').Slot} */ slot) => new Map(slot.decodes.map(one => [one.call, one.knownGrid])),
+);
 
 /** The locator that `call` was last heard to send. @param {RootState} state @param {string} call */
 export function selectGridOf(state, call) {
   for (const slot of selectSlots(state)) {
-    if (!gridsInSlots.has(slot)) gridsInSlots.set(slot, new Map(slot.decodes.map(one => [one.call, one.knownGrid])));
-    const grid = gridsInSlots.get(slot)?.get(call);
+    const grid = gridsIn(slot).get(call);
     if (grid) return grid;
   }
   return null;

@@ -50,6 +50,7 @@ function* store(run, chunks) {
       return { error: 'notStored' };
     }
     prepareChunk(chunk);
+    // Decodes may be on screen when the import ends, so the standings cannot wait as they do after loading.
     workedIn(chunk);
     run.stored[chunk[0].id] = chunk;
   }
