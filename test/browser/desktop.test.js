@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { prepareHosts } from '../../desktop/fixtures/tab.js';
 import { openFileStore } from '../../desktop/fileStore.js';
 import { launchChromium, openApp, PORTRAIT } from '../support/browser.js';
-import { openTab, press, waitForState } from '../support/station.js';
+import { openTab, press, waitForMovingWaterfall, waitForState } from '../support/station.js';
 import { waitFor } from '../support/waitFor.js';
 
 async function addContact(page, call) {
@@ -63,6 +63,22 @@ test('a contact that a killed host never stored can be exported', async t => {
   await page.getByText('Writing failed.').waitFor();
   await app.screenshot('host-gone-log');
   assert.match(await exportedText(page), /G9ZZB/);
+});
+
+test('a host that dies with calls unanswered ends the session, and the page takes none of them for a fault', async t => {
+  const app = await openApp(t);
+  const { page } = app;
+  await press(page, 'Demo');
+  await waitForMovingWaterfall(page);
+  app.freezeHost();
+  await page.getByLabel('Mode', { exact: true }).selectOption('FT4');
+  await openTab(page, 'Log');
+  await addContact(page, 'G9ZZB');
+  await app.killHost();
+  await page.getByText('Writing failed.').waitFor();
+  await openTab(page, 'Station');
+  await page.getByRole('button', { name: 'Demo', exact: true }).waitFor();
+  assert.deepEqual(app.errors, []);
 });
 
 test('a host that wakes without its folder says so, overwrites nothing, and its new contact can be exported', async t => {

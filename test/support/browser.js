@@ -98,6 +98,7 @@ export async function openApp(t, options = {}) {
     dataDir,
     /** Errors so far. A test that expects one takes it out. */
     errors,
+    freezeHost: () => process.kill(host.pid, 'SIGSTOP'),
     killHost: () => host.stop('SIGKILL'),
     /** Kills the host, or stops it with another signal, then starts the app again on the same data. */
     async restart(signal = 'SIGKILL') {

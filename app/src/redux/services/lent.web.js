@@ -45,20 +45,50 @@ export function borrowServices(bridge) {
         return { send: data => tell('send', data), close };
       },
     },
-    openEngine: onEvent =>
-      new Promise((resolve, reject) => {
-        /** @param {string[]} names */
-        function onOpen(names) {
-          /** @param {string} name */
-          const forward = name => (/** @type {unknown} */ request) =>
-            new Promise((done, fail) => call(name, request).then(done, error => isClosed || fail(error)));
-          const methods = Object.fromEntries(names.map(name => [name, forward(name)]));
-          methods.close = /** @type {never} */ (() => ((isClosed = true), close()));
-          resolve(/** @type {never} */ (methods));
-        }
-        // As on a phone, a call that outlives its engine never settles.
-        let isClosed = false;
-        const { call, close } = bridge.open('engine', {}, { onOpen, onEvent, onClose: reject });
-      }),
+    openEngine: onEvent => borrowEngine(bridge, onEvent),
   };
+}
+
+/**
+ * @param {import('./bridge.web').Bridge} bridge
+ * @param {Parameters<Services['openEngine']>[0]} onEvent
+ * @returns {ReturnType<Services['openEngine']>}
+ */
+function borrowEngine(bridge, onEvent) {
+  return new Promise((resolve, reject) => {
+    /** @type {'open' | 'closed' | 'lost'} */
+    let state = 'open';
+
+    /** @param {string} name @param {unknown} request */
+    function forward(name, request) {
+      const answer = new Promise((done, fail) =>
+        engine.call(name, request).then(done, error => {
+          // Nobody waits for `writeAudio` and its like, and a lost host is no fault of theirs.
+          if (state === 'lost') answer.catch(() => {});
+          // As on a phone, a call that outlives its engine never settles.
+          if (state !== 'closed') fail(error);
+        }),
+      );
+      return answer;
+    }
+
+    function close() {
+      state = 'closed';
+      engine.close();
+    }
+
+    /** @param {string[]} names */
+    function onOpen(names) {
+      const methods = Object.fromEntries(names.map(name => [name, forward.bind(null, name)]));
+      resolve(/** @type {never} */ ({ ...methods, close }));
+    }
+
+    /** @param {ServiceError | null} error */
+    function onClose(error) {
+      state = 'lost';
+      reject(error);
+    }
+
+    const engine = bridge.open('engine', {}, { onOpen, onEvent, onClose });
+  });
 }
