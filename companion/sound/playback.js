@@ -23,6 +23,8 @@ const MADE = { aheadMs: 800, blockMs: 50 };
 const VOICE = { aheadMs: 100, blockMs: 10 };
 /** A queue's length is known only to a block or two of the device's. */
 const SLIP_MS = 100;
+/** Just after a stall, a sound server's queue still counts what it has played. So a slip must outlast some looks. */
+const SLIP_LOOKS = 8;
 const FADE_SAMPLES = 5 * SAMPLES_PER_MS;
 const FIRST_BLOCK_SAMPLES = 100 * SAMPLES_PER_MS;
 const STUCK_MS = 1500;
@@ -35,7 +37,7 @@ const STUCK_MS = 1500;
 function createFeeder({ source, gain, startMs, aheadMs, blockMs }) {
   /** Counted from the programme's start, so negative in the silence before it. */
   let next = -Infinity;
-  let readCount = 0;
+  let [readCount, slippedLooks] = [0, 0];
   let fedMs = steadyNow();
 
   const dueAfter = (/** @type {number} */ queuedMs) => Math.round((steadyNow() + queuedMs - startMs) * SAMPLES_PER_MS);
@@ -61,12 +63,13 @@ function createFeeder({ source, gain, startMs, aheadMs, blockMs }) {
 
   return output => {
     const queuedMs = output.queuedMs();
+    slippedLooks = dueAfter(queuedMs) - next > SLIP_MS * SAMPLES_PER_MS ? slippedLooks + 1 : 0;
     const roomMs = Math.min(aheadMs, output.capacityMs) - queuedMs;
     if (roomMs < Math.min(blockMs, output.capacityMs / 4)) {
       if (steadyNow() - fedMs > STUCK_MS) throw new Error('it takes no audio');
       return;
     }
-    const isEntry = queuedMs === 0 || dueAfter(queuedMs) - next > SLIP_MS * SAMPLES_PER_MS;
+    const isEntry = next === -Infinity || queuedMs === 0 || slippedLooks >= SLIP_LOOKS;
     if (isEntry) {
       // Skipping takes time, which a second, short skip makes up. The first block is short for the same reason.
       skipTo(dueAfter(queuedMs));

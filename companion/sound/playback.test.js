@@ -26,14 +26,16 @@ function startCard(t, { capacityMs = 1000 } = {}) {
   t.mock.method(performance, 'now', () => nowMs);
   const air = new Int16Array(8000 * PER_MS);
   const card = { air, problems: [], isStuck: false, isUnplugged: false };
+  let stale = { untilMs: 0, byMs: 0 };
+  const queuedMs = () => Math.max(0, queuedUntil / PER_MS - nowMs);
   const stream = {
     capacityMs,
     queuedMs() {
       if (card.isUnplugged) throw new Error('it is not connected');
-      return card.isStuck ? capacityMs : Math.max(0, queuedUntil / PER_MS - nowMs);
+      return card.isStuck ? capacityMs : queuedMs() + (nowMs < stale.untilMs ? stale.byMs : 0);
     },
     write(samples) {
-      assert.ok(stream.queuedMs() + samples.length / PER_MS <= capacityMs + 1e-9);
+      assert.ok(queuedMs() + samples.length / PER_MS <= capacityMs + 1e-9);
       const from = Math.max(queuedUntil, nowMs * PER_MS);
       air.set(samples, from);
       queuedUntil = from + samples.length;
@@ -45,7 +47,17 @@ function startCard(t, { capacityMs = 1000 } = {}) {
   const playback = createPlayback({ driver, device: {}, onStatus: problem => card.problems.push(problem) });
   return Object.assign(card, {
     playback,
-    stall: ms => void (nowMs += ms),
+    /** For a moment afterwards, a sound server's queue may still count `staleMs` that it has played. */
+    stall(ms, staleMs = 0) {
+      nowMs += ms;
+      stale = { untilMs: nowMs + 25, byMs: staleMs };
+    },
+    /** The card itself stands still, and plays its queue that much later. */
+    hiccup(ms) {
+      const from = nowMs * PER_MS;
+      air.copyWithin(from + ms * PER_MS, from, queuedUntil).fill(0, from, from + ms * PER_MS);
+      queuedUntil += ms * PER_MS;
+    },
     runUntil(untilMs) {
       for (playback.tick(); nowMs < untilMs; playback.tick()) nowMs = Math.min(untilMs, nowMs + 10);
     },
@@ -80,6 +92,32 @@ test('every sample sounds at its own time through stalls of up to 300 ms, also o
     t.mock.restoreAll();
   });
   fc.assert(property, { seed: 1, numRuns: 20 });
+});
+
+test('a queue whose length is out of date just after a stall costs no sample', t => {
+  for (const staleMs of [120, 200, 240, 300]) {
+    const card = startCard(t);
+    const signal = signalOf('CQ G9ZZA IO91', 250);
+    card.playback.playTones(signal);
+    for (const atMs of [1000, 2000, 3000]) {
+      card.runUntil(atMs);
+      card.stall(300, staleMs);
+    }
+    card.runUntil(5600);
+    card.assertSounded(signal, 0, 5600);
+    t.mock.restoreAll();
+  }
+});
+
+test('after the card itself has fallen behind, the signal is back on time once the queue has played', t => {
+  const card = startCard(t);
+  const signal = signalOf('CQ G9ZZA IO91', 250);
+  card.playback.playTones(signal);
+  card.runUntil(1000);
+  card.hiccup(150);
+  card.runUntil(5600);
+  assert.throws(() => card.assertSounded(signal, 1200, 1800));
+  card.assertSounded(signal, 2050, 5600);
 });
 
 test('a message that is replaced in mid-signal goes on as the new one at once, at the right sample', t => {

@@ -189,8 +189,10 @@ test('stalls of 65 and 300 ms leave no hole in what is played or what is receive
   const [fromMs, toMs] = [signal.startMs - 500, signal.startMs + 5600];
   const played = await heard(fromMs, toMs);
   await app.next('audio', ({ chunk }) => chunk.captureMs > toMs);
-  for (const audio of [played, receivedBy(app, fromMs, toMs)]) {
-    assert.ok(Math.abs(latenessMs(audio, fromMs, signal)) <= 50);
+  for (const [way, audio] of Object.entries({ played, received: receivedBy(app, fromMs, toMs) })) {
+    const lateMs = latenessMs(audio, fromMs, signal);
+    t.diagnostic(`${way} ${lateMs.toFixed(0)} ms late`);
+    assert.ok(Math.abs(lateMs) <= 50, `${way} ${lateMs} ms late`);
     assert.equal(weakestDb(audio.subarray(12 * 700, 12 * 5300)), -15);
   }
   assert.doesNotMatch(companion.output(), /Sound (in|out)put/);
