@@ -281,9 +281,15 @@ test('a long list draws few rows, also while another screen hides it, and keeps 
   await page.mouse.wheel(0, 99 * height);
   await later.waitFor();
   await later.click({ trial: true });
-  const place = await later.boundingBox();
 
-  await later.click();
+  // The tap comes before the list has been told that the scrolling is over.
+  const place = await later.evaluate(async row => {
+    row.scrollIntoView({ block: 'center' });
+    await new Promise(requestAnimationFrame);
+    const { x, y, width, height } = row.getBoundingClientRect();
+    row.click();
+    return { x, y, width, height };
+  });
   await page.getByRole('textbox', { name: 'Report sent' }).fill('-01');
   await later.waitFor({ state: 'hidden' });
   assert.ok((await rows.count()) < 100);
