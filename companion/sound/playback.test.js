@@ -74,14 +74,19 @@ function startCard(t, { capacityMs = 1000 } = {}) {
   });
 }
 
+function playCq(t, options) {
+  const card = startCard(t, options);
+  const signal = signalOf('CQ G9ZZA IO91', 250);
+  card.playback.playTones(signal);
+  return { card, signal };
+}
+
 test('every sample sounds at its own time through stalls of up to 300 ms, also on a card with a small buffer', t => {
   const stalls = fc.array(fc.record({ runMs: fc.integer({ min: 1, max: 600 }), stallMs: fc.nat(300) }), {
     maxLength: 6,
   });
   const property = fc.property(stalls, fc.constantFrom(1000, 400), (steps, capacityMs) => {
-    const card = startCard(t, { capacityMs });
-    const signal = signalOf('CQ G9ZZA IO91', 250);
-    card.playback.playTones(signal);
+    const { card, signal } = playCq(t, { capacityMs });
     for (const { runMs, stallMs } of steps) {
       card.runUntil(performance.now() + runMs);
       card.stall(stallMs);
@@ -96,9 +101,7 @@ test('every sample sounds at its own time through stalls of up to 300 ms, also o
 
 test('a queue whose length is out of date just after a stall costs no sample', t => {
   for (const staleMs of [120, 200, 240, 300]) {
-    const card = startCard(t);
-    const signal = signalOf('CQ G9ZZA IO91', 250);
-    card.playback.playTones(signal);
+    const { card, signal } = playCq(t);
     for (const atMs of [1000, 2000, 3000]) {
       card.runUntil(atMs);
       card.stall(300, staleMs);
@@ -110,9 +113,7 @@ test('a queue whose length is out of date just after a stall costs no sample', t
 });
 
 test('after the card itself has fallen behind, the signal is back on time once the queue has played', t => {
-  const card = startCard(t);
-  const signal = signalOf('CQ G9ZZA IO91', 250);
-  card.playback.playTones(signal);
+  const { card, signal } = playCq(t);
   card.runUntil(1000);
   card.hiccup(150);
   card.runUntil(5600);
@@ -135,8 +136,7 @@ test('a message that is replaced in mid-signal goes on as the new one at once, a
 });
 
 test('stopping drops all that is queued', t => {
-  const card = startCard(t);
-  card.playback.playTones(signalOf('CQ G9ZZA IO91', 250));
+  const { card } = playCq(t);
   card.runUntil(1000);
   card.playback.stop();
   card.runUntil(3000);
@@ -144,9 +144,7 @@ test('stopping drops all that is queued', t => {
 });
 
 test('after a stall that empties the card, the signal resumes where it belongs, and the card is not blamed', t => {
-  const card = startCard(t);
-  const signal = signalOf('CQ G9ZZA IO91', 250);
-  card.playback.playTones(signal);
+  const { card, signal } = playCq(t);
   card.runUntil(1000);
   card.stall(2000);
   card.runUntil(5600);
@@ -155,8 +153,7 @@ test('after a stall that empties the card, the signal resumes where it belongs, 
 });
 
 test('a card that takes nothing, or is unplugged between transmissions, is not ready until it works again', t => {
-  const card = startCard(t);
-  card.playback.playTones(signalOf('CQ G9ZZA IO91', 250));
+  const { card } = playCq(t);
   card.isStuck = true;
   card.runUntil(2000);
   assert.equal(card.playback.isReady(), false);
