@@ -25,20 +25,27 @@ const entities = Object.entries(file.entities)
       `  ${area.dxccCode}: ${JSON.stringify([area.name, area.continent, area.cqZone, area.lat, -area.lon])},`,
   );
 
-/** @type {Record<string, string>} */
-const pages = {};
+/** By page, and in it by "entity,zone". @type {Record<string, Record<string, string[]>>} */
+const groups = {};
 
 /** @param {string} mark @param {Entries} entries */
 function addEntries(mark, entries) {
   for (const key of Object.keys(entries).sort()) {
     if (/^VER(SION|\d{8})$/.test(key)) continue; // The file's edition, disguised as a call.
     const area = file.entities[entries[key].p];
-    const page = key.slice(0, 2);
-    pages[page] = `${pages[page] ?? ''} ${mark}${key}:${area.dxccCode},${entries[key].c ?? area.cqZone}`;
+    const page = (groups[key.slice(0, 2)] ??= {});
+    (page[`${area.dxccCode},${entries[key].c ?? area.cqZone}`] ??= []).push(mark + key.slice(2));
   }
 }
 addEntries('', { ...file.prefix, ...file.prefixWAE });
 addEntries('=', { ...file.exact, ...file.exactWAE });
+
+const pages = Object.entries(groups).map(([name, page]) => [
+  name,
+  Object.entries(page)
+    .map(([place, rests]) => [place, ...rests].join(' '))
+    .join(';'),
+]);
 
 writeFileSync(
   new URL('../core/dxcc/countries.generated.js', import.meta.url),
@@ -50,7 +57,11 @@ export const ENTITIES = {
 ${entities.join('\n')}
 };
 
-/** @type {Record<string, string>} Entries " PREFIX:entity,zone" and " =CALL:entity,zone", by their first two characters. */
-export const PAGES = ${JSON.stringify(pages, null, 2)};
+/**
+ * Prefixes and exact calls by their first two characters, in groups "entity,zone REST =REST;...". A REST is what
+ * follows those two characters, which may be nothing, and "=" marks an exact call.
+ * @type {Record<string, string>}
+ */
+export const PAGES = ${JSON.stringify(Object.fromEntries(pages), null, 2)};
 `,
 );

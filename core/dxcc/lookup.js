@@ -28,9 +28,11 @@ const indexes = new Map();
 
 /** @param {string} name */
 function indexPage(name) {
-  const words = PAGES[name].split(/[ :]/);
   const index = new Map();
-  for (let at = 1; at < words.length; at += 2) index.set(words[at], words[at + 1]);
+  for (const group of PAGES[name].split(';')) {
+    const [place, ...rests] = group.split(' ');
+    for (const rest of rests) index.set(rest, place);
+  }
   indexes.set(name, index);
   return index;
 }
@@ -38,7 +40,7 @@ function indexPage(name) {
 /** @param {'' | '='} mark @param {string} key @returns {DxccEntity | null} */
 function findEntry(mark, key) {
   const name = key.slice(0, 2);
-  const entry = PAGES[name] && (indexes.get(name) ?? indexPage(name)).get(mark + key);
+  const entry = PAGES[name] && (indexes.get(name) ?? indexPage(name)).get(mark + key.slice(2));
   if (!entry) return null;
   const [id, cqZone] = entry.split(',');
   const entity = dxccById(Number(id));
