@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { LOCALES } from '../../../assets/locales';
 
 // Hermes has no Intl.PluralRules, and i18next would then pick wrong plural forms without a word.
+// @ts-expect-error The package has no types.
 if (!globalThis.Intl?.PluralRules) require('intl-pluralrules');
 
 export const LANGUAGES = Object.entries(LOCALES).map(([value, { name }]) => ({ value, label: name }));
