@@ -1,3 +1,4 @@
+import { createRandom } from 'hamdigi-core/simulation/random.js';
 import { settingsChanged } from '../src/redux/settings/slice';
 import { createStore } from '../src/redux/store';
 import { createFakeServices } from './fakeServices';
@@ -7,7 +8,14 @@ export const START_MS = Date.UTC(2027, 0, 5, 12, 0, 0);
 
 const running = [];
 
-beforeEach(() => jest.useFakeTimers({ now: START_MS }));
+/** HAMDIGI_SEED gives the app other chances, such as those that spread its retries. */
+export const SEED = Number(process.env.HAMDIGI_SEED ?? 0);
+
+beforeEach(() => {
+  const random = createRandom(SEED);
+  Math.random = () => random.between(0, 1);
+  jest.useFakeTimers({ now: START_MS });
+});
 afterEach(() => {
   running.splice(0).forEach(stop => stop());
   jest.useRealTimers();

@@ -2,6 +2,7 @@ import { encodeMessage } from 'hamdigi-core/messages/index.js';
 import { MODES, slotStartOf } from 'hamdigi-core/modes.js';
 import { createRandom } from 'hamdigi-core/simulation/random.js';
 import { goOnAir, wait } from '../../../test/onAir';
+import { SEED } from '../../../test/startApp';
 import { selectSlots } from '../decodes/selectors';
 import { selectMode } from '../modem/selectors';
 import { modeChosen } from '../modem/slice';
@@ -102,7 +103,7 @@ test.each([
 ])(
   'in a hurry, no station is called from another dial or mode, and each contact is logged once (%s, seed %i)',
   async (ptt, seed) => {
-    const random = createRandom(seed + Number(process.env.HAMDIGI_SEED ?? 0));
+    const random = createRandom(seed + SEED);
     const app = await goOnAir({ ptt, settings: { mode: 'FT2' } });
     const band = createBand(app, random);
     const choices = happenings(app, random);

@@ -165,11 +165,14 @@ test.each([receivePressed, signInPressed])('%s waits for a busy relay, out of st
   await dispatch(press());
   await pass(60_000);
   expect(notice()).toBe('busy');
+  relay.refusal = null;
+  // The station sends one packet of audio, so look before its silence counts as a fault.
+  const refusedCount = relay.requests.length;
+  for (let i = 0; i < 31 && relay.requests.length === refusedCount; i++) await pass(100);
+  await pass(100);
+  expect([notice(), select(selectRelay).stations]).toEqual([null, [HILLTOP]]);
   expect(pausesSecOf(relay).every(sec => sec >= 2 && sec <= 3)).toBe(true);
   expect(new Set(pausesSecOf(relay)).size).toBeGreaterThan(10);
-  relay.refusal = null;
-  await pass(3100);
-  expect([notice(), select(selectRelay).stations]).toEqual([null, [HILLTOP]]);
 });
 
 test('a locked-out address is left alone for as long as the relay says', async () => {
