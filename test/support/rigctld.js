@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import net from 'node:net';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { waitFor } from './waitFor.js';
 
@@ -17,15 +18,21 @@ export async function freeTcpPort() {
   return port;
 }
 
-/** Sends one command on a connection of its own, and gives the first line of the answer. */
-async function ask(port, line) {
-  const socket = net.connect(port, HOST);
-  try {
-    socket.write(`${line}\n`);
-    return String((await once(socket, 'data'))[0]).split('\n')[0];
-  } finally {
-    socket.destroy();
+/** Gives a function that sends one command at a time on `socket`, and resolves with the first line of its answer. */
+function askerOn(socket) {
+  const lines = createInterface({ input: socket }).on('error', () => {});
+  socket.on('close', () => lines.close());
+  const answers = lines[Symbol.asyncIterator]();
+  async function exchange(command) {
+    socket.write(`${command}\n`);
+    const { value, done } = await answers.next();
+    if (done) throw new Error(`rigctld hung up before it answered "${command}"`);
+    const hasSecondLine = /^[ms]\b/.test(command) && !value.startsWith('RPRT');
+    if (hasSecondLine) await answers.next();
+    return value;
   }
+  let last = Promise.resolve();
+  return command => (last = last.catch(() => {}).then(() => exchange(command)));
 }
 
 /**
@@ -41,7 +48,8 @@ export async function startDummyRig({ port, dialHz = 14_074_000, mode = 'PKTUSB'
   });
   const exited = once(child, 'exit');
 
-  // rigctld closes the radio when its last client leaves, which disturbs a client that is just arriving.
+  // One connection throughout. rigctld closes the radio when its last client leaves, and closes each leaver's
+  // descriptor three times, which can cut off a client that has just been given the same number.
   let keeper;
   while (!keeper) {
     if (child.exitCode !== null) throw new Error(`rigctld stopped with code ${child.exitCode}`);
@@ -52,12 +60,13 @@ export async function startDummyRig({ port, dialHz = 14_074_000, mode = 'PKTUSB'
     );
   }
 
+  const ask = askerOn(keeper);
   const rig = {
     host: HOST,
     port,
     address: `${HOST}:${port}`,
     pid: child.pid,
-    ask: line => ask(port, vfoMode ? line.replace(/^\S+/, '$& currVFO') : line),
+    ask: line => ask(vfoMode ? line.replace(/^\S+/, '$& currVFO') : line),
     isKeyed: async () => (await rig.ask('t')) !== '0',
     async close() {
       keeper.destroy();
