@@ -18,7 +18,7 @@ const leftOut = files.filter(file => hasNoRecordings && readFileSync(file, 'utf8
 for (const file of leftOut) console.log(`Left out for want of recordings: ${file}`);
 const kept = files.filter(file => !leftOut.includes(file));
 
-const { status } = spawnSync(process.execPath, ['--test', '--test-reporter=spec', ...flags, ...kept], {
-  stdio: 'inherit',
-});
+// The limit is far above the slowest file's time. It makes a hang a failure that has a name.
+const runner = ['--test', '--test-reporter=spec', `--test-timeout=${15 * 60_000}`];
+const { status } = spawnSync(process.execPath, [...runner, ...flags, ...kept], { stdio: 'inherit' });
 process.exit(status ?? 1);
