@@ -4,20 +4,25 @@ import { openOperator } from '../../relay/fixtures/relay.js';
 import { startClubRelay } from '../support/relay.js';
 import { openRelayApp, receive, shown, startRelayStation } from '../support/relayApp.js';
 import { openTab, press } from '../support/station.js';
+import { waitFor } from '../support/waitFor.js';
 
 const CONTROLS = 'input, select, button, [role=button], [role=radio], [role=switch]';
 
-async function assertReadOnly(page) {
-  await openTab(page, 'Transmit');
-  await shown(page, "The station's owner lets you receive, but not transmit or control the radio.");
-  const controls = await page
+const controlsOf = page =>
+  page
     .locator(CONTROLS)
     .evaluateAll(all =>
       all
         .filter(one => !one.closest('[aria-hidden=true]'))
         .map(one => ({ name: one.ariaLabel, isLocked: one.disabled || one.readOnly || one.ariaDisabled === 'true' })),
     );
-  assert.ok(controls.length > 10);
+
+async function assertReadOnly(page) {
+  await openTab(page, 'Transmit');
+  await shown(page, "The station's owner lets you receive, but not transmit or control the radio.");
+  // The form is built after its banner.
+  await waitFor(async () => (await controlsOf(page)).length > 10, { what: 'the form' });
+  const controls = await controlsOf(page);
   assert.deepEqual(
     controls.filter(({ name, isLocked }) => !isLocked && name !== 'Halt TX'),
     [],
