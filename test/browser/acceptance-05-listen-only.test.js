@@ -21,8 +21,7 @@ async function assertReadOnly(page) {
   await openTab(page, 'Transmit');
   await shown(page, "The station's owner lets you receive, but not transmit or control the radio.");
   // The form is built after its banner.
-  await waitFor(async () => (await controlsOf(page)).length > 10, { what: 'the form' });
-  const controls = await controlsOf(page);
+  const controls = await waitFor(() => controlsOf(page).then(all => all.length > 10 && all), { what: 'the form' });
   assert.deepEqual(
     controls.filter(({ name, isLocked }) => !isLocked && name !== 'Halt TX'),
     [],
