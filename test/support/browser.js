@@ -34,6 +34,12 @@ function takeOverDeviceState() {
   Object.defineProperty(document, 'visibilityState', { get: () => (window.testHidden ? 'hidden' : 'visible') });
 }
 
+async function textOnScreen(browser) {
+  const page = browser.contexts()[0]?.pages()[0];
+  const text = await page?.innerText('body', { timeout: 2000 }).catch(error => error.message);
+  return text?.replaceAll('\n', ' | ');
+}
+
 /**
  * Opens the desktop version in Chromium with a data folder of its own, and closes both when the test `t` ends.
  * Any uncaught error or console error in the page fails the test.
@@ -68,6 +74,7 @@ export async function openApp(t, options = {}) {
   let browser = null;
   t.after(async () => {
     const seen = [...errors];
+    if (browser && t.passed === false) t.diagnostic(`on screen: ${await textOnScreen(browser)}`);
     await browser?.close();
     await host?.stop();
     await rm(dataDir, { recursive: true, force: true });
