@@ -86,7 +86,7 @@ export async function openStation(
   return { ...app, rig, ptt, proxy, ntp };
 }
 
-export const waitForDial = page => page.getByTestId('dial').getByText('14.074').waitFor();
+export const waitForDial = (page, mhz = '14.074') => page.getByTestId('dial').getByText(mhz).waitFor();
 
 export const waitForTxBar = (page, text) =>
   page.getByTestId('tx-state').getByText(text, { exact: true }).waitFor({ timeout: 60_000 });

@@ -1,4 +1,5 @@
 import { serveLan } from '../../companion/lan.js';
+import { formatMhz } from '../../core/bands/frequencyText.js';
 import { createSimulatedRig } from '../../core/link/simulatedRig.js';
 import { createStation } from '../../core/link/station.js';
 import { encodeChunk, toChunk } from '../../core/log/chunks.js';
@@ -6,6 +7,7 @@ import { qsoFromCompleted } from '../../core/log/record.js';
 import { createSimulatedBand } from '../../core/simulation/band.js';
 import { openEngine } from '../../engine/node/index.js';
 import { openApp } from './browser.js';
+import { waitForDial } from './contact.js';
 import { press, waitForState } from './station.js';
 import { freeUdpPort } from './udp.js';
 
@@ -72,6 +74,8 @@ export async function openOnBand(t, { mode = 'FT8', dialHz, gather, busy, seed, 
   if (!settings?.language) {
     await press(app.page, 'Receive');
     await waitForState(app.page, 'Receiving');
+    // Until the radio has been read, TX is refused.
+    await waitForDial(app.page, formatMhz(await rig.readDialHz()));
   }
   return { ...app, station, rig, sent };
 }
