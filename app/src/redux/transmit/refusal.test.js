@@ -106,6 +106,18 @@ test('nobody is asked about the time-out timer under a lease', async () => {
   expect(selectTxRefusal((await goOnAir({ settings: { timeoutTimerConfirmed: false } })).state())).toBeNull();
 });
 
+test('a station that was tapped before the word on the time-out timer is called on Resume, and not before', async () => {
+  const app = await goOnAir({ ptt: 'cat', settings: { timeoutTimerConfirmed: false } });
+  app.tap('CQ K0ZZB EN34');
+  await wait(100);
+  app.dispatch(settingsChanged({ timeoutTimerConfirmed: true }));
+  await wait(100);
+  expect([app.notice(), app.isArmed()]).toEqual([null, false]);
+  app.dispatch(enablePressed());
+  await until(14000);
+  app.expectSent(['K0ZZB G9ZZA IO91']);
+});
+
 test('the word on the time-out timer holds for one radio', async () => {
   const app = await goOnAir({ ptt: 'cat' });
   app.dispatch(settingsChanged({ catHost: selectSettings(app.state()).catHost }));
